@@ -1,0 +1,17 @@
+import { createAccount } from '../stack/accounts.mjs';
+import { getLogin, logins } from './logins.mjs';
+import { seedQuestions } from './questions.mjs';
+
+/** Each step receives `{settings, language, accounts}`, with one account per key of `logins`. */
+const seedSteps = [seedQuestions];
+
+/** Fills a running server's empty database with the test logins and model-written demo content. */
+export async function seedDemo(settings, language) {
+  const accounts = {};
+  for (const key of Object.keys(logins)) {
+    accounts[key] = await createAccount(settings, getLogin(key, language));
+  }
+  for (const runStep of seedSteps) {
+    await runStep({ settings, language, accounts });
+  }
+}

@@ -1,0 +1,35 @@
+import { seedDemo } from '@ashore/dev/seed/index.mjs';
+import { startMailSink } from '@ashore/dev/stack/mailSink.mjs';
+import { getFreePort, startTemporaryServer } from '@ashore/dev/stack/temporaryServer.mjs';
+import { buildPreview, startPreviewServer } from './preview.js';
+
+/**
+ * Starts one seeded server for all tests and returns the teardown. E2E_SKIP_BUILD=1 reuses the
+ * last export of the app; DEMO_LANGUAGE picks the edition of the demo content.
+ */
+export default async function startStack() {
+  if (!process.env.E2E_SKIP_BUILD) await buildPreview();
+
+  const previewPort = await getFreePort();
+  const appUrl = `http://127.0.0.1:${previewPort}`;
+  const mailSink = await startMailSink({
+    smtpPort: await getFreePort(),
+    inboxPort: await getFreePort(),
+  });
+  const server = await startTemporaryServer({
+    PUBLIC_URL: appUrl,
+    AUTH_REDIRECT_URIS: `${appUrl}/`,
+    ...mailSink.settings,
+  });
+  const preview = await startPreviewServer(previewPort, server.url);
+  await seedDemo(server.settings, process.env.DEMO_LANGUAGE ?? 'en');
+
+  const stack = { appUrl, inboxUrl: mailSink.inboxUrl, settings: server.settings };
+  process.env.E2E_STACK = JSON.stringify(stack);
+
+  return async () => {
+    preview.stop();
+    await server.stop();
+    await mailSink.stop();
+  };
+}
