@@ -1,10 +1,7 @@
 import { join } from 'node:path';
 import { execa } from 'execa';
-import waitFor from 'p-wait-for';
 import { rootDirectory, serverBinary } from './paths.mjs';
-
-const startTimeoutMs = 60_000;
-const healthCheckIntervalMs = 100;
+import { waitForHttp } from './waitForHttp.mjs';
 
 export async function buildServer() {
   await execa('go', ['build', '-o', serverBinary, './cmd/ashore'], {
@@ -23,11 +20,6 @@ export function getServerUrl(settings) {
   return `http://127.0.0.1:${settings.HTTP_ADDR.split(':').at(-1)}`;
 }
 
-async function isHealthy(settings) {
-  const response = await fetch(`${getServerUrl(settings)}/healthz`).catch(() => null);
-  return response?.ok === true;
-}
-
 /** Starts `ashore serve` and resolves once it is healthy. Its log is appended to `logFile`. */
 export async function startServer(settings, logFile) {
   const logOutput = { file: logFile, append: true };
@@ -37,13 +29,8 @@ export async function startServer(settings, logFile) {
     buffer: false,
     reject: false,
   });
-  await waitFor(
-    () => {
-      if (subprocess.exitCode !== null) throw new Error(`ashore serve exited; see ${logFile}`);
-      return isHealthy(settings);
-    },
-    { interval: healthCheckIntervalMs, timeout: startTimeoutMs },
-  );
+  const healthUrl = `${getServerUrl(settings)}/healthz`;
+  await waitForHttp(healthUrl, subprocess, `ashore serve exited; see ${logFile}`);
   return {
     pid: subprocess.pid,
     async stop(signal = 'SIGTERM') {

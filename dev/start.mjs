@@ -1,0 +1,69 @@
+// `npm run dev`: starts the server, a mail sink and Expo. Arguments are passed to `expo start`.
+import { join } from 'node:path';
+import { execa } from 'execa';
+import { getLogin, logins } from './seed/logins.mjs';
+import { seedOnce } from './seed/seedOnce.mjs';
+import { buildDevSettings, findPort, getLanHost } from './stack/devSettings.mjs';
+import { startMailSink } from './stack/mailSink.mjs';
+import { dataDirectory, devDirectory } from './stack/paths.mjs';
+import { preparePrerequisites } from './stack/prerequisites.mjs';
+import { buildServer, runServerCommand, startServer } from './stack/server.mjs';
+
+const expoArguments = process.argv.slice(2);
+const serverLogFile = join(dataDirectory, 'server.log');
+
+function printInstructions({ host, expoPort, settings, inboxUrl }) {
+  const loginLines = Object.keys(logins)
+    .map((key) => getLogin(key))
+    .map(({ email, password, description }) => `  ${email.padEnd(22)}${password}  ${description}`);
+  console.log(`
+Ashore is running. Ctrl-C stops everything.
+
+  Phone     open exp://${host}:${expoPort} in Expo Go, or scan the code below
+  Browser   http://localhost:${expoPort}
+  Server    ${settings.PUBLIC_URL} (log: ${serverLogFile})
+  Mail      ${inboxUrl}
+
+Test logins
+${loginLines.join('\n')}
+`);
+}
+
+function runExpo({ host, expoPort, settings }) {
+  return execa('expo', ['start', '--port', String(expoPort), ...expoArguments], {
+    cwd: devDirectory,
+    preferLocal: true,
+    stdio: 'inherit',
+    reject: false,
+    env: { EXPO_PUBLIC_API_URL: settings.PUBLIC_URL, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+  });
+}
+
+async function runDevStack() {
+  const host = expoArguments.includes('--localhost') ? 'localhost' : getLanHost();
+  const expoPort = await findPort(8081);
+  const settings = buildDevSettings({ host, expoPort, serverPort: await findPort(8000) });
+  await preparePrerequisites(settings.DATABASE_URL);
+
+  console.log('Building the server…');
+  await buildServer();
+  await runServerCommand(settings, ['migrate']);
+  const mailSink = await startMailSink({
+    smtpPort: await findPort(1025),
+    inboxPort: await findPort(1080),
+  });
+  await startServer({ ...settings, ...mailSink.settings }, serverLogFile);
+  await seedOnce(settings, process.env.DEMO_LANGUAGE ?? 'en');
+
+  printInstructions({ host, expoPort, settings, inboxUrl: mailSink.inboxUrl });
+  const expo = await runExpo({ host, expoPort, settings });
+  return expo.exitCode ?? 0;
+}
+
+// execa terminates every subprocess when this process exits.
+try {
+  process.exit(await runDevStack());
+} catch (error) {
+  console.error(error.message);
+  process.exit(1);
+}
