@@ -1,0 +1,91 @@
+/**
+ * @typedef {object} Shape One SVG element, drawn in `currentColor`, with React attribute names.
+ * @property {'path' | 'rect' | 'line' | 'text'} element
+ * @property {Record<string, string | number>} attributes
+ * @property {string} [text]
+ */
+
+/** The size, in thousandths of an em, of characters outside MathJax's fonts, such as Chinese. */
+export const SYSTEM_FONT_SIZE = 900;
+
+const RULE_WIDTH = 60;
+const RULE_DASH_LENGTH = 140;
+const GEOMETRY_ATTRIBUTES = {
+  path: ['d'],
+  rect: ['x', 'y', 'width', 'height'],
+  line: ['x1', 'y1', 'x2', 'y2'],
+  text: [],
+};
+
+/** MathJax strokes table rules and frames from a stylesheet, which a standalone SVG lacks. */
+function getPaint({ kind, attributes }) {
+  const isStroked = kind === 'line' || attributes.fill === 'none' || 'data-frame' in attributes;
+  if (!isStroked) return { fill: 'currentColor' };
+  const stroke = { fill: 'none', stroke: 'currentColor', strokeWidth: RULE_WIDTH };
+  const isDashed = /dashed|dotted/.test(attributes.class ?? '');
+  return isDashed ? { ...stroke, strokeDasharray: `${RULE_DASH_LENGTH}` } : stroke;
+}
+
+function createShape(node, transforms) {
+  const geometry = Object.entries(node.attributes).filter(([name]) =>
+    GEOMETRY_ATTRIBUTES[node.kind].includes(name),
+  );
+  const attributes = {
+    ...Object.fromEntries(geometry),
+    ...getPaint(node),
+    transform: transforms.join(' '),
+  };
+  if (node.kind !== 'text') return { element: node.kind, attributes };
+  const text = node.children.map((child) => child.value).join('');
+  return { element: 'text', attributes: { ...attributes, fontSize: SYSTEM_FONT_SIZE }, text };
+}
+
+function parseNumbers(text) {
+  return (text.match(/-?[\d.]+/g) ?? []).map(Number);
+}
+
+/** Maps the coordinates of a MathJax glyph, whose commands are all absolute. */
+function mapPathCoordinates(pathData, mapX, mapY) {
+  return pathData.replace(/([A-Z])([^A-Z]*)/g, (_, command, operands) => {
+    const coordinates = parseNumbers(operands).map((value, index) =>
+      command === 'V' || (command !== 'H' && index % 2 === 1) ? mapY(value) : mapX(value),
+    );
+    return command + coordinates.map(Math.round).join(' ');
+  });
+}
+
+/**
+ * MathJax draws the middle of a tall bracket, overline or arrow as a stretched glyph that a nested
+ * `<svg>` positions and clips. Native react-native-svg ignores that element's x and y, so this
+ * moves the glyph's own coordinates instead. The glyph is a straight bar, so clamping clips it.
+ */
+function convertStretchedGlyphToPath({ attributes, children: [glyph] }) {
+  const [left, top, width, height] = parseNumbers(attributes.viewBox);
+  const [scaleX, scaleY] = parseNumbers(glyph.attributes.transform);
+  const clamp = (value, max) => Math.min(Math.max(value, 0), max);
+  const d = mapPathCoordinates(
+    glyph.attributes.d,
+    (x) => Number(attributes.x) + clamp(x * scaleX - left, width),
+    (y) => Number(attributes.y) + clamp(y * scaleY - top, height),
+  );
+  return { kind: 'path', attributes: { d } };
+}
+
+function collectShapes(node, parentTransforms) {
+  if (node.kind === 'svg') {
+    return [createShape(convertStretchedGlyphToPath(node), parentTransforms)];
+  }
+  const transforms = [...parentTransforms, node.attributes?.transform].filter(Boolean);
+  if (node.kind === 'path' && !node.attributes.d) return [];
+  if (node.kind in GEOMETRY_ATTRIBUTES) return [createShape(node, transforms)];
+  return (node.children ?? []).flatMap((child) => collectShapes(child, transforms));
+}
+
+/**
+ * Reduces MathJax's SVG tree to a list of shapes with no nesting. Only geometry is copied, so
+ * links, styles and ids that a formula asks for never reach the page.
+ * @returns {Shape[]}
+ */
+export function flattenSvg(svg) {
+  return svg.children.flatMap((child) => collectShapes(child, []));
+}
