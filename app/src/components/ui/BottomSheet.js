@@ -1,0 +1,57 @@
+import { ScrollView, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radii, spacing, transitionDurationMs } from '../../styles';
+import { Overlay } from './Overlay';
+import { SectionHeader } from './SectionHeader';
+
+/** A modal sheet whose `children` scroll between the `title` and a pinned `footer`. */
+export function BottomSheet({ visible, title, caption, footer, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay
+      visible={visible}
+      onClose={onClose}
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
+    >
+      <Animated.View
+        testID="bottom-sheet"
+        entering={FadeInDown.duration(transitionDurationMs)}
+        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <View style={styles.handle} />
+        <SectionHeader title={title} caption={caption} style={styles.inset} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.inset, styles.content]}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={[styles.inset, styles.content]}>{footer}</View>}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    gap: spacing.md,
+    paddingTop: 10,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  inset: { paddingHorizontal: 20 },
+  content: { gap: spacing.md },
+}));

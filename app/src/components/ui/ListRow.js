@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../styles';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * A row of a ListCard. It starts with a plain `icon` or any `leading` element, and ends with a
+ * `value` and a chevron. A `trailing` element replaces the chevron and lies outside the pressable
+ * area, so it may be a control of its own.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  destructive = false,
+  onPress,
+  showsChevron = Boolean(onPress) && !trailing && !destructive,
+  titleStyle,
+  ...props
+}) {
+  const Content = onPress ? Touchable : View;
+  const pressProps = onPress && {
+    onPress,
+    'aria-label': [title, subtitle, value].filter(Boolean).join(', '),
+  };
+  return (
+    <View style={styles.row}>
+      <Content style={styles.content} {...pressProps} {...props}>
+        {icon && <Icon name={icon} size={22} color={destructive ? 'danger' : 'textMuted'} />}
+        {leading}
+        <View style={styles.text}>
+          <Text
+            variant="row"
+            weight={subtitle ? 'semibold' : 'medium'}
+            color={destructive ? 'danger' : 'text'}
+            style={titleStyle}
+          >
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value != null && (
+          <Text color="textMuted" align="right" style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {showsChevron && <Icon name="chevron-right" size={20} color="textMuted" />}
+      </Content>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 1 },
+  value: { maxWidth: '50%' },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { createThemedStyles } from '../../styles';
+import { ToastHost } from './ToastHost';
+
+/** A modal over a scrim. The scrim and Android's back button call `onClose`. */
+export function Overlay({ visible, onClose, keyboardVerticalOffset, style, children }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        testID="overlay"
+        behavior="padding"
+        keyboardVerticalOffset={keyboardVerticalOffset}
+        style={[styles.scrim, style]}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('dismiss')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+      {/* A native modal covers the root host, so it needs one of its own. */}
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { createThemedStyles, radii, useTheme } from '../../styles';
+import { clampProgress, getProgressProps } from './progress';
+
+/** `progress` runs from 0 to 1; `label` is the accessible name. */
+export function ProgressBar({ progress, label, tone = 'primary', height = 6, style }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const width = `${clampProgress(progress) * 100}%`;
+  return (
+    <View {...getProgressProps(progress, label)} style={[styles.track, { height }, style]}>
+      <View style={[styles.fill, { width, backgroundColor: colors[tone] }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.track },
+  fill: { height: '100%', borderRadius: radii.pill },
+}));

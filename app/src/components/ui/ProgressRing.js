@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useTheme } from '../../styles';
+import { clampProgress, getProgressProps } from './progress';
+
+/**
+ * `progress` runs from 0 to 1 and `children` sit in the centre.
+ * On a HeroCard, pass `color="onHero"` and `trackColor="heroTrack"`.
+ */
+export function ProgressRing({
+  progress,
+  label,
+  size = 72,
+  strokeWidth = 7,
+  color = 'primary',
+  trackColor = 'track',
+  children,
+}) {
+  const { colors } = useTheme();
+  const center = size / 2;
+  const radius = center - strokeWidth / 2;
+  const circumference = 2 * Math.PI * radius;
+  const arcLength = circumference * clampProgress(progress);
+  const circle = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
+  return (
+    <View
+      {...getProgressProps(progress, label)}
+      style={[styles.ring, { width: size, height: size }]}
+    >
+      <Svg width={size} height={size} style={styles.drawing}>
+        <Circle {...circle} stroke={colors[trackColor]} />
+        {arcLength > 0 && (
+          <Circle
+            {...circle}
+            stroke={colors[color]}
+            strokeLinecap="round"
+            strokeDasharray={[arcLength, circumference]}
+          />
+        )}
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/** A heading that ends with a `caption` or an `action: {label, onPress}`. */
+export function SectionHeader({ title, caption, action, style }) {
+  return (
+    <View style={[styles.header, style]}>
+      <Text role="heading" variant="section" style={styles.title}>
+        {title}
+      </Text>
+      {Boolean(caption) && (
+        <Text variant="caption" color="textMuted" align="right" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
+      {action && <Button variant="text" size="small" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
+  caption: { flexShrink: 1 },
+  action: { marginVertical: -spacing.sm },
+});

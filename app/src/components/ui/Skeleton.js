@@ -1,0 +1,25 @@
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from '../../styles';
+
+const pulseAnimation = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+  animationDuration: '900ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
+
+/** One pulsing block of a loading layout. */
+export function Skeleton({ width = '100%', height = 14, radius = 7, style }) {
+  const { colors } = useTheme();
+  const prefersReducedMotion = useReducedMotion();
+  return (
+    <Animated.View
+      aria-hidden
+      style={[
+        { width, height, borderRadius: radius, backgroundColor: colors.track },
+        !prefersReducedMotion && pulseAnimation,
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { createThemedStyles, typography, useTheme } from '../../styles';
+import { Field, useFieldBoxStyles } from './Field';
+
+/** A labelled text input. Other props, `ref` included, go to the TextInput. */
+export function TextField({ label, error, hint, style, inputStyle, onFocus, onBlur, ...props }) {
+  const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
+  const { colors, name: themeName } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <Field label={label} error={error} hint={hint} style={style}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textMuted}
+        keyboardAppearance={themeName}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        style={[
+          boxStyles.box,
+          styles.input,
+          props.multiline && styles.multiline,
+          isFocused && boxStyles.focused,
+          Boolean(error) && boxStyles.invalid,
+          inputStyle,
+        ]}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // No lineHeight: on iOS it shifts the text of a single-line input off centre.
+  input: {
+    fontFamily: typography.input.fontFamily,
+    fontSize: typography.input.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 120, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,5 @@
+/** One i18next namespace per area, one line each. */
+export const catalogues = {
+  common: { en: require('./en/common.json'), zh: require('./zh/common.json') },
+  errors: { en: require('./en/errors.json'), zh: require('./zh/errors.json') },
+};

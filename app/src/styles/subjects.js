@@ -1,0 +1,13 @@
+const subjectLooks = {
+  politics: { tone: 'politics', icon: 'bank-outline' },
+  english: { tone: 'english', icon: 'translate' },
+  maths: { tone: 'maths', icon: 'sigma' },
+  'cs-408': { tone: 'specialised', icon: 'chip' },
+};
+
+const defaultLook = { tone: 'specialised', icon: 'school-outline' };
+
+/** Returns `{tone, icon}` for a subject code; spread it into `IconCircle`. */
+export function getSubjectLook(subjectCode) {
+  return subjectLooks[subjectCode] ?? defaultLook;
+}

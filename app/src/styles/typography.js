@@ -1,0 +1,26 @@
+/** Inter has no Chinese glyphs; the platform falls back to its system font for those. */
+export const fontFamilies = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+};
+
+function createTextStyle(fontSize, lineHeight, weight) {
+  return { fontSize, lineHeight, fontFamily: fontFamilies[weight] };
+}
+
+export const typography = {
+  display: createTextStyle(42, 48, 'bold'),
+  title: createTextStyle(26, 32, 'bold'),
+  figure: createTextStyle(22, 28, 'bold'),
+  section: createTextStyle(17, 24, 'bold'),
+  stem: createTextStyle(17, 28, 'regular'),
+  button: createTextStyle(16, 22, 'semibold'),
+  input: createTextStyle(16, 22, 'regular'),
+  row: createTextStyle(15, 21, 'semibold'),
+  body: createTextStyle(14, 20, 'regular'),
+  label: createTextStyle(14, 20, 'semibold'),
+  caption: createTextStyle(12, 17, 'regular'),
+  badge: createTextStyle(12, 17, 'semibold'),
+};
