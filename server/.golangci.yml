@@ -1,0 +1,20 @@
+version: '2'
+run:
+  allow-parallel-runners: true
+linters:
+  default: standard # errcheck, govet, ineffassign, staticcheck, unused
+  enable:
+    - bodyclose
+    - copyloopvar
+    - errorlint
+    - nilerr
+    - revive
+    - rowserrcheck
+    - unconvert
+    - usestdlibvars
+  exclusions:
+    presets:
+      - std-error-handling
+formatters:
+  enable:
+    - gofmt

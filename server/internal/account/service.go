@@ -1,0 +1,70 @@
+package account
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// Options holds the dependencies and settings of a Service.
+type Options struct {
+	DB        *gorm.DB
+	Now       func() time.Time
+	SecretKey string
+}
+
+// Service implements the use cases of accounts.
+type Service struct {
+	options             Options
+	revocationCallbacks []func(context.Context, Revocation)
+}
+
+// NewService returns a Service.
+func NewService(options Options) *Service {
+	return &Service{options: options}
+}
+
+func (s *Service) db(ctx context.Context) *gorm.DB {
+	return s.options.DB.WithContext(ctx)
+}
+
+// GetUser returns the user with userID.
+func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (User, error) {
+	var user User
+	err := s.db(ctx).Take(&user, "id = ?", userID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return User{}, errAccountDeleted
+	}
+	return user, err
+}
+
+// UpdateUser changes the fields that are not nil.
+func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, displayName, language *string) (User, error) {
+	changes := map[string]any{}
+	if displayName != nil {
+		name, err := parseDisplayName(*displayName)
+		if err != nil {
+			return User{}, err
+		}
+		changes["display_name"] = name
+	}
+	if language != nil {
+		changes["language"] = *language
+	}
+	if err := s.db(ctx).Model(&User{}).Where("id = ?", userID).Updates(changes).Error; err != nil {
+		return User{}, err
+	}
+	return s.GetUser(ctx, userID)
+}
+
+// DeleteUser erases the user and every row that the user owns.
+func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
+	if err := s.db(ctx).Delete(&User{}, "id = ?", userID).Error; err != nil {
+		return err
+	}
+	s.notifyRevocation(ctx, Revocation{UserID: userID})
+	return nil
+}

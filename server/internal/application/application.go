@@ -1,0 +1,70 @@
+// Package application wires the features together for cmd/ashore and for package apitest.
+//
+// To add a feature, write its wire function in a file of its own. Then, in this file, add its
+// service to Application, its handler to handlers and its call to New.
+package application
+
+import (
+	"log/slog"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
+
+	"ashore/internal/account"
+	"ashore/internal/config"
+	"ashore/internal/httpserver"
+	"ashore/internal/scheduler"
+)
+
+// Dependencies holds what differs between the server and a test.
+type Dependencies struct {
+	Config config.Config
+	DB     *gorm.DB
+	Logger *slog.Logger
+	Now    func() time.Time
+}
+
+// Application is the wired server.
+type Application struct {
+	Dependencies
+	Router    *gin.Engine
+	Scheduler *scheduler.Scheduler
+
+	Accounts *account.Service
+
+	handlers handlers
+}
+
+// handlers implements api.StrictServerInterface. Each feature's Handler is embedded under an
+// alias, because embedded fields need distinct names.
+type handlers struct {
+	*accountHandler
+}
+
+// New wires the features in dependency order. It starts nothing.
+func New(dependencies Dependencies) (*Application, error) {
+	app := &Application{Dependencies: dependencies, Scheduler: scheduler.New(dependencies.Logger)}
+	app.wireAccount()
+
+	if err := app.wireRouter(); err != nil {
+		return nil, err
+	}
+	return app, nil
+}
+
+func (a *Application) wireRouter() error {
+	pool, err := a.DB.DB()
+	if err != nil {
+		return err
+	}
+	a.Router, err = httpserver.NewRouter(httpserver.Options{
+		Logger:         a.Logger,
+		Now:            a.Now,
+		TrustedProxies: a.Config.TrustedProxies,
+		Handlers:       a.handlers,
+		Authenticate:   a.Accounts.Authenticate,
+		CheckHealth:    pool.PingContext,
+	})
+	return err
+}
