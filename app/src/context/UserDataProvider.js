@@ -1,0 +1,59 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { startSyncSession } from '../storage/syncSession';
+import { openUserData } from '../storage/userData';
+import { UserDataContext } from './UserDataContext';
+
+/**
+ * Opens the signed-in user's offline data and keeps it in sync while mounted. Unmounting keeps the
+ * data; `wipeUserData` in storage/userData.js removes it.
+ *
+ * @param {object} props
+ * @param {{http, keyValueStore, connectivity}} props.services
+ * @param {(error: import('../api/ApiError').ApiError) => void} props.onUnauthorized Receives each
+ *   401; `error.code` is `unauthenticated` or `account_deleted`.
+ * @param {import('react').ReactNode} [props.fallback] Shown while storage is read.
+ */
+export function UserDataProvider({ services, userId, token, onUnauthorized, fallback = null, children }) {
+  const { http, keyValueStore, connectivity } = services;
+  const [opened, setOpened] = useState(null);
+  const reportUnauthorized = useEffectEvent(onUnauthorized);
+
+  useEffect(() => {
+    let isMounted = true;
+    let session;
+    openUserData({
+      keyValueStore,
+      http,
+      userId,
+      token,
+      onUnauthorized: (error) => isMounted && reportUnauthorized(error),
+    }).then(
+      (userData) => {
+        if (!isMounted) return;
+        session = startSyncSession(userData, connectivity);
+        setOpened({ token, value: { ...userData, ...session } });
+      },
+      (error) => isMounted && setOpened({ token, error }),
+    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') session?.refresh();
+    });
+    return () => {
+      isMounted = false;
+      subscription.remove();
+      session?.stop();
+    };
+  }, [keyValueStore, http, connectivity, userId, token]);
+
+  if (opened?.token !== token) return fallback;
+  // Storage could not be read. Continuing with an empty queue would overwrite the stored one.
+  if (opened.error) throw opened.error;
+  return (
+    <UserDataContext.Provider value={opened.value}>
+      <QueryClientProvider client={opened.value.queryClient}>{children}</QueryClientProvider>
+    </UserDataContext.Provider>
+  );
+}

@@ -1,0 +1,60 @@
+export const redoCountForMastery = 2;
+
+/**
+ * @typedef {object} NotebookItem
+ * @property {string} questionId
+ * @property {number} timesWrong
+ * @property {string} lastWrongAt
+ * @property {boolean} mastered
+ * @property {number} correctRedoCount Consecutive correct redos since the last wrong attempt.
+ *
+ * @typedef {object} NotebookEvent
+ * @property {'attempt' | 'deletion' | 'mark'} kind
+ * @property {string} id
+ * @property {string} at
+ * @property {string} questionId
+ * @property {string} [subject] Of an attempt; copied to the item that it creates.
+ * @property {boolean} [correct] Of an attempt.
+ * @property {boolean} [isRedo] Of an attempt.
+ * @property {boolean} [mastered] Of a mark.
+ */
+
+function compareEvents(first, second) {
+  return Date.parse(first.at) - Date.parse(second.at) || (first.id < second.id ? -1 : 1);
+}
+
+function applyAttempt(item, { questionId, subject, correct, isRedo, at }) {
+  if (!correct) {
+    const timesWrong = (item?.timesWrong ?? 0) + 1;
+    const existingItem = item ?? { questionId, subject };
+    return { ...existingItem, timesWrong, lastWrongAt: at, mastered: false, correctRedoCount: 0 };
+  }
+  if (!item || !isRedo) return item;
+  const correctRedoCount = item.correctRedoCount + 1;
+  const mastered = item.mastered || correctRedoCount >= redoCountForMastery;
+  return { ...item, correctRedoCount, mastered };
+}
+
+function applyEvent(item, event) {
+  if (event.kind === 'attempt') return applyAttempt(item, event);
+  if (event.kind === 'deletion' || !item) return undefined;
+  const correctRedoCount = event.mastered ? item.correctRedoCount : 0;
+  return { ...item, mastered: event.mastered, correctRedoCount };
+}
+
+/**
+ * Applies `events` to `items` in `(at, id)` order, as the server does.
+ *
+ * @param {NotebookItem[]} items
+ * @param {NotebookEvent[]} events
+ * @returns {NotebookItem[]}
+ */
+export function applyNotebookEvents(items, events) {
+  const itemsByQuestionId = new Map(items.map((item) => [item.questionId, item]));
+  for (const event of [...events].sort(compareEvents)) {
+    const item = applyEvent(itemsByQuestionId.get(event.questionId), event);
+    if (item) itemsByQuestionId.set(event.questionId, item);
+    else itemsByQuestionId.delete(event.questionId);
+  }
+  return [...itemsByQuestionId.values()];
+}

@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useUserData } from '../context/UserDataContext';
+import { isInSnapshot } from '../storage/requestQueue';
+import { useObservable } from './useObservable';
+
+/**
+ * How queued requests change a query's data before a fetch reflects them. Define it at module
+ * level, so that its identity is stable.
+ *
+ * @typedef {object} Overlay
+ * @property {import('../storage/requestKinds').RequestKind[]} kinds
+ * @property {(data, requests: {kind: string, payload: object}[]) => unknown} apply Pure. Receives
+ *   exactly the requests that `data` does not reflect, oldest first; `kind` is a kind's name.
+ * @property {unknown} [emptyData] What `apply` starts from when no fetch has ever succeeded.
+ */
+
+const noRequests = [];
+const getKindNames = (overlay) => overlay?.kinds.map((kind) => kind.name) ?? [];
+
+async function fetchSnapshot(userData, { queryKey, overlay }, fetchData) {
+  const readData = () => fetchData(userData.client, userData);
+  const result = overlay
+    ? await userData.queue.readSnapshot(readData)
+    : { data: await readData(), acknowledgementIndex: 0 };
+  return { ...result, queryKey, kindNames: getKindNames(overlay), fetchedAtMs: Date.now() };
+}
+
+function applyOverlay(overlay, snapshot, requests, hasFailed) {
+  const kindNames = getKindNames(overlay);
+  const missingRequests = requests.filter(
+    (request) => kindNames.includes(request.kind) && !isInSnapshot(request, snapshot),
+  );
+  if (missingRequests.length === 0) return snapshot?.data;
+  if (snapshot) return overlay.apply(snapshot.data, missingRequests);
+  const canStartEmpty = hasFailed && overlay.emptyData !== undefined;
+  return canStartEmpty ? overlay.apply(overlay.emptyData, missingRequests) : undefined;
+}
+
+/**
+ * Server data that is stored per user, shown at once on launch, and fetched again when stale, on
+ * foreground and on reconnect. `isLoading` and `isError` are true only while there is no data.
+ *
+ * @param {object} options
+ * @param {unknown[]} options.queryKey
+ * @param {(client) => Promise<unknown>} options.fetchData Resolves to JSON; null is valid data.
+ * @param {Overlay} [options.overlay]
+ * @param {boolean} [options.enabled]
+ */
+export function useCachedQuery({ queryKey, fetchData, overlay, enabled = true }) {
+  const userData = useUserData();
+  const { queue, queryClient } = userData;
+  const query = useQuery({
+    queryKey,
+    queryFn: () => fetchSnapshot(userData, { queryKey, overlay }, fetchData),
+    enabled,
+  });
+  const requests = useObservable(queue, (state) => (overlay ? state.requests : noRequests));
+  const snapshot = query.data;
+  // `query.error` clears during each retry, which would alternate the error and the skeleton.
+  const hasFailed = query.errorUpdateCount > 0;
+  const data = useMemo(
+    () => applyOverlay(overlay, snapshot, requests, hasFailed),
+    [overlay, snapshot, requests, hasFailed],
+  );
+
+  /** Calls `sendRequest(client)`, such as a PUT, and caches its result as this query's data. */
+  async function replaceData(sendRequest) {
+    const nextSnapshot = await fetchSnapshot(userData, { queryKey, overlay }, sendRequest);
+    await queryClient.cancelQueries({ queryKey, exact: true });
+    queryClient.setQueryData(queryKey, nextSnapshot);
+    return nextSnapshot.data;
+  }
+
+  return {
+    data,
+    isLoading: enabled && data === undefined && !hasFailed,
+    isError: data === undefined && hasFailed,
+    error: query.error,
+    isFetching: query.isFetching,
+    refetch: query.refetch,
+    replaceData,
+  };
+}

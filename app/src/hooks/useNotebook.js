@@ -1,0 +1,20 @@
+import { fetchNotebook, notebookOverlay } from '../storage/notebookQuery';
+import { useCachedQuery } from './useCachedQuery';
+
+/**
+ * The wrong-answer notebook, unsent changes included. `data` lists NotebookItems with their
+ * `subject` and `retired`; `useBank().getQuestions` reads their questions. The counts are undefined
+ * while there is no data.
+ */
+export function useNotebook() {
+  const query = useCachedQuery({
+    queryKey: ['notebook'],
+    fetchData: fetchNotebook,
+    overlay: notebookOverlay,
+  });
+  return {
+    ...query,
+    toReviewCount: query.data?.filter((item) => !item.mastered).length,
+    masteredCount: query.data?.filter((item) => item.mastered).length,
+  };
+}

@@ -1,0 +1,7 @@
+import { fetchSubjects } from '../api/bankApi';
+import { useCachedQuery } from './useCachedQuery';
+
+/** All subjects: `data` is `{items, presets, defaultExamDate}`. */
+export function useSubjects() {
+  return useCachedQuery({ queryKey: ['subjects'], fetchData: fetchSubjects });
+}

@@ -1,0 +1,134 @@
+import { createMutex } from '../utils/createMutex.js';
+import { createObservable } from '../utils/createObservable.js';
+import { createBankEntry, selectEvictionIds, updateBankIndex } from './bankIndex.js';
+import { readLargeValue, writeLargeValue } from './largeValue.js';
+import { cachePrefix } from './userStore.js';
+
+const summariesKey = `${cachePrefix}bank/summaries`;
+const getIndexKey = (subject, chapterId) => `${cachePrefix}bank/index/${subject}/${chapterId}`;
+const getQuestionKey = (questionId) => `${cachePrefix}bank/question/${questionId}`;
+
+const evictionQuestionCount = 200;
+
+/**
+ * @typedef {object} BankSummary What the device holds of one subject.
+ * @property {string[]} chapterIds Chapters that have an index.
+ * @property {number} questionCount
+ * @property {string} [cursor] Where the next sync resumes; absent to download everything.
+ * @property {string} [syncedAt] When a sync last reached the end.
+ * @property {string[]} [excludedChapterIds] Chapters outside the student's variant.
+ * @property {boolean} [isTrimmed] Questions were evicted, or skipped, because storage was full.
+ */
+const emptySummary = { chapterIds: [], questionCount: 0 };
+
+/**
+ * The offline question bank: one value per question, one index per chapter and one summary of all
+ * subjects. Opening it reads only the summary.
+ */
+export async function openBankStore(store) {
+  const runExclusive = createMutex();
+  const state = createObservable({ summaries: (await store.get(summariesKey)) ?? {} });
+  const loadedIndexes = new Map();
+
+  /** @returns {BankSummary} */
+  const getSummary = (subject) => state.getState().summaries[subject] ?? emptySummary;
+
+  async function saveSummaries(summaries) {
+    await store.set(summariesKey, summaries);
+    state.setState({ summaries });
+  }
+
+  function saveSummary(subject, changes) {
+    const summary = { ...getSummary(subject), ...changes };
+    return saveSummaries({ ...state.getState().summaries, [subject]: summary });
+  }
+
+  async function loadIndex(subject) {
+    if (loadedIndexes.has(subject)) return loadedIndexes.get(subject);
+    const { chapterIds } = getSummary(subject);
+    const chapters = await Promise.all(
+      chapterIds.map((chapterId) => readLargeValue(store, getIndexKey(subject, chapterId))),
+    );
+    if (chapters.includes(undefined)) await saveSummary(subject, { cursor: undefined });
+    const index = new Map(chapterIds.map((id, position) => [id, chapters[position] ?? []]));
+    loadedIndexes.set(subject, index);
+    return index;
+  }
+
+  // The summary holds the cursor and is written last, so an interrupted change is downloaded again.
+  async function writeChanges(subject, { questions = [], removedIds = [], summary }) {
+    if (questions.length === 0 && removedIds.length === 0) return saveSummary(subject, summary);
+    const index = await loadIndex(subject);
+    const nextIndex = updateBankIndex(index, questions.map(createBankEntry), removedIds);
+    await store.removeMany(removedIds.map(getQuestionKey));
+    await store.setMany(questions.map((question) => [getQuestionKey(question.id), question]));
+    for (const [chapterId, entries] of nextIndex) {
+      if (entries === index.get(chapterId)) continue;
+      await writeLargeValue(store, getIndexKey(subject, chapterId), entries);
+    }
+    loadedIndexes.set(subject, nextIndex);
+    const questionCount = [...nextIndex.values()].flat().length;
+    await saveSummary(subject, { ...summary, chapterIds: [...nextIndex.keys()], questionCount });
+  }
+
+  async function listEntries(subject, chapterIds) {
+    const index = await runExclusive(() => loadIndex(subject));
+    return (chapterIds ?? [...index.keys()]).flatMap((chapterId) => index.get(chapterId) ?? []);
+  }
+
+  /** Restarts the download of each loaded subject whose index lists one of `unreadableIds`. */
+  async function resetDamagedSubjects(unreadableIds) {
+    for (const [subject, index] of loadedIndexes) {
+      const isDamaged = [...index.values()].flat().some((entry) => unreadableIds.has(entry.id));
+      if (isDamaged) await saveSummary(subject, { cursor: undefined });
+    }
+  }
+
+  return {
+    getState: state.getState,
+    subscribe: state.subscribe,
+    getSummary,
+
+    /**
+     * Lists a subject's questions, or those directly in `chapterIds`, without reading any body.
+     *
+     * @type {(subject: string, chapterIds?: string[]) => Promise<import('./bankIndex.js').BankEntry[]>}
+     */
+    listEntries,
+
+    /** Reads the bodies of `questionIds`, in that order, with undefined for each one not held. */
+    getQuestions: (questionIds) =>
+      runExclusive(async () => {
+        const values = await store.getMany(questionIds.map(getQuestionKey));
+        const questions = values.map((value) => (value?.id ? value : undefined));
+        const unreadableIds = new Set(questionIds.filter((_, position) => !questions[position]));
+        if (unreadableIds.size > 0) await resetDamagedSubjects(unreadableIds);
+        return questions;
+      }),
+
+    /** Adds or replaces `questions`, removes `removedIds`, then merges `summary`. */
+    applyChanges: (subject, changes) => runExclusive(() => writeChanges(subject, changes)),
+
+    removeSubject: (subject) =>
+      runExclusive(async () => {
+        const removedIds = [...(await loadIndex(subject)).values()].flat().map(({ id }) => id);
+        await writeChanges(subject, { removedIds, summary: { cursor: undefined } });
+        const { [subject]: removedSummary, ...summaries } = state.getState().summaries;
+        await saveSummaries(summaries);
+        loadedIndexes.delete(subject);
+      }),
+
+    /** Frees storage from the largest subject. Resolves to false when the bank is empty. */
+    evict: () =>
+      runExclusive(async () => {
+        const [subject] = Object.keys(state.getState().summaries).sort(
+          (first, second) => getSummary(second).questionCount - getSummary(first).questionCount,
+        );
+        if (!subject) return false;
+        const removedIds = selectEvictionIds(await loadIndex(subject), evictionQuestionCount);
+        if (removedIds.length === 0) return false;
+        await writeChanges(subject, { removedIds, summary: { isTrimmed: true } });
+        return true;
+      }),
+  };
+}

@@ -1,0 +1,36 @@
+import { fetchWrongItems } from '../api/practiceApi.js';
+import { applyNotebookEvents } from '../domain/notebook.js';
+import { attemptRequest, notebookDeletionRequest, notebookMarkRequest } from './requestKinds.js';
+
+const eventKindByRequestKind = {
+  [attemptRequest.name]: 'attempt',
+  [notebookDeletionRequest.name]: 'deletion',
+  [notebookMarkRequest.name]: 'mark',
+};
+
+export const notebookOverlay = {
+  kinds: [attemptRequest, notebookDeletionRequest, notebookMarkRequest],
+  emptyData: [],
+  apply: (items, requests) =>
+    applyNotebookEvents(
+      items,
+      requests.map(({ kind, payload }) => ({ ...payload, kind: eventKindByRequestKind[kind] })),
+    ),
+};
+
+/** Fetches the notebook, stores its questions separately, and returns the items without them. */
+export async function fetchNotebook(client, { notebookQuestions, queue }) {
+  const items = await fetchWrongItems(client);
+  const hasLoggedRequest = (questionId) =>
+    queue.getState().requests.some(({ payload }) => payload.questionId === questionId);
+  await notebookQuestions.replaceAll(
+    items.map((item) => item.question),
+    hasLoggedRequest,
+  );
+  return items.map(({ question, ...item }) => ({
+    ...item,
+    subject: question.subject,
+    version: question.version,
+    retired: question.retired,
+  }));
+}

@@ -1,0 +1,48 @@
+// Node runs this module and its imports in benchmarks: keep the `.js` extensions, and import
+// nothing from React Native.
+import { createAttempts, deleteWrongItem, setWrongItemMastered } from '../api/practiceApi.js';
+
+/**
+ * How the queue delivers one kind of request. Delivery is at least once, so the operation must be
+ * idempotent. A kind's `name` is stored on devices and must never change.
+ *
+ * @typedef {object} RequestKind
+ * @property {string} name
+ * @property {(payload: object) => string} getEntityKey A refused request holds back later requests
+ *   with the same key.
+ * @property {(client, payload: object) => Promise<unknown>} [send] Rejects with an ApiError.
+ * @property {(client, payloads: object[]) => Promise<{id: string, status: string, code?: string}[]>}
+ *   [sendBatch] Replaces `send`. Reports each payload `id` as accepted or refused.
+ * @property {number} [maxBatchSize] Required with `sendBatch`.
+ */
+
+const getQuestionKey = ({ questionId }) => `question/${questionId}`;
+
+/** @type {RequestKind} The payload is an API attempt plus `correct` and `subject`, for overlays. */
+export const attemptRequest = {
+  name: 'attempt',
+  getEntityKey: getQuestionKey,
+  maxBatchSize: 100,
+  sendBatch: (client, payloads) =>
+    createAttempts(
+      client,
+      payloads.map(({ correct, subject, ...attempt }) => attempt),
+    ),
+};
+
+/** @type {RequestKind} */
+export const notebookDeletionRequest = {
+  name: 'notebookDeletion',
+  getEntityKey: getQuestionKey,
+  send: deleteWrongItem,
+};
+
+/** @type {RequestKind} */
+export const notebookMarkRequest = {
+  name: 'notebookMark',
+  getEntityKey: getQuestionKey,
+  send: setWrongItemMastered,
+};
+
+/** Every kind that the queue can deliver. */
+export const requestKinds = [attemptRequest, notebookDeletionRequest, notebookMarkRequest];

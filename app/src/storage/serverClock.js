@@ -1,0 +1,31 @@
+const offsetKey = 'clockOffsetMs';
+
+/** Smaller differences between two readings of the offset are network latency. */
+const jitterMs = 2_000;
+
+/** The device's clock, corrected by the last known offset from the server's. */
+export async function openServerClock(store) {
+  let offsetMs = Number(await store.get(offsetKey)) || 0;
+  let storedOffsetMs = offsetMs;
+  let lastTimestampMs = 0;
+
+  return {
+    /** @returns {Date} */
+    now: () => new Date(Date.now() + offsetMs),
+
+    /** An ISO timestamp for an event. Jitter cannot swap or tie two consecutive events. */
+    createTimestamp() {
+      const nowMs = Date.now() + offsetMs;
+      const isWithinJitter = nowMs <= lastTimestampMs && lastTimestampMs - nowMs < jitterMs;
+      lastTimestampMs = isWithinJitter ? lastTimestampMs + 1 : nowMs;
+      return new Date(lastTimestampMs).toISOString();
+    },
+
+    setServerTime(serverTimeMs) {
+      offsetMs = serverTimeMs - Date.now();
+      if (Math.abs(offsetMs - storedOffsetMs) < jitterMs) return;
+      storedOffsetMs = offsetMs;
+      store.set(offsetKey, offsetMs).catch((error) => console.warn('Clock offset not stored', error));
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { createApiClient } from '../api/client.js';
+import { openBankStore } from './bankStore.js';
+import { createBankSync } from './bankSync.js';
+import { createNotebookQuestionStore } from './notebookQuestionStore.js';
+import { requestKinds } from './requestKinds.js';
+import { isInSnapshot, openRequestQueue } from './requestQueue.js';
+import { openServerClock } from './serverClock.js';
+import { openSnapshotStore } from './snapshotStore.js';
+import { createUserStore, discardIncompatibleCache, withEviction } from './userStore.js';
+
+// A snapshot that no screen has fetched for this long stops keeping accepted requests in the log.
+const snapshotRetentionMs = 30 * 24 * 60 * 60 * 1000;
+
+function pruneRequestLog(queue, snapshots) {
+  const lastFetchMs = Math.max(...snapshots.map((snapshot) => snapshot.fetchedAtMs));
+  const recentSnapshots = snapshots.filter(
+    (snapshot) => lastFetchMs - snapshot.fetchedAtMs < snapshotRetentionMs,
+  );
+  return queue.pruneAcknowledged((request) =>
+    recentSnapshots.some(
+      (snapshot) => snapshot.kindNames.includes(request.kind) && !isInSnapshot(request, snapshot),
+    ),
+  );
+}
+
+/** The user store that was last opened on each keyValueStore. */
+const openStores = new WeakMap();
+
+// Work in flight from the previous session must not write after a wipe or beside a new session.
+async function replaceOpenStore(keyValueStore, userId) {
+  const previousStore = openStores.get(keyValueStore);
+  const store = createUserStore(keyValueStore, userId);
+  openStores.set(keyValueStore, store);
+  await previousStore?.close();
+  return store;
+}
+
+/** Removes everything that the device keeps for `userId`, unsent requests included. */
+export async function wipeUserData(keyValueStore, userId) {
+  const store = await replaceOpenStore(keyValueStore, userId);
+  await store.removeMany(await store.listKeys(''));
+}
+
+/** Opens everything that the device keeps for one signed-in user. Sends no request. */
+export async function openUserData({ keyValueStore, http, userId, token, onUnauthorized }) {
+  const baseStore = await replaceOpenStore(keyValueStore, userId);
+  await discardIncompatibleCache(baseStore);
+  const bank = await openBankStore(baseStore);
+  const store = withEviction(baseStore, bank.evict);
+
+  const clock = await openServerClock(store);
+  const client = createApiClient({
+    ...http,
+    token,
+    onUnauthorized,
+    onServerTime: clock.setServerTime,
+  });
+  const snapshots = await openSnapshotStore(store);
+  const queue = await openRequestQueue({
+    store,
+    client,
+    kinds: requestKinds,
+    lastAcknowledgementIndex: Math.max(
+      0,
+      ...snapshots.initialSnapshots.map((snapshot) => snapshot.acknowledgementIndex),
+    ),
+  });
+  await pruneRequestLog(queue, snapshots.initialSnapshots);
+
+  const notebookQuestions = createNotebookQuestionStore(store);
+  const bankSync = createBankSync({ bank, client, clock });
+
+  /** Reads questions from the bank, or else from the notebook, and omits those in neither. */
+  async function getQuestions(questionIds) {
+    const bankQuestions = await bank.getQuestions(questionIds);
+    const missingIds = questionIds.filter((_, index) => !bankQuestions[index]);
+    const copies = await notebookQuestions.getQuestions(missingIds);
+    return bankQuestions.map((question) => question ?? copies.shift()).filter(Boolean);
+  }
+
+  return { store, clock, client, queue, snapshots, bank, bankSync, notebookQuestions, getQuestions };
+}

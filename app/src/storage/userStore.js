@@ -1,0 +1,102 @@
+import { createMutex } from '../utils/createMutex.js';
+
+/** Keys with this prefix hold data that the server can send again. */
+export const cachePrefix = 'cache/';
+
+/** Increment when the shape of a cached value changes. Only cached values are discarded. */
+const cacheFormatVersion = 1;
+const formatVersionKey = 'cacheFormatVersion';
+
+function parseValue(text) {
+  try {
+    return JSON.parse(text) ?? undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * JSON values in one user's namespace. A missing or corrupt value reads as undefined. Writes are
+ * applied in call order.
+ *
+ * @param keyValueStore Has the interface of AsyncStorage.
+ * @param {string} userId
+ */
+export function createUserStore(keyValueStore, userId) {
+  const namespace = `user/${userId}/`;
+  const runExclusive = createMutex();
+  let isClosed = false;
+
+  async function runWrite(write) {
+    if (isClosed) throw new Error(`The store of user ${userId} is closed`);
+    await runExclusive(write);
+  }
+
+  async function getMany(keys) {
+    if (keys.length === 0) return [];
+    const pairs = await keyValueStore.multiGet(keys.map((key) => namespace + key));
+    const textByKey = new Map(pairs);
+    return keys.map((key) => parseValue(textByKey.get(namespace + key)));
+  }
+
+  /** @param {[string, unknown][]} entries */
+  function setMany(entries) {
+    const pairs = entries.map(([key, value]) => [namespace + key, JSON.stringify(value)]);
+    return runWrite(async () => {
+      if (pairs.length > 0) await keyValueStore.multiSet(pairs);
+    });
+  }
+
+  function removeMany(keys) {
+    return runWrite(async () => {
+      if (keys.length > 0) await keyValueStore.multiRemove(keys.map((key) => namespace + key));
+    });
+  }
+
+  /** Scans every key on the device, so it is kept off the launch path. */
+  async function listKeys(prefix) {
+    const allKeys = await keyValueStore.getAllKeys();
+    return allKeys
+      .filter((key) => key.startsWith(namespace + prefix))
+      .map((key) => key.slice(namespace.length));
+  }
+
+  return {
+    getMany,
+    setMany,
+    removeMany,
+    listKeys,
+    get: async (key) => (await getMany([key]))[0],
+    set: (key, value) => setMany([[key, value]]),
+    remove: (key) => removeMany([key]),
+    /** Rejects later writes, and resolves when earlier ones have settled. */
+    close() {
+      isClosed = true;
+      return runExclusive(() => {});
+    },
+  };
+}
+
+/** Discards the cached values that a different version of the app wrote. */
+export async function discardIncompatibleCache(store) {
+  if ((await store.get(formatVersionKey)) === cacheFormatVersion) return;
+  await store.removeMany(await store.listKeys(cachePrefix));
+  await store.set(formatVersionKey, cacheFormatVersion);
+}
+
+/**
+ * Returns a view of `store` whose failed writes are retried after `evict()`, until that resolves
+ * to false. The platforms share no error code for full storage, so any write failure counts.
+ */
+export function withEviction(store, evict) {
+  async function setMany(entries) {
+    for (;;) {
+      try {
+        return await store.setMany(entries);
+      } catch (error) {
+        if (!(await evict())) throw error;
+      }
+    }
+  }
+  return { ...store, setMany, set: (key, value) => setMany([[key, value]]) };
+}
