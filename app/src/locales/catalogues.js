@@ -2,4 +2,5 @@
 export const catalogues = {
   common: { en: require('./en/common.json'), zh: require('./zh/common.json') },
   errors: { en: require('./en/errors.json'), zh: require('./zh/errors.json') },
+  question: { en: require('./en/question.json'), zh: require('./zh/question.json') },
 };

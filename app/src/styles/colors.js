@@ -23,6 +23,8 @@ const sharedColors = {
   onToast: '#FFFFFF',
   toastAction: '#9CC7FF',
   switchThumb: '#FFFFFF',
+  // Figures are drawn for white paper, often with a transparent background.
+  figureBackground: '#FFFFFF',
   transparent: 'transparent',
 };
 

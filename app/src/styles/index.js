@@ -1,4 +1,4 @@
 export { radii, sizes, spacing, transitionDurationMs } from './metrics';
 export { getSubjectLook } from './subjects';
 export { createThemedStyles, useTheme } from './theme';
-export { fontFamilies, typography } from './typography';
+export { fontFamilies, maxFontScale, typography } from './typography';

@@ -1,3 +1,8 @@
+import { Platform } from 'react-native';
+
+/** The limit on the user's text size setting. */
+export const maxFontScale = 2;
+
 /** Inter has no Chinese glyphs; the platform falls back to its system font for those. */
 export const fontFamilies = {
   regular: 'Inter_400Regular',
@@ -23,4 +28,5 @@ export const typography = {
   label: createTextStyle(14, 20, 'semibold'),
   caption: createTextStyle(12, 17, 'regular'),
   badge: createTextStyle(12, 17, 'semibold'),
+  code: { fontSize: 13, lineHeight: 20, fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
 };

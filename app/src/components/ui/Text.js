@@ -1,7 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { fontFamilies, typography, useTheme } from '../../styles';
-
-const maxFontScale = 2;
+import { fontFamilies, maxFontScale, typography, useTheme } from '../../styles';
 
 /**
  * `variant` is a key of `typography`, `color` a colour token and `weight` a key of `fontFamilies`.

@@ -1,0 +1,47 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles';
+import { Text } from '../ui';
+import { ClozeBlank } from './ClozeBlank';
+import { Formula } from './Formula';
+import { estimateWidth } from './inlineMetrics';
+
+const noBreakSpace = '\u00a0';
+
+/** Inline nodes that stay on one line. Wider than `maxWidth`, they scroll on a line of their own. */
+export function UnbreakableRun({ inlines, format, maxWidth }) {
+  function renderInline(inline, index) {
+    if (inline.type === 'formula') return <Formula key={index} node={inline} format={format} />;
+    if (inline.type === 'cloze') return <ClozeBlank key={index} number={inline.number} />;
+    // The platforms disagree on whether a trailing ordinary space has any width.
+    return (
+      <Text key={index} color={format.color} style={[format.textStyle, styles.text]}>
+        {(inline.text ?? inline.alt).replaceAll(' ', noBreakSpace)}
+      </Text>
+    );
+  }
+
+  const hasFormula = inlines.some((inline) => inline.type === 'formula');
+  if (hasFormula && estimateWidth(inlines, format) > maxWidth) {
+    return (
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        testID="wide-formula"
+        style={styles.scroller}
+        contentContainerStyle={[styles.run, styles.scrolledRun]}
+      >
+        {inlines.map(renderInline)}
+      </ScrollView>
+    );
+  }
+  if (inlines.length === 1) return renderInline(inlines[0]);
+  return <View style={styles.run}>{inlines.map(renderInline)}</View>;
+}
+
+const styles = StyleSheet.create({
+  text: { maxWidth: '100%' },
+  run: { flexDirection: 'row', alignItems: 'baseline' },
+  scroller: { width: '100%' },
+  scrolledRun: { paddingBottom: spacing.xs, paddingHorizontal: 2 },
+});
