@@ -3,4 +3,7 @@ export const catalogues = {
   common: { en: require('./en/common.json'), zh: require('./zh/common.json') },
   errors: { en: require('./en/errors.json'), zh: require('./zh/errors.json') },
   question: { en: require('./en/question.json'), zh: require('./zh/question.json') },
+  home: { en: require('./en/home.json'), zh: require('./zh/home.json') },
+  plan: { en: require('./en/plan.json'), zh: require('./zh/plan.json') },
+  profile: { en: require('./en/profile.json'), zh: require('./zh/profile.json') },
 };

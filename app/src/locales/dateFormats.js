@@ -8,6 +8,7 @@ const patterns = {
   time: { en: 'H:mm', zh: 'H:mm' },
   weekday: { en: 'EEEE', zh: 'EEEE' },
   shortWeekday: { en: 'EEE', zh: 'EEE' },
+  dayOfMonth: { en: 'd', zh: 'd' },
   dayMonth: { en: 'd MMMM', zh: 'M月d日' },
   shortDayMonth: { en: 'd MMM', zh: 'M月d日' },
   weekdayDate: { en: 'EEEE d MMMM', zh: 'M月d日 EEEE' },

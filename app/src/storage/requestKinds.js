@@ -1,5 +1,6 @@
 // Node runs this module and its imports in benchmarks: keep the `.js` extensions, and import
 // nothing from React Native.
+import { setPlanTaskDone } from '../api/planApi.js';
 import { createAttempts, deleteWrongItem, setWrongItemMastered } from '../api/practiceApi.js';
 
 /**
@@ -44,5 +45,17 @@ export const notebookMarkRequest = {
   send: setWrongItemMastered,
 };
 
+/** @type {RequestKind} */
+export const planTickRequest = {
+  name: 'planTick',
+  getEntityKey: ({ taskId }) => `planTask/${taskId}`,
+  send: setPlanTaskDone,
+};
+
 /** Every kind that the queue can deliver. */
-export const requestKinds = [attemptRequest, notebookDeletionRequest, notebookMarkRequest];
+export const requestKinds = [
+  attemptRequest,
+  notebookDeletionRequest,
+  notebookMarkRequest,
+  planTickRequest,
+];
