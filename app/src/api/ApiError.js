@@ -1,6 +1,6 @@
 /**
- * A failed request. `code` is the server's error code, or `network_error`, `timeout` or
- * `server_error` when no error body arrived. `status` is undefined without a response.
+ * A failed request. `code` is the server's error code, or `network`, `timeout` or
+ * `unknown` when no error body arrived. `status` is undefined without a response.
  */
 export class ApiError extends Error {
   constructor({ code, message, status, fields }) {

@@ -6,11 +6,11 @@ export const requestTimeoutMs = 10_000;
 
 function convertToApiError({ response, code, message }) {
   if (!response) {
-    return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'network_error', message });
+    return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'network', message });
   }
   return new ApiError({
     status: response.status,
-    code: response.data?.code ?? 'server_error',
+    code: response.data?.code ?? 'unknown',
     message: response.data?.message ?? message,
     fields: response.data?.fields,
   });
@@ -46,7 +46,7 @@ export function createApiClient({ baseUrl, adapter, token, onUnauthorized, onSer
       reportServerTime(response);
       // A captive portal answers 200 with its own page, which must not acknowledge a request.
       if (typeof response.data === 'string' && response.data !== '') {
-        throw new ApiError({ code: 'network_error', message: 'Response body is not JSON' });
+        throw new ApiError({ code: 'network', message: 'Response body is not JSON' });
       }
       return response;
     },

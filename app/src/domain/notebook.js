@@ -9,7 +9,7 @@ export const redoCountForMastery = 2;
  * @property {number} correctRedoCount Consecutive correct redos since the last wrong attempt.
  *
  * @typedef {object} NotebookEvent
- * @property {'attempt' | 'deletion' | 'mark'} kind
+ * @property {'attempt' | 'delete' | 'mark'} kind
  * @property {string} id
  * @property {string} at
  * @property {string} questionId
@@ -30,14 +30,14 @@ function applyAttempt(item, { questionId, subject, correct, isRedo, at }) {
     return { ...existingItem, timesWrong, lastWrongAt: at, mastered: false, correctRedoCount: 0 };
   }
   if (!item || !isRedo) return item;
-  const correctRedoCount = item.correctRedoCount + 1;
+  const correctRedoCount = Math.min(item.correctRedoCount + 1, redoCountForMastery);
   const mastered = item.mastered || correctRedoCount >= redoCountForMastery;
   return { ...item, correctRedoCount, mastered };
 }
 
 function applyEvent(item, event) {
   if (event.kind === 'attempt') return applyAttempt(item, event);
-  if (event.kind === 'deletion' || !item) return undefined;
+  if (event.kind === 'delete' || !item) return undefined;
   const correctRedoCount = event.mastered ? item.correctRedoCount : 0;
   return { ...item, mastered: event.mastered, correctRedoCount };
 }

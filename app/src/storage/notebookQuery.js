@@ -4,7 +4,7 @@ import { attemptRequest, notebookDeletionRequest, notebookMarkRequest } from './
 
 const eventKindByRequestKind = {
   [attemptRequest.name]: 'attempt',
-  [notebookDeletionRequest.name]: 'deletion',
+  [notebookDeletionRequest.name]: 'delete',
   [notebookMarkRequest.name]: 'mark',
 };
 
