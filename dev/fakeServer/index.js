@@ -47,7 +47,11 @@ function withTimeout(promise, config) {
  * @param {object} [initialState] Replaces fields of the features' default state.
  */
 export function createFakeServer(initialState = {}) {
-  const state = Object.assign({}, ...features.map((feature) => feature.createState()), initialState);
+  const state = Object.assign(
+    {},
+    ...features.map((feature) => feature.createState()),
+    initialState,
+  );
   const handlers = Object.assign({}, ...features.map((feature) => feature.handlers));
   const publicRoutes = features.flatMap((feature) => feature.publicRoutes ?? []);
   const overrides = new Map();

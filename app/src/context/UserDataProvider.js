@@ -16,7 +16,14 @@ import { UserDataContext } from './UserDataContext';
  *   401; `error.code` is `unauthenticated` or `account_deleted`.
  * @param {import('react').ReactNode} [props.fallback] Shown while storage is read.
  */
-export function UserDataProvider({ services, userId, token, onUnauthorized, fallback = null, children }) {
+export function UserDataProvider({
+  services,
+  userId,
+  token,
+  onUnauthorized,
+  fallback = null,
+  children,
+}) {
   const { http, keyValueStore, connectivity } = services;
   const [opened, setOpened] = useState(null);
   const reportUnauthorized = useEffectEvent(onUnauthorized);

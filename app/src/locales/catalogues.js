@@ -6,4 +6,5 @@ export const catalogues = {
   home: { en: require('./en/home.json'), zh: require('./zh/home.json') },
   plan: { en: require('./en/plan.json'), zh: require('./zh/plan.json') },
   profile: { en: require('./en/profile.json'), zh: require('./zh/profile.json') },
+  sync: { en: require('./en/sync.json'), zh: require('./zh/sync.json') },
 };

@@ -44,8 +44,12 @@ export function createNotebookQuestionStore(store) {
       runExclusive(async () => {
         const revisions = await readRevisions();
         const currentIds = new Set(questions.map((question) => question.id));
-        const removedIds = Object.keys(revisions).filter((id) => !currentIds.has(id) && !isNeeded(id));
-        const changed = questions.filter((question) => revisions[question.id] !== getRevision(question));
+        const removedIds = Object.keys(revisions).filter(
+          (id) => !currentIds.has(id) && !isNeeded(id),
+        );
+        const changed = questions.filter(
+          (question) => revisions[question.id] !== getRevision(question),
+        );
         if (removedIds.length === 0 && changed.length === 0) return;
         await store.removeMany(removedIds.map(getQuestionKey));
         await store.setMany(changed.map((question) => [getQuestionKey(question.id), question]));

@@ -11,7 +11,9 @@ export const isUnsent = (request) => request.acknowledgementIndex === undefined;
  * @param {{acknowledgementIndex: number} | undefined} snapshot
  */
 export function isInSnapshot(request, snapshot) {
-  return !isUnsent(request) && request.acknowledgementIndex <= (snapshot?.acknowledgementIndex ?? 0);
+  return (
+    !isUnsent(request) && request.acknowledgementIndex <= (snapshot?.acknowledgementIndex ?? 0)
+  );
 }
 
 /**
@@ -35,7 +37,10 @@ export async function openRequestQueue({ store, client, kinds, lastAcknowledgeme
   const deferredSequences = new Set();
   let acknowledgementIndex = log
     .getRequests()
-    .reduce((max, request) => Math.max(max, request.acknowledgementIndex ?? 0), lastAcknowledgementIndex);
+    .reduce(
+      (max, request) => Math.max(max, request.acknowledgementIndex ?? 0),
+      lastAcknowledgementIndex,
+    );
   let isClosed = false;
 
   function selectNextBatch() {

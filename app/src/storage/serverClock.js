@@ -25,7 +25,9 @@ export async function openServerClock(store) {
       offsetMs = serverTimeMs - Date.now();
       if (Math.abs(offsetMs - storedOffsetMs) < jitterMs) return;
       storedOffsetMs = offsetMs;
-      store.set(offsetKey, offsetMs).catch((error) => console.warn('Clock offset not stored', error));
+      store
+        .set(offsetKey, offsetMs)
+        .catch((error) => console.warn('Clock offset not stored', error));
     },
   };
 }

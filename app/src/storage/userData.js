@@ -78,5 +78,15 @@ export async function openUserData({ keyValueStore, http, userId, token, onUnaut
     return bankQuestions.map((question) => question ?? copies.shift()).filter(Boolean);
   }
 
-  return { store, clock, client, queue, snapshots, bank, bankSync, notebookQuestions, getQuestions };
+  return {
+    store,
+    clock,
+    client,
+    queue,
+    snapshots,
+    bank,
+    bankSync,
+    notebookQuestions,
+    getQuestions,
+  };
 }
