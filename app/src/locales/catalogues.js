@@ -7,4 +7,5 @@ export const catalogues = {
   plan: { en: require('./en/plan.json'), zh: require('./zh/plan.json') },
   profile: { en: require('./en/profile.json'), zh: require('./zh/profile.json') },
   sync: { en: require('./en/sync.json'), zh: require('./zh/sync.json') },
+  signIn: { en: require('./en/signIn.json'), zh: require('./zh/signIn.json') },
 };

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { createSession } from '../api/accountApi';
+import { createApiClient } from '../api/client';
+import { buildPageUrl } from '../api/hostedPages';
+import { hideToast, showErrorToast } from '../components/ui';
+import { useAuth } from '../context/AuthContext';
+import { usePreferences } from '../context/PreferencesContext';
+import { useServices } from '../context/ServicesContext';
+
+/** Signs in through the hosted page. Every failure shows a toast with Retry. */
+export function useSignIn() {
+  const { authBrowser, http } = useServices();
+  const { language } = usePreferences();
+  const { startSession } = useAuth();
+  const [isSigningIn, setIsSigningIn] = useState(false);
+
+  function authorize() {
+    return authBrowser.authorize((parameters) =>
+      buildPageUrl(http.baseUrl, '/auth/sign-in', { ...parameters, language }),
+    );
+  }
+
+  /** `unusedGrant` is a code that the server has not judged yet; it saves retyping the password. */
+  async function runSignIn(unusedGrant) {
+    hideToast();
+    setIsSigningIn(true);
+    let grant = unusedGrant;
+    try {
+      grant ??= await authorize();
+      if (grant) {
+        await startSession(await createSession(createApiClient(http), grant));
+      }
+    } catch (error) {
+      const isUnjudged = error.isTransient && error.status !== 401;
+      showErrorToast(error, () => runSignIn(isUnjudged ? grant : undefined));
+    } finally {
+      setIsSigningIn(false);
+    }
+  }
+
+  return { signIn: () => runSignIn(), isSigningIn };
+}

@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/ui';
+import { fontFamilies, useTheme } from '../styles';
+import { tabRoutes } from './routes';
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+const tabBarHeight = 56;
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.textMuted,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: { fontFamily: fontFamilies.semibold, fontSize: 11, lineHeight: 15 },
+    tabBarStyle: { height: tabBarHeight + insets.bottom },
+  };
+  return (
+    <Navigator screenOptions={screenOptions}>
+      {tabRoutes.map(({ name, component, icon, selectedIcon }) => (
+        <Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarAccessibilityLabel: t(`tabs.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? selectedIcon : icon}
+                color={focused ? 'primary' : 'textMuted'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Navigator>
+  );
+}

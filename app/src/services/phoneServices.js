@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { makeRedirectUri } from 'expo-auth-session';
+import { createAuthBrowser } from './authBrowser';
+import { createConnectivity } from './connectivity';
+import { DateTimePicker } from './DateTimePicker';
+import { haptics } from './haptics';
+import { tokenStore } from './tokenStore';
+
+/** @returns {import('../context/ServicesContext').Services} */
+export function createPhoneServices() {
+  const baseUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!baseUrl) {
+    throw new Error('EXPO_PUBLIC_API_URL must be set to the server origin when bundling the app');
+  }
+  return {
+    http: { baseUrl },
+    tokenStore,
+    keyValueStore: AsyncStorage,
+    authBrowser: createAuthBrowser(makeRedirectUri({ scheme: 'ashore', path: 'auth' })),
+    connectivity: createConnectivity(baseUrl),
+    haptics,
+    DateTimePicker,
+  };
+}

@@ -1,0 +1,3 @@
+const { expo } = require('../app/app.json');
+
+module.exports = { ...expo, web: { output: 'single' } };

@@ -1,0 +1,26 @@
+import { createAuthBrowser } from '@ashore/app/src/services/authBrowser';
+import { createConnectivity } from '@ashore/app/src/services/connectivity';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { indexedDbStore } from './indexedDbStore';
+import { createTokenStore } from './tokenStore';
+
+const silentHaptics = { notifySuccess() {}, notifyError() {}, notifySelection() {} };
+
+/** The services of the browser preview. */
+export function createBrowserServices() {
+  // Sign-in redirects its popup to this app, which hands the URL back to the opener.
+  maybeCompleteAuthSession();
+
+  const { origin } = window.location;
+  const baseUrl = process.env.EXPO_PUBLIC_API_URL ?? origin;
+  return {
+    http: { baseUrl },
+    tokenStore: createTokenStore(indexedDbStore),
+    keyValueStore: indexedDbStore,
+    authBrowser: createAuthBrowser(`${origin}/`),
+    connectivity: createConnectivity(baseUrl),
+    haptics: silentHaptics,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}
