@@ -6,18 +6,18 @@
   options:
     - en: It halves
       zh: 减少一半
-    - en: It stays the same
-      zh: 保持不变
     - en: It doubles
       zh: 增加一倍
+    - en: It stays the same
+      zh: 保持不变
     - en: It quadruples
       zh: 增至四倍
-  answer: C
+  answer: B
   explanation:
     en: Unit value depends on socially necessary labour time, which is unchanged, and output doubles.
     zh: 单位商品的价值量由社会必要劳动时间决定，保持不变；产量翻倍，价值总量随之翻倍。
   points: 1
-  examYear: 2026
+  examYear: 2025
 
 - chapter: 政治经济学
   type: single
@@ -38,20 +38,20 @@
     en: A shop delivers a refrigerator today and the buyer settles the debt three months later. At settlement, money serves as
     zh: 商店今天交付冰箱，顾客三个月后付清欠款。付款时货币执行的职能是
   options:
-    - en: a means of payment
-      zh: 支付手段
     - en: a measure of value
       zh: 价值尺度
+    - en: a means of payment
+      zh: 支付手段
     - en: a means of circulation
       zh: 流通手段
     - en: a store of value
       zh: 贮藏手段
-  answer: A
+  answer: B
   explanation:
     en: Money that settles a debt is a means of payment. As a means of circulation it changes hands together with the goods.
     zh: 货币用于清偿债务时执行支付手段职能；流通手段的特点是一手交钱、一手交货。
   points: 1
-  examYear: 2026
+  examYear: 2023
 
 - chapter: 政治经济学
   type: single
@@ -59,15 +59,15 @@
     en: In Marx's analysis, money can become capital only when
     zh: 按照马克思的分析，货币转化为资本的前提是
   options:
-    - en: labour power becomes a commodity
-      zh: 劳动力成为商品
     - en: paper money replaces coin
       zh: 纸币取代铸币
     - en: goods sell above their value
       zh: 商品高于价值出售
+    - en: labour power becomes a commodity
+      zh: 劳动力成为商品
     - en: machines replace hand tools
       zh: 机器取代手工工具
-  answer: A
+  answer: C
   explanation:
     en: Only the use of labour power creates more value than it costs. Unequal exchange merely redistributes value.
     zh: 只有劳动力的使用能创造出大于自身价值的价值，不等价交换只能改变价值的分配。
@@ -81,18 +81,18 @@
   options:
     - en: absolute surplus value
       zh: 绝对剩余价值
-    - en: relative surplus value
-      zh: 相对剩余价值
     - en: extra surplus value
       zh: 超额剩余价值
     - en: monopoly profit
       zh: 垄断利润
-  answer: B
+    - en: relative surplus value
+      zh: 相对剩余价值
+  answer: D
   explanation:
     en: Necessary labour time shortens and surplus labour time grows. Extra surplus value goes only to firms that innovate first.
     zh: 必要劳动时间缩短，剩余劳动时间相应延长。超额剩余价值只由率先改进技术的个别企业获得。
   points: 1
-  examYear: 2025
+  examYear: 2026
 
 - chapter: 政治经济学
   type: multi
@@ -113,7 +113,7 @@
     en: Flour and fuel transfer their whole value in one production period. Ovens are fixed capital and wages are variable capital.
     zh: 面粉和燃料的价值在一次生产过程中全部转移。烤炉属于固定资本，工资属于可变资本。
   points: 2
-  examYear: 2025
+  examYear: 2026
 
 - chapter: 政治经济学
   type: multi
@@ -216,4 +216,45 @@
     en: Their ideas are the direct source of scientific socialism. Ricardo was a classical political economist.
     zh: 圣西门、傅立叶、欧文的学说是科学社会主义的直接思想来源；李嘉图是古典政治经济学家。
   points: 2
-  examYear: 2019
+  examYear: 2024
+
+- chapter: 政治经济学
+  type: single
+  stem:
+    en: In Marx's theory, the root cause of capitalist economic crises is the contradiction between
+    zh: 按照马克思主义的观点，资本主义经济危机爆发的根本原因是
+  options:
+    - en: socialised production and private ownership of the means of production
+      zh: 生产社会化与生产资料资本主义私人占有之间的矛盾
+    - en: use value and value
+      zh: 使用价值与价值之间的矛盾
+    - en: industrial and banking capital
+      zh: 产业资本与银行资本之间的矛盾
+    - en: money supply and money demand
+      zh: 货币供给与货币需求之间的矛盾
+  answer: A
+  explanation:
+    en: This is the basic contradiction of capitalism, and it shows itself as relative overproduction.
+    zh: 这是资本主义的基本矛盾，它导致生产相对过剩的危机。
+  points: 1
+
+- chapter: 政治经济学
+  type: multi
+  stem:
+    en: Which functional forms does industrial capital take in its circuit?
+    zh: 产业资本在循环过程中依次采取的职能形式有
+  options:
+    - en: Money capital
+      zh: 货币资本
+    - en: Productive capital
+      zh: 生产资本
+    - en: Commodity capital
+      zh: 商品资本
+    - en: Loan capital
+      zh: 借贷资本
+  answer: ABC
+  explanation:
+    en: They correspond to purchase, production and sale. Loan capital is a separate kind of capital.
+    zh: 三者分别对应购买、生产、售卖三个阶段；借贷资本是独立的资本形式。
+  points: 2
+  examYear: 2024
