@@ -23,7 +23,7 @@
     en: The average CPI is 0.5 + 0.9 + 0.4 = 1.8, so the time is $1.8\times 10^9/(2\times 10^9)=0.9$ s.
     zh: 平均 CPI 为 0.5 + 0.9 + 0.4 = 1.8，执行时间为 $1.8\times 10^9/(2\times 10^9)=0.9$ s。
   points: 2
-  examYear: 2023
+  examYear: 2025
 
 - chapter: 数据的表示和运算
   type: single
@@ -62,7 +62,7 @@
     en: $10.5=1.0101_2\times 2^3$. The sign is 1, the exponent field is 130, and the fraction starts 0101.
     zh: $10.5=1.0101_2\times 2^3$，符号位为 1，阶码为 130，尾数以 0101 开头。
   points: 2
-  examYear: 2021
+  examYear: 2025
 
 - chapter: 数据的表示和运算
   type: fill
@@ -86,20 +86,20 @@
     en: There are 512 sets, so the index takes 9 bits and the offset 5, leaving 32 − 14 = 18.
     zh: 共 512 组，组号占 9 位，块内地址占 5 位，标记占 32 − 14 = 18 位。
   points: 2
-  examYear: 2024
+  examYear: 2026
 
 - chapter: 存储系统
   type: single
   stem:
     en: How many 16K × 4-bit chips make up a byte-addressed memory from 20000H to 3FFFFH?
     zh: 按字节编址，用 16K × 4 位的芯片构成地址范围为 20000H 至 3FFFFH 的存储区，需要的芯片数是
-  options: ['4', '8', '16', '32']
-  answer: C
+  options: ['2', '4', '8', '16']
+  answer: D
   explanation:
     en: 'The range is 128 KB: 8 groups of 16K addresses, with 2 chips in each for 8 bits.'
     zh: 该存储区为 128 KB，字扩展需 8 组，每组位扩展需 2 片。
   points: 2
-  examYear: 2026
+  examYear: 2025
 
 - chapter: 存储系统
   type: written
@@ -135,7 +135,7 @@
     en: 'C stores arrays row by row, so loop order decides spatial locality. Marks: 2, 4 and 4.'
     zh: C 语言的数组按行优先存放，循环次序决定空间局部性。评分：三问分别为 2 分、4 分、4 分。
   points: 10
-  examYear: 2026
+  examYear: 2023
 
 - chapter: 指令系统
   type: single
@@ -148,15 +148,15 @@
     en: 'The 4-bit opcode leaves 3 unused patterns, and each extends by 6 bits: 3 × 64 = 192.'
     zh: 4 位操作码还剩 3 种编码，每种可再扩展 6 位：3 × 64 = 192。
   points: 2
-  examYear: 2025
+  examYear: 2024
 
 - chapter: 指令系统
   type: single
   stem:
     en: A 2-byte relative branch is at byte address 3010H, and its 8-bit two's complement byte displacement is E8H. The PC advances during the fetch. What is the target?
     zh: 某相对转移指令长 2 B，位于字节地址 3010H，其 8 位补码偏移量为 E8H（单位为字节）。取指后 PC 已自增，则转移目标地址是
-  options: [2FF8H, 30F8H, 30FAH, 2FFAH]
-  answer: D
+  options: [2FFAH, 2FF8H, 30F8H, 30FAH]
+  answer: A
   explanation:
     en: The PC is 3012H and E8H is −18H, so the target is 2FFAH.
     zh: 取指后 PC 为 3012H，E8H 的真值为 −18H，目标地址为 2FFAH。
@@ -167,8 +167,8 @@
   stem:
     en: The five stages of a pipeline take 80, 60, 100, 90 and 50 ps, and each pipeline register adds 20 ps. With no stalls, how long do 96 instructions take?
     zh: 某五段流水线各段耗时为 80、60、100、90、50 ps，流水段寄存器的延时为 20 ps。若无阻塞，执行 96 条指令需要
-  options: [10 ns, 11.52 ns, 12 ns, 36.48 ns]
-  answer: C
+  options: [9.6 ns, 10 ns, 11.52 ns, 12 ns]
+  answer: D
   explanation:
     en: The clock period is 100 + 20 = 120 ps, and the program takes 5 + 95 = 100 cycles.
     zh: 时钟周期为 100 + 20 = 120 ps，共需 5 + 95 = 100 个周期。
@@ -201,7 +201,7 @@
     en: The loaded value exists only after the memory stage, one cycle too late for I3. Forwarding resolves the other dependences.
     zh: load 的数据在访存段结束后才得到，I3 须阻塞一个周期；其余数据相关都可通过转发解决。
   points: 2
-  examYear: 2025
+  examYear: 2019
 
 - chapter: 总线和输入输出
   type: single
@@ -226,4 +226,24 @@
     en: 500,000 interrupts a second take $10^8$ of the $10^9$ cycles available.
     zh: 每秒中断 50 万次，耗费 $10^8$ 个周期，而每秒共有 $10^9$ 个周期。
   points: 2
-  examYear: 2024
+  examYear: 2026
+
+- chapter: 总线和输入输出
+  type: single
+  stem:
+    en: Which statement about DMA is correct?
+    zh: 下列关于 DMA 方式的叙述中，正确的是
+  options:
+    - en: Every word passes through a processor register
+      zh: 每个字都要经过 CPU 的寄存器
+    - en: The controller raises an interrupt when a block is complete
+      zh: 一个数据块传送结束后，DMA 控制器发出中断请求
+    - en: A request is granted only between instructions
+      zh: DMA 请求只能在一条指令执行结束后得到响应
+    - en: The processor's registers are saved for each word
+      zh: 每传送一个字都要保护 CPU 现场
+  answer: B
+  explanation:
+    en: The controller moves data directly and can take the bus after any bus cycle. The processor only sets up the transfer and handles its completion.
+    zh: 数据由 DMA 控制器直接传送，每个总线周期结束后即可响应请求；CPU 只负责预处理和后处理。
+  points: 2

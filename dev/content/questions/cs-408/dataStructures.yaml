@@ -19,8 +19,8 @@
           for (int j = 0; j < i; j++)
               count++;
       ```
-  options: [$O(\log n)$, $O(n)$, $O(n\log n)$, $O(n^2)$]
-  answer: B
+  options: [$O(n)$, $O(\log n)$, $O(n\log n)$, $O(n^2)$]
+  answer: A
   explanation:
     en: The inner statement runs $1+2+4+\dots<2n$ times in total.
     zh: 内层语句的总执行次数为 $1+2+4+\dots<2n$。
@@ -179,8 +179,8 @@
       对下图从顶点 a 出发执行 Dijkstra 算法，依次确定最短路径的顶点是
 
       ![各边权值：ab 4，ac 2，bc 1，bd 5，cd 8，ce 10，de 2，df 6，ef 3](weighted-graph.png)
-  options: ['b, c, d, e, f', 'c, b, e, d, f', 'c, b, d, e, f', 'c, b, d, f, e']
-  answer: C
+  options: ['b, c, d, e, f', 'c, b, d, e, f', 'c, b, e, d, f', 'c, b, d, f, e']
+  answer: B
   explanation:
     en: The shortest distances are c 2, b 3, d 8, e 10 and f 13, and vertices are finalised in that order.
     zh: 最短距离依次为 c 2、b 3、d 8、e 10、f 13，算法按距离递增的次序确定各顶点。
@@ -265,16 +265,29 @@
     en: Which sort is stable and takes $O(n\log n)$ time in the worst case?
     zh: 下列排序算法中，稳定且最坏时间复杂度为 $O(n\log n)$ 的是
   options:
-    - en: Merge sort
-      zh: 归并排序
     - en: Heapsort
       zh: 堆排序
     - en: Quicksort
       zh: 快速排序
+    - en: Merge sort
+      zh: 归并排序
     - en: Insertion sort
       zh: 直接插入排序
-  answer: A
+  answer: C
   explanation:
     en: Heapsort and quicksort are unstable, and insertion sort is quadratic in the worst case.
     zh: 堆排序和快速排序不稳定，直接插入排序的最坏时间复杂度为平方级。
   points: 2
+
+- chapter: 排序
+  type: single
+  stem:
+    en: An external sort has 100 initial runs. What is the smallest merge order that finishes in 3 passes?
+    zh: 外部排序生成了 100 个初始归并段。若要求 3 趟归并完成排序，归并路数至少为
+  options: ['5', '6', '7', '10']
+  answer: A
+  explanation:
+    en: Three passes of a $k$-way merge combine $k^3$ runs, and $4^3<100\le 5^3$.
+    zh: 3 趟 $k$ 路归并最多可合并 $k^3$ 个归并段，而 $4^3<100\le 5^3$。
+  points: 2
+  examYear: 2020

@@ -149,3 +149,16 @@
     en: Each of the 4 objects needs one round trip to connect and one for the request and response.
     zh: 共 4 个对象，每个对象建立连接需 1 个 RTT，请求与响应需 1 个 RTT。
   points: 2
+
+- chapter: 数据链路层
+  type: single
+  stem:
+    en: A CSMA/CD network runs at 100 Mb/s over 800 m, and signals travel at 200 m/μs. What is the minimum frame length?
+    zh: 某 CSMA/CD 网络的速率为 100 Mb/s，最远两站相距 800 m，信号传播速度为 200 m/μs，则最小帧长为
+  options: [50 B, 100 B, 400 B, 800 B]
+  answer: B
+  explanation:
+    en: Sending must last the whole round trip of 8 μs, which is 800 bits, or 100 bytes.
+    zh: 发送时间不得小于往返传播时延 8 μs，对应 800 位，即 100 B。
+  points: 2
+  examYear: 2025

@@ -4,20 +4,20 @@
     en: Which instruction can run in user mode?
     zh: 下列指令中，可以在用户态执行的是
   options:
-    - en: A trap instruction
-      zh: 陷入指令
     - en: Disabling interrupts
       zh: 关中断指令
+    - en: A trap instruction
+      zh: 陷入指令
     - en: Loading the page table base register
       zh: 设置页表基址寄存器的指令
     - en: Halting the processor
       zh: 停机指令
-  answer: A
+  answer: B
   explanation:
     en: A user program executes a trap to request a system call. The others are privileged.
     zh: 用户程序通过陷入指令发起系统调用，其余都是特权指令。
   points: 2
-  examYear: 2020
+  examYear: 2021
 
 - chapter: 进程管理
   type: single
@@ -58,7 +58,7 @@
     en: At worst each holds one fewer than it needs, 12 in all. One more unit lets a process finish.
     zh: 最坏情况下每个进程都差 1 个，共占用 12 个；再多 1 个即可使某个进程完成。
   points: 2
-  examYear: 2023
+  examYear: 2021
 
 - chapter: 进程管理
   type: single
@@ -141,7 +141,7 @@
     en: FIFO hits only on the 4th and 6th references. LRU hits on the 4th, 7th and 9th.
     zh: FIFO 仅第 4、6 次访问命中；LRU 第 4、7、9 次访问命中。
   points: 4
-  examYear: 2024
+  examYear: 2026
 
 - chapter: 内存管理
   type: single
@@ -161,8 +161,8 @@
   stem:
     en: Pages are 4 KB, and pages 0, 1 and 2 are in frames 7, 3 and 9. What is the physical address of logical address 1A5CH?
     zh: 页大小为 4 KB，0、1、2 号页分别位于 7、3、9 号页框。逻辑地址 1A5CH 对应的物理地址是
-  options: [7A5CH, 9A5CH, 4A5CH, 3A5CH]
-  answer: D
+  options: [3A5CH, 7A5CH, 9A5CH, 4A5CH]
+  answer: A
   explanation:
     en: The low 12 bits, A5CH, are the offset. Page 1 maps to frame 3.
     zh: 低 12 位 A5CH 是页内偏移，页号 1 对应 3 号页框。
@@ -186,15 +186,15 @@
     en: File F has link count 1. A hard link H and a symbolic link S to F are created, and then F is deleted. Which names can still read the data?
     zh: 文件 F 的链接计数为 1。为 F 建立硬链接 H 和符号链接 S 后删除 F，此时仍能读取文件内容的是
   options:
-    - en: Only H
-      zh: 仅 H
     - en: Only S
       zh: 仅 S
     - en: Both H and S
       zh: H 和 S
     - en: Neither
       zh: 两者都不能
-  answer: A
+    - en: Only H
+      zh: 仅 H
+  answer: D
   explanation:
     en: H points to the inode, whose count falls from 2 to 1. S stores the path of F, which no longer exists.
     zh: H 直接指向索引结点，链接计数由 2 减为 1；S 保存的是 F 的路径，该路径已不存在。
@@ -205,13 +205,13 @@
   stem:
     en: The disk head is at track 60, with requests for 20, 52, 66, 90 and 130. How many tracks does it cross under shortest-seek-time-first?
     zh: 磁头位于 60 号磁道，请求队列为 20、52、66、90、130。采用最短寻道时间优先算法，磁头共移动多少个磁道？
-  options: ['150', '162', '180', '208']
-  answer: B
+  options: ['162', '168', '180', '208']
+  answer: A
   explanation:
     en: The order is 66, 52, 20, 90, 130, so the distance is 6 + 14 + 32 + 70 + 40 = 162.
     zh: 访问顺序为 66、52、20、90、130，移动距离为 6 + 14 + 32 + 70 + 40 = 162。
   points: 2
-  examYear: 2026
+  examYear: 2024
 
 - chapter: 输入输出管理
   type: single
@@ -224,3 +224,24 @@
     en: Processing overlaps the next read, so each block takes 80 + 20 μs. The last one needs 50 μs more.
     zh: 处理与下一块的读入并行，每块耗时 80 + 20 μs，最后一块再加 50 μs 的处理时间。
   points: 2
+
+- chapter: 进程管理
+  type: single
+  stem:
+    en: Which does each thread of a process have for itself?
+    zh: 同一进程中的各个线程各自独有的是
+  options:
+    - en: An address space
+      zh: 地址空间
+    - en: Global variables
+      zh: 全局变量
+    - en: An open-file table
+      zh: 打开文件表
+    - en: A stack
+      zh: 栈
+  answer: D
+  explanation:
+    en: A thread has its own stack and registers, and shares the other resources of its process.
+    zh: 线程拥有自己的栈和寄存器上下文，其余资源由同一进程的线程共享。
+  points: 2
+  examYear: 2021

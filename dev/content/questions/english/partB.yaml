@@ -20,7 +20,6 @@
     - Follow your supervisor's lead
     - Keep a written record
   points: 2
-  examYear: 2023
   questions:
     - type: single
       stem:

@@ -8,16 +8,16 @@
       zh: 认识的目的
     - en: independent of theory
       zh: 脱离理论的活动
-    - en: a purely mental activity
-      zh: 纯粹的精神活动
     - en: the criterion of truth
       zh: 检验认识真理性的唯一标准
-  answer: D
+    - en: a purely mental activity
+      zh: 纯粹的精神活动
+  answer: C
   explanation:
     en: The example is about testing an idea. Only practice can compare an idea with reality.
     zh: 材料强调的是对认识的检验。只有实践能把主观认识同客观实际联系起来加以对照。
   points: 1
-  examYear: 2021
+  examYear: 2022
 
 - chapter: 马克思主义哲学
   type: single
@@ -27,13 +27,13 @@
   options:
     - en: Development is the negation of the negation
       zh: 事物的发展是否定之否定
-    - en: Content determines form
-      zh: 内容决定形式
     - en: Quantitative change leads to qualitative change
       zh: 量变积累到一定程度引起质变
+    - en: Content determines form
+      zh: 内容决定形式
     - en: Consciousness reacts on matter
       zh: 意识对物质具有反作用
-  answer: C
+  answer: B
   explanation:
     en: Small changes accumulate until they pass the limit within which a thing keeps its quality.
     zh: 微小的量变不断积累，一旦突破度的界限就会引起质变。
@@ -45,20 +45,20 @@
     en: In Lenin's definition, the sole property of matter is
     zh: 按照列宁的物质定义，物质的唯一特性是
   options:
+    - en: objective reality
+      zh: 客观实在性
     - en: motion
       zh: 运动
     - en: extension in space
       zh: 广延性
-    - en: objective reality
-      zh: 客观实在性
     - en: divisibility
       zh: 可分性
-  answer: C
+  answer: A
   explanation:
     en: Matter exists independently of consciousness. Motion is its fundamental attribute and mode of existence.
     zh: 物质是不依赖于意识的客观实在；运动是物质的根本属性和存在方式。
   points: 1
-  examYear: 2021
+  examYear: 2024
 
 - chapter: 马克思主义哲学
   type: single
@@ -68,13 +68,13 @@
   options:
     - en: the universality of contradiction
       zh: 矛盾的普遍性
-    - en: the particularity of contradiction
-      zh: 矛盾的特殊性
     - en: the absoluteness of motion
       zh: 运动的绝对性
     - en: the unity of the world
       zh: 世界的统一性
-  answer: B
+    - en: the particularity of contradiction
+      zh: 矛盾的特殊性
+  answer: D
   explanation:
     en: Each thing has its own contradictions, so concrete problems need concrete analysis.
     zh: 不同事物的矛盾各有特点，要求具体问题具体分析。
@@ -86,15 +86,15 @@
     en: Newtonian mechanics is accurate at low speeds but fails near the speed of light. This shows that
     zh: 牛顿力学在低速条件下十分精确，接近光速时却不再适用。这表明
   options:
-    - en: every truth has conditions and limits
-      zh: 任何真理都有其适用的条件和范围
     - en: truth has no objective content
       zh: 真理不具有客观内容
     - en: a new truth overturns all earlier truths
       zh: 新的真理会推翻以往的一切真理
+    - en: every truth has conditions and limits
+      zh: 任何真理都有其适用的条件和范围
     - en: whatever is useful is true
       zh: 有用的就是真理
-  answer: A
+  answer: C
   explanation:
     en: Truth is relative in scope, yet remains objectively correct within that scope.
     zh: 真理具有相对性，但在其适用范围内仍是对客观事物的正确反映。
@@ -106,20 +106,20 @@
     en: The basic question of the conception of history is the relation between
     zh: 社会历史观的基本问题是
   options:
-    - en: productive forces and relations of production
-      zh: 生产力与生产关系的关系
     - en: social being and social consciousness
       zh: 社会存在与社会意识的关系
+    - en: productive forces and relations of production
+      zh: 生产力与生产关系的关系
     - en: economic base and superstructure
       zh: 经济基础与上层建筑的关系
     - en: the individual and the masses
       zh: 个人与群众的关系
-  answer: B
+  answer: A
   explanation:
     en: The answer to it separates historical materialism from historical idealism.
     zh: 对社会存在与社会意识关系的不同回答，是划分唯物史观和唯心史观的依据。
   points: 1
-  examYear: 2025
+  examYear: 2021
 
 - chapter: 马克思主义哲学
   type: single
@@ -127,15 +127,15 @@
     en: '"The flower exists only when I look at it; apart from my mind there is nothing." This view is'
     zh: “我看花时花才存在，离开我的心便没有任何事物。”这种观点属于
   options:
-    - en: subjective idealism
-      zh: 主观唯心主义
     - en: objective idealism
       zh: 客观唯心主义
     - en: naive materialism
       zh: 朴素唯物主义
     - en: dualism
       zh: 二元论
-  answer: A
+    - en: subjective idealism
+      zh: 主观唯心主义
+  answer: D
   explanation:
     en: It makes the individual mind the origin of things. Objective idealism appeals to a spirit outside the individual.
     zh: 它把个人的意识当作世界的本原；客观唯心主义则把某种客观精神当作本原。
@@ -160,7 +160,7 @@
     en: Laws are objective. People can change the conditions under which they act, but cannot create or abolish them.
     zh: 规律是客观的，人可以改变规律起作用的条件，但不能创造或消灭规律。
   points: 2
-  examYear: 2024
+  examYear: 2026
 
 - chapter: 马克思主义哲学
   type: multi
@@ -221,7 +221,7 @@
     en: 'Its independence is only relative: in the end social being determines social consciousness.'
     zh: 这种独立性是相对的，归根到底是社会存在决定社会意识。
   points: 2
-  examYear: 2023
+  examYear: 2021
 
 - chapter: 马克思主义哲学
   type: multi
@@ -262,7 +262,7 @@
     en: Their activity is always conditioned by the economy, politics and culture of their time.
     zh: 人民群众创造历史的活动总要受到一定经济、政治和文化条件的制约。
   points: 2
-  examYear: 2022
+  examYear: 2026
 
 - chapter: 马克思主义哲学
   type: written
@@ -280,3 +280,23 @@
     en: 'Each part is worth 5 marks: 3 for the principle and 2 for applying it to the material.'
     zh: 每问 5 分，其中阐述原理 3 分，结合材料分析 2 分。
   points: 10
+
+- chapter: 马克思主义哲学
+  type: single
+  stem:
+    en: Computers can imitate parts of human reasoning, yet they have no social life or purposes of their own. In Marxist philosophy, artificial intelligence is
+    zh: 计算机能够模拟人的部分思维活动，却没有自己的社会生活和目的。在马克思主义哲学看来，人工智能是
+  options:
+    - en: a new subject of social practice
+      zh: 社会实践的新主体
+    - en: an extension of human intelligence in material form
+      zh: 人的智能的物化和延伸
+    - en: proof that consciousness needs no matter
+      zh: 意识可以脱离物质的证明
+    - en: a complete replacement for human consciousness
+      zh: 人类意识的完全替代物
+  answer: B
+  explanation:
+    en: It is a tool produced by human practice, and lacks the social nature of consciousness.
+    zh: 人工智能是人类实践创造的工具，不具备人类意识的社会性。
+  points: 1
