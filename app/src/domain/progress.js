@@ -1,4 +1,4 @@
-import { getLocalTime, shiftDate } from './calendarDate';
+import { getDateInZone, shiftDate } from './calendarDate';
 
 /** A ratio from 0 to 1, or null when nothing was answered. */
 export function getAccuracy(correctCount, answeredCount) {
@@ -16,7 +16,7 @@ export function countStreakDays(studyDates, today) {
 
 /** Adds `attempts`, which `progress` does not count yet, to its totals and study dates. */
 export function applyAttemptsToProgress(progress, attempts, timeZone) {
-  const dates = attempts.map(({ at }) => getLocalTime(Date.parse(at), timeZone).date);
+  const dates = attempts.map(({ at }) => getDateInZone(new Date(at), timeZone));
   return {
     ...progress,
     attemptCount: progress.attemptCount + attempts.length,

@@ -1,19 +1,18 @@
 import { useMemo } from 'react';
 
 import { fetchProgress } from '../api/practiceApi';
-import { getLocalTime } from '../domain/calendarDate';
 import { applyAttemptsToProgress, countStreakDays, getAccuracy } from '../domain/progress';
 import { attemptRequest } from '../storage/requestKinds';
 import { useCachedQuery } from './useCachedQuery';
-import { useClock } from './useClock';
 import { useProfile } from './useProfile';
+import { useToday } from './useToday';
 
 /**
  * The student's totals, unsent attempts included: `data` is `{attemptCount, correctCount,
  * studyDates, accuracy, streakDayCount}`. `accuracy` is 0 to 1, or null before the first attempt.
  */
 export function useProgress() {
-  const clock = useClock();
+  const today = useToday();
   const timeZone = useProfile().data?.timeZone;
   const overlay = useMemo(
     () => ({
@@ -37,7 +36,6 @@ export function useProgress() {
   if (!query.data) return query;
 
   const { attemptCount, correctCount, studyDates } = query.data;
-  const today = getLocalTime(clock.now().getTime(), timeZone).date;
   const accuracy = getAccuracy(correctCount, attemptCount);
   const streakDayCount = countStreakDays(studyDates, today);
   return { ...query, data: { ...query.data, accuracy, streakDayCount } };
