@@ -1,13 +1,12 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { stringify } from 'csv-stringify/sync';
 import { parse } from 'yaml';
+import contentDirectory from './contentDirectory.js';
 
 export const demoSubjects = ['politics', 'english', 'maths', 'cs-408'];
 
-const contentDirectory = path.dirname(fileURLToPath(import.meta.url));
 const figureDirectory = path.join(contentDirectory, 'figures');
 const figureReferencePattern = /(?<=!\[[^\]]*\]\()[\w-]+\.png(?=\))/g;
 
