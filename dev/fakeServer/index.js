@@ -4,16 +4,18 @@ import { accountRoutes } from './accountRoutes';
 import { bankRoutes } from './bankRoutes';
 import { fixedToken } from './fixtures';
 import { HttpError } from './HttpError';
+import { planRoutes } from './planRoutes';
 import { practiceRoutes } from './practiceRoutes';
 
 export * from './fixtures';
+export { buildProfile } from './planRoutes';
 export { HttpError };
 
 /**
  * One entry per routes file: `{createState, handlers, publicRoutes?}`. `handlers` maps a route such
  * as `GET /things/:id` to `({state, params, query, body}) => responseBody`, which may be async.
  */
-const features = [accountRoutes, bankRoutes, practiceRoutes];
+const features = [accountRoutes, bankRoutes, practiceRoutes, planRoutes];
 
 const cloneJson = (value) => (value === undefined ? '' : JSON.parse(JSON.stringify(value)));
 
