@@ -14,6 +14,7 @@ import (
 	"ashore/internal/account"
 	"ashore/internal/config"
 	"ashore/internal/httpserver"
+	"ashore/internal/plan"
 	"ashore/internal/scheduler"
 )
 
@@ -32,6 +33,7 @@ type Application struct {
 	Scheduler *scheduler.Scheduler
 
 	Accounts *account.Service
+	Plans    *plan.Service
 
 	handlers handlers
 }
@@ -40,12 +42,14 @@ type Application struct {
 // alias, because embedded fields need distinct names.
 type handlers struct {
 	*accountHandler
+	*planHandler
 }
 
 // New wires the features in dependency order. It starts nothing.
 func New(dependencies Dependencies) (*Application, error) {
 	app := &Application{Dependencies: dependencies, Scheduler: scheduler.New(dependencies.Logger)}
 	app.wireAccount()
+	app.wirePlan()
 
 	if err := app.wireRouter(); err != nil {
 		return nil, err
