@@ -22,6 +22,49 @@ security:
   - bearerAuth: []
 paths:
   /auth/session:
+    post:
+      operationId: createAuthSession
+      summary: Exchange the one-time code from the hosted sign-in page for a token.
+      description: >
+        `GET /auth/sign-in?redirectUri&codeChallenge&state[&language]` redirects
+        to
+
+        `redirectUri?code&state`. The code works once, for five minutes.
+        `codeChallenge` is the
+
+        unpadded base64url SHA-256 of `codeVerifier` (PKCE S256). A refusal is
+        `invalid_code`.
+      x-roles:
+        - public
+      x-max-body-bytes: 4096
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+                - codeVerifier
+              properties:
+                code:
+                  type: string
+                  minLength: 1
+                  maxLength: 128
+                codeVerifier:
+                  type: string
+                  minLength: 43
+                  maxLength: 128
+      responses:
+        "200":
+          description: The bearer token and its user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuthSession"
+        default:
+          $ref: "#/components/responses/Error"
     delete:
       operationId: deleteAuthSession
       summary: Sign out, which revokes the token of this request.
@@ -300,6 +343,17 @@ components:
         createdAt:
           type: string
           format: date-time
+    AuthSession:
+      type: object
+      required:
+        - token
+        - user
+      properties:
+        token:
+          type: string
+          maxLength: 1024
+        user:
+          $ref: "#/components/schemas/User"
     Profile:
       type: object
       required:

@@ -1,5 +1,32 @@
 paths:
   /auth/session:
+    post:
+      operationId: createAuthSession
+      summary: Exchange the one-time code from the hosted sign-in page for a token.
+      description: |
+        `GET /auth/sign-in?redirectUri&codeChallenge&state[&language]` redirects to
+        `redirectUri?code&state`. The code works once, for five minutes. `codeChallenge` is the
+        unpadded base64url SHA-256 of `codeVerifier` (PKCE S256). A refusal is `invalid_code`.
+      x-roles: [public]
+      x-max-body-bytes: 4096
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [code, codeVerifier]
+              properties:
+                code: { type: string, minLength: 1, maxLength: 128 }
+                codeVerifier: { type: string, minLength: 43, maxLength: 128 }
+      responses:
+        '200':
+          description: The bearer token and its user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuthSession' }
+        default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteAuthSession
       summary: Sign out, which revokes the token of this request.
@@ -66,3 +93,9 @@ components:
         role: { $ref: '#/components/schemas/Role' }
         language: { $ref: '#/components/schemas/Language' }
         createdAt: { type: string, format: date-time }
+    AuthSession:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string, maxLength: 1024 }
+        user: { $ref: '#/components/schemas/User' }

@@ -32,8 +32,8 @@ func newCreateUserCommand() *cobra.Command {
 }
 
 func runCreateUser(command *cobra.Command, input account.NewUser) (err error) {
-	if input.Password, err = readFirstLine(command.InOrStdin()); err != nil {
-		return fmt.Errorf("read the password from stdin: %w", err)
+	if input.Password, err = readPassword(command.InOrStdin()); err != nil {
+		return err
 	}
 	return withDatabase(command.Context(), func(db *gorm.DB) error {
 		user, err := account.CreateUser(command.Context(), db, input, time.Now())
@@ -45,8 +45,11 @@ func runCreateUser(command *cobra.Command, input account.NewUser) (err error) {
 	})
 }
 
-func readFirstLine(reader io.Reader) (string, error) {
-	scanner := bufio.NewScanner(reader)
-	scanner.Scan()
-	return scanner.Text(), scanner.Err()
+// readPassword returns the first line of stdin without its line ending.
+func readPassword(stdin io.Reader) (string, error) {
+	scanner := bufio.NewScanner(stdin)
+	if !scanner.Scan() {
+		return "", errors.Join(errors.New("expected the password on stdin"), scanner.Err())
+	}
+	return scanner.Text(), nil
 }

@@ -36,6 +36,7 @@ func newRootCommand() *cobra.Command {
 		newMigrateCommand(),
 		newServeCommand(),
 		newCreateUserCommand(),
+		newSetPasswordCommand(),
 		newImportQuestionsCommand(),
 	)
 	return root

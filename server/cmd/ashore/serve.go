@@ -11,10 +11,12 @@ import (
 	"github.com/spf13/cobra"
 	"golang.org/x/sync/errgroup"
 
+	"ashore/internal/account"
 	"ashore/internal/application"
 	"ashore/internal/config"
 	"ashore/internal/database"
 	"ashore/internal/httpserver"
+	"ashore/internal/mail"
 )
 
 func newServeCommand() *cobra.Command {
@@ -32,6 +34,10 @@ func runServe(command *cobra.Command, _ []string) error {
 	if err != nil {
 		return err
 	}
+	mailSender, err := newMailSender(settings)
+	if err != nil {
+		return err
+	}
 	if err := os.MkdirAll(settings.MediaDir, 0o750); err != nil {
 		return fmt.Errorf("create MEDIA_DIR: %w", err)
 	}
@@ -44,11 +50,26 @@ func runServe(command *cobra.Command, _ []string) error {
 	if err := database.CheckMigrated(ctx, db); err != nil {
 		return err
 	}
-	app, err := application.New(application.Dependencies{Config: settings, DB: db, Logger: logger, Now: time.Now})
+	app, err := application.New(application.Dependencies{
+		Config:       settings,
+		DB:           db,
+		Logger:       logger,
+		Now:          time.Now,
+		MailSender:   mailSender,
+		PasswordCost: account.DefaultPasswordCost,
+	})
 	if err != nil {
 		return err
 	}
 	return runApplication(ctx, app)
+}
+
+// newMailSender returns nil when mail is not configured.
+func newMailSender(settings config.Config) (mail.Sender, error) {
+	if settings.SMTPURL == "" {
+		return nil, nil
+	}
+	return mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom)
 }
 
 func runApplication(ctx context.Context, app *application.Application) error {
@@ -56,7 +77,7 @@ func runApplication(ctx context.Context, app *application.Application) error {
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
 	}
-	app.Logger.Info("listening", "address", listener.Addr().String())
+	app.Logger.Info("listening", "address", listener.Addr().String(), "mailEnabled", app.Outbox.IsEnabled())
 	defer app.Logger.Info("stopped")
 
 	group, ctx := errgroup.WithContext(ctx)

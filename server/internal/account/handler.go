@@ -17,6 +17,15 @@ func NewHandler(service *Service) *Handler {
 	return &Handler{service: service}
 }
 
+// CreateAuthSession handles POST /auth/session.
+func (h *Handler) CreateAuthSession(ctx context.Context, request api.CreateAuthSessionRequestObject) (api.CreateAuthSessionResponseObject, error) {
+	token, user, err := h.service.ExchangeCode(ctx, request.Body.Code, request.Body.CodeVerifier)
+	if err != nil {
+		return nil, err
+	}
+	return api.CreateAuthSession200JSONResponse{Token: token, User: toAPIUser(user)}, nil
+}
+
 // DeleteAuthSession handles DELETE /auth/session.
 func (h *Handler) DeleteAuthSession(ctx context.Context, _ api.DeleteAuthSessionRequestObject) (api.DeleteAuthSessionResponseObject, error) {
 	if err := h.service.SignOut(ctx, auth.CurrentUser(ctx)); err != nil {

@@ -7,13 +7,21 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ashore/internal/mail"
 )
+
+// CleanupJob names the job that calls DeleteExpiredRows.
+const CleanupJob = "delete-expired-auth-rows"
 
 // Options holds the dependencies and settings of a Service.
 type Options struct {
-	DB        *gorm.DB
-	Now       func() time.Time
-	SecretKey string
+	DB           *gorm.DB
+	Now          func() time.Time
+	Outbox       *mail.Outbox
+	PublicURL    string
+	SecretKey    string
+	PasswordCost int
 }
 
 // Service implements the use cases of accounts.
@@ -66,5 +74,15 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 		return err
 	}
 	s.notifyRevocation(ctx, Revocation{UserID: userID})
+	return nil
+}
+
+// DeleteExpiredRows deletes the sessions, codes, links and counters that can no longer be used.
+func (s *Service) DeleteExpiredRows(ctx context.Context) error {
+	for _, model := range []any{&authSession{}, &authCode{}, &passwordReset{}, &registration{}, &authThrottle{}} {
+		if err := s.db(ctx).Delete(model, "expires_at <= ?", s.options.Now()).Error; err != nil {
+			return err
+		}
+	}
 	return nil
 }

@@ -1,4 +1,4 @@
-// Package account holds users, their tokens and the hosted sign-in pages.
+// Package account holds users, their credentials and their tokens.
 package account
 
 import (
@@ -21,7 +21,7 @@ const (
 	LanguageChinese = "zh"
 )
 
-var errEmailTaken = apperror.Conflict("email_taken", "an account with this email already exists")
+var errEmailTaken = apperror.InvalidField("email_taken", "email", "belongs to an existing account")
 
 // User is a row of users. Deleting it cascades to everything that the user owns.
 type User struct {
@@ -52,11 +52,21 @@ func CreateUser(ctx context.Context, db *gorm.DB, input NewUser, now time.Time) 
 		return User{}, err
 	}
 	user.EmailConfirmed = true
-	err = db.WithContext(ctx).Create(&user).Error
+	return user, insertUser(db.WithContext(ctx), user)
+}
+
+func insertUser(tx *gorm.DB, user User) error {
+	err := tx.Create(&user).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return User{}, errEmailTaken
+		return errEmailTaken
 	}
-	return user, err
+	return err
+}
+
+// findUserByEmail takes an address from parseEmail.
+func findUserByEmail(tx *gorm.DB, email string) (user User, isFound bool, err error) {
+	result := tx.Limit(1).Find(&user, "email = ?", email)
+	return user, result.RowsAffected > 0, result.Error
 }
 
 // buildUser validates input and reports every invalid field.
@@ -67,7 +77,7 @@ func buildUser(input NewUser, passwordCost int, now time.Time) (User, error) {
 	if !slices.Contains(auth.Roles, input.Role) {
 		errs = append(errs, fmt.Errorf("role must be one of %v, got %q", auth.Roles, input.Role))
 	}
-	if !isLanguage(input.Language) {
+	if !IsLanguage(input.Language) {
 		errs = append(errs, fmt.Errorf("language must be en or zh, got %q", input.Language))
 	}
 	if err := errors.Join(errs...); err != nil {
@@ -89,6 +99,7 @@ func buildUser(input NewUser, passwordCost int, now time.Time) (User, error) {
 	}, nil
 }
 
-func isLanguage(value string) bool {
+// IsLanguage reports whether pages and mail exist in the language value.
+func IsLanguage(value string) bool {
 	return value == LanguageEnglish || value == LanguageChinese
 }

@@ -16,6 +16,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"ashore/internal/account"
 	"ashore/internal/application"
@@ -32,7 +33,8 @@ type Server struct {
 	*application.Application
 	Clock *Clock
 
-	t testing.TB
+	t            testing.TB
+	mailRecorder *MailRecorder
 }
 
 // Option changes the dependencies of a Server before it is wired.
@@ -53,13 +55,21 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
 
-	dependencies := application.Dependencies{Config: settings, DB: db, Logger: logger, Now: clock.Now}
+	mailRecorder := &MailRecorder{}
+	dependencies := application.Dependencies{
+		Config:       settings,
+		DB:           db,
+		Logger:       logger,
+		Now:          clock.Now,
+		MailSender:   mailRecorder,
+		PasswordCost: bcrypt.MinCost,
+	}
 	for _, option := range options {
 		option(&dependencies)
 	}
 	app, err := application.New(dependencies)
 	require.NoError(t, err)
-	return &Server{Application: app, Clock: clock, t: t}
+	return &Server{Application: app, Clock: clock, t: t, mailRecorder: mailRecorder}
 }
 
 // CreateUser stores a confirmed user without a password and returns a signed-in client.

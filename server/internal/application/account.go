@@ -1,10 +1,22 @@
 package application
 
-import "ashore/internal/account"
+import (
+	"time"
+
+	"ashore/internal/account"
+)
 
 type accountHandler = account.Handler
 
 func (a *Application) wireAccount() {
-	a.Accounts = account.NewService(account.Options{DB: a.DB, Now: a.Now, SecretKey: a.Config.SecretKey})
+	a.Accounts = account.NewService(account.Options{
+		DB:           a.DB,
+		Now:          a.Now,
+		Outbox:       a.Outbox,
+		PublicURL:    a.Config.PublicURL,
+		SecretKey:    a.Config.SecretKey,
+		PasswordCost: a.PasswordCost,
+	})
 	a.handlers.accountHandler = account.NewHandler(a.Accounts)
+	a.Scheduler.AddJob(account.CleanupJob, 15*time.Minute, a.Accounts.DeleteExpiredRows)
 }

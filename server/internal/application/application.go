@@ -12,8 +12,10 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/account"
+	"ashore/internal/account/pages"
 	"ashore/internal/config"
 	"ashore/internal/httpserver"
+	"ashore/internal/mail"
 	"ashore/internal/plan"
 	"ashore/internal/scheduler"
 )
@@ -24,6 +26,10 @@ type Dependencies struct {
 	DB     *gorm.DB
 	Logger *slog.Logger
 	Now    func() time.Time
+	// MailSender is nil when mail is not configured.
+	MailSender mail.Sender
+	// PasswordCost is the bcrypt cost.
+	PasswordCost int
 }
 
 // Application is the wired server.
@@ -31,6 +37,7 @@ type Application struct {
 	Dependencies
 	Router    *gin.Engine
 	Scheduler *scheduler.Scheduler
+	Outbox    *mail.Outbox
 
 	Accounts *account.Service
 	Plans    *plan.Service
@@ -48,6 +55,7 @@ type handlers struct {
 // New wires the features in dependency order. It starts nothing.
 func New(dependencies Dependencies) (*Application, error) {
 	app := &Application{Dependencies: dependencies, Scheduler: scheduler.New(dependencies.Logger)}
+	app.wireMail()
 	app.wireAccount()
 	app.wirePlan()
 
@@ -70,5 +78,8 @@ func (a *Application) wireRouter() error {
 		Authenticate:   a.Accounts.Authenticate,
 		CheckHealth:    pool.PingContext,
 	})
-	return err
+	if err != nil {
+		return err
+	}
+	return pages.Register(a.Router, a.Accounts, a.Config.PublicURL, a.Config.AuthRedirectURIs)
 }

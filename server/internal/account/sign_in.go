@@ -1,0 +1,95 @@
+package account
+
+import (
+	"context"
+	"crypto/rand"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ashore/internal/apperror"
+)
+
+const authCodeLifetime = 5 * time.Minute
+
+var (
+	errInvalidCredentials = apperror.Unauthenticated("invalid_credentials", "the email or password is incorrect")
+	errPasswordMissing    = apperror.InvalidField("password_missing", "password", "is required")
+	errInvalidCode        = apperror.Invalid("invalid_code", "the code is unknown, used or expired, or codeVerifier does not match")
+)
+
+type authCode struct {
+	TokenHash     string `gorm:"primaryKey"`
+	UserID        uuid.UUID
+	CodeChallenge string
+	ExpiresAt     time.Time
+}
+
+// CheckCredentials returns the user with this email and password. An unknown email gets the same
+// answers and limits as a wrong password.
+func (s *Service) CheckCredentials(ctx context.Context, emailInput, password, clientIP string) (User, error) {
+	email, err := parseEmail(emailInput)
+	if password == "" {
+		err = errors.Join(err, errPasswordMissing)
+	}
+	if err != nil {
+		return User{}, err
+	}
+	network := getNetwork(clientIP)
+	if err := s.countAttempt(ctx, signInsByAddress, network); err != nil {
+		return User{}, err
+	}
+	if err := s.countAttempt(ctx, signInsByEmail, email); err != nil {
+		return User{}, err
+	}
+
+	user, _, err := findUserByEmail(s.db(ctx), email)
+	if err != nil {
+		return User{}, err
+	}
+	if !matchesPassword(user.PasswordHash, password, s.options.PasswordCost) {
+		return User{}, errInvalidCredentials
+	}
+	return user, errors.Join(s.uncountAttempt(ctx, signInsByAddress, network), s.clearAttempts(ctx, signInsByEmail, email))
+}
+
+// IssueCode returns a one-time code that the holder of codeChallenge's verifier can exchange for
+// a token. It refuses when the password has changed since user was read.
+func (s *Service) IssueCode(ctx context.Context, user User, codeChallenge string) (string, error) {
+	code := rand.Text()
+	result := s.db(ctx).Exec(`
+		INSERT INTO auth_codes (token_hash, user_id, code_challenge, expires_at)
+		SELECT ?, id, ?, ? FROM users WHERE id = ? AND password_hash = ? FOR SHARE`,
+		hashToken(code), codeChallenge, s.options.Now().Add(authCodeLifetime), user.ID, user.PasswordHash)
+	if result.Error != nil {
+		return "", result.Error
+	}
+	if result.RowsAffected == 0 {
+		return "", errInvalidCredentials
+	}
+	return code, nil
+}
+
+// ExchangeCode consumes a one-time code and returns a token and its user.
+func (s *Service) ExchangeCode(ctx context.Context, code, codeVerifier string) (token string, user User, err error) {
+	err = s.db(ctx).Transaction(func(tx *gorm.DB) error {
+		var consumed authCode
+		result := tx.Clauses(clause.Returning{}).Delete(&consumed,
+			"token_hash = ? AND code_challenge = ? AND expires_at > ?", hashToken(code), hashToken(codeVerifier), s.options.Now())
+		if result.Error != nil {
+			return result.Error
+		}
+		if result.RowsAffected == 0 {
+			return errInvalidCode
+		}
+		if err := tx.Take(&user, "id = ?", consumed.UserID).Error; err != nil {
+			return err
+		}
+		token, err = s.createSession(tx, user)
+		return err
+	})
+	return token, user, err
+}
