@@ -2,6 +2,7 @@ import { createAuthBrowser } from '@ashore/app/src/services/authBrowser';
 import { createConnectivity } from '@ashore/app/src/services/connectivity';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createFigureStore } from './figureStore';
 import { indexedDbStore } from './indexedDbStore';
 import { createTokenStore } from './tokenStore';
 
@@ -20,6 +21,7 @@ export function createBrowserServices() {
     keyValueStore: indexedDbStore,
     authBrowser: createAuthBrowser(`${origin}/`),
     connectivity: createConnectivity(baseUrl),
+    figureStore: createFigureStore(baseUrl),
     haptics: silentHaptics,
     DateTimePicker: BrowserDateTimePicker,
   };

@@ -13,6 +13,7 @@ import { createContext, useContext } from 'react';
  * @property {ReturnType<typeof import('../services/authBrowser').createAuthBrowser>} authBrowser
  * @property {{notifySuccess: () => void, notifyError: () => void, notifySelection: () => void}} haptics
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
+ * @property {{load: (name: string) => Promise<string>}} figureStore Resolves to a local URI.
  * @property {import('react').ComponentType} DateTimePicker
  */
 

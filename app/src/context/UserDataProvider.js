@@ -11,7 +11,7 @@ import { UserDataContext } from './UserDataContext';
  * data; `wipeUserData` in storage/userData.js removes it.
  *
  * @param {object} props
- * @param {{http, keyValueStore, connectivity}} props.services
+ * @param {{http, keyValueStore, figureStore, connectivity}} props.services
  * @param {(error: import('../api/ApiError').ApiError) => void} props.onUnauthorized Receives each
  *   401; `error.code` is `unauthenticated` or `account_deleted`.
  * @param {import('react').ReactNode} [props.fallback] Shown while storage is read.
@@ -24,7 +24,7 @@ export function UserDataProvider({
   fallback = null,
   children,
 }) {
-  const { http, keyValueStore, connectivity } = services;
+  const { http, keyValueStore, figureStore, connectivity } = services;
   const [opened, setOpened] = useState(null);
   const reportUnauthorized = useEffectEvent(onUnauthorized);
 
@@ -33,6 +33,7 @@ export function UserDataProvider({
     let session;
     openUserData({
       keyValueStore,
+      figureStore,
       http,
       userId,
       token,
@@ -53,7 +54,7 @@ export function UserDataProvider({
       subscription.remove();
       session?.stop();
     };
-  }, [keyValueStore, http, connectivity, userId, token]);
+  }, [keyValueStore, figureStore, http, connectivity, userId, token]);
 
   if (opened?.token !== token) return fallback;
   // Storage could not be read. Continuing with an empty queue would overwrite the stored one.

@@ -8,4 +8,5 @@ export const catalogues = {
   profile: { en: require('./en/profile.json'), zh: require('./zh/profile.json') },
   sync: { en: require('./en/sync.json'), zh: require('./zh/sync.json') },
   signIn: { en: require('./en/signIn.json'), zh: require('./zh/signIn.json') },
+  practice: { en: require('./en/practice.json'), zh: require('./zh/practice.json') },
 };

@@ -3,6 +3,7 @@ import { makeRedirectUri } from 'expo-auth-session';
 import { createAuthBrowser } from './authBrowser';
 import { createConnectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
+import { createFigureStore } from './figureStore';
 import { haptics } from './haptics';
 import { tokenStore } from './tokenStore';
 
@@ -18,6 +19,7 @@ export function createPhoneServices() {
     keyValueStore: AsyncStorage,
     authBrowser: createAuthBrowser(makeRedirectUri({ scheme: 'ashore', path: 'auth' })),
     connectivity: createConnectivity(baseUrl),
+    figureStore: createFigureStore(baseUrl),
     haptics,
     DateTimePicker,
   };

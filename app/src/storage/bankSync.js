@@ -14,7 +14,7 @@ import { createObservable } from '../utils/createObservable.js';
  */
 
 /** Downloads each subject's changes into `bank`, one stored page at a time. */
-export function createBankSync({ bank, client, clock }) {
+export function createBankSync({ bank, client, clock, figures }) {
   const runExclusive = createMutex();
   /** Holds a SubjectSyncState by subject code. */
   const state = createObservable({});
@@ -34,6 +34,7 @@ export function createBankSync({ bank, client, clock }) {
     const droppedIds = page.items.filter((question) => !isInBank(question)).map(({ id }) => id);
     const summary = { cursor: page.cursor };
     if (!page.hasMore) summary.syncedAt = clock.now().toISOString();
+    await figures.addQuestions(questions);
     await bank.applyChanges(code, {
       questions,
       removedIds: [...droppedIds.filter((id) => heldIds.has(id)), ...page.removedIds],
@@ -96,6 +97,7 @@ export function createBankSync({ bank, client, clock }) {
         state.setState({ [target.code]: { status: 'syncing' } });
         await removeOtherSubjects(targets);
         await syncSubject(target);
+        figures.downloadPending();
         state.setState({ [target.code]: undefined });
       } catch {
         hasSucceeded = false;

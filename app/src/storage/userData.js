@@ -1,7 +1,9 @@
 import { createApiClient } from '../api/client.js';
 import { openBankStore } from './bankStore.js';
 import { createBankSync } from './bankSync.js';
+import { createFigurePrefetcher } from './figurePrefetcher.js';
 import { createNotebookQuestionStore } from './notebookQuestionStore.js';
+import { openPracticeStore } from './practiceStore.js';
 import { requestKinds } from './requestKinds.js';
 import { isInSnapshot, openRequestQueue } from './requestQueue.js';
 import { openServerClock } from './serverClock.js';
@@ -42,7 +44,14 @@ export async function wipeUserData(keyValueStore, userId) {
 }
 
 /** Opens everything that the device keeps for one signed-in user. Sends no request. */
-export async function openUserData({ keyValueStore, http, userId, token, onUnauthorized }) {
+export async function openUserData({
+  keyValueStore,
+  figureStore,
+  http,
+  userId,
+  token,
+  onUnauthorized,
+}) {
   const baseStore = await replaceOpenStore(keyValueStore, userId);
   await discardIncompatibleCache(baseStore);
   const bank = await openBankStore(baseStore);
@@ -68,7 +77,9 @@ export async function openUserData({ keyValueStore, http, userId, token, onUnaut
   await pruneRequestLog(queue, snapshots.initialSnapshots);
 
   const notebookQuestions = createNotebookQuestionStore(store);
-  const bankSync = createBankSync({ bank, client, clock });
+  const figures = createFigurePrefetcher(store, figureStore);
+  const bankSync = createBankSync({ bank, client, clock, figures });
+  const practice = await openPracticeStore(store);
 
   /** Reads questions from the bank, or else from the notebook, and omits those in neither. */
   async function getQuestions(questionIds) {
@@ -87,6 +98,7 @@ export async function openUserData({ keyValueStore, http, userId, token, onUnaut
     bank,
     bankSync,
     notebookQuestions,
+    practice,
     getQuestions,
   };
 }

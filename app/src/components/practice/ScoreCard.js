@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { summarizeSession } from '../../domain/practiceSession';
+import { useNotebook } from '../../hooks/useNotebook';
+import { spacing } from '../../styles';
+import { Badge, Card, ProgressRing, Text } from '../ui';
+
+function getHeadlineKey({ answeredCount, wrongCount }) {
+  if (answeredCount === 0) return 'summary.noneAnswered';
+  return wrongCount === 0 ? 'summary.allCorrect' : 'summary.accuracy';
+}
+
+export function ScoreCard({ session, questions }) {
+  const { t } = useTranslation('practice');
+  const notebookItems = useNotebook().data ?? [];
+  const summary = summarizeSession(session);
+  const { answeredCount, correctCount, wrongCount, unansweredCount } = summary;
+  const accuracy = answeredCount === 0 ? 0 : correctCount / answeredCount;
+  const masteredCount = notebookItems.filter(
+    (item) => item.mastered && questions.some((question) => question.id === item.questionId),
+  ).length;
+  return (
+    <Card style={styles.card}>
+      <ProgressRing
+        size={104}
+        strokeWidth={9}
+        progress={accuracy}
+        label={t('summary.correctOf', { correctCount, answeredCount })}
+      >
+        <Text variant="title" maxFontSizeMultiplier={1.3} tabular>
+          {correctCount}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+          {t('summary.outOf', { answeredCount })}
+        </Text>
+      </ProgressRing>
+      <View style={styles.details}>
+        <Text role="heading" variant="section">
+          {t(getHeadlineKey(summary), { percent: Math.round(accuracy * 100) })}
+        </Text>
+        {session.isRedo && masteredCount > 0 && (
+          <Badge
+            tone="success"
+            icon="check-decagram-outline"
+            label={t('summary.mastered', { count: masteredCount })}
+          />
+        )}
+        {wrongCount > 0 && (
+          <Badge
+            tone="danger"
+            icon="notebook-outline"
+            label={t('summary.inNotebook', { count: wrongCount })}
+          />
+        )}
+        <Text variant="caption" color="textMuted">
+          {t('summary.counts', { correctCount, wrongCount, unansweredCount })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  details: { flex: 1, alignItems: 'flex-start', gap: 6 },
+});

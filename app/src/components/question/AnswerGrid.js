@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { View, useWindowDimensions } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../styles';
+import { Icon, Text, Touchable } from '../ui';
+
+const looks = {
+  unanswered: { fill: 'card', border: 'border', text: 'textMuted' },
+  answered: { fill: 'primarySoft', border: 'primarySoft', text: 'primaryText' },
+  correct: {
+    fill: 'successSoft',
+    border: 'successSoft',
+    text: 'successText',
+    icon: 'check-circle',
+  },
+  wrong: { fill: 'dangerSoft', border: 'dangerSoft', text: 'dangerText', icon: 'close-circle' },
+};
+const minWidthForSixColumns = 360;
+
+/**
+ * Numbered circles that open their questions.
+ *
+ * @param {object} props
+ * @param {{index: number, status: keyof typeof looks}[]} props.cells
+ * @param {number} [props.currentIndex]
+ * @param {(index: number) => void} props.onSelect
+ */
+export function AnswerGrid({ cells, currentIndex, onSelect }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation('question');
+  const columnCount = useWindowDimensions().width >= minWidthForSixColumns ? 6 : 5;
+  return (
+    <View style={styles.grid}>
+      {cells.map(({ index, status }) => {
+        const look = looks[status];
+        const isCurrent = index === currentIndex;
+        return (
+          <View key={index} style={[styles.column, { width: `${99.9 / columnCount}%` }]}>
+            <Touchable
+              aria-label={t('sheet.cell', { number: index + 1, status: t(`sheet.${status}`) })}
+              aria-selected={isCurrent}
+              onPress={() => onSelect(index)}
+              style={[
+                styles.circle,
+                { backgroundColor: colors[look.fill], borderColor: colors[look.border] },
+                isCurrent && styles.current,
+              ]}
+            >
+              <Text variant="label" color={look.text} maxFontSizeMultiplier={1.4} tabular>
+                {index + 1}
+              </Text>
+              {look.icon && (
+                <View style={styles.mark}>
+                  <Icon name={look.icon} size={15} color={look.text} />
+                </View>
+              )}
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginHorizontal: -spacing.xs },
+  column: { alignItems: 'center' },
+  circle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+  },
+  current: { borderWidth: 2, borderColor: colors.primary },
+  mark: {
+    position: 'absolute',
+    top: -3,
+    right: -3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+}));

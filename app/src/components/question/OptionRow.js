@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, useTheme } from '../../styles';
+import { RichText } from '../richText/RichText';
+import { describeRichText } from '../richText/inlineMetrics';
+import { Icon, Text, Touchable } from '../ui';
+
+const looks = {
+  idle: { border: 'border', fill: 'card', letterFill: 'card', letter: 'textMuted' },
+  selected: { border: 'primary', fill: 'primarySoft', letterFill: 'primary', letter: 'onPrimary' },
+  correct: { border: 'success', fill: 'successSoft', letterFill: 'success', letter: 'onPrimary' },
+  wrong: { border: 'danger', fill: 'dangerSoft', letterFill: 'danger', letter: 'onPrimary' },
+  missed: { border: 'success', fill: 'card', letterFill: 'card', letter: 'success' },
+};
+const gradedStates = ['correct', 'wrong', 'missed'];
+
+/** One option. Without `onPress` it is read-only but keeps its full contrast. */
+export function OptionRow({ letter, text, isMulti, isSelected, state, onPress }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation('question');
+  const description = useMemo(() => describeRichText(text), [text]);
+  const look = looks[state];
+  const borderColor = colors[look.border];
+  const verdict = gradedStates.includes(state) ? `, ${t(`option.${state}`)}` : '';
+  return (
+    <Touchable
+      role={isMulti ? 'checkbox' : 'radio'}
+      aria-label={`${letter}. ${description}${verdict}`}
+      aria-checked={isSelected}
+      disabled={!onPress}
+      onPress={onPress}
+      style={[
+        styles.row,
+        { borderColor, backgroundColor: colors[look.fill] },
+        !onPress && styles.readOnly,
+      ]}
+    >
+      <View
+        style={[
+          styles.letter,
+          isMulti && styles.squareLetter,
+          { borderColor, backgroundColor: colors[look.letterFill] },
+        ]}
+      >
+        <Text variant="label" color={look.letter}>
+          {letter}
+        </Text>
+      </View>
+      <RichText text={text} variant="option" style={styles.text} />
+      {state === 'correct' && <Icon name="check" size={22} color="success" />}
+      {state === 'wrong' && <Icon name="close" size={22} color="danger" />}
+      {state === 'missed' && (
+        <Text variant="badge" color="success">
+          {t('option.missedShort')}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  readOnly: { opacity: 1 },
+  letter: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+  },
+  squareLetter: { borderRadius: 7 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { hasAnswerKey } from '../../domain/question';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
+import { spacing } from '../../styles';
+import { RichText } from '../richText/RichText';
+import { BlankList } from './BlankList';
+import { FeedbackPanel } from './FeedbackPanel';
+import { OptionList } from './OptionList';
+import { QuestionHeading } from './QuestionHeading';
+import { WrittenAnswer } from './WrittenAnswer';
+
+const answerInputs = {
+  single: OptionList,
+  multi: OptionList,
+  fill: BlankList,
+  written: WrittenAnswer,
+};
+const feedbackPreviewHeight = 200;
+
+/** The scrolling part of QuestionView, which documents the props. */
+export function QuestionBody({ question, response, onChangeResponse, caption, feedback }) {
+  const { scrollProps, scrollIntoView } = useScrollIntoView();
+  const feedbackRef = useRef(null);
+  const focusedFieldRef = useRef(null);
+  const showsFeedback = Boolean(feedback) && hasAnswerKey(question);
+  const [showedFeedbackAtMount] = useState(showsFeedback);
+  const AnswerInput = answerInputs[question.type];
+
+  useEffect(() => {
+    if (showsFeedback && !showedFeedbackAtMount) {
+      scrollIntoView(feedbackRef.current, feedbackPreviewHeight);
+    }
+  }, [showsFeedback, showedFeedbackAtMount, scrollIntoView]);
+
+  function handleFocusField(view) {
+    focusedFieldRef.current = view;
+    scrollIntoView(view);
+  }
+
+  return (
+    <ScrollView
+      {...scrollProps}
+      testID="question-scroll"
+      keyboardShouldPersistTaps="handled"
+      // The keyboard shrinks this view after the field has taken the focus.
+      onLayout={() => onChangeResponse && scrollIntoView(focusedFieldRef.current)}
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
+      <QuestionHeading question={question} caption={caption} />
+      <RichText text={question.stem} variant="stem" />
+      <AnswerInput
+        question={question}
+        response={response}
+        onChangeResponse={onChangeResponse}
+        onFocusField={handleFocusField}
+        feedback={showsFeedback ? feedback : undefined}
+      />
+      {showsFeedback && (
+        <View ref={feedbackRef} collapsable={false}>
+          <FeedbackPanel question={question} {...feedback} />
+        </View>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.lg },
+});

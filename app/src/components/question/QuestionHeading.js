@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles';
+import { Badge, Text } from '../ui';
+
+export function QuestionHeading({ question, caption }) {
+  const { t } = useTranslation('question');
+  const { type, points, examYear, sourcePaper, retired } = question;
+  const details = [sourcePaper, caption, type === 'written' && t('marks', { count: points })]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View style={styles.heading}>
+      <Badge label={t(`types.${type}`)} />
+      {Boolean(examYear) && <Badge tone="warning" label={t('pastPaper', { year: examYear })} />}
+      {retired && <Badge tone="neutral" label={t('retired')} />}
+      {details !== '' && (
+        <Text variant="caption" color="textMuted" style={styles.details}>
+          {details}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  details: { flexShrink: 1 },
+});

@@ -1,0 +1,83 @@
+import { questionTypes } from './question';
+
+export const practiceSize = 20;
+
+const priorities = { unseen: 0, wrong: 1, correct: 2 };
+
+/** Groups `items` by passage, in order of first appearance and then of `passageIndex`. */
+function groupByPassage(items) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = item.passageId ?? item.passage?.id ?? item.id;
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return [...groups.values()].map((group) => group.sort((a, b) => a.passageIndex - b.passageIndex));
+}
+
+/** Moves the questions of each passage next to each other, in the passage's order. */
+export function orderByPassage(questions) {
+  return groupByPassage(questions).flat();
+}
+
+function rankGroup(group, resultsById, random) {
+  const results = group.map((entry) => resultsById.get(entry.id));
+  if (results.includes(undefined)) return { group, priority: priorities.unseen, order: random() };
+  return {
+    group,
+    priority: results.every((result) => result.correct) ? priorities.correct : priorities.wrong,
+    order: Math.max(...results.map((result) => Date.parse(result.at))),
+  };
+}
+
+function matchFilter(entry, { chapterIds, examYear, pastPapersOnly }) {
+  if (chapterIds && !chapterIds.includes(entry.chapter)) return false;
+  if (examYear) return entry.examYear === examYear;
+  return !pastPapersOnly || Boolean(entry.examYear);
+}
+
+/**
+ * Picks the questions of one practice: unseen ones at random, then those last answered wrongly,
+ * then the rest, the longest unpractised first. A passage group is taken whole or not at all, and
+ * only the first may exceed `count`. The result is in a paper's order of question types.
+ *
+ * @param {object} options
+ * @param {import('../storage/bankIndex').BankEntry[]} options.entries
+ * @param {{questionId: string, correct: boolean, at: string}[]} options.results Latest attempts.
+ * @param {{chapterIds?: string[], examYear?: number, pastPapersOnly?: boolean}} [options.filter]
+ * @param {() => number} options.random
+ * @returns {string[]} Question ids.
+ */
+export function selectQuestionIds({ entries, results, filter = {}, count = practiceSize, random }) {
+  const resultsById = new Map(results.map((result) => [result.questionId, result]));
+  const rankedGroups = groupByPassage(entries)
+    .filter((group) => group.some((entry) => matchFilter(entry, filter)))
+    .map((group) => rankGroup(group, resultsById, random))
+    .sort((a, b) => a.priority - b.priority || a.order - b.order);
+
+  const selectedGroups = [];
+  let selectedCount = 0;
+  for (const { group } of rankedGroups) {
+    if (selectedCount > 0 && selectedCount + group.length > count) continue;
+    selectedGroups.push(group);
+    selectedCount += group.length;
+  }
+  const getTypeIndex = (group) => questionTypes.indexOf(group[0].type);
+  return selectedGroups
+    .sort((a, b) => getTypeIndex(a) - getTypeIndex(b))
+    .flatMap((group) => group.map((entry) => entry.id));
+}
+
+/** Lists the unmastered notebook questions, of `subject` if given, the oldest mistake first. */
+export function listUnmasteredIds(notebookItems, subject) {
+  return notebookItems
+    .filter((item) => !item.mastered && (!subject || item.subject === subject))
+    .sort((a, b) => Date.parse(a.lastWrongAt) - Date.parse(b.lastWrongAt))
+    .map((item) => item.questionId);
+}
+
+/** Adds the children of each of `chapterIds`. */
+export function expandChapterIds(chapterIds, chapters) {
+  const children = chapters.filter((chapter) => chapterIds.includes(chapter.parentId));
+  return [...chapterIds, ...children.map((chapter) => chapter.id)];
+}

@@ -1,0 +1,57 @@
+import { listInlines } from '@ashore/common/richText/parseRichText.js';
+
+import { createMutex } from '../utils/createMutex.js';
+import { readLargeValue, writeLargeValue } from './largeValue.js';
+import { cachePrefix } from './userStore.js';
+
+const pendingKey = `${cachePrefix}figures/pending`;
+const batchSize = 4;
+
+function listFigureNames({ stem, options, answer = [], explanation = '', passage }) {
+  return [stem, ...options, ...answer, explanation, passage?.text ?? '']
+    .filter((text) => text.includes('/figures/'))
+    .flatMap(listInlines)
+    .filter((inline) => inline.type === 'figure')
+    .map((figure) => figure.name);
+}
+
+/**
+ * Downloads the figures of synced questions for offline use. The names are stored first, so a
+ * download that fails, or that a kill interrupts, is tried again after the next sync.
+ */
+export function createFigurePrefetcher(store, figureStore) {
+  const runUpdate = createMutex();
+  const runDownload = createMutex();
+  const readPendingNames = async () => (await readLargeValue(store, pendingKey)) ?? [];
+
+  function updatePendingNames(change) {
+    return runUpdate(async () =>
+      writeLargeValue(store, pendingKey, change(await readPendingNames())),
+    );
+  }
+
+  async function downloadPending() {
+    const names = await runUpdate(readPendingNames);
+    const storedNames = new Set();
+    for (let start = 0; start < names.length; start += batchSize) {
+      const batch = names.slice(start, start + batchSize);
+      await Promise.allSettled(
+        batch.map((name) => figureStore.load(name).then(() => storedNames.add(name))),
+      );
+    }
+    if (storedNames.size === 0) return;
+    await updatePendingNames((pending) => pending.filter((name) => !storedNames.has(name)));
+  }
+
+  return {
+    async addQuestions(questions) {
+      const names = questions.flatMap(listFigureNames);
+      if (names.length === 0) return;
+      await updatePendingNames((pending) => [...new Set([...pending, ...names])]);
+    },
+
+    /** Never rejects: a figure that is still missing is also downloaded when it is shown. */
+    downloadPending: () =>
+      runDownload(downloadPending).catch((error) => console.warn('Figure prefetch failed', error)),
+  };
+}
