@@ -22,9 +22,9 @@ export function listTasksOn(plan, date) {
   return plan.weeks[findWeekIndex(plan, date)].tasks.filter((task) => task.date === date);
 }
 
-/** Returns `today` if `week` has tasks on it, and otherwise the week's first date with tasks. */
-export function pickDateInWeek(week, today) {
-  return week.tasks.some((task) => task.date === today) ? today : week.tasks[0].date;
+/** Returns `date` if `week` has tasks on it, and otherwise the week's first date with tasks. */
+export function pickDateInWeek(week, date) {
+  return week.tasks.some((task) => task.date === date) ? date : week.tasks[0].date;
 }
 
 export function countDone(tasks) {

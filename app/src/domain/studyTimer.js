@@ -20,3 +20,9 @@ export function startTimer(timer, nowMs) {
 export function pauseTimer(timer, nowMs) {
   return { elapsedMs: getElapsedMs(timer, nowMs), startedAtMs: null };
 }
+
+/** Formats a duration as `m:ss`. */
+export function formatSeconds(totalSeconds) {
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useChapterName } from './useChapterName';
 import { useLocalizedName } from './useLocalizedName';
 import { useProfile } from './useProfile';
 import { useSubjects } from './useSubjects';
@@ -9,13 +10,13 @@ const minutesPerHour = 60;
 export function useTaskLabels() {
   const { t } = useTranslation('plan');
   const localizeName = useLocalizedName();
+  const getChapterName = useChapterName();
   const profile = useProfile().data;
   // Past days may name a subject that the student has since dropped, so all subjects are searched.
   const subjects = useSubjects().data?.items;
-  const findSubject = (subjectCode) => subjects?.find(({ code }) => code === subjectCode);
 
   function getSubjectName(subjectCode) {
-    const subject = findSubject(subjectCode);
+    const subject = subjects?.find(({ code }) => code === subjectCode);
     const variant = subject?.variants.find(({ code }) => code === profile?.variants?.[subjectCode]);
     return localizeName(variant?.name ?? subject?.shortName) || subjectCode;
   }
@@ -28,10 +29,8 @@ export function useTaskLabels() {
   }
 
   function getTaskTitle(task) {
-    const chapter = findSubject(task.subject)?.chapters.find(({ id }) => id === task.refId);
-    return chapter
-      ? t(`task.${task.kind}`, { context: 'chapter', chapter: localizeName(chapter.name) })
-      : t(`task.${task.kind}`);
+    const chapter = getChapterName({ subject: task.subject, chapter: task.refId });
+    return t(`task.${task.kind}`, chapter ? { context: 'chapter', chapter } : {});
   }
 
   function getTaskSubtitle(task) {

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useTranslation } from 'react-i18next';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useStackScreenOptions } from '../hooks/useStackScreenOptions';
 import { fontFamilies, useTheme } from '../styles';
 
 const { Navigator, Screen } = createStackNavigator();
@@ -30,12 +30,7 @@ function createNavigationTheme({ isDark, colors }) {
 export function Stack({ routes, initialRouteNames }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const prefersReducedMotion = useReducedMotion();
-  const screenOptions = {
-    headerShown: false,
-    cardStyle: { flex: 1 },
-    ...(prefersReducedMotion && { animation: 'none' }),
-  };
+  const screenOptions = useStackScreenOptions();
   return (
     <NavigationContainer
       theme={createNavigationTheme(theme)}

@@ -1,14 +1,20 @@
+import { HomeScreen } from '../screens/home/HomeScreen';
 import { MeScreen } from '../screens/me/MeScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { PracticeSummaryScreen } from '../screens/practice/PracticeSummaryScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 
 /** The tabs, in order. A tab's label is `tabs.<name>` in the common namespace. */
 export const tabRoutes = [
+  { name: 'Home', component: HomeScreen, icon: 'home-outline', selectedIcon: 'home' },
   { name: 'Me', component: MeScreen, icon: 'account-outline', selectedIcon: 'account' },
 ];
 
 /** The screens that open above the tabs. Each draws its own Header. */
 export const stackRoutes = [
+  { name: 'EditProfile', component: EditProfileScreen },
+  { name: 'Plan', component: PlanScreen },
   { name: 'Practice', component: PracticeScreen },
   { name: 'PracticeSummary', component: PracticeSummaryScreen },
 ];

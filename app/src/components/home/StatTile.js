@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles';
+import { Card, IconCircle, Text } from '../ui';
+
+/** One figure that opens the screen behind it. Tiles share a wrapping row. */
+export function StatTile({ icon, tone, value, label, onPress }) {
+  return (
+    <Card aria-label={`${label}, ${value}`} onPress={onPress} style={styles.tile}>
+      <IconCircle icon={icon} tone={tone} size={36} />
+      <View style={styles.text}>
+        <Text variant="section" tabular>
+          {value}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: 130,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  text: { flex: 1 },
+});

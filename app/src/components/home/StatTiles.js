@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sumMinutes } from '../../domain/plan';
+import { useNotebook } from '../../hooks/useNotebook';
+import { useTaskLabels } from '../../hooks/useTaskLabels';
+import { spacing } from '../../styles';
+import { StatTile } from './StatTile';
+
+const unknownValue = '–';
+
+/** The time left in today's `tasks`, and the number of wrong questions to review. */
+export function StatTiles({ tasks }) {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const { formatDuration } = useTaskLabels();
+  const { toReviewCount } = useNotebook();
+
+  return (
+    <View style={styles.row}>
+      {tasks.length > 0 && (
+        <StatTile
+          icon="timer-sand"
+          tone="warning"
+          value={formatDuration(sumMinutes(tasks.filter((task) => !task.done)))}
+          label={t('timeLeft')}
+          onPress={() => navigation.navigate('Plan')}
+        />
+      )}
+      <StatTile
+        icon="notebook-outline"
+        tone="danger"
+        value={toReviewCount ?? unknownValue}
+        label={t('toReview')}
+        onPress={() => navigation.navigate('Notebook')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});

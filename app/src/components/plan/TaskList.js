@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEnqueue } from '../../hooks/useEnqueue';
+import { useStartPractice } from '../../hooks/useStartPractice';
+import { planTickRequest } from '../../storage/requestKinds';
+import { ListCard, showToast } from '../ui';
+import { StudyTimerSheet } from './StudyTimerSheet';
+import { TaskRow } from './TaskRow';
+
+/** One day's tasks. A row opens the work that it names, and its checkbox queues a tick. */
+export function TaskList({ tasks }) {
+  const { t } = useTranslation('plan');
+  const enqueue = useEnqueue();
+  const startPractice = useStartPractice();
+  const [timerTask, setTimerTask] = useState(null);
+
+  async function setDone(task, done) {
+    try {
+      await enqueue(planTickRequest, { taskId: task.id, done });
+      setTimerTask(null);
+    } catch {
+      showToast({ message: t('task.tickFailed'), icon: 'alert-circle-outline' });
+    }
+  }
+
+  const openersByKind = {
+    study: setTimerTask,
+    drill: ({ subject, refId }) => startPractice({ subject, chapterIds: [refId] }),
+    mixed: ({ subject }) => startPractice({ subject }),
+    review: ({ subject }) => startPractice({ subject, wrongOnly: true, isRedo: true }),
+  };
+
+  return (
+    <>
+      <ListCard>
+        {tasks.map((task) => (
+          <TaskRow
+            key={task.id}
+            task={task}
+            onOpen={openersByKind[task.kind]}
+            onToggle={() => setDone(task, !task.done)}
+          />
+        ))}
+      </ListCard>
+      {timerTask && (
+        <StudyTimerSheet
+          task={timerTask}
+          onDone={() => setDone(timerTask, true)}
+          onClose={() => setTimerTask(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { useTaskLabels } from '../../hooks/useTaskLabels';
+import { createThemedStyles, getSubjectLook, spacing } from '../../styles';
+import { IconButton, IconCircle, ListRow } from '../ui';
+
+export function TaskRow({ task, onOpen, onToggle }) {
+  const styles = useStyles();
+  const { t } = useTranslation('plan');
+  const { getTaskTitle, getTaskSubtitle } = useTaskLabels();
+  const title = getTaskTitle(task);
+  const subtitle = getTaskSubtitle(task);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      titleStyle={task.done && styles.doneTitle}
+      leading={<IconCircle {...getSubjectLook(task.subject)} />}
+      onPress={onOpen && (() => onOpen(task))}
+      trailing={
+        <IconButton
+          role="checkbox"
+          aria-checked={task.done}
+          label={t('task.tick', { title: `${title}, ${subtitle}` })}
+          icon={task.done ? 'check-circle' : 'circle-outline'}
+          color={task.done ? 'success' : 'textMuted'}
+          onPress={onToggle}
+          style={styles.checkbox}
+        />
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  doneTitle: { color: colors.textMuted, textDecorationLine: 'line-through' },
+  checkbox: { marginRight: -spacing.sm },
+}));

@@ -1,0 +1,17 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast, showToast } from '../components/ui';
+import { usePlan } from './usePlan';
+
+/** A mutation that generates the plan from the saved profile and reports the result in a toast. */
+export function useGeneratePlan({ onSettled } = {}) {
+  const { t } = useTranslation('plan');
+  const mutation = useMutation({
+    mutationFn: usePlan().generatePlan,
+    onSettled,
+    onSuccess: () => showToast({ message: t('regenerate.done') }),
+    onError: (error) =>
+      showErrorToast(error, error.isTransient ? () => mutation.mutate() : undefined),
+  });
+  return { generate: () => mutation.mutate(), isGenerating: mutation.isPending };
+}

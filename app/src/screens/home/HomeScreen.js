@@ -1,0 +1,34 @@
+import { ContinuePracticeCard } from '../../components/home/ContinuePracticeCard';
+import { CountdownHero } from '../../components/home/CountdownHero';
+import { Greeting } from '../../components/home/Greeting';
+import { StatTiles } from '../../components/home/StatTiles';
+import { TodayTasks } from '../../components/home/TodayTasks';
+import { ExamOverCard } from '../../components/plan/ExamOverCard';
+import { PlanFallback } from '../../components/plan/PlanFallback';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { Screen } from '../../components/ui';
+import { listTasksOn } from '../../domain/plan';
+import { usePlan } from '../../hooks/usePlan';
+import { useRequestQueue } from '../../hooks/useRequestQueue';
+import { useToday } from '../../hooks/useToday';
+
+export function HomeScreen() {
+  const { syncNow } = useRequestQueue();
+  const planQuery = usePlan();
+  const today = useToday();
+  const plan = planQuery.data;
+  const tasks = plan ? listTasksOn(plan, today) : [];
+
+  return (
+    <Screen onRefresh={syncNow}>
+      <OfflineBanner />
+      <Greeting today={today} />
+      {!plan && <PlanFallback planQuery={planQuery} />}
+      {plan && today < plan.examDate && <CountdownHero plan={plan} today={today} />}
+      {plan && today >= plan.examDate && <ExamOverCard isExamDay={today === plan.examDate} />}
+      <ContinuePracticeCard />
+      {!planQuery.isLoading && <StatTiles tasks={tasks} />}
+      {tasks.length > 0 && <TodayTasks tasks={tasks} />}
+    </Screen>
+  );
+}
