@@ -140,6 +140,152 @@ paths:
           description: The account is erased.
         default:
           $ref: "#/components/responses/Error"
+  /staff/audit-log:
+    get:
+      operationId: listAuditEntries
+      summary: List staff changes, newest first.
+      x-roles:
+        - admin
+      parameters:
+        - name: actorId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: action
+          in: query
+          description: An action such as `question.publish`, or its prefix, such as
+            `question.`.
+          schema:
+            type: string
+            maxLength: 100
+        - name: targetId
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - $ref: "#/components/parameters/PageNumber"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditEntryPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /subjects:
+    get:
+      operationId: listSubjects
+      summary: List the subjects with their syllabus, and the usual combinations of
+        papers.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      responses:
+        "200":
+          description: Every subject.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SubjectList"
+        default:
+          $ref: "#/components/responses/Error"
+  /questions:
+    get:
+      operationId: syncQuestions
+      summary: Get the next page of changes to a subject's practice bank.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - name: subject
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+        - name: cursor
+          in: query
+          description: The `cursor` of the previous page. Omit it to start from the
+            beginning.
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 18
+      responses:
+        "200":
+          description: Up to 500 changes, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuestionPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /figures/{name}:
+    get:
+      operationId: getFigure
+      summary: Get a question's figure. The name is the SHA-256 of the file, so it
+        never changes.
+      x-roles:
+        - public
+      parameters:
+        - name: name
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 100
+      responses:
+        "200":
+          description: The image.
+          headers:
+            Cache-Control:
+              required: true
+              schema:
+                type: string
+          content:
+            image/*:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/figures:
+    post:
+      operationId: uploadFigure
+      summary: Store a PNG, JPEG, GIF or WebP image of up to 5 MiB and 25 megapixels.
+      x-roles:
+        - teacher
+        - editor
+        - admin
+      x-max-body-bytes: 5300000
+      x-timeout-seconds: 120
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "201":
+          description: The stored figure. Text refers to it as `![description](url)`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Figure"
+        default:
+          $ref: "#/components/responses/Error"
   /me/profile:
     get:
       operationId: getProfile
@@ -256,6 +402,198 @@ paths:
           description: The tick is stored, or a later one already was.
         default:
           $ref: "#/components/responses/Error"
+  /attempts:
+    post:
+      operationId: submitAttempts
+      summary: Grade and store attempts. Sending an id again returns its stored result.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      x-max-body-bytes: 8388608
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - attempts
+              properties:
+                attempts:
+                  type: array
+                  maxItems: 100
+                  items:
+                    $ref: "#/components/schemas/AttemptInput"
+      responses:
+        "200":
+          description: One result for each attempt, in the same order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AttemptResultList"
+        default:
+          $ref: "#/components/responses/Error"
+  /wrong-items:
+    get:
+      operationId: listWrongItems
+      summary: List the wrong-answer notebook, latest mistake first.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      responses:
+        "200":
+          description: Every item, with the latest version of its question.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WrongItemList"
+        default:
+          $ref: "#/components/responses/Error"
+  /wrong-items/{questionId}:
+    delete:
+      operationId: deleteWrongItem
+      summary: Delete an item as of `at`. Its attempts are kept.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/WrongItemQuestionId"
+        - name: at
+          in: query
+          description: The time of the deletion. The default is the server's time.
+          schema:
+            type: string
+            format: date-time
+            maxLength: 40
+        - name: id
+          in: query
+          description: The event's id. The default derives from `questionId` and `at`.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The deletion is stored, even if the item does not exist yet.
+        default:
+          $ref: "#/components/responses/Error"
+  /wrong-items/{questionId}/mastered:
+    put:
+      operationId: markWrongItem
+      summary: Mark an item as mastered or not, as of `at`.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/WrongItemQuestionId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - id
+                - mastered
+                - at
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                mastered:
+                  type: boolean
+                at:
+                  type: string
+                  format: date-time
+                  maxLength: 40
+      responses:
+        "204":
+          description: The mark is stored, even if the item does not exist yet.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/progress:
+    get:
+      operationId: getProgress
+      summary: Get the user's totals and days of study.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - name: timeZone
+          in: query
+          description: The IANA zone that dates are in. The default is Asia/Shanghai.
+          schema:
+            type: string
+            maxLength: 64
+      responses:
+        "200":
+          description: The progress.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Progress"
+        default:
+          $ref: "#/components/responses/Error"
+  /question-results:
+    get:
+      operationId: listQuestionResults
+      summary: List the user's latest attempt at each question of a subject.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - name: subject
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+      responses:
+        "200":
+          description: One result for each attempted question.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuestionResultList"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/questions/{id}/regrade:
+    post:
+      operationId: regradeQuestion
+      summary: Grade past attempts against the latest answer key and correct the
+        notebooks.
+      description: Versions whose type, blank count or option order differs keep their
+        own key.
+      x-roles:
+        - editor
+        - admin
+      x-timeout-seconds: 300
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: What the regrade changed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RegradeResult"
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerAuth:
@@ -354,6 +692,328 @@ components:
           maxLength: 1024
         user:
           $ref: "#/components/schemas/User"
+    AuditEntry:
+      type: object
+      required:
+        - id
+        - at
+        - action
+        - targetId
+        - details
+      properties:
+        id:
+          type: integer
+          format: int64
+        at:
+          type: string
+          format: date-time
+        actorId:
+          type: string
+          format: uuid
+          description: Absent for the command line and for a deleted account.
+        actorName:
+          type: string
+        action:
+          type: string
+          description: "The kind of target and a verb: `question.publish`."
+        targetId:
+          type: string
+        details:
+          type: object
+          additionalProperties: true
+    AuditEntryPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditEntry"
+        totalCount:
+          type: integer
+    SubjectCode:
+      type: string
+      pattern: ^[a-z][a-z0-9]*(-[a-z0-9]+)*$
+      maxLength: 40
+    SubjectCategory:
+      type: string
+      enum:
+        - public
+        - specialised
+    TargetScores:
+      type: object
+      required:
+        - top
+        - key
+        - regular
+      properties:
+        top:
+          type: integer
+          minimum: 0
+          maximum: 1000
+        key:
+          type: integer
+          minimum: 0
+          maximum: 1000
+        regular:
+          type: integer
+          minimum: 0
+          maximum: 1000
+    SubjectVariant:
+      type: object
+      required:
+        - code
+        - name
+      properties:
+        code:
+          $ref: "#/components/schemas/SubjectCode"
+        name:
+          $ref: "#/components/schemas/LocalizedName"
+    Chapter:
+      type: object
+      required:
+        - id
+        - name
+        - weight
+        - variants
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentId:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/LocalizedName"
+        weight:
+          type: number
+          description: Percent of the subject's marks. A parent's weight includes its
+            children's.
+        variants:
+          type: array
+          description: The variants that examine the chapter; empty means all of them.
+          items:
+            type: string
+    Subject:
+      type: object
+      required:
+        - code
+        - name
+        - shortName
+        - category
+        - fullMarks
+        - syllabusYear
+        - targetScores
+        - variants
+        - chapters
+      properties:
+        code:
+          $ref: "#/components/schemas/SubjectCode"
+        name:
+          $ref: "#/components/schemas/LocalizedName"
+        shortName:
+          $ref: "#/components/schemas/LocalizedName"
+        category:
+          $ref: "#/components/schemas/SubjectCategory"
+        fullMarks:
+          type: integer
+        syllabusYear:
+          type: integer
+        targetScores:
+          $ref: "#/components/schemas/TargetScores"
+        variants:
+          type: array
+          items:
+            $ref: "#/components/schemas/SubjectVariant"
+        chapters:
+          type: array
+          description: In syllabus order, each parent before its children. A parent may
+            have none.
+          items:
+            $ref: "#/components/schemas/Chapter"
+    PresetPaper:
+      type: object
+      required:
+        - subject
+      properties:
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        variant:
+          $ref: "#/components/schemas/SubjectCode"
+    PresetTrack:
+      type: string
+      enum:
+        - academic
+        - professional
+    PaperPreset:
+      type: object
+      required:
+        - specialSubject
+        - name
+        - track
+        - papers
+      properties:
+        specialSubject:
+          $ref: "#/components/schemas/SubjectCode"
+        name:
+          $ref: "#/components/schemas/LocalizedName"
+        track:
+          $ref: "#/components/schemas/PresetTrack"
+        papers:
+          type: array
+          items:
+            $ref: "#/components/schemas/PresetPaper"
+    SubjectList:
+      type: object
+      required:
+        - items
+        - presets
+        - defaultExamDate
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Subject"
+        presets:
+          type: array
+          description: A specialised subject has a preset for each track that offers it.
+          items:
+            $ref: "#/components/schemas/PaperPreset"
+        defaultExamDate:
+          type: string
+          format: date
+    QuestionType:
+      type: string
+      enum:
+        - single
+        - multi
+        - fill
+        - written
+    Passage:
+      type: object
+      required:
+        - id
+        - text
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          description: A cloze passage marks blank n as `__n__`.
+    Question:
+      type: object
+      required:
+        - id
+        - version
+        - subject
+        - chapter
+        - type
+        - stem
+        - options
+        - answer
+        - acceptedAnswers
+        - explanation
+        - points
+        - syllabusYear
+        - retired
+        - publishedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        chapter:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/QuestionType"
+        stem:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        answer:
+          type: array
+          description: Letters for a choice, one key per blank, or the model answer.
+          items:
+            type: string
+        acceptedAnswers:
+          type: array
+          description: The accepted forms of each blank, starting with its key.
+          items:
+            type: array
+            items:
+              type: string
+        explanation:
+          type: string
+        points:
+          type: number
+        syllabusYear:
+          type: integer
+        examYear:
+          type: integer
+          x-go-type-skip-optional-pointer: true
+        sourcePaper:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        passage:
+          $ref: "#/components/schemas/Passage"
+        passageIndex:
+          type: integer
+          x-go-type-skip-optional-pointer: true
+        retired:
+          type: boolean
+        publishedAt:
+          type: string
+          format: date-time
+    QuestionPage:
+      type: object
+      required:
+        - items
+        - removedIds
+        - cursor
+        - hasMore
+        - remainingCount
+      properties:
+        items:
+          type: array
+          description: Each replaces the cached copy. Retiring a question does not change
+            its version.
+          items:
+            $ref: "#/components/schemas/Question"
+        removedIds:
+          type: array
+          description: Questions that are kept out of the practice bank.
+          items:
+            type: string
+            format: uuid
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        remainingCount:
+          type: integer
+          description: The number of changes after this page.
+    Figure:
+      type: object
+      required:
+        - url
+        - width
+        - height
+      properties:
+        url:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
     Profile:
       type: object
       required:
@@ -543,3 +1203,197 @@ components:
           type: integer
         done:
           type: boolean
+    AttemptContext:
+      type: string
+      enum:
+        - practice
+        - homework
+        - mock
+    AttemptInput:
+      type: object
+      required:
+        - id
+        - questionId
+        - questionVersion
+        - context
+        - response
+        - at
+      properties:
+        id:
+          type: string
+          format: uuid
+        questionId:
+          type: string
+          format: uuid
+        questionVersion:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+        context:
+          $ref: "#/components/schemas/AttemptContext"
+        isRedo:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        response:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            maxLength: 20000
+        selfMarkedCorrect:
+          type: boolean
+        selfMarkedPoints:
+          type: number
+          minimum: 0
+          maximum: 1000
+        at:
+          type: string
+          format: date-time
+          maxLength: 40
+    AttemptResult:
+      type: object
+      required:
+        - id
+        - status
+        - correct
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          type: string
+          enum:
+            - accepted
+            - refused
+        correct:
+          type: boolean
+          description: Always false for a refused attempt.
+        code:
+          type: string
+          description: "Why it was refused: `question_not_found`, `invalid_points` or
+            `id_conflict`."
+          x-go-type-skip-optional-pointer: true
+    AttemptResultList:
+      type: object
+      required:
+        - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: "#/components/schemas/AttemptResult"
+    WrongItem:
+      type: object
+      required:
+        - questionId
+        - timesWrong
+        - lastWrongAt
+        - mastered
+        - correctRedoCount
+        - question
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        timesWrong:
+          type: integer
+        lastWrongAt:
+          type: string
+          format: date-time
+        mastered:
+          type: boolean
+        correctRedoCount:
+          type: integer
+          description: Correct redos in a row, up to 2.
+        question:
+          $ref: "#/components/schemas/Question"
+    WrongItemList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/WrongItem"
+    Progress:
+      type: object
+      required:
+        - attemptCount
+        - correctCount
+        - studyDates
+      properties:
+        attemptCount:
+          type: integer
+        correctCount:
+          type: integer
+        studyDates:
+          type: array
+          description: The dates with at least one attempt, oldest first.
+          items:
+            type: string
+            format: date
+    QuestionResult:
+      type: object
+      required:
+        - questionId
+        - correct
+        - at
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        correct:
+          type: boolean
+        at:
+          type: string
+          format: date-time
+    QuestionResultList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/QuestionResult"
+    RegradeResult:
+      type: object
+      required:
+        - attemptCount
+        - changedCount
+        - studentCount
+      properties:
+        attemptCount:
+          type: integer
+          description: Attempts that were graded again.
+        changedCount:
+          type: integer
+          description: Attempts whose result changed.
+        studentCount:
+          type: integer
+          description: Students with a changed result.
+  parameters:
+    PageNumber:
+      name: page
+      in: query
+      description: The 1-based page number.
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 1000000
+    PageSize:
+      name: pageSize
+      in: query
+      description: The default is 20.
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 100
+    WrongItemQuestionId:
+      name: questionId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid

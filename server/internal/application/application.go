@@ -16,7 +16,9 @@ import (
 	"ashore/internal/config"
 	"ashore/internal/httpserver"
 	"ashore/internal/mail"
+	"ashore/internal/media"
 	"ashore/internal/plan"
+	"ashore/internal/practice"
 	"ashore/internal/scheduler"
 )
 
@@ -40,6 +42,8 @@ type Application struct {
 	Outbox    *mail.Outbox
 
 	Accounts *account.Service
+	Media    *media.Store
+	Practice *practice.Service
 	Plans    *plan.Service
 
 	handlers handlers
@@ -49,6 +53,10 @@ type Application struct {
 // alias, because embedded fields need distinct names.
 type handlers struct {
 	*accountHandler
+	*auditHandler
+	*mediaHandler
+	*bankHandler
+	*practiceHandler
 	*planHandler
 }
 
@@ -57,6 +65,10 @@ func New(dependencies Dependencies) (*Application, error) {
 	app := &Application{Dependencies: dependencies, Scheduler: scheduler.New(dependencies.Logger)}
 	app.wireMail()
 	app.wireAccount()
+	app.wireAudit()
+	app.wireMedia()
+	app.wireBank()
+	app.wirePractice()
 	app.wirePlan()
 
 	if err := app.wireRouter(); err != nil {

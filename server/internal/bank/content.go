@@ -8,6 +8,8 @@ import (
 
 	"github.com/google/uuid"
 	"golang.org/x/text/width"
+
+	"ashore/internal/sliceutil"
 )
 
 // QuestionType is the way in which a question is answered. True/false is a TypeSingle.
@@ -139,18 +141,11 @@ func normalizeText(text string) string {
 }
 
 func normalizeTexts(texts []string) []string {
-	normalized := make([]string, len(texts))
-	for index, text := range texts {
-		normalized[index] = normalizeText(text)
-	}
-	return normalized
+	return sliceutil.Map(texts, normalizeText)
 }
 
 func normalizeLetters(letters []string) []string {
-	normalized := make([]string, len(letters))
-	for index, letter := range letters {
-		normalized[index] = strings.ToUpper(strings.TrimSpace(width.Fold.String(letter)))
-	}
+	normalized := sliceutil.Map(letters, func(letter string) string { return strings.ToUpper(normalizeBlank(letter)) })
 	slices.Sort(normalized)
 	return slices.Compact(normalized)
 }

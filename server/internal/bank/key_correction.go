@@ -1,0 +1,104 @@
+package bank
+
+import (
+	"reflect"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ashore/internal/sliceutil"
+)
+
+// GetGradingKey returns the key that attempts at this version are graded against.
+func (v QuestionVersion) GetGradingKey() AnswerKey {
+	if v.CorrectedKey != nil {
+		return *v.CorrectedKey
+	}
+	return v.BuildAnswerKey()
+}
+
+// LoadVersionsForGrading returns those of the given versions that exist. It holds off CorrectKeys
+// until tx ends, so a regrade cannot miss an attempt that is being stored.
+func LoadVersionsForGrading(tx *gorm.DB, ids []VersionID) (map[VersionID]PublishedQuestion, error) {
+	questionIDs := sliceutil.Map(ids, func(id VersionID) uuid.UUID { return id.QuestionID })
+	versionNumbers := sliceutil.Map(ids, func(id VersionID) int { return id.Version })
+	var questions []PublishedQuestion
+	err := queryVersions(tx).
+		Where("question_id IN ? AND question_versions.version IN ?", questionIDs, versionNumbers).
+		Clauses(clause.Locking{Strength: "KEY SHARE", Table: clause.Table{Name: "question_versions"}}).
+		Order("question_id, question_versions.version").
+		Find(&questions).Error
+
+	questionByID := make(map[VersionID]PublishedQuestion, len(questions))
+	for _, question := range questions {
+		questionByID[VersionID{QuestionID: question.QuestionID, Version: question.Version}] = question
+	}
+	return questionByID, err
+}
+
+// FindCorrectableVersions returns the numbers of the versions that are graded against another key
+// than the latest one, although it applies to them. versions are one question's, oldest first.
+func FindCorrectableVersions(versions []QuestionVersion) []int {
+	if len(versions) == 0 {
+		return nil
+	}
+	latest := versions[len(versions)-1]
+	latestKey := latest.BuildAnswerKey()
+	var numbers []int
+	for _, version := range versions {
+		key := version.GetGradingKey()
+		isSameKey := slices.Equal(key.Answer, latestKey.Answer) && reflect.DeepEqual(key.AcceptedAnswers, latestKey.AcceptedAnswers)
+		if !isSameKey && hasSameResponses(version.Content, latest.Content) {
+			numbers = append(numbers, version.Version)
+		}
+	}
+	return numbers
+}
+
+// hasSameResponses reports whether a response to earlier means the same as a response to later.
+// An option may be reworded, but not moved to another letter.
+func hasSameResponses(earlier, later Content) bool {
+	if earlier.Type == TypeFill && later.Type == TypeFill {
+		return len(earlier.Answer) == len(later.Answer)
+	}
+	if !earlier.Type.IsChoice() || earlier.Type != later.Type || len(earlier.Options) != len(later.Options) {
+		return false
+	}
+	for index, option := range earlier.Options {
+		if option != later.Options[index] && slices.Contains(later.Options, option) {
+			return false
+		}
+	}
+	return true
+}
+
+// KeyCorrection says that Versions of a question are now graded against Key.
+type KeyCorrection struct {
+	QuestionID uuid.UUID
+	Versions   []int
+	Key        AnswerKey
+}
+
+// CorrectKeys makes the latest key the grading key of every version from FindCorrectableVersions,
+// for attempts that arrive later too.
+func CorrectKeys(tx *gorm.DB, questionID uuid.UUID) (KeyCorrection, error) {
+	var versions []QuestionVersion
+	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
+		Order("version").Find(&versions, "question_id = ?", questionID).Error
+	if err != nil {
+		return KeyCorrection{}, err
+	}
+	if len(versions) == 0 {
+		return KeyCorrection{}, ErrQuestionNotFound
+	}
+	correction := KeyCorrection{
+		QuestionID: questionID,
+		Versions:   FindCorrectableVersions(versions),
+		Key:        versions[len(versions)-1].BuildAnswerKey(),
+	}
+	err = tx.Where("question_id = ? AND version IN ?", questionID, correction.Versions).
+		Updates(QuestionVersion{CorrectedKey: &correction.Key}).Error
+	return correction, err
+}
