@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { startSyncSession } from '../storage/syncSession';
 import { openUserData } from '../storage/userData';
+import { BankSyncRunner } from './BankSyncRunner';
 import { UserDataContext } from './UserDataContext';
 
 /**
@@ -61,7 +62,10 @@ export function UserDataProvider({
   if (opened.error) throw opened.error;
   return (
     <UserDataContext.Provider value={opened.value}>
-      <QueryClientProvider client={opened.value.queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={opened.value.queryClient}>
+        <BankSyncRunner />
+        {children}
+      </QueryClientProvider>
     </UserDataContext.Provider>
   );
 }

@@ -58,3 +58,18 @@ export function applyNotebookEvents(items, events) {
   }
   return [...itemsByQuestionId.values()];
 }
+
+/**
+ * Groups items by subject, most recently wrong first. Subjects follow `subjectOrder`, and those
+ * that it does not list come last.
+ *
+ * @returns {{subject: string, items: NotebookItem[]}[]}
+ */
+export function groupBySubject(items, subjectOrder) {
+  const sortedItems = [...items].sort(
+    (first, second) => Date.parse(second.lastWrongAt) - Date.parse(first.lastWrongAt),
+  );
+  return [...new Set([...subjectOrder, ...sortedItems.map((item) => item.subject)])]
+    .map((subject) => ({ subject, items: sortedItems.filter((item) => item.subject === subject) }))
+    .filter((group) => group.items.length > 0);
+}

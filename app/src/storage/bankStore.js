@@ -21,13 +21,18 @@ const evictionQuestionCount = 200;
  */
 const emptySummary = { chapterIds: [], questionCount: 0 };
 
+async function readSummaries(store) {
+  const entries = Object.entries((await store.get(summariesKey)) ?? {});
+  return Object.fromEntries(entries.filter(([, summary]) => Array.isArray(summary?.chapterIds)));
+}
+
 /**
  * The offline question bank: one value per question, one index per chapter and one summary of all
  * subjects. Opening it reads only the summary.
  */
 export async function openBankStore(store) {
   const runExclusive = createMutex();
-  const state = createObservable({ summaries: (await store.get(summariesKey)) ?? {} });
+  const state = createObservable({ summaries: await readSummaries(store), corruptionCount: 0 });
   const loadedIndexes = new Map();
 
   /** @returns {BankSummary} */
@@ -43,13 +48,19 @@ export async function openBankStore(store) {
     return saveSummaries({ ...state.getState().summaries, [subject]: summary });
   }
 
+  /** Makes the next sync download `subject` in full. */
+  async function reportCorruption(subject) {
+    await saveSummary(subject, { cursor: undefined });
+    state.setState({ corruptionCount: state.getState().corruptionCount + 1 });
+  }
+
   async function loadIndex(subject) {
     if (loadedIndexes.has(subject)) return loadedIndexes.get(subject);
     const { chapterIds } = getSummary(subject);
     const chapters = await Promise.all(
       chapterIds.map((chapterId) => readLargeValue(store, getIndexKey(subject, chapterId))),
     );
-    if (chapters.includes(undefined)) await saveSummary(subject, { cursor: undefined });
+    if (chapters.includes(undefined)) await reportCorruption(subject);
     const index = new Map(chapterIds.map((id, position) => [id, chapters[position] ?? []]));
     loadedIndexes.set(subject, index);
     return index;
@@ -80,7 +91,7 @@ export async function openBankStore(store) {
   async function resetDamagedSubjects(unreadableIds) {
     for (const [subject, index] of loadedIndexes) {
       const isDamaged = [...index.values()].flat().some((entry) => unreadableIds.has(entry.id));
-      if (isDamaged) await saveSummary(subject, { cursor: undefined });
+      if (isDamaged) await reportCorruption(subject);
     }
   }
 

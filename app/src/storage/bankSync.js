@@ -11,6 +11,7 @@ import { createObservable } from '../utils/createObservable.js';
  * @property {'waiting' | 'syncing' | 'failed'} status
  * @property {number} [receivedCount]
  * @property {number} [totalCount]
+ * @property {Error} [error]
  */
 
 /** Downloads each subject's changes into `bank`, one stored page at a time. */
@@ -99,9 +100,9 @@ export function createBankSync({ bank, client, clock, figures }) {
         await syncSubject(target);
         figures.downloadPending();
         state.setState({ [target.code]: undefined });
-      } catch {
+      } catch (error) {
         hasSucceeded = false;
-        state.setState({ [target.code]: { status: 'failed' } });
+        state.setState({ [target.code]: { status: 'failed', error } });
       }
     }
     return hasSucceeded;

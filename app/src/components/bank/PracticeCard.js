@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles';
+import { Button, Card, IconCircle, Switch, Text, Touchable } from '../ui';
+
+/** The tab's main action, under `shortcuts: [{label, icon, tone, onPress}]`. */
+export function PracticeCard({ shortcuts, canPractise, onPractise, wrongOnly, onWrongOnlyChange }) {
+  const { t } = useTranslation('bank');
+  return (
+    <Card style={styles.card}>
+      <View style={styles.shortcuts}>
+        {shortcuts.map(({ label, icon, tone, onPress }) => (
+          <Touchable key={icon} aria-label={label} onPress={onPress} style={styles.shortcut}>
+            <IconCircle icon={icon} tone={tone} />
+            <Text variant="caption" weight="medium" align="center">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <View style={styles.actions}>
+        <Button
+          icon="play"
+          label={t('practice20')}
+          disabled={!canPractise}
+          onPress={onPractise}
+          style={styles.practise}
+        />
+        <Switch
+          showsLabel
+          label={t('wrongOnly')}
+          value={wrongOnly}
+          onValueChange={onWrongOnlyChange}
+          style={styles.wrongOnly}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  shortcuts: { flexDirection: 'row' },
+  shortcut: { flex: 1, alignItems: 'center', gap: 6 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  // Takes nearly all spare width while the switch is beside it; on its own line the switch fills.
+  practise: { flexGrow: 100 },
+  wrongOnly: { flexGrow: 1 },
+});

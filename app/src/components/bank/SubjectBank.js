@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { buildSyllabusTree, filterByPaper, listExamYears } from '../../domain/syllabusTree';
+import { useQuestionResults } from '../../hooks/useQuestionResults';
+import { useStartPractice } from '../../hooks/useStartPractice';
+import { useSubjectBank } from '../../hooks/useSubjectBank';
+import { Banner, showToast } from '../ui';
+import { BankSyncHeader } from './BankSyncHeader';
+import { EmptyBank } from './EmptyBank';
+import { PaperFilterSheet } from './PaperFilterSheet';
+import { PracticeCard } from './PracticeCard';
+import { SyllabusTree } from './SyllabusTree';
+
+/** Everything under the subject chips, for one StudentSubject. */
+export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
+  const { t } = useTranslation('bank');
+  const navigation = useNavigation();
+  const startPractice = useStartPractice();
+  const bank = useSubjectBank(subject.code);
+  const results = useQuestionResults(subject.code).data;
+  const [filter, setFilter] = useState({});
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+
+  const { entries } = bank;
+  const hasQuestions = entries?.length > 0;
+  const years = useMemo(() => listExamYears(entries ?? []), [entries]);
+  const nodes = useMemo(
+    () => buildSyllabusTree(subject.chapters, filterByPaper(entries ?? [], filter), results ?? []),
+    [subject.chapters, entries, filter, results],
+  );
+
+  function practiseChapters(chapterIds) {
+    startPractice({ subject: subject.code, chapterIds, wrongOnly, ...filter });
+  }
+
+  function openPaperFilter() {
+    if (years.length > 0) setIsFilterOpen(true);
+    else showToast({ message: t('papers.none'), icon: 'information-outline' });
+  }
+
+  const shortcuts = [
+    {
+      label: t('papers.title'),
+      icon: 'file-document-multiple-outline',
+      tone: 'primary',
+      onPress: openPaperFilter,
+    },
+    {
+      label: t('shortcuts.notebook'),
+      icon: 'notebook-outline',
+      tone: 'danger',
+      onPress: () => navigation.navigate('Notebook'),
+    },
+    {
+      label: t('shortcuts.plan'),
+      icon: 'calendar-check-outline',
+      tone: 'success',
+      onPress: () => navigation.navigate('Plan'),
+    },
+  ];
+
+  return (
+    <>
+      <PracticeCard
+        shortcuts={shortcuts}
+        canPractise={hasQuestions}
+        onPractise={() => practiseChapters(undefined)}
+        wrongOnly={wrongOnly}
+        onWrongOnlyChange={onWrongOnlyChange}
+      />
+      {Boolean(filter.examYear || filter.pastPapersOnly) && (
+        <Banner
+          tone="primary"
+          icon="filter-outline"
+          message={t(filter.examYear ? 'papers.showingYear' : 'papers.showingAllYears', filter)}
+          action={{ label: t('papers.clear'), onPress: () => setFilter({}) }}
+        />
+      )}
+      <BankSyncHeader syllabusYear={subject.syllabusYear} bank={bank} />
+      {hasQuestions ? (
+        <SyllabusTree nodes={nodes} onPractise={(node) => practiseChapters(node.chapterIds)} />
+      ) : (
+        <EmptyBank bank={bank} />
+      )}
+      <PaperFilterSheet
+        visible={isFilterOpen}
+        years={years}
+        filter={filter}
+        onChange={setFilter}
+        onClose={() => setIsFilterOpen(false)}
+      />
+    </>
+  );
+}

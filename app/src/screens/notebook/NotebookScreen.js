@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { NotebookList } from '../../components/notebook/NotebookList';
+import { NotebookSummary } from '../../components/notebook/NotebookSummary';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import {
+  ConfirmDialog,
+  EmptyState,
+  ErrorState,
+  Header,
+  Screen,
+  SegmentedControl,
+  showErrorToast,
+  showUndoToast,
+  SkeletonList,
+} from '../../components/ui';
+import { useNotebook } from '../../hooks/useNotebook';
+import { useNotebookActions } from '../../hooks/useNotebookActions';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useStartPractice } from '../../hooks/useStartPractice';
+import { spacing } from '../../styles';
+
+export function NotebookScreen({ navigation }) {
+  const { t } = useTranslation('notebook');
+  const notebook = useNotebook();
+  const { deleteItem, setMastered } = useNotebookActions();
+  const startPractice = useStartPractice();
+  const refresh = useRefresh();
+  const [section, setSection] = useState('toReview');
+  const [itemToDelete, setItemToDelete] = useState(null);
+  const header = <Header title={t('title')} />;
+
+  function redoItems(items) {
+    startPractice({ questionIds: items.map((item) => item.questionId), isRedo: true });
+  }
+
+  function toggleMastered({ questionId, mastered }) {
+    const undoToggle = () => setMastered(questionId, mastered).catch(showErrorToast);
+    setMastered(questionId, !mastered).then(
+      () => showUndoToast(t(mastered ? 'unmarked' : 'marked'), undoToggle),
+      showErrorToast,
+    );
+  }
+
+  async function confirmDeletion() {
+    if (!itemToDelete) return;
+    await deleteItem(itemToDelete.questionId).catch(showErrorToast);
+    setItemToDelete(null);
+  }
+
+  const practiseAction = {
+    label: t('practise'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'QuestionBank' }),
+  };
+
+  if (!notebook.data?.length) {
+    return (
+      <Screen header={header} onRefresh={refresh}>
+        <OfflineBanner />
+        {notebook.isLoading && <SkeletonList />}
+        {notebook.isError && (
+          <ErrorState title={t('loadFailed')} error={notebook.error} onRetry={refresh} />
+        )}
+        {notebook.data && (
+          <EmptyState
+            icon="notebook-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={practiseAction}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const showsMastered = section === 'mastered';
+  return (
+    <Screen header={header} scrollable={false}>
+      <NotebookList
+        items={notebook.data.filter((item) => item.mastered === showsMastered)}
+        header={
+          <View style={styles.listHeader}>
+            <OfflineBanner />
+            <NotebookSummary
+              toReviewCount={notebook.toReviewCount}
+              masteredCount={notebook.masteredCount}
+              onReview={() => redoItems(notebook.data.filter((item) => !item.mastered))}
+            />
+            <SegmentedControl
+              label={t('sections')}
+              options={['toReview', 'mastered'].map((value) => ({ value, label: t(value) }))}
+              value={section}
+              onChange={setSection}
+            />
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            icon={showsMastered ? 'trophy-outline' : 'check-all'}
+            tone="success"
+            title={t(`emptySection.${section}.title`)}
+            message={t(`emptySection.${section}.message`)}
+            action={showsMastered ? undefined : practiseAction}
+            style={styles.emptySection}
+          />
+        }
+        onRedo={redoItems}
+        onToggleMastered={toggleMastered}
+        onDelete={setItemToDelete}
+      />
+      <ConfirmDialog
+        destructive
+        visible={itemToDelete !== null}
+        title={t('deleteDialog.title')}
+        message={t('deleteDialog.message')}
+        confirmLabel={t('deleteDialog.confirm')}
+        onConfirm={confirmDeletion}
+        onCancel={() => setItemToDelete(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md, paddingBottom: spacing.xs },
+  emptySection: { paddingTop: 2 * spacing.xl },
+});
