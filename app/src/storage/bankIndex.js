@@ -17,6 +17,11 @@ export function createBankEntry({ id, chapter, type, examYear, passage, passageI
   return { id, chapter, type, examYear, passageId: passage?.id, passageIndex };
 }
 
+/** @param {BankIndex} index */
+export function listIndexIds(index) {
+  return [...index.values()].flatMap((entries) => entries.map((entry) => entry.id));
+}
+
 /**
  * Returns a copy of `index` without `removedIds` and with `entries` added or replaced. A chapter
  * that did not change keeps its array, so callers can compare by identity.

@@ -1,6 +1,6 @@
 import { createMutex } from '../utils/createMutex.js';
 import { createObservable } from '../utils/createObservable.js';
-import { createBankEntry, selectEvictionIds, updateBankIndex } from './bankIndex.js';
+import { createBankEntry, listIndexIds, selectEvictionIds, updateBankIndex } from './bankIndex.js';
 import { readLargeValue, writeLargeValue } from './largeValue.js';
 import { cachePrefix } from './userStore.js';
 
@@ -72,13 +72,21 @@ export async function openBankStore(store) {
     const index = await loadIndex(subject);
     const nextIndex = updateBankIndex(index, questions.map(createBankEntry), removedIds);
     await store.removeMany(removedIds.map(getQuestionKey));
-    await store.setMany(questions.map((question) => [getQuestionKey(question.id), question]));
-    for (const [chapterId, entries] of nextIndex) {
-      if (entries === index.get(chapterId)) continue;
-      await writeLargeValue(store, getIndexKey(subject, chapterId), entries);
+    try {
+      await store.setMany(questions.map((question) => [getQuestionKey(question.id), question]));
+      for (const [chapterId, entries] of nextIndex) {
+        if (entries === index.get(chapterId)) continue;
+        await writeLargeValue(store, getIndexKey(subject, chapterId), entries);
+      }
+    } catch (error) {
+      // A body that no index lists could never be evicted.
+      const indexedIds = new Set(listIndexIds(index));
+      const orphanIds = questions.map(({ id }) => id).filter((id) => !indexedIds.has(id));
+      await store.removeMany(orphanIds.map(getQuestionKey));
+      throw error;
     }
     loadedIndexes.set(subject, nextIndex);
-    const questionCount = [...nextIndex.values()].flat().length;
+    const questionCount = listIndexIds(nextIndex).length;
     await saveSummary(subject, { ...summary, chapterIds: [...nextIndex.keys()], questionCount });
   }
 
@@ -90,7 +98,7 @@ export async function openBankStore(store) {
   /** Restarts the download of each loaded subject whose index lists one of `unreadableIds`. */
   async function resetDamagedSubjects(unreadableIds) {
     for (const [subject, index] of loadedIndexes) {
-      const isDamaged = [...index.values()].flat().some((entry) => unreadableIds.has(entry.id));
+      const isDamaged = listIndexIds(index).some((id) => unreadableIds.has(id));
       if (isDamaged) await reportCorruption(subject);
     }
   }
@@ -122,7 +130,7 @@ export async function openBankStore(store) {
 
     removeSubject: (subject) =>
       runExclusive(async () => {
-        const removedIds = [...(await loadIndex(subject)).values()].flat().map(({ id }) => id);
+        const removedIds = listIndexIds(await loadIndex(subject));
         await writeChanges(subject, { removedIds, summary: { cursor: undefined } });
         const { [subject]: removedSummary, ...summaries } = state.getState().summaries;
         await saveSummaries(summaries);

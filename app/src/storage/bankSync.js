@@ -48,9 +48,9 @@ export function createBankSync({ bank, client, clock, figures }) {
       try {
         return await storePage(target, page);
       } catch (error) {
-        // Evicting also leaves free space for the queue's next requests.
-        const hasEvicted = await bank.evict();
-        if (!hasEvicted && bank.getSummary(target.code).isTrimmed) throw error;
+        // Eviction trims the largest subject, so the subjects end up sharing the space.
+        if (await bank.evict()) continue;
+        if (bank.getSummary(target.code).isTrimmed) throw error;
         await bank.applyChanges(target.code, { summary: { isTrimmed: true } });
       }
     }

@@ -23,10 +23,11 @@ export async function fetchNotebook(client, { notebookQuestions, queue }) {
   const items = await fetchWrongItems(client);
   const hasLoggedRequest = (questionId) =>
     queue.getState().requests.some(({ payload }) => payload.questionId === questionId);
-  await notebookQuestions.replaceAll(
-    items.map((item) => item.question),
-    hasLoggedRequest,
-  );
+  const questions = items.map((item) => item.question);
+  // With storage full the list is still worth showing, and the next fetch stores its questions.
+  await notebookQuestions
+    .replaceAll(questions, hasLoggedRequest)
+    .catch((error) => console.warn('Notebook questions not stored', error));
   return items.map(({ question, ...item }) => ({
     ...item,
     subject: question.subject,

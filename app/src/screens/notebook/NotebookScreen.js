@@ -86,7 +86,7 @@ export function NotebookScreen({ navigation }) {
             <NotebookSummary
               toReviewCount={notebook.toReviewCount}
               masteredCount={notebook.masteredCount}
-              onReview={() => redoItems(notebook.data.filter((item) => !item.mastered))}
+              onReview={() => startPractice({ isRedo: true })}
             />
             <SegmentedControl
               label={t('sections')}
