@@ -30,7 +30,8 @@ function rankGroup(group, resultsById, random) {
   };
 }
 
-function matchFilter(entry, { chapterIds, examYear, pastPapersOnly }) {
+/** Whether a bank entry is in `chapterIds` and from the past papers that the filter names. */
+export function matchFilter(entry, { chapterIds, examYear, pastPapersOnly }) {
   if (chapterIds && !chapterIds.includes(entry.chapter)) return false;
   if (examYear) return entry.examYear === examYear;
   return !pastPapersOnly || Boolean(entry.examYear);

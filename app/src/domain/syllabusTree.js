@@ -15,12 +15,6 @@ const minAnsweredCountForWeak = 5;
  * @property {boolean} isWeak
  */
 
-/** @param {{examYear?: number, pastPapersOnly?: boolean}} filter */
-export function filterByPaper(entries, { examYear, pastPapersOnly }) {
-  if (examYear) return entries.filter((entry) => entry.examYear === examYear);
-  return pastPapersOnly ? entries.filter((entry) => entry.examYear) : entries;
-}
-
 /** Returns `{examYear, questionCount}` for each past-paper year in `entries`, newest first. */
 export function listExamYears(entries) {
   const counts = new Map();

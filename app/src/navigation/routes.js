@@ -1,5 +1,7 @@
+import { QuestionBankScreen } from '../screens/bank/QuestionBankScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MeScreen } from '../screens/me/MeScreen';
+import { NotebookScreen } from '../screens/notebook/NotebookScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { PracticeSummaryScreen } from '../screens/practice/PracticeSummaryScreen';
@@ -8,6 +10,12 @@ import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 /** The tabs, in order. A tab's label is `tabs.<name>` in the common namespace. */
 export const tabRoutes = [
   { name: 'Home', component: HomeScreen, icon: 'home-outline', selectedIcon: 'home' },
+  {
+    name: 'QuestionBank',
+    component: QuestionBankScreen,
+    icon: 'book-open-page-variant-outline',
+    selectedIcon: 'book-open-page-variant',
+  },
   { name: 'Me', component: MeScreen, icon: 'account-outline', selectedIcon: 'account' },
 ];
 
@@ -15,6 +23,7 @@ export const tabRoutes = [
 export const stackRoutes = [
   { name: 'EditProfile', component: EditProfileScreen },
   { name: 'Plan', component: PlanScreen },
+  { name: 'Notebook', component: NotebookScreen },
   { name: 'Practice', component: PracticeScreen },
   { name: 'PracticeSummary', component: PracticeSummaryScreen },
 ];

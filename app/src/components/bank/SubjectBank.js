@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildSyllabusTree, filterByPaper, listExamYears } from '../../domain/syllabusTree';
+import { matchFilter } from '../../domain/questionSelection';
+import { buildSyllabusTree, listExamYears } from '../../domain/syllabusTree';
 import { useQuestionResults } from '../../hooks/useQuestionResults';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import { useSubjectBank } from '../../hooks/useSubjectBank';
@@ -26,10 +27,10 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
   const { entries } = bank;
   const hasQuestions = entries?.length > 0;
   const years = useMemo(() => listExamYears(entries ?? []), [entries]);
-  const nodes = useMemo(
-    () => buildSyllabusTree(subject.chapters, filterByPaper(entries ?? [], filter), results ?? []),
-    [subject.chapters, entries, filter, results],
-  );
+  const nodes = useMemo(() => {
+    const shownEntries = (entries ?? []).filter((entry) => matchFilter(entry, filter));
+    return buildSyllabusTree(subject.chapters, shownEntries, results ?? []);
+  }, [subject.chapters, entries, filter, results]);
 
   function practiseChapters(chapterIds) {
     startPractice({ subject: subject.code, chapterIds, wrongOnly, ...filter });
