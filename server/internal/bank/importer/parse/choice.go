@@ -83,16 +83,16 @@ func resolveLetters(answer string, options []string, declaredType bank.QuestionT
 	if index := findTruthOption(answer, options, declaredType); index >= 0 {
 		return []string{toLetter(index)}
 	}
+	if parts := labelledAnswerPattern.FindStringSubmatch(answer); parts != nil {
+		if index := int(parts[1][0] - 'A'); index < len(options) && options[index] == parts[2] {
+			return []string{parts[1]}
+		}
+	}
 	letters := parseLetters(answer)
 	textIndex := slices.Index(options, answer)
 	// An option such as "bad" or "AC" also reads as letters, which only a multiple choice can mean.
 	if len(letters) == 1 || (letters != nil && (textIndex < 0 || declaredType == bank.TypeMulti)) {
 		return letters
-	}
-	if parts := labelledAnswerPattern.FindStringSubmatch(answer); parts != nil {
-		if index := int(parts[1][0] - 'A'); index < len(options) && options[index] == parts[2] {
-			return []string{parts[1]}
-		}
 	}
 	// A digit could be an option's text or its position.
 	isDigit := len(answer) == 1 && unicode.IsDigit(rune(answer[0]))

@@ -3,6 +3,7 @@ package parse
 import (
 	"maps"
 	"slices"
+	"strconv"
 	"strings"
 
 	"ashore/internal/bank/importer/problem"
@@ -19,6 +20,8 @@ type numberedQuestion struct {
 	currentField Field
 	// listNumber is the last number of a list inside the current field, or 0.
 	listNumber int
+	// secondAnswerLineNumber is set when another question has run into this one.
+	secondAnswerLineNumber int
 }
 
 // numberedReader reads text as it is pasted from Word: "1." stem, "A." options, 答案：, 解析：.
@@ -78,11 +81,11 @@ func (r *numberedReader) startsQuestion(line textLine, laterLines []textLine) bo
 	if question == nil {
 		return !r.isInPassage || isFollowedByAnswer(laterLines)
 	}
-	if question.currentField != FieldStem && isFollowedByAnswer(laterLines) {
+	if (question.has(FieldAnswer) || question.currentField == FieldOptions) && isFollowedByAnswer(laterLines) {
 		return true
 	}
-	isNextQuestionNumber := line.itemNumber == question.itemNumber+1
-	return isNextQuestionNumber && line.itemNumber != question.listNumber+1
+	isDecimal := decimalStartPattern.MatchString(line.text)
+	return line.itemNumber == question.itemNumber+1 && line.itemNumber != question.listNumber+1 && !isDecimal
 }
 
 func (q *numberedQuestion) has(field Field) bool {
@@ -95,12 +98,22 @@ func (q *numberedQuestion) addLine(line textLine) {
 		q.startField(FieldOptions, line.text)
 	case line.kind == lineLabelled && line.field != FieldPassage && !q.has(line.field):
 		q.startField(line.field, line.body)
+	case line.field == FieldAnswer && !q.restatesAnswer(line):
+		q.secondAnswerLineNumber = line.lineNumber
 	default:
 		if line.kind == lineNumbered && line.itemNumber == q.listNumber+1 {
 			q.listNumber++
 		}
 		q.lines[q.currentField] = append(q.lines[q.currentField], line.text)
 	}
+}
+
+// restatesAnswer reports whether line is an explanation's closing "答案：B", with no options before it.
+func (q *numberedQuestion) restatesAnswer(line textLine) bool {
+	hasOptions := slices.ContainsFunc(q.lines[q.currentField], func(text string) bool {
+		return classifyLine(text).kind == lineFirstOption
+	})
+	return q.currentField == FieldExplanation && !hasOptions && ToKey(line.body) == ToKey(q.lines[FieldAnswer][0])
 }
 
 func (q *numberedQuestion) startField(field Field, text string) {
@@ -126,6 +139,9 @@ func (r *numberedReader) finishQuestion() {
 		row.header.columnIndexes[field] = index
 		row.header.row.Cells = append(row.header.row.Cells, table.Cell{Text: string(field)})
 		row.cells.Cells = append(row.cells.Cells, table.Cell{Text: strings.Join(question.lines[field], "\n")})
+	}
+	if lineNumber := question.secondAnswerLineNumber; lineNumber > 0 {
+		row.Reject(FieldAnswer, problem.ForValue(problem.AnswerRepeated, strconv.Itoa(lineNumber)))
 	}
 	row.readQuestion(question.heading, "")
 	r.document.Rows = append(r.document.Rows, row)

@@ -34,6 +34,7 @@ type textLine struct {
 
 var (
 	numberedLinePattern = regexp.MustCompile(`^(?:第\s*)?([0-9０-９]{1,6})\s*(?:[.．、]|题[.．、:：]?)\s*(.*)$`)
+	decimalStartPattern = regexp.MustCompile(`^\d+\.\d`)
 	labelledLinePattern = regexp.MustCompile(`^(?:[【\[]([^】\]]{1,20})[】\]][:：]?|([^:：]{1,20})[:：])\s*(.*)$`)
 	headingLinePattern  = regexp.MustCompile(`^([一二三四五六七八九十]+\s*[、.．]|第[一二三四五六七八九十]+部分)`)
 	// "答案：B 解析：…" is often typed on one line.

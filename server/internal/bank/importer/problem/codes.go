@@ -36,6 +36,7 @@ const (
 	AnswerUnreadable    Code = "answer_unreadable"
 	AnswerNotAnOption   Code = "answer_not_an_option"
 	AnswerNotSingle     Code = "answer_not_single"
+	AnswerRepeated      Code = "answer_repeated"
 	BlankCountMismatch  Code = "blank_count_mismatch"
 	PointsInvalid       Code = "points_invalid"
 	YearInvalid         Code = "year_invalid"
@@ -91,6 +92,7 @@ var messages = map[Code]string{
 	AnswerUnreadable:    "\"{value}\" is not an answer to this question. Use option letters such as B or ABD.",
 	AnswerNotAnOption:   "The answer names option {value}, but the last option is {last}.",
 	AnswerNotSingle:     "A single-choice question has one answer, but this one has {value}.",
+	AnswerRepeated:      "Line {value} gives a second answer. Start each question with its number, such as \"2.\".",
 	BlankCountMismatch:  "The question has {expected} blank(s) and the cell has {count}. Separate blanks with a semicolon.",
 	PointsInvalid:       "\"{value}\" is not a number of points above zero.",
 	YearInvalid:         "\"{value}\" is not a four-digit year.",

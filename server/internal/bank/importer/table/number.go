@@ -10,6 +10,7 @@ import (
 var (
 	// A sign, currency symbol or unit may surround the number: -$1,234.50, 12%, 1.2E+05, 3 cm.
 	displayedNumberPattern   = regexp.MustCompile(`^(\D*)(\d[\d,]*(?:\.(\d+))?)(?:E([+-]\d+))?(\D*)$`)
+	zeroWholePartPattern     = regexp.MustCompile(`^(-?)0 +`)
 	displayedFractionPattern = regexp.MustCompile(`^-?(?:(\d+) +)?(\d+)/(\d+)$`)
 )
 
@@ -22,6 +23,8 @@ func newFormattedCell(stored, displayed string) Cell {
 	}
 	displayed = strings.TrimSpace(displayed)
 	if parts := displayedFractionPattern.FindStringSubmatch(displayed); parts != nil {
+		// excelize displays a third as "0 1/3".
+		displayed = zeroWholePartPattern.ReplaceAllString(displayed, "$1")
 		return newFractionCell(value, displayed, parseDigits(parts[1])+parseDigits(parts[2])/parseDigits(parts[3]))
 	}
 	if parts := displayedNumberPattern.FindStringSubmatch(displayed); parts != nil {
