@@ -108,3 +108,16 @@ func TestAuthenticate_RefusesStaffTokenAfterThirtyDays(t *testing.T) {
 
 	editor.Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
 }
+
+func TestAuthenticate_RefusesTokenWithAnotherSignature(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	student := server.CreateUser(auth.RoleStudent)
+	otherService := account.NewService(account.Options{DB: server.DB, Now: server.Now, SecretKey: "another key"})
+	token, err := otherService.IssueToken(t.Context(), student.User)
+	assert.NoError(t, err)
+
+	student.Token = token
+
+	student.Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
+}
