@@ -5,6 +5,8 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"os"
+	"path/filepath"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -13,6 +15,7 @@ import (
 	"ashore/internal/bank/importer"
 	"ashore/internal/bank/importer/problem"
 	"ashore/internal/bank/importer/table"
+	"ashore/internal/media"
 )
 
 type importOutput struct {
@@ -37,7 +40,7 @@ func newImportQuestionsCommand() *cobra.Command {
 		Short: "Publish the valid rows of an XLSX, CSV, TSV or numbered text file",
 		Args:  cobra.ExactArgs(1),
 		RunE: func(command *cobra.Command, arguments []string) error {
-			request.Path, request.At = arguments[0], time.Now()
+			request.Path, request.FileName, request.At = arguments[0], filepath.Base(arguments[0]), time.Now()
 			return runImportQuestions(command, request)
 		},
 	}
@@ -50,8 +53,13 @@ func newImportQuestionsCommand() *cobra.Command {
 }
 
 func runImportQuestions(command *cobra.Command, request importer.Request) error {
+	// MEDIA_DIR is optional here: only a workbook with pictures needs it.
+	var store *media.Store
+	if directory := os.Getenv("MEDIA_DIR"); directory != "" {
+		store = media.NewStore(directory)
+	}
 	return withDatabase(command.Context(), func(db *gorm.DB) error {
-		report, err := importer.Import(command.Context(), db, request)
+		report, err := importer.Import(command.Context(), db, store, request)
 		if refusal, ok := errors.AsType[*problem.Problem](err); ok {
 			return errors.Join(refusal, printImportOutput(command.OutOrStdout(), importOutput{Errors: []*problem.Problem{refusal}}))
 		}

@@ -56,6 +56,7 @@ type handlers struct {
 	*auditHandler
 	*mediaHandler
 	*bankHandler
+	*importerHandler
 	*practiceHandler
 	*planHandler
 }
@@ -68,6 +69,7 @@ func New(dependencies Dependencies) (*Application, error) {
 	app.wireAudit()
 	app.wireMedia()
 	app.wireBank()
+	app.wireImporter()
 	app.wirePractice()
 	app.wirePlan()
 

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"ashore/internal/bank"
+	"ashore/internal/bank/importer/export"
 	"ashore/internal/bank/importer/parse"
 )
 
@@ -63,4 +64,13 @@ func getChapterNames(chapters []bank.Chapter) map[uuid.UUID]bank.Name {
 		names[chapter.ID] = chapter.Name
 	}
 	return names
+}
+
+// formatChapterPath returns the "Parent/Child" path that findChapter reads.
+func formatChapterPath(chapter bank.Chapter, names map[uuid.UUID]bank.Name, language string) string {
+	name := export.Localize(chapter.Name, language)
+	if chapter.ParentID == nil {
+		return name
+	}
+	return export.Localize(names[*chapter.ParentID], language) + "/" + name
 }

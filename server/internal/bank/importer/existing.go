@@ -28,11 +28,14 @@ type importScope struct {
 
 const isInScopeSQL = `(subject_code = @SubjectCode AND course_id IS NOT DISTINCT FROM @CourseID)`
 
-// currentContentSQL selects each question with its latest version, or its draft before the first.
-const currentContentSQL = `
-SELECT questions.*, coalesce(question_versions.content, questions.draft) AS content
-FROM questions LEFT JOIN question_versions
-    ON question_versions.question_id = questions.id AND question_versions.version = questions.version`
+// currentContentSQL is a question's latest version, or its draft before the first one.
+const currentContentSQL = `coalesce(question_versions.content, questions.draft)`
+
+// queryCurrentContent starts a query of questions that may select currentContentSQL.
+func queryCurrentContent(db *gorm.DB) *gorm.DB {
+	return db.Table("questions").Joins(`LEFT JOIN question_versions
+		ON question_versions.question_id = questions.id AND question_versions.version = questions.version`)
+}
 
 // findExistingQuestions returns the questions with one of ids, and those in scope with one of
 // matchKeys. Live questions come before retired ones, and then older before newer.
@@ -61,8 +64,8 @@ func loadContents(db *gorm.DB, ids []uuid.UUID) (map[uuid.UUID]bank.Content, err
 		ID      uuid.UUID
 		Content bank.Content `gorm:"serializer:json"`
 	}
-	err := db.Raw(`SELECT id, content FROM (`+currentContentSQL+`) AS current WHERE id = ANY(CAST(? AS uuid[]))`,
-		formatUUIDArray(ids)).Scan(&rows).Error
+	err := queryCurrentContent(db).Select("id, "+currentContentSQL+" AS content").
+		Where("id = ANY(CAST(? AS uuid[]))", formatUUIDArray(ids)).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load the content of %d questions: %w", len(ids), err)
 	}
@@ -81,12 +84,11 @@ type groupMember struct {
 
 func findGroupMembers(db *gorm.DB, scope importScope, passageIDs []uuid.UUID) ([]groupMember, error) {
 	var members []groupMember
-	err := db.Raw(`
-		SELECT id, passage_id, coalesce(CAST(content ->> 'passageIndex' AS integer), 0) AS passage_index
-		FROM (`+currentContentSQL+`) AS current
-		WHERE passage_id = ANY(CAST(@PassageIDs AS uuid[])) AND `+isInScopeSQL,
-		scope.withArguments(map[string]any{"PassageIDs": formatUUIDArray(passageIDs)}),
-	).Scan(&members).Error
+	err := queryCurrentContent(db).
+		Select("id, passage_id, CAST("+currentContentSQL+" ->> 'passageIndex' AS integer) AS passage_index").
+		Where("passage_id = ANY(CAST(@PassageIDs AS uuid[])) AND "+isInScopeSQL,
+			scope.withArguments(map[string]any{"PassageIDs": formatUUIDArray(passageIDs)})).
+		Scan(&members).Error
 	if err != nil {
 		return nil, fmt.Errorf("find the questions of %d passages: %w", len(passageIDs), err)
 	}

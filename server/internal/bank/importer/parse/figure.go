@@ -1,13 +1,12 @@
 package parse
 
 import (
-	"crypto/sha256"
-	"fmt"
-	"net/http"
 	"slices"
+	"strconv"
 	"strings"
 
 	"ashore/internal/bank/importer/problem"
+	"ashore/internal/media"
 )
 
 var pictureFields = slices.Concat([]Field{FieldPassage, FieldStem, FieldFigure, FieldAnswer, FieldExplanation}, optionFields)
@@ -15,12 +14,12 @@ var pictureFields = slices.Concat([]Field{FieldPassage, FieldStem, FieldFigure, 
 // appendPictures adds a reference to each picture after text.
 func (r *Row) appendPictures(field Field, text string, pictures [][]byte) string {
 	for _, picture := range pictures {
-		extension, ok := strings.CutPrefix(http.DetectContentType(picture), "image/")
-		if !ok {
-			r.Reject(field, problem.New(problem.PictureUnsupported, problem.Params{"limit": "5"}))
+		figure, err := media.InspectFigure(picture)
+		if err != nil {
+			r.Reject(field, problem.New(problem.PictureUnsupported, problem.Params{"limit": strconv.Itoa(media.MaxFigureBytes >> 20)}))
 			continue
 		}
-		text += fmt.Sprintf("\n![](/figures/%x.%s)", sha256.Sum256(picture), extension)
+		text += "\n![](" + figure.URL() + ")"
 	}
 	return strings.TrimSpace(text)
 }

@@ -27,6 +27,7 @@ type Row struct {
 	Number int
 	// QuestionID is uuid.Nil when the row has none.
 	QuestionID  uuid.UUID
+	SubjectCode string
 	ChapterPath string
 	// Content has no ChapterID, and zero Points and PassageIndex where the file gives none.
 	Content  bank.Content

@@ -23,6 +23,7 @@ var (
 func (r *Row) readQuestion(typeHint, previousPassage string) {
 	r.readID()
 	r.checkPictureColumns()
+	r.SubjectCode = r.readText(FieldSubject)
 	r.ChapterPath = r.readText(FieldChapter)
 
 	content := &r.Content

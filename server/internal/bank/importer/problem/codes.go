@@ -23,7 +23,6 @@ const (
 	CellLostDigits      Code = "cell_lost_digits"
 	PictureMisplaced    Code = "picture_misplaced"
 	PictureUnsupported  Code = "picture_unsupported"
-	FigureMissing       Code = "figure_missing"
 	IDInvalid           Code = "id_invalid"
 	IDElsewhere         Code = "id_elsewhere"
 	TypeUnknown         Code = "type_unknown"
@@ -57,6 +56,8 @@ const (
 	ControlCharacter Code = "control_character"
 	AnswerSplit      Code = "answer_split"
 	ChapterUnknown   Code = "chapter_unknown"
+	FigureMissing    Code = "figure_missing"
+	SubjectSkipped   Code = "subject_skipped"
 	QuestionRetired  Code = "question_retired"
 )
 
@@ -78,8 +79,7 @@ var messages = map[Code]string{
 	CellIsError:         "The cell holds the spreadsheet error {value}. Format the cell as Text and type it again.",
 	CellLostDigits:      "Excel shortened a long number to \"{value}\". Format the cell as Text and type it again.",
 	PictureMisplaced:    "A picture is outside the passage, stem, option and explanation cells. Move its top left corner into the cell that it belongs to.",
-	PictureUnsupported:  "The picture must be a PNG, JPEG, GIF or WebP file of at most {limit} MB.",
-	FigureMissing:       "The figure {value} is neither on the server nor in the workbook.",
+	PictureUnsupported:  "The picture must be a PNG, JPEG, GIF or WebP file of at most {limit} MB and 25 megapixels.",
 	IDInvalid:           "\"{value}\" is not a question id. Leave the cell empty for a new question.",
 	IDElsewhere:         "Question {value} belongs to another subject or course. Leave the cell empty to import a copy.",
 	TypeUnknown:         "\"{value}\" is not a question type. Use single, multi, true/false, fill or written (单选题, 多选题, 判断题, 填空题, 简答题).",
@@ -110,5 +110,7 @@ var messages = map[Code]string{
 	ControlCharacter: "The cell holds a control character. Check the text.",
 	AnswerSplit:      "\"{value}\" is read as alternatives: each is marked right on its own.",
 	ChapterUnknown:   "\"{value}\" does not name one chapter of the syllabus. A new question goes under Unsorted.",
+	FigureMissing:    "The figure {value} is neither on the server nor in the workbook. It shows once it is uploaded.",
+	SubjectSkipped:   "The rows of the subject {value} are skipped. Import the file into that subject too.",
 	QuestionRetired:  "The question is retired and stays retired.",
 }

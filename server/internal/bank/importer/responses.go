@@ -1,0 +1,116 @@
+package importer
+
+import (
+	"cmp"
+	"maps"
+
+	"github.com/google/uuid"
+
+	"ashore/internal/api"
+	"ashore/internal/bank"
+	"ashore/internal/bank/importer/problem"
+)
+
+const (
+	defaultPageSize     = 100
+	maxFileWarningCount = 100
+)
+
+// rowPage selects the rows of a report to return. A nil field matches everything or takes its default.
+type rowPage struct {
+	status      *Status
+	hasWarnings *bool
+	offset      *int
+	limit       *int
+}
+
+func (p rowPage) matches(row *RowResult) bool {
+	return (p.status == nil || *p.status == row.Status) && (p.hasWarnings == nil || *p.hasWarnings == (len(row.Warnings) > 0))
+}
+
+func toAPIReport(report *Report, page rowPage) api.ImportReport {
+	converted := api.ImportReport{
+		CreatedCount:   report.CountRows(StatusCreated),
+		UpdatedCount:   report.CountRows(StatusUpdated),
+		UnchangedCount: report.CountRows(StatusUnchanged),
+		RejectedCount:  report.CountRows(StatusRejected),
+		FileWarnings:   toAPIProblems(report.FileWarnings[:min(len(report.FileWarnings), maxFileWarningCount)]),
+		Items:          []api.ImportRow{},
+	}
+	offset, limit := *cmp.Or(page.offset, new(0)), *cmp.Or(page.limit, new(defaultPageSize))
+	for _, row := range report.Rows {
+		if len(row.Warnings) > 0 {
+			converted.WarnedCount++
+		}
+		if !page.matches(row) {
+			continue
+		}
+		if converted.TotalCount >= offset && len(converted.Items) < limit {
+			converted.Items = append(converted.Items, toAPIRow(row))
+		}
+		converted.TotalCount++
+	}
+	return converted
+}
+
+func toAPIRow(row *RowResult) api.ImportRow {
+	converted := api.ImportRow{
+		Sheet:     row.Sheet,
+		RowNumber: row.Number,
+		Status:    api.ImportRowStatus(row.Status),
+		Draft:     toAPIDraft(row.Content),
+		Warnings:  toAPIProblems(row.Warnings),
+	}
+	if row.existing != nil {
+		converted.QuestionID = &row.existing.ID
+	}
+	if row.Error != nil {
+		converted.Error = new(toAPIProblem(row.Error))
+	}
+	return converted
+}
+
+func toAPIDraft(content bank.Content) api.ImportDraft {
+	draft := api.ImportDraft{
+		Type:            api.QuestionType(content.Type),
+		Passage:         content.Passage,
+		PassageIndex:    content.PassageIndex,
+		Stem:            content.Stem,
+		Options:         content.Options,
+		Answer:          content.Answer,
+		AcceptedAnswers: content.AcceptedAnswers,
+		Explanation:     content.Explanation,
+		Points:          content.Points,
+		ExamYear:        content.ExamYear,
+		SourcePaper:     content.SourcePaper,
+	}
+	if content.ChapterID != uuid.Nil {
+		draft.ChapterID = &content.ChapterID
+	}
+	return draft
+}
+
+func toAPIProblems(problems []*problem.Problem) []api.ImportProblem {
+	converted := make([]api.ImportProblem, len(problems))
+	for index, each := range problems {
+		converted[index] = toAPIProblem(each)
+	}
+	return converted
+}
+
+func toAPIProblem(source *problem.Problem) api.ImportProblem {
+	params := map[string]string{}
+	maps.Copy(params, source.Params)
+	return api.ImportProblem{
+		Code:      string(source.Code),
+		Message:   source.Message,
+		Params:    params,
+		Sheet:     source.Sheet,
+		RowNumber: source.RowNumber,
+		Column:    source.Column,
+	}
+}
+
+func toAPIRefusal(refusal *problem.Problem) api.ImportRefusedJSONResponse {
+	return api.ImportRefusedJSONResponse(toAPIProblem(refusal))
+}
