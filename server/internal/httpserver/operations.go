@@ -20,9 +20,9 @@ import (
 const (
 	defaultMaxBodyBytes = 1 << 20
 	defaultTimeout      = 30 * time.Second
-	// writeGracePeriod leaves time to send the error after a request has timed out.
-	writeGracePeriod = 5 * time.Second
-	minGzipBytes     = 1024
+	// deadlineMargin keeps the connection open long enough to report that a request timed out.
+	deadlineMargin = 5 * time.Second
+	minGzipBytes   = 1024
 
 	rolePublic auth.Role = "public"
 )
@@ -118,8 +118,8 @@ func LimitRequest(maxBodyBytes int64, timeout time.Duration) gin.HandlerFunc {
 		deadline := time.Now().Add(timeout)
 		// These fail only without a connection, which then needs no deadline.
 		controller := http.NewResponseController(c.Writer)
-		_ = controller.SetReadDeadline(deadline.Add(writeGracePeriod))
-		_ = controller.SetWriteDeadline(deadline.Add(2 * writeGracePeriod))
+		_ = controller.SetReadDeadline(deadline.Add(deadlineMargin))
+		_ = controller.SetWriteDeadline(deadline.Add(2 * deadlineMargin))
 
 		ctx, cancel := context.WithDeadline(c.Request.Context(), deadline)
 		defer cancel()
