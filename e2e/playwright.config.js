@@ -14,6 +14,8 @@ export default defineConfig({
   testDir: 'tests',
   outputDir: '../test-results',
   globalSetup: './support/globalSetup.js',
+  // Playwright would compile the app's ES modules to CommonJS, which hides their named exports.
+  build: { external: ['**/app/src/**', '**/common/**'] },
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,
