@@ -1,0 +1,14 @@
+export { Badge } from './Badge';
+export { EmptyState } from './EmptyState';
+export { ErrorState } from './ErrorState';
+export { FilterSelect } from './FilterSelect';
+export { FormDialog } from './FormDialog';
+export { IconCircle } from './IconCircle';
+export { PagedTable } from './PagedTable';
+export { PageHeader } from './PageHeader';
+export { Panel } from './Panel';
+export { Person } from './Person';
+export { QueryState } from './QueryState';
+export { SearchFilter } from './SearchFilter';
+export { UnsavedChangesGuard } from './UnsavedChangesGuard';
+export { UploadArea } from './UploadArea';

@@ -1,0 +1,21 @@
+export const staff = ['teacher', 'editor', 'admin'];
+export const editors = ['editor', 'admin'];
+export const admins = ['admin'];
+
+/** The headings of the menu, in order. Their text is `menuGroups` in common.json. */
+export const menuGroups = ['content', 'teaching', 'admin'];
+
+/**
+ * Every page, one line each, in menu order. `screen` names a file under screens/ and its export,
+ * which loads on first use. A page with an `icon` is in the menu, under its `group` if it has one,
+ * and its label is `title` in locales/<language>/<path>.json.
+ *
+ * @example { path: 'users', screen: 'users/UsersScreen', roles: admins, icon: TeamOutlined, group: 'admin' }
+ */
+// prettier-ignore
+export const pages = [
+];
+
+export function getMenuPages(role) {
+  return pages.filter((page) => page.icon && page.roles.includes(role));
+}

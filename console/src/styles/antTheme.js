@@ -1,0 +1,69 @@
+import { radii } from '@ashore/common/styles/metrics.js';
+import { theme } from 'antd';
+
+const fontFamily =
+  "'Inter Variable', 'PingFang SC', 'Microsoft YaHei', 'Noto Sans CJK SC', system-ui, sans-serif";
+
+/** Maps the app's colours onto Ant Design's tokens. */
+export function buildAntTheme({ isDark, colors }) {
+  const baseAlgorithm = isDark ? theme.darkAlgorithm : theme.defaultAlgorithm;
+  const toneTokens = {
+    colorPrimary: colors.primary,
+    colorInfo: colors.primary,
+    colorLink: colors.primary,
+    colorSuccess: colors.success,
+    colorWarning: colors.warning,
+    colorError: colors.danger,
+  };
+  return {
+    // The dark algorithm would darken the tones, which are already chosen for a dark ground.
+    algorithm: [baseAlgorithm, (_seed, tokens) => ({ ...tokens, ...toneTokens })],
+    token: {
+      ...toneTokens,
+      fontFamily,
+      controlHeight: 36,
+      borderRadius: 8,
+      borderRadiusLG: radii.card,
+      colorPrimaryBg: colors.primarySoft,
+      colorInfoBg: colors.primarySoft,
+      colorSuccessBg: colors.successSoft,
+      colorWarningBg: colors.warningSoft,
+      colorErrorBg: colors.dangerSoft,
+      colorPrimaryBorder: colors.primary,
+      colorInfoBorder: colors.primarySoft,
+      colorSuccessBorder: colors.successSoft,
+      colorWarningBorder: colors.warningSoft,
+      colorErrorBorder: colors.dangerSoft,
+      colorText: colors.text,
+      colorTextSecondary: colors.textMuted,
+      colorTextTertiary: colors.textMuted,
+      colorTextPlaceholder: colors.textMuted,
+      colorBgLayout: colors.background,
+      colorBgContainer: colors.card,
+      colorBgElevated: colors.card,
+      colorBgMask: colors.scrim,
+      colorBorder: colors.borderStrong,
+      colorBorderSecondary: colors.border,
+      lineWidthFocus: 2,
+    },
+    components: {
+      Button: {
+        fontWeight: 600,
+        primaryColor: colors.onPrimary,
+        dangerColor: colors.onPrimary,
+        primaryShadow: 'none',
+        defaultShadow: 'none',
+        dangerShadow: 'none',
+      },
+      Form: { labelColor: colors.text, itemMarginBottom: 20, verticalLabelPadding: '0 0 6px' },
+      Segmented: { trackBg: colors.track, itemSelectedBg: colors.raised },
+      Table: {
+        headerBg: colors.card,
+        headerColor: colors.textMuted,
+        headerSplitColor: colors.transparent,
+        rowHoverBg: colors.background,
+        cellPaddingBlock: 12,
+      },
+    },
+  };
+}

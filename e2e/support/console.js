@@ -1,0 +1,19 @@
+import { submitSignInForm } from './signIn.js';
+
+/** Browser context options for the console. */
+export const desktop = { viewport: { width: 1440, height: 900 }, hasTouch: false };
+
+/** Opens `/console/<path>` and signs in through the hosted page, in either language. */
+export async function signInToConsole(page, account, path = '') {
+  await page.goto(`/console/${path}`);
+  await page.getByRole('button', { name: /Sign in with|账号登录/ }).click();
+  await submitSignInForm(page, account);
+  await page.waitForURL(({ pathname }) => /^\/console\/(?!callback)/.test(pathname));
+}
+
+/** Picks the option called `optionName` from an Ant Design select. */
+export async function chooseOption(combobox, optionName) {
+  await combobox.click();
+  const dropdown = combobox.page().locator('.ant-select-dropdown:visible').last();
+  await dropdown.getByTitle(optionName, { exact: true }).click();
+}
