@@ -8,5 +8,7 @@ export default defineConfig({
     emptyOutDir: true,
     // The content security policy allows no font from a data: URL.
     assetsInlineLimit: 0,
+    // The entry chunk holds React and the core of Ant Design.
+    chunkSizeWarningLimit: 1000,
   },
 });

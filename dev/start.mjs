@@ -1,8 +1,9 @@
-// `npm run dev`: starts the server, a mail sink and Expo. Arguments are passed to `expo start`.
+// `npm run dev`: starts the server, a mail sink, the console and Expo. Arguments go to `expo start`.
 import { join } from 'node:path';
 import { execa } from 'execa';
 import { getLogin, logins } from './seed/logins.mjs';
 import { seedOnce } from './seed/seedOnce.mjs';
+import { getDevConsoleUrl, startDevConsole } from './stack/console.mjs';
 import { buildDevSettings, findPort, getLanHost } from './stack/devSettings.mjs';
 import { startMailSink } from './stack/mailSink.mjs';
 import { dataDirectory, devDirectory } from './stack/paths.mjs';
@@ -12,7 +13,7 @@ import { buildServer, runServerCommand, startServer } from './stack/server.mjs';
 const expoArguments = process.argv.slice(2);
 const serverLogFile = join(dataDirectory, 'server.log');
 
-function printInstructions({ host, expoPort, settings, inboxUrl }) {
+function printInstructions({ host, expoPort, consolePort, settings, inboxUrl }) {
   const loginLines = Object.keys(logins)
     .map((key) => getLogin(key))
     .map(({ email, password, description }) => `  ${email.padEnd(22)}${password}  ${description}`);
@@ -21,6 +22,7 @@ Ashore is running. Ctrl-C stops everything.
 
   Phone     open exp://${host}:${expoPort} in Expo Go, or scan the code below
   Browser   http://localhost:${expoPort}
+  Console   ${getDevConsoleUrl(consolePort)}
   Server    ${settings.PUBLIC_URL} (log: ${serverLogFile})
   Mail      ${inboxUrl}
 
@@ -42,7 +44,13 @@ function runExpo({ host, expoPort, settings }) {
 async function runDevStack() {
   const host = expoArguments.includes('--localhost') ? 'localhost' : getLanHost();
   const expoPort = await findPort(8081);
-  const settings = buildDevSettings({ host, expoPort, serverPort: await findPort(8000) });
+  const consolePort = await findPort(5173);
+  const settings = buildDevSettings({
+    host,
+    expoPort,
+    consolePort,
+    serverPort: await findPort(8000),
+  });
   await preparePrerequisites(settings.DATABASE_URL);
 
   console.log('Building the server…');
@@ -54,8 +62,9 @@ async function runDevStack() {
   });
   await startServer({ ...settings, ...mailSink.settings }, serverLogFile);
   await seedOnce(settings, process.env.DEMO_LANGUAGE ?? 'en');
+  await startDevConsole(consolePort, settings.PUBLIC_URL);
 
-  printInstructions({ host, expoPort, settings, inboxUrl: mailSink.inboxUrl });
+  printInstructions({ host, expoPort, consolePort, settings, inboxUrl: mailSink.inboxUrl });
   const expo = await runExpo({ host, expoPort, settings });
   return expo.exitCode ?? 0;
 }

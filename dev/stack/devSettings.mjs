@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import getPort, { portNumbers } from 'get-port';
+import { getDevConsoleUrl } from './console.mjs';
 import { getLocalDatabaseUrl } from './database.mjs';
 import { dataDirectory } from './paths.mjs';
 
@@ -28,7 +29,7 @@ function loadSecretKey() {
 }
 
 /** Returns the server's settings for `npm run dev`. */
-export function buildDevSettings({ host, serverPort, expoPort }) {
+export function buildDevSettings({ host, serverPort, expoPort, consolePort }) {
   const mediaDirectory = join(dataDirectory, 'media');
   mkdirSync(mediaDirectory, { recursive: true });
   const redirectUris = [...new Set([host, 'localhost', '127.0.0.1'])].flatMap((name) => [
@@ -41,6 +42,6 @@ export function buildDevSettings({ host, serverPort, expoPort }) {
     PUBLIC_URL: `http://${host}:${serverPort}`,
     SECRET_KEY: loadSecretKey(),
     MEDIA_DIR: mediaDirectory,
-    AUTH_REDIRECT_URIS: redirectUris.join(','),
+    AUTH_REDIRECT_URIS: [...redirectUris, `${getDevConsoleUrl(consolePort)}callback`].join(','),
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createAccount } from '@ashore/dev/stack/accounts.mjs';
 import { completeOnboarding } from '@ashore/dev/stack/profile.mjs';
 import { test as baseTest } from '@playwright/test';
+import { desktop, signInToConsole } from './console.js';
 
 export { expect } from '@playwright/test';
 
@@ -35,4 +36,12 @@ export const test = baseTest.extend({
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
+
+  /** Opens `/console/<path>` at desktop size, signed in as `account`, and returns the page. */
+  openConsole: ({ openDevice }, provide) =>
+    provide(async (account, path, contextOptions) => {
+      const page = await openDevice({ ...desktop, ...contextOptions });
+      await signInToConsole(page, account, path);
+      return page;
+    }),
 });

@@ -1,5 +1,8 @@
+import { join } from 'node:path';
 import { seedDemo } from '@ashore/dev/seed/index.mjs';
+import { buildConsole } from '@ashore/dev/stack/console.mjs';
 import { startMailSink } from '@ashore/dev/stack/mailSink.mjs';
+import { dataDirectory } from '@ashore/dev/stack/paths.mjs';
 import { getFreePort, startTemporaryServer } from '@ashore/dev/stack/temporaryServer.mjs';
 import { buildPreview, startPreviewServer } from './preview.js';
 
@@ -9,6 +12,8 @@ import { buildPreview, startPreviewServer } from './preview.js';
  */
 export default async function startStack() {
   if (!process.env.E2E_SKIP_BUILD) await buildPreview();
+  const consoleDirectory = join(dataDirectory, 'console');
+  await buildConsole(consoleDirectory);
 
   const previewPort = await getFreePort();
   const appUrl = `http://127.0.0.1:${previewPort}`;
@@ -19,6 +24,7 @@ export default async function startStack() {
   const server = await startTemporaryServer({
     PUBLIC_URL: appUrl,
     AUTH_REDIRECT_URIS: `${appUrl}/`,
+    CONSOLE_DIR: consoleDirectory,
     ...mailSink.settings,
   });
   const preview = await startPreviewServer(previewPort, server.url);

@@ -3,12 +3,6 @@
 // A page holds hundreds of questions, which a slow mobile link cannot deliver in the default time.
 const questionPageTimeoutMs = 60_000;
 
-/** @returns {Promise<Schemas['SubjectList']>} */
-export async function fetchSubjects(client) {
-  const { data } = await client.get('/subjects');
-  return data;
-}
-
 /** @returns {Promise<Schemas['QuestionPage']>} The changes to `subject` after `cursor`. */
 export async function fetchQuestionPage(client, { subject, cursor }) {
   const { data } = await client.get('/questions', {

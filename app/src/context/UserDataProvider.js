@@ -13,7 +13,7 @@ import { UserDataContext } from './UserDataContext';
  *
  * @param {object} props
  * @param {{http, keyValueStore, figureStore, connectivity}} props.services
- * @param {(error: import('../api/ApiError').ApiError) => void} props.onUnauthorized Receives each
+ * @param {(error: import('@ashore/common/api/ApiError.js').ApiError) => void} props.onUnauthorized Receives each
  *   401; `error.code` is `unauthenticated` or `account_deleted`.
  * @param {import('react').ReactNode} [props.fallback] Shown while storage is read.
  */

@@ -1,6 +1,6 @@
+import { formatLocalizedDate } from '@ashore/common/locales/dateFormats.js';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatLocalizedDate } from '../locales/dateFormats';
 
 /** Returns `formatDate(value, patternName, now?)` for the current language. */
 export function useDateFormat() {

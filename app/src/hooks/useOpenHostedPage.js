@@ -1,4 +1,4 @@
-import { buildPageUrl } from '../api/hostedPages';
+import { buildPageUrl } from '@ashore/common/api/hostedPages.js';
 import { showErrorToast } from '../components/ui';
 import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';

@@ -1,7 +1,7 @@
+import { createSession } from '@ashore/common/api/accountApi.js';
+import { createApiClient } from '@ashore/common/api/client.js';
+import { buildPageUrl } from '@ashore/common/api/hostedPages.js';
 import { useState } from 'react';
-import { createSession } from '../api/accountApi';
-import { createApiClient } from '../api/client';
-import { buildPageUrl } from '../api/hostedPages';
 import { hideToast, showErrorToast } from '../components/ui';
 import { useAuth } from '../context/AuthContext';
 import { usePreferences } from '../context/PreferencesContext';

@@ -1,4 +1,4 @@
-import { fetchSubjects } from '../api/bankApi';
+import { fetchSubjects } from '@ashore/common/api/subjectApi.js';
 import { useCachedQuery } from './useCachedQuery';
 
 /** All subjects: `data` is `{items, presets, defaultExamDate}`. */

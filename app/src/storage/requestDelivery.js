@@ -1,4 +1,4 @@
-import { ApiError } from '../api/ApiError.js';
+import { ApiError } from '@ashore/common/api/ApiError.js';
 
 /**
  * Selects the next requests to send together: consecutive, of one kind, and for distinct entities,

@@ -1,4 +1,4 @@
-import { createApiClient } from '../api/client.js';
+import { createApiClient } from '@ashore/common/api/client.js';
 import { openBankStore } from './bankStore.js';
 import { createBankSync } from './bankSync.js';
 import { createFigurePrefetcher } from './figurePrefetcher.js';

@@ -1,6 +1,6 @@
+import { darkColors, lightColors } from '@ashore/common/styles/colors.js';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { darkColors, lightColors } from './colors';
 
 export const themes = {
   light: { name: 'light', isDark: false, colors: lightColors },

@@ -31,9 +31,7 @@ export function AuthProvider({ children }) {
 
   const user = token ? userQuery.data : undefined;
   return (
-    <AuthContext value={{ token, client, user, userQuery, isExpired }}>
-      {children}
-    </AuthContext>
+    <AuthContext value={{ token, client, user, userQuery, isExpired }}>{children}</AuthContext>
   );
 }
 

@@ -55,7 +55,12 @@ export const router = createBrowserRouter(
       HydrateFallback: FullPageSpinner,
       ErrorBoundary: RenderErrorScreen,
       children: [
-        { path: 'callback', loader: loadCallback, element: null, ErrorBoundary: SignInFailedScreen },
+        {
+          path: 'callback',
+          loader: loadCallback,
+          element: null,
+          ErrorBoundary: SignInFailedScreen,
+        },
         { path: 'sign-out', loader: loadSignOut, element: null },
         {
           Component: StaffGate,

@@ -14,6 +14,7 @@ import (
 	"ashore/internal/account"
 	"ashore/internal/account/pages"
 	"ashore/internal/config"
+	"ashore/internal/console"
 	"ashore/internal/httpserver"
 	"ashore/internal/mail"
 	"ashore/internal/media"
@@ -95,5 +96,11 @@ func (a *Application) wireRouter() error {
 	if err != nil {
 		return err
 	}
-	return pages.Register(a.Router, a.Accounts, a.Config.PublicURL, a.Config.AuthRedirectURIs)
+	if a.Config.ConsoleDir != "" {
+		if err := console.Register(a.Router, a.Config.ConsoleDir); err != nil {
+			return err
+		}
+	}
+	redirectURIs := append([]string{a.Config.PublicURL + console.CallbackPath}, a.Config.AuthRedirectURIs...)
+	return pages.Register(a.Router, a.Accounts, a.Config.PublicURL, redirectURIs)
 }

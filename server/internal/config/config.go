@@ -27,6 +27,7 @@ type Config struct {
 	PublicURL        string     `env:"PUBLIC_URL,notEmpty"`
 	SecretKey        string     `env:"SECRET_KEY,notEmpty"`
 	MediaDir         string     `env:"MEDIA_DIR,notEmpty"`
+	ConsoleDir       string     `env:"CONSOLE_DIR"`
 	AuthRedirectURIs []string   `env:"AUTH_REDIRECT_URIS"`
 	TrustedProxies   []string   `env:"TRUSTED_PROXIES"`
 	SMTPURL          string     `env:"SMTP_URL"`

@@ -1,7 +1,7 @@
+import { sceneColors } from '@ashore/common/styles/illustration.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../styles';
-import { sceneColors } from '../../styles/illustration';
 
 const sceneWidth = 390;
 const sceneHeight = 180;

@@ -1,9 +1,9 @@
+import { sceneColors } from '@ashore/common/styles/illustration.js';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../styles';
-import { sceneColors } from '../../styles/illustration';
 import { Text } from '../ui';
 import { SeaScene } from './SeaScene';
 

@@ -10,7 +10,14 @@ export function SessionExpiredDialog({ isOpen }) {
     </Button>
   );
   return (
-    <Modal centered width={420} open={isOpen} closable={false} title={t('expired.title')} footer={signInButton}>
+    <Modal
+      centered
+      width={420}
+      open={isOpen}
+      closable={false}
+      title={t('expired.title')}
+      footer={signInButton}
+    >
       {t('expired.message')}
     </Modal>
   );

@@ -1,7 +1,22 @@
-.state { padding: 48px 24px; text-align: center; }
+.state {
+  padding: 48px 24px;
+  text-align: center;
+}
 
-.title { margin-top: 16px; color: var(--text); font-size: 17px; font-weight: 700; }
+.title {
+  margin-top: 16px;
+  color: var(--text);
+  font-size: 17px;
+  font-weight: 700;
+}
 
-.message { max-width: 420px; margin: 4px auto 0; color: var(--textMuted); overflow-wrap: anywhere; }
+.message {
+  max-width: 420px;
+  margin: 4px auto 0;
+  color: var(--textMuted);
+  overflow-wrap: anywhere;
+}
 
-.action { margin-top: 20px; }
+.action {
+  margin-top: 20px;
+}

@@ -1,7 +1,6 @@
+import { fetchCurrentUser } from './accountApi.js';
+import { createApiClient } from './client.js';
 import { createFakeServer, fixedToken, fixedUser } from '@ashore/dev/fakeServer';
-
-import { fetchCurrentUser } from './accountApi';
-import { createApiClient } from './client';
 
 function createClient(options) {
   const server = createFakeServer();

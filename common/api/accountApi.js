@@ -1,4 +1,4 @@
-/** @typedef {import('@ashore/common/apiTypes').components['schemas']['User']} User */
+/** @typedef {import('../apiTypes').components['schemas']['User']} User */
 
 /** @returns {Promise<{token: string, user: User}>} */
 export async function createSession(client, { code, codeVerifier }) {

@@ -1,0 +1,1 @@
+export { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
