@@ -3,7 +3,7 @@ require('react-native-reanimated').setUpTests();
 
 jest.mock('react-native-safe-area-context', () => ({
   ...jest.requireActual('react-native-safe-area-context'),
-  initialWindowMetrics: require('./device').windowMetrics,
+  initialWindowMetrics: require('./windowMetrics').windowMetrics,
 }));
 
 jest.mock('expo-font', () => ({
@@ -18,3 +18,28 @@ jest.mock('expo-crypto', () => ({
 }));
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// The preset's AppState mock cannot emit a change.
+const appStateListeners = new Set();
+Object.assign(require('react-native').AppState, {
+  currentState: 'active',
+  addEventListener(eventName, listener) {
+    if (eventName === 'change') {
+      appStateListeners.add(listener);
+    }
+    return { remove: () => appStateListeners.delete(listener) };
+  },
+  emitChange(appState) {
+    this.currentState = appState;
+    appStateListeners.forEach((listener) => listener(appState));
+  },
+});
+
+// Animations end at once, so that none updates a component outside act().
+jest.spyOn(require('react-native').Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
+
+// The stack navigator reads this deprecated export, which warns once in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default: () => {},
+}));
