@@ -20,5 +20,5 @@ export async function signIn(page, account) {
 }
 
 function getSignInButton(page) {
-  return page.getByRole('button', { name: /Sign in or create account|登录/ });
+  return page.getByRole('button', { name: /Sign in or create account|^登录/ });
 }
