@@ -732,6 +732,28 @@ paths:
           $ref: "#/components/responses/Workbook"
         default:
           $ref: "#/components/responses/Error"
+  /staff/question-export:
+    get:
+      operationId: exportQuestions
+      summary: Get up to 100,000 questions as a workbook that imports back unchanged.
+      x-roles:
+        - editor
+        - admin
+      x-timeout-seconds: 300
+      parameters:
+        - name: subject
+          in: query
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/QuestionType"
+      responses:
+        "200":
+          $ref: "#/components/responses/Workbook"
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerAuth:

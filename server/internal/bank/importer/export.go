@@ -17,6 +17,7 @@ import (
 	"ashore/internal/bank/importer/problem"
 	"ashore/internal/bank/importer/table"
 	"ashore/internal/media"
+	"ashore/internal/sliceutil"
 )
 
 // BuildTemplate returns an empty workbook with instructions and the chapters of subject.
@@ -74,11 +75,7 @@ func addQuestions(db *gorm.DB, workbook *export.Workbook, questions []bank.Quest
 	}
 	figureNames := map[string]bool{}
 	for batch := range slices.Chunk(questions, contentBatchSize) {
-		ids := make([]uuid.UUID, len(batch))
-		for index, question := range batch {
-			ids[index] = question.ID
-		}
-		contents, err := loadContents(db, ids)
+		contents, err := loadContents(db, sliceutil.Map(batch, func(question bank.Question) uuid.UUID { return question.ID }))
 		if err != nil {
 			return nil, err
 		}

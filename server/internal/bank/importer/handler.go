@@ -110,6 +110,24 @@ func (h *Handler) DownloadImportTemplate(ctx context.Context, request api.Downlo
 	}, nil
 }
 
+// ExportQuestions handles GET /staff/question-export.
+func (h *Handler) ExportQuestions(ctx context.Context, request api.ExportQuestionsRequestObject) (api.ExportQuestionsResponseObject, error) {
+	if err := h.openFiles.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer h.openFiles.Release(1)
+
+	filter := bank.QuestionFilter{SubjectCode: request.Params.Subject, Type: (*bank.QuestionType)(request.Params.Type)}
+	content, err := Export(h.db.WithContext(ctx), h.store, filter, auth.CurrentUser(ctx).Language)
+	if err != nil {
+		return nil, err
+	}
+	download := toDownload(content, "ashore-questions-"+h.now().Format(time.DateOnly)+".xlsx")
+	return api.ExportQuestions200ApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse{
+		WorkbookApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse: download,
+	}, nil
+}
+
 type workbookResponse = api.WorkbookApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse
 
 func toDownload(content *bytes.Buffer, fileName string) workbookResponse {

@@ -9,6 +9,7 @@ import (
 	"ashore/internal/api"
 	"ashore/internal/bank"
 	"ashore/internal/bank/importer/problem"
+	"ashore/internal/sliceutil"
 )
 
 const (
@@ -34,7 +35,7 @@ func toAPIReport(report *Report, page rowPage) api.ImportReport {
 		UpdatedCount:   report.CountRows(StatusUpdated),
 		UnchangedCount: report.CountRows(StatusUnchanged),
 		RejectedCount:  report.CountRows(StatusRejected),
-		FileWarnings:   toAPIProblems(report.FileWarnings[:min(len(report.FileWarnings), maxFileWarningCount)]),
+		FileWarnings:   sliceutil.Map(report.FileWarnings[:min(len(report.FileWarnings), maxFileWarningCount)], toAPIProblem),
 		Items:          []api.ImportRow{},
 	}
 	offset, limit := *cmp.Or(page.offset, new(0)), *cmp.Or(page.limit, new(defaultPageSize))
@@ -59,7 +60,7 @@ func toAPIRow(row *RowResult) api.ImportRow {
 		RowNumber: row.Number,
 		Status:    api.ImportRowStatus(row.Status),
 		Draft:     toAPIDraft(row.Content),
-		Warnings:  toAPIProblems(row.Warnings),
+		Warnings:  sliceutil.Map(row.Warnings, toAPIProblem),
 	}
 	if row.existing != nil {
 		converted.QuestionID = &row.existing.ID
@@ -88,14 +89,6 @@ func toAPIDraft(content bank.Content) api.ImportDraft {
 		draft.ChapterID = &content.ChapterID
 	}
 	return draft
-}
-
-func toAPIProblems(problems []*problem.Problem) []api.ImportProblem {
-	converted := make([]api.ImportProblem, len(problems))
-	for index, each := range problems {
-		converted[index] = toAPIProblem(each)
-	}
-	return converted
 }
 
 func toAPIProblem(source *problem.Problem) api.ImportProblem {
