@@ -34,9 +34,11 @@ body {
     max-width: 440px;
     min-height: 0;
     margin: 32px auto;
-    overflow: hidden;
     border-radius: 20px;
     box-shadow: 0 4px 24px rgb(22 32 46 / 8%);
+  }
+  header {
+    border-radius: 20px 20px 0 0;
   }
 }
 
