@@ -50,6 +50,9 @@ components:
         actorName: { type: string }
         action: { type: string, description: 'The kind of target and a verb: `question.publish`.' }
         targetId: { type: string }
+        targetName:
+          type: string
+          description: The name of the account that a `user.` action changed, until it is deleted.
         details: { type: object, additionalProperties: true }
     AuditEntryPage:
       type: object

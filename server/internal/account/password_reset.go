@@ -127,9 +127,14 @@ func replacePassword(tx *gorm.DB, user User, passwordHash string) error {
 	if err := tx.Model(&user).Update("password_hash", passwordHash).Error; err != nil {
 		return err
 	}
+	return revokeTokens(tx, user.ID)
+}
+
+// revokeTokens ends the sessions, sign-in codes and reset links of a user whose row tx has locked.
+func revokeTokens(tx *gorm.DB, userID uuid.UUID) error {
 	// Codes go before sessions: deleting a code waits for its exchange, whose session is then seen.
 	for _, model := range []any{&passwordReset{}, &authCode{}, &authSession{}} {
-		if err := tx.Delete(model, "user_id = ?", user.ID).Error; err != nil {
+		if err := tx.Delete(model, "user_id = ?", userID).Error; err != nil {
 			return err
 		}
 	}

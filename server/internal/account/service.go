@@ -16,9 +16,11 @@ const CleanupJob = "delete-expired-auth-rows"
 
 // Options holds the dependencies and settings of a Service.
 type Options struct {
-	DB           *gorm.DB
-	Now          func() time.Time
-	Outbox       *mail.Outbox
+	DB     *gorm.DB
+	Now    func() time.Time
+	Outbox *mail.Outbox
+	// ConsoleURL is empty when this server does not serve the console.
+	ConsoleURL   string
 	PublicURL    string
 	SecretKey    string
 	PasswordCost int
@@ -68,9 +70,19 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, displayName,
 	return s.GetUser(ctx, userID)
 }
 
-// DeleteUser erases the user and every row that the user owns.
+// DeleteUser erases the user and every row that the user owns. It refuses the only active admin.
 func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
-	if err := s.db(ctx).Delete(&User{}, "id = ?", userID).Error; err != nil {
+	err := s.db(ctx).Transaction(func(tx *gorm.DB) error {
+		isOnlyAdmin, err := lockAdmins(tx, userID)
+		if err != nil {
+			return err
+		}
+		if isOnlyAdmin {
+			return errLastAdmin
+		}
+		return tx.Delete(&User{}, "id = ?", userID).Error
+	})
+	if err != nil {
 		return err
 	}
 	s.notifyRevocation(ctx, Revocation{UserID: userID})
@@ -79,7 +91,7 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 
 // DeleteExpiredRows deletes the sessions, codes, links and counters that can no longer be used.
 func (s *Service) DeleteExpiredRows(ctx context.Context) error {
-	for _, model := range []any{&authSession{}, &authCode{}, &passwordReset{}, &registration{}, &authThrottle{}} {
+	for _, model := range []any{&authSession{}, &authCode{}, &passwordReset{}, &registration{}, &Invitation{}, &authThrottle{}} {
 		if err := s.db(ctx).Delete(model, "expires_at <= ?", s.options.Now()).Error; err != nil {
 			return err
 		}

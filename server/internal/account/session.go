@@ -40,8 +40,9 @@ type Revocation struct {
 	AuthSessionID uuid.UUID
 }
 
-// OnRevocation registers a callback that runs on this replica after a sign-out, a password reset
-// or an account deletion has committed. Call it during wiring only.
+// OnRevocation registers a callback that runs on this replica after a sign-out, a password reset,
+// a role change, a suspension or an account deletion has committed.
+// Call it during wiring only.
 func (s *Service) OnRevocation(callback func(context.Context, Revocation)) {
 	s.revocationCallbacks = append(s.revocationCallbacks, callback)
 }

@@ -17,6 +17,7 @@ const authCodeLifetime = 5 * time.Minute
 
 var (
 	errInvalidCredentials = apperror.Unauthenticated("invalid_credentials", "the email or password is incorrect")
+	errAccountSuspended   = apperror.Forbidden("account_suspended", "an admin has suspended the account")
 	errPasswordMissing    = apperror.InvalidField("password_missing", "password", "is required")
 	errInvalidCode        = apperror.Invalid("invalid_code", "the code is unknown, used or expired, or codeVerifier does not match")
 )
@@ -53,16 +54,19 @@ func (s *Service) CheckCredentials(ctx context.Context, emailInput, password, cl
 	if !matchesPassword(user.PasswordHash, password, s.options.PasswordCost) {
 		return User{}, errInvalidCredentials
 	}
+	if user.SuspendedAt != nil {
+		return User{}, errAccountSuspended
+	}
 	return user, errors.Join(s.uncountAttempt(ctx, signInsByAddress, network), s.clearAttempts(ctx, signInsByEmail, email))
 }
 
 // IssueCode returns a one-time code that the holder of codeChallenge's verifier can exchange for
-// a token. It refuses when the password has changed since user was read.
+// a token. It refuses when user has been suspended or given a new password since it was read.
 func (s *Service) IssueCode(ctx context.Context, user User, codeChallenge string) (string, error) {
 	code := rand.Text()
 	result := s.db(ctx).Exec(`
 		INSERT INTO auth_codes (token_hash, user_id, code_challenge, expires_at)
-		SELECT ?, id, ?, ? FROM users WHERE id = ? AND password_hash = ? FOR SHARE`,
+		SELECT ?, id, ?, ? FROM users WHERE id = ? AND password_hash = ? AND suspended_at IS NULL FOR SHARE`,
 		hashToken(code), codeChallenge, s.options.Now().Add(authCodeLifetime), user.ID, user.PasswordHash)
 	if result.Error != nil {
 		return "", result.Error

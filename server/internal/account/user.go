@@ -34,6 +34,8 @@ type User struct {
 	Role           auth.Role
 	Language       string
 	CreatedAt      time.Time
+	// SuspendedAt is nil for a user who may sign in.
+	SuspendedAt *time.Time
 }
 
 // NewUser holds the input for a new account.

@@ -4,15 +4,21 @@ import (
 	"time"
 
 	"ashore/internal/account"
+	"ashore/internal/console"
 )
 
 type accountHandler = account.Handler
 
 func (a *Application) wireAccount() {
+	consoleURL := ""
+	if a.Config.ConsoleDir != "" {
+		consoleURL = a.Config.PublicURL + console.Path
+	}
 	a.Accounts = account.NewService(account.Options{
 		DB:           a.DB,
 		Now:          a.Now,
 		Outbox:       a.Outbox,
+		ConsoleURL:   consoleURL,
 		PublicURL:    a.Config.PublicURL,
 		SecretKey:    a.Config.SecretKey,
 		PasswordCost: a.PasswordCost,

@@ -60,6 +60,7 @@ type handlers struct {
 	*importerHandler
 	*practiceHandler
 	*planHandler
+	*overviewHandler
 }
 
 // New wires the features in dependency order. It starts nothing.
@@ -73,6 +74,7 @@ func New(dependencies Dependencies) (*Application, error) {
 	app.wireImporter()
 	app.wirePractice()
 	app.wirePlan()
+	app.wireOverview()
 
 	if err := app.wireRouter(); err != nil {
 		return nil, err

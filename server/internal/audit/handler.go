@@ -28,10 +28,12 @@ func (h *Handler) ListAuditEntries(ctx context.Context, request api.ListAuditEnt
 	}
 	var rows []struct {
 		Entry
-		ActorName *string
+		ActorName, TargetName *string
 	}
 	err := h.filterEntries(ctx, params).
-		Select("audit_entries.*, users.display_name AS actor_name").
+		Select(`audit_entries.*, users.display_name AS actor_name,
+			CASE WHEN starts_with(action, 'user.')
+				THEN (SELECT display_name FROM users WHERE id = target_id::uuid) END AS target_name`).
 		Joins("LEFT JOIN users ON users.id = actor_id").
 		Order("audit_entries.id DESC").
 		Scopes(database.Page{Number: params.Page, Size: params.PageSize}.Apply).
@@ -44,7 +46,7 @@ func (h *Handler) ListAuditEntries(ctx context.Context, request api.ListAuditEnt
 	for index, row := range rows {
 		items[index] = api.AuditEntry{
 			ID: row.ID, At: row.At.UTC(), ActorID: row.ActorID, ActorName: row.ActorName,
-			Action: row.Action, TargetID: row.TargetID, Details: row.Details,
+			Action: row.Action, TargetID: row.TargetID, TargetName: row.TargetName, Details: row.Details,
 		}
 	}
 	return api.ListAuditEntries200JSONResponse{Items: items, TotalCount: int(totalCount)}, nil

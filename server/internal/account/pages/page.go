@@ -34,6 +34,8 @@ type page struct {
 	Text     locales.Catalogue
 	// Email is an address that the page names.
 	Email string
+	// ConsoleURL is where a new staff member signs in.
+	ConsoleURL string
 	// Notice and Alert are messages above the form.
 	Notice, Alert string
 	ErrorCode     string

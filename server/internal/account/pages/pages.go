@@ -58,6 +58,8 @@ func Register(router gin.IRouter, accounts *account.Service, publicURL string, e
 	group.POST(account.ForgotPasswordPath, h.serve(h.requireMail(h.submitForgotPassword)))
 	group.GET(account.ResetPasswordPath, h.serve(h.showResetPassword))
 	group.POST(account.ResetPasswordPath, h.serve(h.submitResetPassword))
+	group.GET(account.AcceptInvitationPath, h.serve(h.showInvitation))
+	group.POST(account.AcceptInvitationPath, h.serve(h.submitInvitation))
 	group.GET("/terms", h.serve(showDocument("terms")))
 	group.GET("/privacy", h.serve(showDocument("privacy")))
 	group.GET("/auth/assets/:name", serveAsset)

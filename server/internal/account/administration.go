@@ -1,0 +1,138 @@
+package account
+
+import (
+	"context"
+	"errors"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"golang.org/x/text/width"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ashore/internal/apperror"
+	"ashore/internal/audit"
+	"ashore/internal/auth"
+	"ashore/internal/database"
+)
+
+var (
+	errUserNotFound = apperror.NotFound("user_not_found", "no user has this id")
+	errLastAdmin    = apperror.Conflict("last_admin", "the only active admin cannot be demoted, suspended or deleted")
+	// errUnchanged rolls back a change that would do nothing, so that it is not audited.
+	errUnchanged = errors.New("the user already has the requested value")
+)
+
+// UserFilter selects users. A nil field selects all.
+type UserFilter struct {
+	Search      *string
+	Role        *auth.Role
+	IsSuspended *bool
+}
+
+func (f UserFilter) apply(query *gorm.DB) *gorm.DB {
+	if f.Search != nil {
+		term := strings.ToLower(strings.TrimSpace(*f.Search))
+		query = query.Where("strpos(email, ?) > 0 OR strpos(lower(display_name), ?) > 0", width.Fold.String(term), term)
+	}
+	if f.Role != nil {
+		query = query.Where("role = ?", *f.Role)
+	}
+	if f.IsSuspended != nil {
+		query = query.Where("(suspended_at IS NOT NULL) = ?", *f.IsSuspended)
+	}
+	return query
+}
+
+// ListUsers returns one page of the matching users, newest first, and the count of all matches.
+func (s *Service) ListUsers(ctx context.Context, filter UserFilter, page database.Page) (users []User, totalCount int64, err error) {
+	if err := s.db(ctx).Model(&User{}).Scopes(filter.apply).Count(&totalCount).Error; err != nil {
+		return nil, 0, err
+	}
+	err = s.db(ctx).Scopes(filter.apply, page.Apply).Order("created_at DESC, id").Find(&users).Error
+	return users, totalCount, err
+}
+
+// SetRole changes a role and revokes the user's tokens, whose lifetime depends on the role.
+func (s *Service) SetRole(ctx context.Context, userID uuid.UUID, role auth.Role) error {
+	return s.changeAccess(ctx, "user.set_role", userID, func(tx *gorm.DB, user User, entry *audit.Entry) error {
+		if user.Role == role {
+			return errUnchanged
+		}
+		entry.Details = audit.Details{"previousRole": user.Role, "role": role}
+		return tx.Model(&user).Update("role", role).Error
+	})
+}
+
+// Suspend revokes the user's tokens and refuses new ones until Reinstate.
+func (s *Service) Suspend(ctx context.Context, userID uuid.UUID) error {
+	return s.changeAccess(ctx, "user.suspend", userID, func(tx *gorm.DB, user User, _ *audit.Entry) error {
+		if user.SuspendedAt != nil {
+			return errUnchanged
+		}
+		return tx.Model(&user).Update("suspended_at", s.options.Now()).Error
+	})
+}
+
+// Reinstate lets a suspended user sign in again.
+func (s *Service) Reinstate(ctx context.Context, userID uuid.UUID) error {
+	return s.changeAccess(ctx, "user.reinstate", userID, func(tx *gorm.DB, user User, _ *audit.Entry) error {
+		if user.SuspendedAt == nil {
+			return errUnchanged
+		}
+		return tx.Model(&user).Update("suspended_at", nil).Error
+	})
+}
+
+// changeAccess runs change on the locked user and audits it. It then revokes the user's tokens and
+// the invitations that the user sent.
+func (s *Service) changeAccess(ctx context.Context, action string, userID uuid.UUID, change func(*gorm.DB, User, *audit.Entry) error) error {
+	err := audit.RunChange(ctx, s.options.DB, action, s.options.Now(), func(tx *gorm.DB, entry *audit.Entry) error {
+		entry.TargetID = userID.String()
+		isOnlyAdmin, err := lockAdmins(tx, userID)
+		if err != nil {
+			return err
+		}
+		user, err := lockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		if err := change(tx, user, entry); err != nil {
+			return err
+		}
+		// Any change to an active admin's role or suspension ends that admin's access.
+		if isOnlyAdmin {
+			return errLastAdmin
+		}
+		if err := tx.Delete(&Invitation{}, "invited_by = ?", userID).Error; err != nil {
+			return err
+		}
+		return revokeTokens(tx, userID)
+	})
+	if errors.Is(err, errUnchanged) {
+		return nil
+	}
+	if err == nil {
+		s.notifyRevocation(ctx, Revocation{UserID: userID})
+	}
+	return err
+}
+
+// lockAdmins locks the active admins, so that two of them cannot remove each other at once, and
+// reports whether userID is the only one.
+func lockAdmins(tx *gorm.DB, userID uuid.UUID) (isOnlyAdmin bool, err error) {
+	var adminIDs []uuid.UUID
+	err = tx.Model(&User{}).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
+		Where("role = ? AND suspended_at IS NULL", auth.RoleAdmin).Order("id").Pluck("id", &adminIDs).Error
+	return slices.Equal(adminIDs, []uuid.UUID{userID}), err
+}
+
+func lockUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
+	var user User
+	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ?", userID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return User{}, errUserNotFound
+	}
+	return user, err
+}
