@@ -1,11 +1,33 @@
-import { LargeTitle, Screen } from '../../components/ui';
+import { useTranslation } from 'react-i18next';
+import { DeleteAccountRow } from '../../components/me/DeleteAccountRow';
+import { NameRow } from '../../components/me/NameRow';
+import { ProfileHeader } from '../../components/me/ProfileHeader';
+import { ProgressCard } from '../../components/me/ProgressCard';
+import { SettingsCard } from '../../components/me/SettingsCard';
+import { SignOutRow } from '../../components/me/SignOutRow';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { ListCard, ListRow, Screen } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
+import { useRequestQueue } from '../../hooks/useRequestQueue';
 
 export function MeScreen() {
+  const { t } = useTranslation('me');
   const { user } = useAuth();
+  const { syncNow } = useRequestQueue();
   return (
-    <Screen>
-      <LargeTitle title={user.displayName} />
+    <Screen onRefresh={syncNow}>
+      <OfflineBanner />
+      <ProfileHeader />
+      <ProgressCard />
+      <ListCard>
+        <NameRow />
+        <ListRow icon="email-outline" title={t('email')} value={user.email} />
+      </ListCard>
+      <SettingsCard />
+      <ListCard>
+        <SignOutRow />
+        <DeleteAccountRow />
+      </ListCard>
     </Screen>
   );
 }

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRequestQueue } from '../../hooks/useRequestQueue';
+import { BottomSheet, Button, EmptyState, ListRow } from '../ui';
+
+const statusLooks = {
+  synced: { icon: 'cloud-check-outline', tone: 'success' },
+  syncing: { icon: 'cloud-sync-outline', tone: 'primary' },
+  waiting: { icon: 'cloud-upload-outline', tone: 'warning' },
+  refused: { icon: 'cloud-alert-outline', tone: 'danger' },
+  offline: { icon: 'cloud-off-outline', tone: 'warning' },
+};
+
+export function SyncRow() {
+  const { t } = useTranslation('me');
+  const { state, unsentCount, refusedCount, syncNow } = useRequestQueue();
+  const isOnline = useIsOnline();
+  const [isOpen, setIsOpen] = useState(false);
+  const [isSyncRequested, setIsSyncRequested] = useState(false);
+  const status = state === 'synced' && !isOnline ? 'offline' : state;
+  const count = status === 'refused' ? refusedCount : unsentCount;
+  const statusTitle = t(`sync.${status}.title`, { count });
+
+  async function handleSyncNow() {
+    setIsSyncRequested(true);
+    await syncNow();
+    setIsSyncRequested(false);
+  }
+
+  return (
+    <>
+      <ListRow icon={statusLooks[status].icon} title={t('sync.title')} value={statusTitle} onPress={() => setIsOpen(true)} />
+      <BottomSheet
+        visible={isOpen}
+        title={t('sync.title')}
+        onClose={() => setIsOpen(false)}
+        footer={<Button label={t('sync.syncNow')} loading={isSyncRequested} onPress={handleSyncNow} />}
+      >
+        <EmptyState {...statusLooks[status]} title={statusTitle} message={t(`sync.${status}.message`)} />
+      </BottomSheet>
+    </>
+  );
+}
