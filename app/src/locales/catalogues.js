@@ -11,4 +11,5 @@ export const catalogues = {
   sync: { en: require('./en/sync.json'), zh: require('./zh/sync.json') },
   signIn: { en: require('./en/signIn.json'), zh: require('./zh/signIn.json') },
   practice: { en: require('./en/practice.json'), zh: require('./zh/practice.json') },
+  me: { en: require('./en/me.json'), zh: require('./zh/me.json') },
 };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useAccountSync } from '../hooks/useAccountSync';
 import { useProfile } from '../hooks/useProfile';
 import { OnboardingScreen } from '../screens/profile/OnboardingScreen';
 import { ProfileLoadingScreen } from '../screens/profile/ProfileLoadingScreen';
@@ -13,6 +14,7 @@ const historyAfterOnboarding = ['Tabs', 'Plan'];
 
 /** Switches on the profile. Finishing onboarding opens Plan, with the tabs below it. */
 export function SignedInNavigator() {
+  useAccountSync();
   const profile = useProfile().data;
   const [hasShownOnboarding, setHasShownOnboarding] = useState(false);
   if (profile === null && !hasShownOnboarding) setHasShownOnboarding(true);

@@ -12,13 +12,32 @@ export function AboutRow() {
   const version = Constants.expoConfig?.version;
   return (
     <>
-      <ListRow icon="information-outline" title={t('about.title')} value={version} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon="information-outline"
+        title={t('about.title')}
+        value={version}
+        onPress={() => setIsOpen(true)}
+      />
       <BottomSheet visible={isOpen} title={t('about.title')} onClose={() => setIsOpen(false)}>
-        <EmptyState icon="sail-boat" title={t('appName')} message={t('about.version', { version })} />
+        <EmptyState
+          icon="sail-boat"
+          title={t('appName')}
+          message={t('about.version', { version })}
+        />
         <View>
-          <ListRow role="link" icon="file-document-outline" title={t('signIn:terms')} onPress={() => openHostedPage('/terms')} />
+          <ListRow
+            role="link"
+            icon="file-document-outline"
+            title={t('signIn:terms')}
+            onPress={() => openHostedPage('/terms')}
+          />
           <Divider />
-          <ListRow role="link" icon="shield-lock-outline" title={t('signIn:privacy')} onPress={() => openHostedPage('/privacy')} />
+          <ListRow
+            role="link"
+            icon="shield-lock-outline"
+            title={t('signIn:privacy')}
+            onPress={() => openHostedPage('/privacy')}
+          />
         </View>
       </BottomSheet>
     </>

@@ -15,7 +15,12 @@ export function DeleteAccountRow() {
   });
   return (
     <>
-      <ListRow destructive icon="trash-can-outline" title={t('deleteAccount.title')} onPress={() => setIsConfirming(true)} />
+      <ListRow
+        destructive
+        icon="trash-can-outline"
+        title={t('deleteAccount.title')}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         visible={isConfirming}
         destructive

@@ -10,7 +10,12 @@ export function NameRow() {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow icon="account-outline" title={t('name.title')} value={user.displayName} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon="account-outline"
+        title={t('name.title')}
+        value={user.displayName}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <NameSheet onClose={() => setIsOpen(false)} />}
     </>
   );

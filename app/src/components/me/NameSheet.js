@@ -18,7 +18,8 @@ export function NameSheet({ onClose }) {
     resolver: zodResolver(displayNameSchema),
   });
   const { field, fieldState } = useController({ control, name: 'displayName' });
-  const validationMessage = fieldState.error && t(`name.${fieldState.error.message}`, { maxLength: maxDisplayNameLength });
+  const validationMessage =
+    fieldState.error && t(`name.${fieldState.error.message}`, { maxLength: maxDisplayNameLength });
 
   const saveName = handleSubmit(async (changes) => {
     try {

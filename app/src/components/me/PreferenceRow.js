@@ -7,8 +7,20 @@ export function PreferenceRow({ icon, title, options, value, onChange }) {
   const selectedOption = options.find((option) => option.value === value);
   return (
     <>
-      <ListRow icon={icon} title={title} value={selectedOption?.label} onPress={() => setIsOpen(true)} />
-      <OptionSheet visible={isOpen} title={title} options={options} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />
+      <ListRow
+        icon={icon}
+        title={title}
+        value={selectedOption?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        visible={isOpen}
+        title={title}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

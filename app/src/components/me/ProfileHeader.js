@@ -15,7 +15,11 @@ export function ProfileHeader() {
   const { user } = useAuth();
   const { targetTier, track, specialSubject } = useProfile().data;
   const subject = useSubjects().data?.items.find(({ code }) => code === specialSubject);
-  const goalParts = [t(`targets.${targetTier}`), t(`profile:tracks.${track}`), localizeName(subject?.shortName)];
+  const goalParts = [
+    t(`targets.${targetTier}`),
+    t(`profile:tracks.${track}`),
+    localizeName(subject?.shortName),
+  ];
 
   return (
     <View style={styles.header}>

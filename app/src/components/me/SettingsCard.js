@@ -8,7 +8,11 @@ import { SyncRow } from './SyncRow';
 
 const languageOptions = Object.entries(languageNames).map(([value, label]) => ({ value, label }));
 
-const appearanceIcons = { system: 'cellphone', light: 'white-balance-sunny', dark: 'weather-night' };
+const appearanceIcons = {
+  system: 'cellphone',
+  light: 'white-balance-sunny',
+  dark: 'weather-night',
+};
 
 export function SettingsCard() {
   const { t } = useTranslation('me');
@@ -20,8 +24,20 @@ export function SettingsCard() {
   }));
   return (
     <ListCard>
-      <PreferenceRow icon="web" title={t('language')} options={languageOptions} value={language} onChange={setLanguage} />
-      <PreferenceRow icon="theme-light-dark" title={t('appearance')} options={appearanceOptions} value={appearance} onChange={setAppearance} />
+      <PreferenceRow
+        icon="web"
+        title={t('language')}
+        options={languageOptions}
+        value={language}
+        onChange={setLanguage}
+      />
+      <PreferenceRow
+        icon="theme-light-dark"
+        title={t('appearance')}
+        options={appearanceOptions}
+        value={appearance}
+        onChange={setAppearance}
+      />
       <SyncRow />
       <AboutRow />
     </ListCard>

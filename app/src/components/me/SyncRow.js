@@ -30,14 +30,25 @@ export function SyncRow() {
 
   return (
     <>
-      <ListRow icon={statusLooks[status].icon} title={t('sync.title')} value={statusTitle} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon={statusLooks[status].icon}
+        title={t('sync.title')}
+        value={statusTitle}
+        onPress={() => setIsOpen(true)}
+      />
       <BottomSheet
         visible={isOpen}
         title={t('sync.title')}
         onClose={() => setIsOpen(false)}
-        footer={<Button label={t('sync.syncNow')} loading={isSyncRequested} onPress={handleSyncNow} />}
+        footer={
+          <Button label={t('sync.syncNow')} loading={isSyncRequested} onPress={handleSyncNow} />
+        }
       >
-        <EmptyState {...statusLooks[status]} title={statusTitle} message={t(`sync.${status}.message`)} />
+        <EmptyState
+          {...statusLooks[status]}
+          title={statusTitle}
+          message={t(`sync.${status}.message`)}
+        />
       </BottomSheet>
     </>
   );

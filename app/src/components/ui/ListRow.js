@@ -48,7 +48,7 @@ export function ListRow({
           )}
         </View>
         {value != null && (
-          <Text color="textMuted" align="right" style={styles.value}>
+          <Text color="textMuted" align="right" numberOfLines={2} style={styles.value}>
             {value}
           </Text>
         )}
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 1 },
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '55%' },
 });

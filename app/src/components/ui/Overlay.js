@@ -33,7 +33,7 @@ export function Overlay({ visible, onClose, keyboardVerticalOffset, style, child
         {children}
       </KeyboardAvoidingView>
       {/* A native modal covers the root host, so it needs one of its own. */}
-      <ToastHost />
+      <ToastHost isInModal />
     </Modal>
   );
 }

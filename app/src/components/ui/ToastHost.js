@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { hideToast, restoreToast } from './toast';
 import { ToastMessage } from './ToastMessage';
 
 /** Clears the tab bar and a Screen's footer. */
@@ -10,7 +12,9 @@ const toastConfig = {
   message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
 };
 
-export function ToastHost() {
+/** A host `isInModal` hands its toast to the host below when the modal closes. */
+export function ToastHost({ isInModal = false }) {
+  useEffect(() => (isInModal ? restoreToast : hideToast), [isInModal]);
   const insets = useSafeAreaInsets();
   return (
     <Toast
