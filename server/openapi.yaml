@@ -781,6 +781,696 @@ paths:
                 $ref: "#/components/schemas/StudentActivity"
         default:
           $ref: "#/components/responses/Error"
+  /staff/questions:
+    get:
+      operationId: listStaffQuestions
+      summary: Search and filter questions, last changed first.
+      x-roles:
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - name: subject
+          in: query
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+        - name: chapterId
+          in: query
+          description: Matches the chapter and its children.
+          schema:
+            type: string
+            format: uuid
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/QuestionType"
+        - name: state
+          in: query
+          schema:
+            $ref: "#/components/schemas/QuestionState"
+        - name: examYear
+          in: query
+          schema:
+            type: integer
+            minimum: 0
+            maximum: 9999
+        - name: syllabusYear
+          in: query
+          schema:
+            type: integer
+            minimum: 0
+            maximum: 9999
+        - name: passageId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: hasDraft
+          in: query
+          schema:
+            type: boolean
+        - name: hasExplanation
+          in: query
+          schema:
+            type: boolean
+        - name: inPracticeBank
+          in: query
+          schema:
+            type: boolean
+        - name: search
+          in: query
+          description: A question's id, or terms that must all occur in its stem.
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 100
+        - $ref: "#/components/parameters/PageNumber"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of questions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffQuestionPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createQuestion
+      summary: Create a draft, which may be incomplete.
+      x-roles:
+        - editor
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - subject
+                - content
+              properties:
+                subject:
+                  $ref: "#/components/schemas/SubjectCode"
+                content:
+                  $ref: "#/components/schemas/QuestionContent"
+                inPracticeBank:
+                  type: boolean
+                  description: The default is true.
+      responses:
+        "201":
+          description: The draft.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffQuestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/questions/{id}:
+    get:
+      operationId: getStaffQuestion
+      summary: Get a question with its draft.
+      x-roles:
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/QuestionOrPassageId"
+      responses:
+        "200":
+          description: The question.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffQuestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/questions/{id}/draft:
+    put:
+      operationId: saveQuestionDraft
+      summary: Save the draft. Students keep the published version.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/QuestionOrPassageId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - revision
+                - content
+              properties:
+                revision:
+                  $ref: "#/components/schemas/QuestionRevision"
+                content:
+                  $ref: "#/components/schemas/QuestionContent"
+      responses:
+        "200":
+          description: The question.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffQuestion"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: discardQuestionDraft
+      summary: Discard the draft, which deletes a question that was never published.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/QuestionOrPassageId"
+        - name: revision
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/QuestionRevision"
+      responses:
+        "204":
+          description: The draft is discarded.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/questions/{id}/explanation:
+    put:
+      operationId: saveQuestionExplanation
+      summary: Write the explanation into the draft, for an editor to publish.
+      x-roles:
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/QuestionOrPassageId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - revision
+                - explanation
+              properties:
+                revision:
+                  $ref: "#/components/schemas/QuestionRevision"
+                explanation:
+                  type: string
+                  maxLength: 20000
+      responses:
+        "200":
+          description: The question.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffQuestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/questions/{id}/publish:
+    post:
+      operationId: publishQuestion
+      summary: Publish the draft as the next version, and reinstate a retired question.
+      description: A draft with problems gets 400 `invalid_question`.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/QuestionOrPassageId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - revision
+              properties:
+                revision:
+                  $ref: "#/components/schemas/QuestionRevision"
+      responses:
+        "200":
+          description: The question. `canRegrade` reports a corrected answer key.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffQuestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/questions/{id}/retire:
+    post:
+      operationId: retireQuestion
+      summary: Retire a question. It leaves the bank and stays in notebooks.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/QuestionOrPassageId"
+      responses:
+        "200":
+          description: The question.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffQuestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/questions/{id}/practice-bank:
+    put:
+      operationId: setQuestionInPracticeBank
+      summary: Put a question and its passage group in the practice bank, or keep them
+        out.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/QuestionOrPassageId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - inPracticeBank
+              properties:
+                inPracticeBank:
+                  type: boolean
+      responses:
+        "200":
+          description: The question.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffQuestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/questions/{id}/versions:
+    get:
+      operationId: listQuestionVersions
+      summary: List the published versions, newest first.
+      x-roles:
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/QuestionOrPassageId"
+      responses:
+        "200":
+          description: Every version.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuestionVersionList"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/bulk-question-changes:
+    post:
+      operationId: changeQuestions
+      summary: Move, publish or retire several questions. One that fails does not stop
+        the rest.
+      description: A move or a change of practice bank includes the rest of each
+        passage group.
+      x-roles:
+        - editor
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - action
+                - ids
+              properties:
+                action:
+                  $ref: "#/components/schemas/BulkQuestionAction"
+                ids:
+                  type: array
+                  minItems: 1
+                  maxItems: 1000
+                  items:
+                    type: string
+                    format: uuid
+                chapterId:
+                  type: string
+                  format: uuid
+                  description: The destination of a move.
+                  x-go-type-skip-optional-pointer: true
+      responses:
+        "200":
+          description: What changed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BulkQuestionResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/derived-answers:
+    post:
+      operationId: previewDerivedAnswers
+      summary: Get the forms that would be accepted for the keys of a fill-in. Nothing
+        is stored.
+      x-roles:
+        - teacher
+        - editor
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - answer
+              properties:
+                answer:
+                  type: array
+                  maxItems: 20
+                  items:
+                    type: string
+                    maxLength: 1000
+      responses:
+        "200":
+          description: The derived forms of each key.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DerivedAnswers"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/passages:
+    get:
+      operationId: listPassages
+      summary: List a subject's passages, last changed first.
+      description: A question joins a group by having the same `passage` text.
+      x-roles:
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - name: subject
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+        - $ref: "#/components/parameters/PageNumber"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of passages.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffPassagePage"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/passages/{id}:
+    put:
+      operationId: updatePassage
+      summary: Replace the passage in every question of its group. Published ones get
+        a new version.
+      description: The id derives from the text, so a stale edit gets 409 `stale_revision`.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/QuestionOrPassageId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - text
+              properties:
+                text:
+                  type: string
+                  minLength: 1
+                  maxLength: 20000
+      responses:
+        "200":
+          description: The passage under its new id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffPassage"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/subjects:
+    post:
+      operationId: createSubject
+      summary: Add a subject.
+      description: A code in use gets 409 `subject_exists`.
+      x-roles:
+        - editor
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+                - syllabusYear
+                - settings
+              properties:
+                code:
+                  $ref: "#/components/schemas/SubjectCode"
+                syllabusYear:
+                  $ref: "#/components/schemas/SyllabusYear"
+                settings:
+                  $ref: "#/components/schemas/SubjectSettings"
+      responses:
+        "201":
+          description: The subject.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Subject"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/subjects/{code}:
+    put:
+      operationId: updateSubject
+      summary: Replace a subject's names, marks and variants.
+      description: Removing a variant that a chapter or preset names gets 409
+        `variant_in_use`.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/SubjectCodeInPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SubjectSettings"
+      responses:
+        "200":
+          description: The subject.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Subject"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/subjects/{code}/presets:
+    put:
+      operationId: replacePresets
+      summary: Replace the usual papers of a specialised subject, one preset for each
+        track.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/SubjectCodeInPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - items
+              properties:
+                items:
+                  type: array
+                  maxItems: 2
+                  items:
+                    $ref: "#/components/schemas/PresetSettings"
+      responses:
+        "204":
+          description: The presets are replaced.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/subjects/{code}/syllabus-years:
+    post:
+      operationId: startSyllabusYear
+      summary: Start a later syllabus year, and retire the questions of outdated
+        chapters.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/SubjectCodeInPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - syllabusYear
+                - retiredChapterIds
+              properties:
+                syllabusYear:
+                  $ref: "#/components/schemas/SyllabusYear"
+                retiredChapterIds:
+                  type: array
+                  description: A parent includes its children. The chapters themselves stay.
+                  maxItems: 200
+                  items:
+                    type: string
+                    format: uuid
+      responses:
+        "200":
+          description: What the new year changed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SyllabusYearResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/subjects/{code}/chapters:
+    post:
+      operationId: createChapter
+      summary: Add a chapter after its siblings.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/SubjectCodeInPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChapterSettings"
+      responses:
+        "201":
+          description: The chapter.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Chapter"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/subjects/{code}/chapter-order:
+    put:
+      operationId: reorderChapters
+      summary: Reorder the top-level chapters, or the children of one chapter.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/SubjectCodeInPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - ids
+              properties:
+                ids:
+                  type: array
+                  description: All the siblings, in their new order. The Unsorted chapter stays
+                    last.
+                  minItems: 1
+                  maxItems: 200
+                  items:
+                    type: string
+                    format: uuid
+      responses:
+        "200":
+          description: The subject.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Subject"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/subjects/{code}/chapters/{id}:
+    put:
+      operationId: updateChapter
+      summary: Replace a chapter's parent, names, weight and variants.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/SubjectCodeInPath"
+        - $ref: "#/components/parameters/ChapterId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChapterSettings"
+      responses:
+        "200":
+          description: The chapter.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Chapter"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteChapter
+      summary: Delete a chapter. One with children or questions gets 409
+        `chapter_in_use`.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/SubjectCodeInPath"
+        - $ref: "#/components/parameters/ChapterId"
+      responses:
+        "204":
+          description: The chapter is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/chapter-coverage:
+    get:
+      operationId: listChapterCoverage
+      summary: Count the questions and missing explanations of each chapter.
+      x-roles:
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - name: subject
+          in: query
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+      responses:
+        "200":
+          description: Every chapter, in syllabus order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChapterCoverageList"
+        default:
+          $ref: "#/components/responses/Error"
   /staff/users:
     get:
       operationId: listUsers
@@ -1953,6 +2643,395 @@ components:
           description: Every day of `current`, oldest first.
           items:
             $ref: "#/components/schemas/ActivityDay"
+    QuestionState:
+      type: string
+      enum:
+        - draft
+        - published
+        - retired
+    QuestionRevision:
+      type: integer
+      description: Increases with every change. A request with an older one gets 409
+        `stale_revision`.
+    QuestionContent:
+      type: object
+      required:
+        - type
+        - stem
+        - options
+        - answer
+        - acceptedAnswers
+        - explanation
+      properties:
+        chapterId:
+          type: string
+          format: uuid
+          description: The default is the Unsorted chapter.
+        type:
+          $ref: "#/components/schemas/QuestionType"
+        passage:
+          type: string
+          maxLength: 20000
+          x-go-type-skip-optional-pointer: true
+        passageIndex:
+          type: integer
+          minimum: 0
+          maximum: 100
+          x-go-type-skip-optional-pointer: true
+        stem:
+          type: string
+          maxLength: 20000
+        options:
+          type: array
+          maxItems: 8
+          items:
+            type: string
+            maxLength: 4000
+        answer:
+          type: array
+          description: Letters for a choice, one key per blank, or the model answer.
+          maxItems: 20
+          items:
+            type: string
+            maxLength: 20000
+        acceptedAnswers:
+          type: array
+          description: The forms that editors added for each blank, without the derived
+            ones.
+          maxItems: 20
+          items:
+            type: array
+            maxItems: 20
+            items:
+              type: string
+              maxLength: 1000
+        explanation:
+          type: string
+          maxLength: 20000
+        points:
+          type: number
+          description: The default is 1, or 10 for a written question.
+          minimum: 0
+          maximum: 300
+          x-go-type-skip-optional-pointer: true
+        examYear:
+          type: integer
+          minimum: 0
+          maximum: 9999
+          x-go-type-skip-optional-pointer: true
+        sourcePaper:
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+    QuestionProblem:
+      type: object
+      required:
+        - field
+        - code
+        - message
+      properties:
+        field:
+          type: string
+        code:
+          type: string
+          description: One of `required`, `too_long`, `out_of_range`, `option_count`,
+            `empty_option`, `unexpected_options`, `unknown_option` and
+            `answer_count`.
+        message:
+          type: string
+    StaffQuestion:
+      type: object
+      required:
+        - id
+        - subject
+        - state
+        - version
+        - revision
+        - hasDraft
+        - inPracticeBank
+        - syllabusYear
+        - updatedAt
+        - content
+        - problems
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        state:
+          $ref: "#/components/schemas/QuestionState"
+        version:
+          type: integer
+          description: The latest published version, or 0.
+        revision:
+          $ref: "#/components/schemas/QuestionRevision"
+        hasDraft:
+          type: boolean
+          description: If true, `content` is the draft and not the latest version.
+        inPracticeBank:
+          type: boolean
+        syllabusYear:
+          type: integer
+        passageId:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        content:
+          $ref: "#/components/schemas/QuestionContent"
+        problems:
+          type: array
+          description: What keeps `content` from being published.
+          items:
+            $ref: "#/components/schemas/QuestionProblem"
+        canRegrade:
+          type: boolean
+          description: An earlier version is still graded against another key. Absent in
+            lists.
+    StaffQuestionPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StaffQuestion"
+        totalCount:
+          type: integer
+    QuestionVersion:
+      type: object
+      required:
+        - version
+        - content
+        - syllabusYear
+        - publishedAt
+        - isRegraded
+      properties:
+        version:
+          type: integer
+        content:
+          $ref: "#/components/schemas/QuestionContent"
+        syllabusYear:
+          type: integer
+        publishedAt:
+          type: string
+          format: date-time
+        publisherName:
+          type: string
+          description: Absent for the command line and for a deleted account.
+        isRegraded:
+          type: boolean
+          description: Its attempts are graded against a later key.
+    QuestionVersionList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/QuestionVersion"
+    BulkQuestionAction:
+      type: string
+      enum:
+        - move
+        - publish
+        - retire
+        - addToPractice
+        - removeFromPractice
+    BulkQuestionFailure:
+      type: object
+      required:
+        - id
+        - code
+        - message
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          description: One of `question_not_found`, `invalid_question`, `not_published`
+            and `chapter_not_found`.
+        message:
+          type: string
+    BulkQuestionResult:
+      type: object
+      required:
+        - changedCount
+        - failures
+        - regradableIds
+      properties:
+        changedCount:
+          type: integer
+        failures:
+          type: array
+          items:
+            $ref: "#/components/schemas/BulkQuestionFailure"
+        regradableIds:
+          type: array
+          description: After a publish, the questions with a corrected answer key.
+          items:
+            type: string
+            format: uuid
+    DerivedAnswers:
+      type: object
+      required:
+        - derivedAnswers
+      properties:
+        derivedAnswers:
+          type: array
+          items:
+            type: array
+            items:
+              type: string
+    StaffPassage:
+      type: object
+      required:
+        - id
+        - text
+        - questionCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        questionCount:
+          type: integer
+    StaffPassagePage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StaffPassage"
+        totalCount:
+          type: integer
+    SyllabusYear:
+      type: integer
+      minimum: 2000
+      maximum: 2100
+    SubjectSettings:
+      type: object
+      required:
+        - name
+        - shortName
+        - category
+        - fullMarks
+        - targetScores
+        - variants
+      properties:
+        name:
+          $ref: "#/components/schemas/LocalizedName"
+        shortName:
+          $ref: "#/components/schemas/LocalizedName"
+        category:
+          $ref: "#/components/schemas/SubjectCategory"
+        fullMarks:
+          type: integer
+          minimum: 1
+          maximum: 1000
+        targetScores:
+          $ref: "#/components/schemas/TargetScores"
+        variants:
+          type: array
+          maxItems: 10
+          items:
+            $ref: "#/components/schemas/SubjectVariant"
+    PresetSettings:
+      type: object
+      required:
+        - name
+        - track
+        - papers
+      properties:
+        name:
+          $ref: "#/components/schemas/LocalizedName"
+        track:
+          $ref: "#/components/schemas/PresetTrack"
+        papers:
+          type: array
+          minItems: 1
+          maxItems: 6
+          items:
+            $ref: "#/components/schemas/PresetPaper"
+    ChapterSettings:
+      type: object
+      required:
+        - name
+        - weight
+        - variants
+      properties:
+        parentId:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/LocalizedName"
+        weight:
+          type: number
+          minimum: 0
+          maximum: 100
+        variants:
+          type: array
+          maxItems: 10
+          items:
+            $ref: "#/components/schemas/SubjectCode"
+    SyllabusYearResult:
+      type: object
+      required:
+        - retiredCount
+      properties:
+        retiredCount:
+          type: integer
+    ChapterCoverage:
+      type: object
+      description: A parent's counts include its children's.
+      required:
+        - chapterId
+        - subject
+        - publishedCount
+        - draftCount
+        - missingExplanationCount
+        - isShortOfQuestions
+      properties:
+        chapterId:
+          type: string
+          format: uuid
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        publishedCount:
+          type: integer
+          description: Published questions in the practice bank.
+        draftCount:
+          type: integer
+          description: Questions that were never published.
+        missingExplanationCount:
+          type: integer
+          description: Published questions without an explanation.
+        isShortOfQuestions:
+          type: boolean
+          description: "`publishedCount` is under `minQuestionCount`."
+    ChapterCoverageList:
+      type: object
+      required:
+        - items
+        - minQuestionCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChapterCoverage"
+        minQuestionCount:
+          type: integer
+          description: The size of one practice.
     UserState:
       type: string
       enum:
@@ -2058,6 +3137,26 @@ components:
         type: string
         format: uuid
     ImportId:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    QuestionOrPassageId:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    SubjectCodeInPath:
+      name: code
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/SubjectCode"
+    ChapterId:
       name: id
       in: path
       required: true

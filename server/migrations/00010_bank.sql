@@ -29,7 +29,6 @@ CREATE TABLE subject_variants (
 CREATE TABLE paper_presets (
     special_subject text    NOT NULL REFERENCES subjects ON DELETE CASCADE,
     track           text    NOT NULL CHECK (track IN ('academic', 'professional')),
-    position        integer NOT NULL,
     name_en         text    NOT NULL,
     name_zh         text    NOT NULL,
     papers          jsonb   NOT NULL,

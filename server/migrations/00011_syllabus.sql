@@ -29,20 +29,20 @@ INSERT INTO subject_variants (position, subject_code, code, name_en, name_zh) VA
     (2, 'maths', 'maths-2', 'Maths II', '数学（二）'),
     (3, 'maths', 'maths-3', 'Maths III', '数学（三）');
 
-INSERT INTO paper_presets (position, special_subject, track, name_en, name_zh, papers) VALUES
-    (1, 'cs-408', 'academic', 'Computer Science 408', '计算机（408）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "maths", "variant": "maths-1"}, {"subject": "cs-408"}]'),
-    (2, 'cs-408', 'professional', 'Computer Science 408', '计算机（408）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-2"}, {"subject": "maths", "variant": "maths-2"}, {"subject": "cs-408"}]'),
-    (3, 'management-199', 'professional', 'Management 199', '管理类（199）', '[{"subject": "english", "variant": "english-2"}, {"subject": "management-199"}]'),
-    (4, 'economics-396', 'professional', 'Economics 396', '经济类（396）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-2"}, {"subject": "economics-396"}, {"subject": "school-paper"}]'),
-    (5, 'education-311', 'academic', 'Education 311', '教育学（311）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "education-311"}]'),
-    (6, 'psychology-312', 'academic', 'Psychology 312', '心理学（312）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "psychology-312"}]'),
-    (7, 'history-313', 'academic', 'History 313', '历史学（313）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "history-313"}]'),
-    (8, 'medicine-306', 'academic', 'Clinical Medicine 306', '临床医学（306）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "medicine-306"}]'),
-    (9, 'medicine-306', 'professional', 'Clinical Medicine 306', '临床医学（306）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "medicine-306"}]'),
-    (10, 'education-333', 'professional', 'Education 333', '教育硕士（333）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-2"}, {"subject": "education-333"}, {"subject": "school-paper"}]'),
-    (11, 'law-foundation', 'professional', 'Law Master', '法律硕士', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "law-foundation"}, {"subject": "law-comprehensive"}]'),
-    (12, 'school-paper', 'academic', 'Paper set by the school', '院校自命题', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "maths", "variant": "maths-1"}, {"subject": "school-paper"}]'),
-    (13, 'school-paper', 'professional', 'Paper set by the school', '院校自命题', '[{"subject": "politics"}, {"subject": "english", "variant": "english-2"}, {"subject": "maths", "variant": "maths-2"}, {"subject": "school-paper"}]');
+INSERT INTO paper_presets (special_subject, track, name_en, name_zh, papers) VALUES
+    ('cs-408', 'academic', 'Computer Science 408', '计算机（408）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "maths", "variant": "maths-1"}, {"subject": "cs-408"}]'),
+    ('cs-408', 'professional', 'Computer Science 408', '计算机（408）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-2"}, {"subject": "maths", "variant": "maths-2"}, {"subject": "cs-408"}]'),
+    ('management-199', 'professional', 'Management 199', '管理类（199）', '[{"subject": "english", "variant": "english-2"}, {"subject": "management-199"}]'),
+    ('economics-396', 'professional', 'Economics 396', '经济类（396）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-2"}, {"subject": "economics-396"}, {"subject": "school-paper"}]'),
+    ('education-311', 'academic', 'Education 311', '教育学（311）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "education-311"}]'),
+    ('psychology-312', 'academic', 'Psychology 312', '心理学（312）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "psychology-312"}]'),
+    ('history-313', 'academic', 'History 313', '历史学（313）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "history-313"}]'),
+    ('medicine-306', 'academic', 'Clinical Medicine 306', '临床医学（306）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "medicine-306"}]'),
+    ('medicine-306', 'professional', 'Clinical Medicine 306', '临床医学（306）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "medicine-306"}]'),
+    ('education-333', 'professional', 'Education 333', '教育硕士（333）', '[{"subject": "politics"}, {"subject": "english", "variant": "english-2"}, {"subject": "education-333"}, {"subject": "school-paper"}]'),
+    ('law-foundation', 'professional', 'Law Master', '法律硕士', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "law-foundation"}, {"subject": "law-comprehensive"}]'),
+    ('school-paper', 'academic', 'Paper set by the school', '院校自命题', '[{"subject": "politics"}, {"subject": "english", "variant": "english-1"}, {"subject": "maths", "variant": "maths-1"}, {"subject": "school-paper"}]'),
+    ('school-paper', 'professional', 'Paper set by the school', '院校自命题', '[{"subject": "politics"}, {"subject": "english", "variant": "english-2"}, {"subject": "maths", "variant": "maths-2"}, {"subject": "school-paper"}]');
 
 WITH syllabus AS MATERIALIZED (
     SELECT gen_random_uuid() AS id, * FROM (VALUES

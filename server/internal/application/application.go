@@ -57,6 +57,8 @@ type handlers struct {
 	*auditHandler
 	*mediaHandler
 	*bankHandler
+	*questionEditorHandler
+	*syllabusEditorHandler
 	*importerHandler
 	*practiceHandler
 	*planHandler

@@ -3,15 +3,19 @@ package application
 import (
 	"ashore/internal/audit"
 	"ashore/internal/bank"
+	"ashore/internal/bank/editor"
+	"ashore/internal/bank/syllabus"
 	"ashore/internal/media"
 	"ashore/internal/practice"
 )
 
 type (
-	auditHandler    = audit.Handler
-	mediaHandler    = media.Handler
-	bankHandler     = bank.Handler
-	practiceHandler = practice.Handler
+	auditHandler          = audit.Handler
+	mediaHandler          = media.Handler
+	bankHandler           = bank.Handler
+	questionEditorHandler = editor.Handler
+	syllabusEditorHandler = syllabus.Handler
+	practiceHandler       = practice.Handler
 )
 
 func (a *Application) wireAudit() {
@@ -25,6 +29,8 @@ func (a *Application) wireMedia() {
 
 func (a *Application) wireBank() {
 	a.handlers.bankHandler = bank.NewHandler(a.DB, a.Now)
+	a.handlers.questionEditorHandler = editor.NewHandler(editor.NewService(a.DB, a.Now))
+	a.handlers.syllabusEditorHandler = syllabus.NewHandler(syllabus.NewService(a.DB, a.Now))
 }
 
 func (a *Application) wirePractice() {

@@ -33,7 +33,7 @@ func (h *Handler) ListSubjects(ctx context.Context, _ api.ListSubjectsRequestObj
 		return nil, err
 	}
 	var presets []PaperPreset
-	if err := db.Order("position, track").Find(&presets).Error; err != nil {
+	if err := db.Joins("JOIN subjects ON code = special_subject").Order("position, track").Find(&presets).Error; err != nil {
 		return nil, err
 	}
 	return api.ListSubjects200JSONResponse{

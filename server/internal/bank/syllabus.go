@@ -3,6 +3,7 @@ package bank
 import (
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,6 +14,9 @@ import (
 
 // ErrSubjectNotFound is returned for an unknown subject code.
 var ErrSubjectNotFound = apperror.NotFound("subject_not_found", "no subject has this code")
+
+// ErrChapterNotFound is returned for a chapter id that the subject does not have.
+var ErrChapterNotFound = apperror.NotFound("chapter_not_found", "the subject has no chapter with this id")
 
 // ListSubjects returns every subject with its variants and chapters, all in syllabus order.
 func ListSubjects(db *gorm.DB) ([]Subject, error) {
@@ -51,4 +55,13 @@ func EnsureUnsortedChapter(tx *gorm.DB, subjectCode string) (Chapter, error) {
 		Attrs(Chapter{ID: uuid.New(), Name: Name{En: "Unsorted", Zh: "未分类"}, Variants: []string{}}).
 		FirstOrCreate(&chapter).Error
 	return chapter, err
+}
+
+// FindChapter returns the subject's chapter with the given id, or ErrChapterNotFound.
+func (s Subject) FindChapter(id uuid.UUID) (Chapter, error) {
+	index := slices.IndexFunc(s.Chapters, func(chapter Chapter) bool { return chapter.ID == id })
+	if index < 0 {
+		return Chapter{}, ErrChapterNotFound
+	}
+	return s.Chapters[index], nil
 }

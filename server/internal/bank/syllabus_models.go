@@ -56,9 +56,8 @@ type Chapter struct {
 
 // PaperPreset lists the papers that candidates for one specialised subject and track usually sit.
 type PaperPreset struct {
-	SpecialSubject string `gorm:"primaryKey"`
-	Track          string `gorm:"primaryKey"`
-	Position       int
+	SpecialSubject string        `gorm:"primaryKey"`
+	Track          string        `gorm:"primaryKey"`
 	Name           Name          `gorm:"embedded;embeddedPrefix:name_"`
 	Papers         []PresetPaper `gorm:"serializer:json"`
 }

@@ -1,0 +1,111 @@
+package editor
+
+import (
+	"github.com/google/uuid"
+
+	"ashore/internal/api"
+	"ashore/internal/bank"
+	"ashore/internal/sliceutil"
+)
+
+func fromAPIFilter(params api.ListStaffQuestionsParams) bank.QuestionFilter {
+	return bank.QuestionFilter{
+		SubjectCode:    params.Subject,
+		ChapterID:      params.ChapterID,
+		Type:           (*bank.QuestionType)(params.Type),
+		State:          (*bank.State)(params.State),
+		ExamYear:       params.ExamYear,
+		SyllabusYear:   params.SyllabusYear,
+		PassageID:      params.PassageID,
+		HasDraft:       params.HasDraft,
+		HasExplanation: params.HasExplanation,
+		InPracticeBank: params.InPracticeBank,
+		Search:         params.Search,
+	}
+}
+
+func fromAPIContent(input api.QuestionContent) bank.Content {
+	content := bank.Content{
+		Type:            bank.QuestionType(input.Type),
+		Passage:         input.Passage,
+		PassageIndex:    input.PassageIndex,
+		Stem:            input.Stem,
+		Options:         input.Options,
+		Answer:          input.Answer,
+		AcceptedAnswers: input.AcceptedAnswers,
+		Explanation:     input.Explanation,
+		Points:          input.Points,
+		ExamYear:        input.ExamYear,
+		SourcePaper:     input.SourcePaper,
+	}
+	if input.ChapterID != nil {
+		content.ChapterID = *input.ChapterID
+	}
+	return content
+}
+
+func toAPIContent(content bank.Content) api.QuestionContent {
+	return api.QuestionContent{
+		ChapterID:       &content.ChapterID,
+		Type:            api.QuestionType(content.Type),
+		Passage:         content.Passage,
+		PassageIndex:    content.PassageIndex,
+		Stem:            content.Stem,
+		Options:         content.Options,
+		Answer:          content.Answer,
+		AcceptedAnswers: content.AcceptedAnswers,
+		Explanation:     content.Explanation,
+		Points:          content.Points,
+		ExamYear:        content.ExamYear,
+		SourcePaper:     content.SourcePaper,
+	}
+}
+
+func toAPIQuestion(question Question) api.StaffQuestion {
+	content := question.GetContent()
+	return api.StaffQuestion{
+		ID:             question.ID,
+		Subject:        question.SubjectCode,
+		State:          api.QuestionState(question.State),
+		Version:        question.Version,
+		Revision:       question.Revision,
+		HasDraft:       question.Draft != nil,
+		InPracticeBank: question.InPracticeBank,
+		SyllabusYear:   question.SyllabusYear,
+		PassageID:      question.PassageID,
+		UpdatedAt:      question.UpdatedAt.UTC(),
+		Content:        toAPIContent(content),
+		Problems: sliceutil.Map(content.Validate(), func(problem bank.Problem) api.QuestionProblem {
+			return api.QuestionProblem{Field: problem.Field, Code: problem.Code, Message: problem.Message}
+		}),
+	}
+}
+
+func toAPIVersion(version Version) api.QuestionVersion {
+	return api.QuestionVersion{
+		Version:       version.Version,
+		Content:       toAPIContent(version.Content),
+		SyllabusYear:  version.SyllabusYear,
+		PublishedAt:   version.PublishedAt.UTC(),
+		PublisherName: version.PublisherName,
+		IsRegraded:    version.CorrectedKey != nil,
+	}
+}
+
+func toAPIBulkResult(ids []uuid.UUID, result BulkResult) api.BulkQuestionResult {
+	converted := api.BulkQuestionResult{
+		ChangedCount:  result.ChangedCount,
+		Failures:      []api.BulkQuestionFailure{},
+		RegradableIds: []uuid.UUID{},
+	}
+	for _, id := range ids {
+		if refusal, isRefused := result.RefusalByID[id]; isRefused {
+			converted.Failures = append(converted.Failures, api.BulkQuestionFailure{ID: id, Code: refusal.Code, Message: refusal.Message})
+		}
+	}
+	return converted
+}
+
+func toAPIPassage(passage Passage) api.StaffPassage {
+	return api.StaffPassage{ID: passage.ID, Text: passage.Text, QuestionCount: passage.QuestionCount}
+}
