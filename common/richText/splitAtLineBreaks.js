@@ -25,7 +25,8 @@ function canBreakBetween(previous, next, hasSpaceBetween) {
   if (STARTS_WITH_CLOSING_PUNCTUATION.test(getContent(next))) return false;
   if (ENDS_WITH_OPENING_PUNCTUATION.test(getContent(previous))) return false;
   if (hasSpaceBetween || isWide(previous) || isWide(next)) return true;
-  return previous.type === 'text' && /[,;]$/.test(previous.text);
+  if (previous.type === 'formula') return next.type === 'formula';
+  return /[,;]$/.test(getContent(previous));
 }
 
 /**

@@ -6,25 +6,27 @@ import { spacing } from '../styles';
 const margin = spacing.lg;
 
 /**
- * Spread `scrollProps` on a vertical ScrollView. `scrollIntoView(view, maxHeight?)` then scrolls it
- * the least distance that shows a descendant, or the top `maxHeight` points of that descendant.
+ * Spread `scrollProps` on a vertical ScrollView and `contentProps` on its only child.
+ * `scrollIntoView(view, maxHeight?)` then scrolls the least distance that shows a descendant, or
+ * its top `maxHeight` points. When the viewport resizes, as the keyboard makes it do, the last
+ * such view is shown again.
  */
 export function useScrollIntoView() {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
-  const offsetRef = useRef(0);
+  const viewportRef = useRef({ offset: 0, height: 0 });
+  const targetRef = useRef({});
   const prefersReducedMotion = useReducedMotion();
 
   const scrollIntoView = useCallback(
     (view, maxHeight = Infinity) => {
-      if (!view || !contentRef.current) return;
+      targetRef.current = { view, maxHeight };
+      if (!view || viewportRef.current.height === 0) return;
       view.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        scrollRef.current?.measure((_x, _y, _viewportWidth, viewportHeight) => {
-          const offsetShowingBottom = top + Math.min(height, maxHeight) + margin - viewportHeight;
-          const y = Math.min(Math.max(offsetRef.current, offsetShowingBottom), top - margin);
-          if (y === offsetRef.current) return;
-          scrollRef.current?.scrollTo({ y: Math.max(y, 0), animated: !prefersReducedMotion });
-        });
+        const { offset, height: viewportHeight } = viewportRef.current;
+        const offsetShowingBottom = top + Math.min(height, maxHeight) + margin - viewportHeight;
+        const y = Math.max(0, Math.min(Math.max(offset, offsetShowingBottom), top - margin));
+        if (y !== offset) scrollRef.current?.scrollTo({ y, animated: !prefersReducedMotion });
       });
     },
     [prefersReducedMotion],
@@ -32,11 +34,14 @@ export function useScrollIntoView() {
 
   const scrollProps = {
     ref: scrollRef,
-    innerViewRef: contentRef,
-    scrollEventThrottle: 50,
+    scrollEventThrottle: 16,
     onScroll: (event) => {
-      offsetRef.current = event.nativeEvent.contentOffset.y;
+      viewportRef.current.offset = event.nativeEvent.contentOffset.y;
+    },
+    onLayout: (event) => {
+      viewportRef.current.height = event.nativeEvent.layout.height;
+      scrollIntoView(targetRef.current.view, targetRef.current.maxHeight);
     },
   };
-  return { scrollProps, scrollIntoView };
+  return { scrollProps, contentProps: { ref: contentRef, collapsable: false }, scrollIntoView };
 }

@@ -32,6 +32,7 @@ export function createTestServices(server) {
       authorize: jest.fn(async () => ({ code: 'test-code', codeVerifier: 'test-verifier' })),
       openPage: jest.fn(async () => {}),
     },
+    figureStore: { load: jest.fn(async (name) => `file:///figures/${name}`) },
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
     DateTimePicker: TestDateTimePicker,
   };

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -13,12 +13,11 @@ export function PassagePane({ text, passageIndex }) {
   const styles = useStyles();
   const { t } = useTranslation('question');
   const [isExpanded, setIsExpanded] = useState(false);
-  const { scrollProps, scrollIntoView } = useScrollIntoView();
+  const { scrollProps, contentProps, scrollIntoView } = useScrollIntoView();
   const activeRef = useRef(null);
   const cloze = useMemo(() => ({ activeNumber: passageIndex, activeRef }), [passageIndex]);
-  const showActiveBlank = useCallback(() => scrollIntoView(activeRef.current), [scrollIntoView]);
 
-  useEffect(showActiveBlank, [passageIndex, showActiveBlank]);
+  useEffect(() => scrollIntoView(activeRef.current), [passageIndex, scrollIntoView]);
 
   return (
     <View style={[styles.pane, isExpanded && styles.expanded]}>
@@ -39,16 +38,12 @@ export function PassagePane({ text, passageIndex }) {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </View>
-      <ScrollView
-        {...scrollProps}
-        persistentScrollbar
-        testID="passage-scroll"
-        onLayout={showActiveBlank}
-        contentContainerStyle={styles.content}
-      >
-        <ClozeContext.Provider value={cloze}>
-          <RichText text={text} variant="passage" />
-        </ClozeContext.Provider>
+      <ScrollView {...scrollProps} persistentScrollbar testID="passage-scroll">
+        <View {...contentProps} style={styles.content}>
+          <ClozeContext.Provider value={cloze}>
+            <RichText text={text} variant="passage" />
+          </ClozeContext.Provider>
+        </View>
       </ScrollView>
     </View>
   );

@@ -21,9 +21,8 @@ const feedbackPreviewHeight = 200;
 
 /** The scrolling part of QuestionView, which documents the props. */
 export function QuestionBody({ question, response, onChangeResponse, caption, feedback }) {
-  const { scrollProps, scrollIntoView } = useScrollIntoView();
+  const { scrollProps, contentProps, scrollIntoView } = useScrollIntoView();
   const feedbackRef = useRef(null);
-  const focusedFieldRef = useRef(null);
   const showsFeedback = Boolean(feedback) && hasAnswerKey(question);
   const [showedFeedbackAtMount] = useState(showsFeedback);
   const AnswerInput = answerInputs[question.type];
@@ -34,35 +33,29 @@ export function QuestionBody({ question, response, onChangeResponse, caption, fe
     }
   }, [showsFeedback, showedFeedbackAtMount, scrollIntoView]);
 
-  function handleFocusField(view) {
-    focusedFieldRef.current = view;
-    scrollIntoView(view);
-  }
-
   return (
     <ScrollView
       {...scrollProps}
       testID="question-scroll"
       keyboardShouldPersistTaps="handled"
-      // The keyboard shrinks this view after the field has taken the focus.
-      onLayout={() => onChangeResponse && scrollIntoView(focusedFieldRef.current)}
       style={styles.scroll}
-      contentContainerStyle={styles.content}
     >
-      <QuestionHeading question={question} caption={caption} />
-      <RichText text={question.stem} variant="stem" />
-      <AnswerInput
-        question={question}
-        response={response}
-        onChangeResponse={onChangeResponse}
-        onFocusField={handleFocusField}
-        feedback={showsFeedback ? feedback : undefined}
-      />
-      {showsFeedback && (
-        <View ref={feedbackRef} collapsable={false}>
-          <FeedbackPanel question={question} {...feedback} />
-        </View>
-      )}
+      <View {...contentProps} style={styles.content}>
+        <QuestionHeading question={question} caption={caption} />
+        <RichText text={question.stem} variant="stem" />
+        <AnswerInput
+          question={question}
+          response={response}
+          onChangeResponse={onChangeResponse}
+          onFocusField={scrollIntoView}
+          feedback={showsFeedback ? feedback : undefined}
+        />
+        {showsFeedback && (
+          <View ref={feedbackRef} collapsable={false}>
+            <FeedbackPanel question={question} {...feedback} />
+          </View>
+        )}
+      </View>
     </ScrollView>
   );
 }

@@ -7,12 +7,11 @@ import { Badge, Text } from '../ui';
 export function QuestionHeading({ question, caption }) {
   const { t } = useTranslation('question');
   const { type, points, examYear, sourcePaper, retired } = question;
-  const details = [sourcePaper, caption, type === 'written' && t('marks', { count: points })]
-    .filter(Boolean)
-    .join(' · ');
+  const details = [caption, sourcePaper].filter(Boolean).join(' · ');
   return (
     <View style={styles.heading}>
       <Badge label={t(`types.${type}`)} />
+      {type === 'written' && <Badge tone="neutral" label={t('marks', { count: points })} />}
       {Boolean(examYear) && <Badge tone="warning" label={t('pastPaper', { year: examYear })} />}
       {retired && <Badge tone="neutral" label={t('retired')} />}
       {details !== '' && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../styles';
 import { Text, Touchable } from '../ui';
@@ -14,12 +14,18 @@ const symbols = {
   infinity: '∞',
 };
 
+const keyGap = spacing.xs;
+const minRowWidth = Object.keys(symbols).length * sizes.touchTarget;
+
 /** The symbols that a phone's keyboard hides or lacks. */
 export function SymbolRow({ onInsert }) {
   const styles = useStyles();
   const { t } = useTranslation('question');
+  // On a narrow phone the row reaches into the screen margin, to keep its targets full size.
+  const contentWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const overhang = Math.max(keyGap, minRowWidth - contentWidth) / 2;
   return (
-    <View role="toolbar" style={styles.row}>
+    <View role="toolbar" style={[styles.row, { marginHorizontal: -overhang }]}>
       {Object.entries(symbols).map(([name, symbol]) => (
         <Touchable
           key={name}
@@ -39,9 +45,8 @@ export function SymbolRow({ onInsert }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // Reaching into the screen margin fits seven 44-point targets in 320 points.
-  row: { flexDirection: 'row', marginHorizontal: -10 },
-  target: { flex: 1, paddingHorizontal: spacing.xs / 2 },
+  row: { flexDirection: 'row' },
+  target: { flex: 1, paddingHorizontal: keyGap / 2 },
   key: {
     minHeight: sizes.touchTarget,
     alignItems: 'center',

@@ -14,6 +14,7 @@ export function ClozeBlank({ number }) {
   return (
     <View
       ref={isActive ? activeRef : undefined}
+      collapsable={false}
       testID={isActive ? 'active-cloze-blank' : undefined}
       style={[styles.blank, isActive && styles.active]}
     >

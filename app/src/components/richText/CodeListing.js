@@ -1,7 +1,6 @@
-import { ScrollView } from 'react-native';
-
 import { createThemedStyles, radii, spacing, typography } from '../../styles';
 import { Text } from '../ui';
+import { SideScroller } from './SideScroller';
 
 const tabAsSpaces = '    ';
 
@@ -9,20 +8,14 @@ const tabAsSpaces = '    ';
 export function CodeListing({ code }) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      style={styles.listing}
-      contentContainerStyle={styles.content}
-    >
+    <SideScroller style={styles.listing} contentContainerStyle={styles.content}>
       <Text style={typography.code}>{code.replaceAll('\t', tabAsSpaces)}</Text>
-    </ScrollView>
+    </SideScroller>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   listing: {
-    flexGrow: 0,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,

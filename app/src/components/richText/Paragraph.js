@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../ui';
 import { UnbreakableRun } from './UnbreakableRun';
-import { describeInline, replaceFailedFormulas } from './inlineMetrics';
+import { describeInline, replaceFailedFormulas, splitWideFormulas } from './inlineMetrics';
 
 /**
  * A view nested in a Text cannot be aligned to the baseline, so a paragraph that holds formulas
@@ -23,7 +23,7 @@ export function Paragraph({ inlines: parsedInlines, isCentered = false, format, 
   return (
     <View accessible role="group" aria-label={description}>
       <View aria-hidden style={[styles.lines, isCentered && styles.centered]}>
-        {splitAtLineBreaks(inlines).map((run, index) => (
+        {splitAtLineBreaks(splitWideFormulas(inlines, format, maxWidth)).map((run, index) => (
           <UnbreakableRun key={index} inlines={run} format={format} maxWidth={maxWidth} />
         ))}
       </View>

@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../styles';
 import { Paragraph } from './Paragraph';
+import { SideScroller } from './SideScroller';
 import { estimateWidth } from './inlineMetrics';
 import { useTextFormat } from './useTextFormat';
 
@@ -21,12 +22,7 @@ export function Table({ rows }) {
   const format = useTextFormat('body');
   const columnWidths = getColumnWidths(rows, format);
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      style={styles.frame}
-      contentContainerStyle={styles.fill}
-    >
+    <SideScroller style={styles.frame} contentContainerStyle={styles.fill}>
       <View role="table" style={styles.fill}>
         {rows.map((row, rowIndex) => (
           <View
@@ -46,12 +42,12 @@ export function Table({ rows }) {
           </View>
         ))}
       </View>
-    </ScrollView>
+    </SideScroller>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { flexGrow: 0, borderRadius: radii.control, borderWidth: 1, borderColor: colors.border },
+  frame: { borderRadius: radii.control, borderWidth: 1, borderColor: colors.border },
   fill: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   headerRow: { backgroundColor: colors.neutralSoft },

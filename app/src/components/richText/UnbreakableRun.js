@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
 import { Text } from '../ui';
 import { ClozeBlank } from './ClozeBlank';
 import { Formula } from './Formula';
+import { SideScroller } from './SideScroller';
 import { estimateWidth } from './inlineMetrics';
 
 const noBreakSpace = '\u00a0';
@@ -24,15 +25,9 @@ export function UnbreakableRun({ inlines, format, maxWidth }) {
   const hasFormula = inlines.some((inline) => inline.type === 'formula');
   if (hasFormula && estimateWidth(inlines, format) > maxWidth) {
     return (
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        testID="wide-formula"
-        style={styles.scroller}
-        contentContainerStyle={[styles.run, styles.scrolledRun]}
-      >
+      <SideScroller testID="wide-formula" contentContainerStyle={[styles.run, styles.scrolledRun]}>
         {inlines.map(renderInline)}
-      </ScrollView>
+      </SideScroller>
     );
   }
   if (inlines.length === 1) return renderInline(inlines[0]);
@@ -42,6 +37,5 @@ export function UnbreakableRun({ inlines, format, maxWidth }) {
 const styles = StyleSheet.create({
   text: { maxWidth: '100%' },
   run: { flexDirection: 'row', alignItems: 'baseline' },
-  scroller: { width: '100%' },
-  scrolledRun: { paddingBottom: spacing.xs, paddingHorizontal: 2 },
+  scrolledRun: { paddingVertical: spacing.xs, paddingHorizontal: 2 },
 });

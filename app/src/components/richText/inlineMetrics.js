@@ -1,4 +1,5 @@
 import { listInlines } from '@ashore/common/richText/parseRichText';
+import { splitTexAtCommas, splitTexAtRelations } from '@ashore/common/tex/splitTex';
 
 /** TeX's font has a smaller x-height than Inter, so it is enlarged to look the same size. */
 export const formulaScale = 1.12;
@@ -6,6 +7,7 @@ export const formulaScale = 1.12;
 const narrowCharacterWidthEm = 0.62;
 const firstWideCodePoint = 0x2e80;
 const clozeWidthEm = 3;
+const trailingPunctuationWidthEm = 1;
 
 /** Typesets a formula node. MathJax is evaluated on the first call, not at launch. */
 export function typesetFormula({ tex, isDisplay }, { isDisplayStyle }) {
@@ -36,6 +38,25 @@ function estimateWidthEm(inline, format) {
 /** Estimates the width of `inlines` on one line, in points. Formulas are exact. */
 export function estimateWidth(inlines, format) {
   return inlines.reduce((sum, inline) => sum + estimateWidthEm(inline, format), 0) * format.emSize;
+}
+
+/**
+ * Splits each inline formula wider than `maxWidth` into parts that can wrap: at its commas, and
+ * then at the relations of any part that is still too wide.
+ */
+export function splitWideFormulas(inlines, format, maxWidth) {
+  const maxWidthEm = maxWidth / format.emSize - trailingPunctuationWidthEm;
+
+  function splitIfWide(inline, splitTex) {
+    if (inline.type !== 'formula' || inline.isDisplay) return [inline];
+    if (estimateWidthEm(inline, format) <= maxWidthEm) return [inline];
+    const parts = splitTex(inline.tex).map((tex) => ({ ...inline, tex }));
+    return parts.every((part) => typesetFormula(part, format)) ? parts : [inline];
+  }
+
+  return inlines
+    .flatMap((inline) => splitIfWide(inline, splitTexAtCommas))
+    .flatMap((inline) => splitIfWide(inline, splitTexAtRelations));
 }
 
 /** Returns the text alternative of one inline node. */

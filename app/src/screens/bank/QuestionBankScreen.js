@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SubjectBank } from '../../components/bank/SubjectBank';
 import { SubjectChips } from '../../components/bank/SubjectChips';
+import { ContinuePracticeCard } from '../../components/practice/ContinuePracticeCard';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { ErrorState, LargeTitle, Screen, SkeletonList } from '../../components/ui';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -20,6 +21,7 @@ export function QuestionBankScreen({ navigation, route }) {
     <Screen onRefresh={refresh}>
       <OfflineBanner />
       <LargeTitle title={t('title')} />
+      <ContinuePracticeCard />
       {isLoading && <SkeletonList />}
       {isError && (
         <ErrorState title={t('loadFailed')} message={t('errors:network')} onRetry={refresh} />

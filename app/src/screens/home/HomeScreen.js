@@ -1,10 +1,10 @@
-import { ContinuePracticeCard } from '../../components/home/ContinuePracticeCard';
 import { CountdownHero } from '../../components/home/CountdownHero';
 import { Greeting } from '../../components/home/Greeting';
 import { StatTiles } from '../../components/home/StatTiles';
 import { TodayTasks } from '../../components/home/TodayTasks';
 import { ExamOverCard } from '../../components/plan/ExamOverCard';
 import { PlanFallback } from '../../components/plan/PlanFallback';
+import { ContinuePracticeCard } from '../../components/practice/ContinuePracticeCard';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { Screen } from '../../components/ui';
 import { listTasksOn } from '../../domain/plan';
