@@ -1,4 +1,8 @@
-import { deleteCurrentUser, deleteSession, updateCurrentUser } from '../api/accountApi';
+import {
+  deleteCurrentUser,
+  deleteSession,
+  updateCurrentUser,
+} from '@ashore/common/api/accountApi.js';
 import { hideToast } from '../components/ui';
 import { useAuth } from '../context/AuthContext';
 import { useApiClient } from './useApiClient';

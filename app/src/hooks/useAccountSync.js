@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchCurrentUser, updateCurrentUser } from '../api/accountApi';
+import { fetchCurrentUser, updateCurrentUser } from '@ashore/common/api/accountApi.js';
 import { useAuth } from '../context/AuthContext';
 import { usePreferences } from '../context/PreferencesContext';
 import { useApiClient } from './useApiClient';
