@@ -4,11 +4,10 @@ import { showErrorToast, showToast } from '../components/ui';
 import { usePlan } from './usePlan';
 
 /** A mutation that generates the plan from the saved profile and reports the result in a toast. */
-export function useGeneratePlan({ onSettled } = {}) {
+export function useGeneratePlan() {
   const { t } = useTranslation('plan');
   const mutation = useMutation({
     mutationFn: usePlan().generatePlan,
-    onSettled,
     onSuccess: () => showToast({ message: t('regenerate.done') }),
     onError: (error) =>
       showErrorToast(error, error.isTransient ? () => mutation.mutate() : undefined),

@@ -4,8 +4,6 @@ import { useLocalizedName } from './useLocalizedName';
 import { useProfile } from './useProfile';
 import { useSubjects } from './useSubjects';
 
-const minutesPerHour = 60;
-
 /** Functions that describe plan tasks in the current language. */
 export function useTaskLabels() {
   const { t } = useTranslation('plan');
@@ -21,13 +19,6 @@ export function useTaskLabels() {
     return localizeName(variant?.name ?? subject?.shortName) || subjectCode;
   }
 
-  function formatDuration(totalMinutes) {
-    const hours = Math.floor(totalMinutes / minutesPerHour);
-    const minutes = totalMinutes % minutesPerHour;
-    if (hours === 0) return t('duration.minutes', { minutes });
-    return t(minutes === 0 ? 'duration.hours' : 'duration.hoursAndMinutes', { hours, minutes });
-  }
-
   function getTaskTitle(task) {
     const chapter = getChapterName({ subject: task.subject, chapter: task.refId });
     return t(`task.${task.kind}`, chapter ? { context: 'chapter', chapter } : {});
@@ -35,9 +26,9 @@ export function useTaskLabels() {
 
   function getTaskSubtitle(task) {
     const part = task.part && t('task.part', { part: task.part });
-    const duration = t('duration.minutes', { minutes: task.minutes });
+    const duration = t('minutes', { minutes: task.minutes });
     return [getSubjectName(task.subject), part, duration].filter(Boolean).join(' · ');
   }
 
-  return { getSubjectName, formatDuration, getTaskTitle, getTaskSubtitle };
+  return { getSubjectName, getTaskTitle, getTaskSubtitle };
 }

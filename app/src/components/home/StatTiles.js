@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sumMinutes } from '../../domain/plan';
 import { useNotebook } from '../../hooks/useNotebook';
-import { useTaskLabels } from '../../hooks/useTaskLabels';
 import { spacing } from '../../styles';
 import { StatTile } from './StatTile';
 
+const minutesPerHour = 60;
 const unknownValue = '–';
 
 /** The time left in today's `tasks`, and the number of wrong questions to review. */
 export function StatTiles({ tasks }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { formatDuration } = useTaskLabels();
   const { toReviewCount } = useNotebook();
+  const minutes = sumMinutes(tasks.filter((task) => !task.done));
+  const timeLeft =
+    minutes < minutesPerHour
+      ? t('plan:minutes', { minutes })
+      : t('hours', { hours: Number((minutes / minutesPerHour).toFixed(1)) });
 
   return (
     <View style={styles.row}>
@@ -22,7 +26,7 @@ export function StatTiles({ tasks }) {
         <StatTile
           icon="timer-sand"
           tone="warning"
-          value={formatDuration(sumMinutes(tasks.filter((task) => !task.done)))}
+          value={timeLeft}
           label={t('timeLeft')}
           onPress={() => navigation.navigate('Plan')}
         />

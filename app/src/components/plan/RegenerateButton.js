@@ -1,14 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useGeneratePlan } from '../../hooks/useGeneratePlan';
+import { sizes, useTheme } from '../../styles';
 import { ConfirmDialog, IconButton } from '../ui';
 
 export function RegenerateButton() {
   const { t } = useTranslation('plan');
+  const { colors } = useTheme();
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = () => setIsConfirming(false);
-  const { generate, isGenerating } = useGeneratePlan({ onSettled: closeDialog });
+  const { generate, isGenerating } = useGeneratePlan();
 
+  // The dialog closes first, because a toast shown while it is open disappears with it.
+  function handleConfirm() {
+    setIsConfirming(false);
+    generate();
+  }
+
+  if (isGenerating) {
+    return (
+      <ActivityIndicator aria-label={t('loading')} color={colors.primary} style={styles.spinner} />
+    );
+  }
   return (
     <>
       <IconButton
@@ -21,10 +34,13 @@ export function RegenerateButton() {
         title={t('regenerate.title')}
         message={t('regenerate.message')}
         confirmLabel={t('regenerate.confirm')}
-        loading={isGenerating}
-        onConfirm={generate}
-        onCancel={closeDialog}
+        onConfirm={handleConfirm}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  spinner: { width: sizes.touchTarget },
+});

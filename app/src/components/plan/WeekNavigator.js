@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { daysPerWeek } from '../../domain/calendarDate';
 import { findWeekIndex, listWeekDates, pickDateInWeek } from '../../domain/plan';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { spacing } from '../../styles';
+import { sizes, spacing } from '../../styles';
 import { Button, IconButton, Text } from '../ui';
 import { DayButton } from './DayButton';
 
@@ -70,5 +71,10 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   title: { flex: 1 },
   // Seven 44-point targets need part of the screen margin on a 320-point phone.
-  days: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -10 },
+  days: {
+    width: '100%',
+    minWidth: daysPerWeek * sizes.touchTarget,
+    alignSelf: 'center',
+    flexDirection: 'row',
+  },
 });
