@@ -14,6 +14,7 @@ const patterns = {
   weekdayDate: { en: 'EEEE d MMMM', zh: 'M月d日 EEEE' },
   fullDate: { en: 'd MMMM yyyy', zh: 'yyyy年M月d日' },
   dateTime: { en: 'EEE d MMM, H:mm', zh: 'M月d日 EEE H:mm' },
+  timestamp: { en: 'd MMM yyyy, HH:mm', zh: 'yyyy年M月d日 HH:mm' },
 };
 
 const relativeDayNames = {

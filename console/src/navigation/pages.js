@@ -1,3 +1,5 @@
+import * as icons from '@ant-design/icons';
+
 export const staff = ['teacher', 'editor', 'admin'];
 export const editors = ['editor', 'admin'];
 export const admins = ['admin'];
@@ -9,11 +11,14 @@ export const menuGroups = ['content', 'teaching', 'admin'];
  * Every page, one line each, in menu order. `screen` names a file under screens/ and its export,
  * which loads on first use. A page with an `icon` is in the menu, under its `group` if it has one,
  * and its label is `title` in locales/<language>/<path>.json.
- *
- * @example { path: 'users', screen: 'users/UsersScreen', roles: admins, icon: TeamOutlined, group: 'admin' }
  */
 // prettier-ignore
 export const pages = [
+  { path: 'overview', screen: 'overview/OverviewScreen', roles: staff, icon: icons.DashboardOutlined },
+  { path: 'syllabus', screen: 'syllabus/SyllabusScreen', roles: editors, icon: icons.ApartmentOutlined, group: 'content' },
+  { path: 'syllabus/:code', screen: 'syllabus/SubjectScreen', roles: editors },
+  { path: 'users', screen: 'users/UsersScreen', roles: admins, icon: icons.TeamOutlined, group: 'admin' },
+  { path: 'audit', screen: 'audit/AuditScreen', roles: admins, icon: icons.HistoryOutlined, group: 'admin' },
 ];
 
 export function getMenuPages(role) {

@@ -20,7 +20,7 @@ function RoleGate({ roles, children }) {
 
 function StartPageRedirect() {
   const [startPage] = getMenuPages(useAuth().user.role);
-  return startPage ? <Navigate to={startPage.path} replace /> : null;
+  return <Navigate to={startPage.path} replace />;
 }
 
 function createPageRoute({ path, screen, roles }) {

@@ -1,4 +1,5 @@
 export { Badge } from './Badge';
+export { CardGrid } from './CardGrid';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FilterSelect } from './FilterSelect';
@@ -9,6 +10,9 @@ export { PageHeader } from './PageHeader';
 export { Panel } from './Panel';
 export { Person } from './Person';
 export { QueryState } from './QueryState';
+export { RowMenu } from './RowMenu';
 export { SearchFilter } from './SearchFilter';
+export { StatCard } from './StatCard';
+export { SubjectIcon } from './SubjectIcon';
 export { UnsavedChangesGuard } from './UnsavedChangesGuard';
 export { UploadArea } from './UploadArea';

@@ -1,0 +1,26 @@
+import { Link } from 'react-router';
+import { useAuth } from '../../context/AuthContext';
+import { editors } from '../../navigation/pages';
+import { SubjectIcon } from '../ui';
+import styles from './SubjectRow.module.css';
+
+/** A list row about a subject. For an editor, its title opens the subject's gaps. */
+export function SubjectRow({ subjectCode, title, detail, children }) {
+  const { user } = useAuth();
+  return (
+    <div className={styles.row} role="listitem">
+      <SubjectIcon code={subjectCode} size={36} />
+      <div className={styles.text}>
+        <p className={styles.title}>
+          {editors.includes(user.role) ? (
+            <Link to={`/syllabus/${subjectCode}?show=gaps`}>{title}</Link>
+          ) : (
+            title
+          )}
+        </p>
+        <p className={styles.detail}>{detail}</p>
+      </div>
+      {children}
+    </div>
+  );
+}

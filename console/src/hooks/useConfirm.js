@@ -1,0 +1,26 @@
+import { App } from 'antd';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from './useFeedback';
+
+/**
+ * Returns `confirm({title, message, actionLabel, successMessage, isDanger, onConfirm})`. The dialog
+ * waits for `onConfirm`, then a toast shows `successMessage` or the error.
+ */
+export function useConfirm() {
+  const { t } = useTranslation();
+  const { modal } = App.useApp();
+  const { showSuccess, showError } = useFeedback();
+  return function confirm({ title, message, actionLabel, successMessage, isDanger, onConfirm }) {
+    modal.confirm({
+      title,
+      content: message,
+      icon: null,
+      centered: true,
+      okText: actionLabel,
+      okButtonProps: { danger: isDanger },
+      cancelText: t('cancel'),
+      focusable: { autoFocusButton: isDanger ? 'cancel' : 'ok' },
+      onOk: () => onConfirm().then(() => showSuccess(successMessage), showError),
+    });
+  };
+}
