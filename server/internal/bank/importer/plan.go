@@ -58,7 +58,8 @@ func resolveChapters(rows []*RowResult, chapters []bank.Chapter) {
 func matchRows(db *gorm.DB, scope importScope, rows []*RowResult) error {
 	var ids, matchKeys []uuid.UUID
 	for _, row := range rows {
-		row.matchKey = row.Content.Normalize().Summarize(scope.SubjectCode).MatchKey
+		identity := bank.Content{Passage: row.Content.Passage, Stem: row.Content.Stem, Options: row.Content.Options}
+		row.matchKey = identity.Normalize().Summarize(scope.SubjectCode).MatchKey
 		matchKeys = append(matchKeys, row.matchKey)
 		if row.QuestionID != uuid.Nil {
 			ids = append(ids, row.QuestionID)

@@ -44,12 +44,12 @@ func (r *Row) isExported() bool {
 // readText returns the cleaned text of a cell, followed by its pictures.
 func (r *Row) readText(field Field) string {
 	cell := r.getCell(field)
-	text := strings.TrimSpace(table.NormalizeLineEnds(cell.Text))
+	text := strings.TrimSpace(cell.Text)
 	if text != "" && !r.isExported() {
 		if text[0] == '#' && spreadsheetErrorPattern.MatchString(text) {
 			r.Reject(field, problem.ForValue(problem.CellIsError, text))
 		}
-		text = r.cleanText(field, text)
+		text = r.cleanText(field, table.NormalizeLineEnds(text))
 	}
 	if cell.Details == nil {
 		return text
@@ -76,7 +76,14 @@ func (r *Row) cleanText(field Field, text string) string {
 	}
 	// Word writes a manual line break as a vertical tab.
 	text = strings.ReplaceAll(decodeHTMLEntities(text), "\v", "\n")
-	return strings.TrimSpace(norm.NFC.String(strings.ReplaceAll(text, "\u00a0", " ")))
+	if strings.ContainsFunc(text, isCombiningAccent) {
+		text = norm.NFC.String(text)
+	}
+	return strings.TrimSpace(strings.ReplaceAll(text, "\u00a0", " "))
+}
+
+func isCombiningAccent(character rune) bool {
+	return character >= '\u0300' && character <= '\u036f'
 }
 
 func isControlCharacter(character rune) bool {

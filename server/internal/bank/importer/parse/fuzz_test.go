@@ -49,6 +49,7 @@ func requireAnswerable(t *testing.T, content bank.Content) {
 func FuzzFormatAnswer(f *testing.F) {
 	f.Add("1/2", "(0,1)")
 	f.Add("i++;", "1或2")
+	f.Add("0", "0\r0")
 	f.Add("$20", "a | b$")
 	f.Add(`[["x"`, `"y"]]`)
 	f.Fuzz(func(t *testing.T, firstKey, secondKey string) {

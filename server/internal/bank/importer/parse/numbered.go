@@ -20,6 +20,8 @@ type numberedQuestion struct {
 	currentField Field
 	// listNumber is the last number of a list inside the current field, or 0.
 	listNumber int
+	// hasLaterOptions means that an "A." line stands outside the options.
+	hasLaterOptions bool
 	// secondAnswerLineNumber is set when another question has run into this one.
 	secondAnswerLineNumber int
 }
@@ -104,16 +106,14 @@ func (q *numberedQuestion) addLine(line textLine) {
 		if line.kind == lineNumbered && line.itemNumber == q.listNumber+1 {
 			q.listNumber++
 		}
+		q.hasLaterOptions = q.hasLaterOptions || line.kind == lineFirstOption
 		q.lines[q.currentField] = append(q.lines[q.currentField], line.text)
 	}
 }
 
 // restatesAnswer reports whether line is an explanation's closing "答案：B", with no options before it.
 func (q *numberedQuestion) restatesAnswer(line textLine) bool {
-	hasOptions := slices.ContainsFunc(q.lines[q.currentField], func(text string) bool {
-		return classifyLine(text).kind == lineFirstOption
-	})
-	return q.currentField == FieldExplanation && !hasOptions && ToKey(line.body) == ToKey(q.lines[FieldAnswer][0])
+	return q.currentField == FieldExplanation && !q.hasLaterOptions && ToKey(line.body) == ToKey(q.lines[FieldAnswer][0])
 }
 
 func (q *numberedQuestion) startField(field Field, text string) {

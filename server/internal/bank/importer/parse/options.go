@@ -96,8 +96,10 @@ func splitOptions(text string) []string {
 }
 
 func findLabels(text string) []optionLabel {
+	// The limit keeps selectLabels, which is quadratic, fast on any cell.
+	const maxLabelCount = 500
 	var labels []optionLabel
-	for _, match := range labelPattern.FindAllStringSubmatchIndex(text, -1) {
+	for _, match := range labelPattern.FindAllStringSubmatchIndex(text, maxLabelCount) {
 		start, end := match[3], match[1]
 		letter := width.Fold.String(text[max(match[4], match[6]):max(match[5], match[7])])
 		precedingText := strings.TrimRight(text[:start], " \t\u3000")

@@ -10,7 +10,10 @@ import (
 	"ashore/internal/bank/importer/table"
 )
 
-var notePattern = regexp.MustCompile(`(?i)^\PL*((注|注意|备注|说明|填写说明|提示|notes?|source)\s*\d*[:：]|(合计|总计|total)\PL*$)`)
+var (
+	notePattern  = regexp.MustCompile(`(?i)^\PL*(注|注意|备注|说明|填写说明|提示|notes?|source)\s*\d*[:：]`)
+	totalPattern = regexp.MustCompile(`(?i)^(合计|总计|total)[\d\s.,:：]*$`)
+)
 
 // addTable adds the rows below a sheet's header. A later header row starts a new table.
 func (d *Document) addTable(sheet table.Sheet, header *header, headerIndex int) error {
@@ -70,16 +73,20 @@ func (d *Document) addRows(sheet table.Sheet, header *header, rows []table.Row) 
 	}
 }
 
-// findNotesIndex returns the index of the notes below the data: trailing rows of one cell each,
-// which follow an empty row or start like a note.
+// findNotesIndex returns the index of what stands below the data: a row of totals, or trailing
+// rows of one cell each that follow an empty row or start like a note.
 func findNotesIndex(header *header, rows []table.Row) int {
 	notesIndex := len(rows)
-	for index := len(rows) - 1; index >= 0 && countCells(rows[index]) == 1; index-- {
+	for index, row := range slices.Backward(rows) {
+		isTotal := totalPattern.MatchString(joinCells(row))
+		if !isTotal && countCells(row) > 1 {
+			break
+		}
 		previousNumber := header.row.Number
 		if index > 0 {
 			previousNumber = rows[index-1].Number
 		}
-		if rows[index].Number > previousNumber+1 || notePattern.MatchString(joinCells(rows[index])) {
+		if isTotal || row.Number > previousNumber+1 || notePattern.MatchString(joinCells(row)) {
 			notesIndex = index
 		}
 	}

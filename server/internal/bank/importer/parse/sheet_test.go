@@ -55,6 +55,7 @@ func TestParseText_ReadsEachLayoutAlike(t *testing.T) {
 		"title rows":           {"2027 题库", "编写：甲,日期", "", "题干,A,B,答案", "Q,x,y,B"},
 		"note below the data":  {"题干,A,B,答案", "Q,x,y,B", "注：答案填字母"},
 		"note after a gap":     {"题干,A,B,答案", "Q,x,y,B", "", "Checked in May"},
+		"totals row":           {"题干,A,B,答案,分值", "Q,x,y,B,1", "合计,,,,1"},
 		"repeated header":      {"题干,A,B,答案", "题干,B,A,答案", "Q,y,x,B"},
 		"labels inside cells":  {"题干,A,B,答案", "Q,A. x,B. y,B"},
 		"options in one cell":  {"题干,选项,答案", "Q,A-x|B-y,B"},

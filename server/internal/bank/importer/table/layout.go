@@ -14,13 +14,6 @@ func (s *Sheet) searchRows(number int) (index int, found bool) {
 	})
 }
 
-func (s *Sheet) findRow(number int) *Row {
-	if index, found := s.searchRows(number); found {
-		return &s.Rows[index]
-	}
-	return nil
-}
-
 // ensureCell returns the cell at index, extending the row when it is shorter.
 func (r *Row) ensureCell(index int) *Cell {
 	index = min(max(index, 0), maxColumnCount-1)

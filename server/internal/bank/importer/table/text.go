@@ -30,22 +30,22 @@ var encodings = map[Encoding]encoding.Encoding{UTF8: unicode.UTF8, GB18030: simp
 
 const replacementCharacter = "\uFFFD"
 
-var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
-
 // DecodeText returns data as text with "\n" line ends. A byte-order mark overrides name.
 func DecodeText(data []byte, name Encoding) (string, error) {
 	textEncoding, ok := encodings[name]
 	if !ok {
 		return "", fmt.Errorf("encoding must be %s or %s, got %q", UTF8, GB18030, name)
 	}
-	decoded, _, err := transform.Bytes(unicode.BOMOverride(textEncoding.NewDecoder()), data)
-	if err != nil {
+	var decoded strings.Builder
+	decoded.Grow(len(data))
+	reader := transform.NewReader(bytes.NewReader(data), unicode.BOMOverride(textEncoding.NewDecoder()))
+	if _, err := io.Copy(&decoded, reader); err != nil {
 		return "", fmt.Errorf("decode text as %s: %w", name, err)
 	}
-	text := NormalizeLineEnds(string(decoded))
-
 	// The decoders substitute U+FFFD for invalid bytes; scanned text may hold some already.
-	if strings.Count(text, replacementCharacter) > bytes.Count(data, []byte(replacementCharacter)) {
+	originalReplacementCount := bytes.Count(data, []byte(replacementCharacter))
+	text := NormalizeLineEnds(decoded.String())
+	if strings.Count(text, replacementCharacter) > originalReplacementCount {
 		validText, _, _ := strings.Cut(text, replacementCharacter)
 		return "", problem.New(problem.EncodingMismatch, problem.Params{
 			"encoding": strings.ToUpper(string(name)),
@@ -57,10 +57,7 @@ func DecodeText(data []byte, name Encoding) (string, error) {
 
 // NormalizeLineEnds replaces "\r\n" and "\r" with "\n".
 func NormalizeLineEnds(text string) string {
-	if !strings.Contains(text, "\r") {
-		return text
-	}
-	return lineEndReplacer.Replace(text)
+	return strings.ReplaceAll(strings.ReplaceAll(text, "\r\n", "\n"), "\r", "\n")
 }
 
 // SplitDelimited splits CSV or TSV text into rows. A record with broken quoting becomes a row
@@ -80,7 +77,8 @@ func SplitDelimited(text string, delimiter rune) (Sheet, error) {
 		}
 		row := newRow(rowNumber, record)
 		if err != nil {
-			row, text = readMisquotedRecord(recordText, rowNumber, delimiter, err)
+			line, laterText, _ := strings.Cut(recordText, "\n")
+			row, text = readMisquotedLine(line, rowNumber, delimiter, err), laterText
 			reader = newCSVReader(text, delimiter)
 		}
 		if !row.isEmpty() {
@@ -92,32 +90,20 @@ func SplitDelimited(text string, delimiter rune) (Sheet, error) {
 	}
 }
 
-// readMisquotedRecord reads the first record of text, which failed with cause, and returns the
-// text after it. A quote inside an unquoted cell, as in 5" disk, is ordinary text.
-func readMisquotedRecord(text string, rowNumber int, delimiter rune, cause error) (Row, string) {
+// readMisquotedLine reads the first line of a record that failed with cause. A quote inside an
+// unquoted cell, as in 5" disk, is ordinary text.
+func readMisquotedLine(line string, rowNumber int, delimiter rune, cause error) Row {
 	if errors.Is(cause, csv.ErrBareQuote) {
-		reader := newCSVReader(text, delimiter)
+		reader := newCSVReader(line+"\n", delimiter)
 		reader.LazyQuotes = true
-		record, err := reader.Read()
-		if err == nil && !hasUnclosedQuote(record) {
-			return newRow(rowNumber, record), text[reader.InputOffset():]
+		// A quoted cell that is still open takes in the line end.
+		if record, err := reader.Read(); err == nil && !strings.HasSuffix(record[len(record)-1], "\n") {
+			return newRow(rowNumber, record)
 		}
 	}
-	line, remainingText, _ := strings.Cut(text, "\n")
 	row := newRow(rowNumber, strings.SplitN(line, string(delimiter), maxColumnCount))
 	row.Error = problem.New(problem.QuoteMismatch, nil)
-	return row, remainingText
-}
-
-// hasUnclosedQuote reports whether a leniently read cell ran on to the end of the text or
-// through another quoted cell.
-func hasUnclosedQuote(record []string) bool {
-	for _, text := range record {
-		if strings.HasSuffix(text, "\n") || (strings.Contains(text, "\n") && strings.Count(text, `"`)%2 == 1) {
-			return true
-		}
-	}
-	return false
+	return row
 }
 
 func newCSVReader(text string, delimiter rune) *csv.Reader {

@@ -19,16 +19,11 @@ type Workbook struct {
 	Media [][]byte
 }
 
-// Excel's built-in number formats that display a value unchanged.
-const (
-	generalFormatID = 0
-	// TextFormatID keeps whatever is typed into a cell as text.
-	TextFormatID = 49
-)
-
 type workbookReader struct {
-	archive    archive
-	file       *excelize.File
+	archive archive
+	file    *excelize.File
+	// storedFile is a second handle for reading stored values, or nil when no style needs them.
+	storedFile *excelize.File
 	sheetParts map[string]string
 	summaries  map[string]partSummary
 	media      map[string][]byte
@@ -37,10 +32,13 @@ type workbookReader struct {
 // ReadWorkbook reads the XLSX file at path. Every error that it returns is a *problem.Problem.
 func ReadWorkbook(path string) (Workbook, error) {
 	workbook, err := readWorkbook(path)
-	if _, isProblem := errors.AsType[*problem.Problem](err); err != nil && !isProblem {
+	if refusal, ok := errors.AsType[*problem.Problem](err); ok {
+		return Workbook{}, refusal
+	}
+	if err != nil {
 		return Workbook{}, problem.ForValue(problem.WorkbookDamaged, err.Error())
 	}
-	return workbook, err
+	return workbook, nil
 }
 
 func readWorkbook(path string) (Workbook, error) {
@@ -54,15 +52,16 @@ func readWorkbook(path string) (Workbook, error) {
 	if err := reader.inspectArchive(); err != nil {
 		return Workbook{}, err
 	}
-	// Without a culture, excelize displays Chinese date formats such as m月d日 as plain numbers.
-	reader.file, err = excelize.OpenFile(path, excelize.Options{
-		UnzipSizeLimit: MaxUnzippedBytes,
-		CultureInfo:    excelize.CultureNameZhCN,
-	})
-	if err != nil {
+	if reader.file, err = openFile(path); err != nil {
 		return Workbook{}, err
 	}
 	defer func() { _ = reader.file.Close() }()
+	if hasNumberFormats(reader.file) {
+		if reader.storedFile, err = openFile(path); err != nil {
+			return Workbook{}, err
+		}
+		defer func() { _ = reader.storedFile.Close() }()
+	}
 
 	workbook := Workbook{Media: slices.Collect(maps.Values(reader.media))}
 	for _, name := range reader.file.GetSheetList() {
@@ -76,6 +75,11 @@ func readWorkbook(path string) (Workbook, error) {
 		workbook.Sheets = append(workbook.Sheets, sheet)
 	}
 	return workbook, nil
+}
+
+func openFile(path string) (*excelize.File, error) {
+	// Without a culture, excelize displays Chinese date formats such as m月d日 as plain numbers.
+	return excelize.OpenFile(path, excelize.Options{UnzipSizeLimit: MaxUnzippedBytes, CultureInfo: excelize.CultureNameZhCN})
 }
 
 // inspectArchive enforces the size limits before any cell is parsed.
@@ -110,7 +114,7 @@ func (r *workbookReader) readSheet(name string) (Sheet, error) {
 		return Sheet{}, err
 	}
 	sheet := Sheet{Name: name, IsHidden: !isVisible}
-	if err := r.readRows(&sheet); err != nil {
+	if sheet.Rows, err = readRows(r.file, r.storedFile, name); err != nil {
 		return Sheet{}, err
 	}
 	part := r.sheetParts[name]
@@ -130,60 +134,4 @@ func (r *workbookReader) readSheet(name string) (Sheet, error) {
 		attachFloatingPictures(&sheet, pictures)
 	}
 	return sheet, fillMergedRanges(&sheet, r.summaries[part].mergedRanges)
-}
-
-func (r *workbookReader) readRows(sheet *Sheet) error {
-	err := r.visitRows(sheet.Name, excelize.Options{}, func(number int, texts []string) error {
-		if row := newRow(number, texts); !row.isEmpty() {
-			sheet.Rows = append(sheet.Rows, row)
-		}
-		if len(sheet.Rows) > maxRawRowCount {
-			return NewTooManyRowsError()
-		}
-		return nil
-	})
-	if err != nil || !r.hasNumberFormats() {
-		return err
-	}
-	// excelize streams either displayed or stored values, so comparing them takes a second pass.
-	return r.visitRows(sheet.Name, excelize.Options{RawCellValue: true}, func(number int, storedTexts []string) error {
-		if row := sheet.findRow(number); row != nil {
-			for index := range min(len(row.Cells), len(storedTexts)) {
-				row.Cells[index] = newFormattedCell(storedTexts[index], row.Cells[index].Text)
-			}
-		}
-		return nil
-	})
-}
-
-func (r *workbookReader) visitRows(name string, options excelize.Options, visit func(int, []string) error) error {
-	rows, err := r.file.Rows(name)
-	if err != nil {
-		return err
-	}
-	defer func() { _ = rows.Close() }()
-
-	for number := 1; rows.Next(); number++ {
-		texts, err := rows.Columns(options)
-		if err != nil {
-			return err
-		}
-		if err := visit(number, texts); err != nil {
-			return err
-		}
-	}
-	return rows.Error()
-}
-
-// hasNumberFormats reports whether any style can make a cell's display differ from its value.
-func (r *workbookReader) hasNumberFormats() bool {
-	for styleID := 0; ; styleID++ {
-		style, err := r.file.GetStyle(styleID)
-		if err != nil {
-			return false
-		}
-		if style.CustomNumFmt != nil || (style.NumFmt != generalFormatID && style.NumFmt != TextFormatID) {
-			return true
-		}
-	}
 }
