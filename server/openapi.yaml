@@ -649,20 +649,8 @@ paths:
           description: List only the rows with, or without, warnings.
           schema:
             type: boolean
-        - name: offset
-          in: query
-          schema:
-            type: integer
-            minimum: 0
-            maximum: 100000
-            default: 0
-        - name: limit
-          in: query
-          schema:
-            type: integer
-            minimum: 1
-            maximum: 500
-            default: 100
+        - $ref: "#/components/parameters/PageNumber"
+        - $ref: "#/components/parameters/PageSize"
       responses:
         "200":
           description: The counts for the whole file and one page of its rows.
@@ -704,7 +692,8 @@ paths:
                   x-go-type-skip-optional-pointer: true
       responses:
         "200":
-          description: The counts for the whole file and its first 100 rejected rows.
+          description: The counts for the whole file and the first page of its rejected
+            rows.
           content:
             application/json:
               schema:
@@ -735,20 +724,24 @@ paths:
   /staff/question-export:
     get:
       operationId: exportQuestions
-      summary: Get up to 100,000 questions as a workbook that imports back unchanged.
+      summary: Get up to 100,000 questions that match the list's filter, as a workbook
+        that imports back unchanged.
       x-roles:
         - editor
         - admin
       x-timeout-seconds: 300
       parameters:
-        - name: subject
-          in: query
-          schema:
-            $ref: "#/components/schemas/SubjectCode"
-        - name: type
-          in: query
-          schema:
-            $ref: "#/components/schemas/QuestionType"
+        - $ref: "#/components/parameters/QuestionFilterSubject"
+        - $ref: "#/components/parameters/QuestionFilterChapterId"
+        - $ref: "#/components/parameters/QuestionFilterType"
+        - $ref: "#/components/parameters/QuestionFilterState"
+        - $ref: "#/components/parameters/QuestionFilterExamYear"
+        - $ref: "#/components/parameters/QuestionFilterSyllabusYear"
+        - $ref: "#/components/parameters/QuestionFilterPassageId"
+        - $ref: "#/components/parameters/QuestionFilterHasDraft"
+        - $ref: "#/components/parameters/QuestionFilterHasExplanation"
+        - $ref: "#/components/parameters/QuestionFilterInPracticeBank"
+        - $ref: "#/components/parameters/QuestionFilterSearch"
       responses:
         "200":
           $ref: "#/components/responses/Workbook"
@@ -790,60 +783,17 @@ paths:
         - editor
         - admin
       parameters:
-        - name: subject
-          in: query
-          schema:
-            $ref: "#/components/schemas/SubjectCode"
-        - name: chapterId
-          in: query
-          description: Matches the chapter and its children.
-          schema:
-            type: string
-            format: uuid
-        - name: type
-          in: query
-          schema:
-            $ref: "#/components/schemas/QuestionType"
-        - name: state
-          in: query
-          schema:
-            $ref: "#/components/schemas/QuestionState"
-        - name: examYear
-          in: query
-          schema:
-            type: integer
-            minimum: 0
-            maximum: 9999
-        - name: syllabusYear
-          in: query
-          schema:
-            type: integer
-            minimum: 0
-            maximum: 9999
-        - name: passageId
-          in: query
-          schema:
-            type: string
-            format: uuid
-        - name: hasDraft
-          in: query
-          schema:
-            type: boolean
-        - name: hasExplanation
-          in: query
-          schema:
-            type: boolean
-        - name: inPracticeBank
-          in: query
-          schema:
-            type: boolean
-        - name: search
-          in: query
-          description: A question's id, or terms that must all occur in its stem.
-          allowEmptyValue: true
-          schema:
-            type: string
-            maxLength: 100
+        - $ref: "#/components/parameters/QuestionFilterSubject"
+        - $ref: "#/components/parameters/QuestionFilterChapterId"
+        - $ref: "#/components/parameters/QuestionFilterType"
+        - $ref: "#/components/parameters/QuestionFilterState"
+        - $ref: "#/components/parameters/QuestionFilterExamYear"
+        - $ref: "#/components/parameters/QuestionFilterSyllabusYear"
+        - $ref: "#/components/parameters/QuestionFilterPassageId"
+        - $ref: "#/components/parameters/QuestionFilterHasDraft"
+        - $ref: "#/components/parameters/QuestionFilterHasExplanation"
+        - $ref: "#/components/parameters/QuestionFilterInPracticeBank"
+        - $ref: "#/components/parameters/QuestionFilterSearch"
         - $ref: "#/components/parameters/PageNumber"
         - $ref: "#/components/parameters/PageSize"
       responses:
@@ -2589,7 +2539,7 @@ components:
             $ref: "#/components/schemas/ImportProblem"
         items:
           type: array
-          maxItems: 500
+          maxItems: 100
           items:
             $ref: "#/components/schemas/ImportRow"
         totalCount:
@@ -3143,6 +3093,71 @@ components:
       schema:
         type: string
         format: uuid
+    QuestionFilterSubject:
+      name: subject
+      in: query
+      schema:
+        $ref: "#/components/schemas/SubjectCode"
+    QuestionFilterChapterId:
+      name: chapterId
+      in: query
+      description: Matches the chapter and its children.
+      schema:
+        type: string
+        format: uuid
+    QuestionFilterType:
+      name: type
+      in: query
+      schema:
+        $ref: "#/components/schemas/QuestionType"
+    QuestionFilterState:
+      name: state
+      in: query
+      schema:
+        $ref: "#/components/schemas/QuestionState"
+    QuestionFilterExamYear:
+      name: examYear
+      in: query
+      schema:
+        type: integer
+        minimum: 0
+        maximum: 9999
+    QuestionFilterSyllabusYear:
+      name: syllabusYear
+      in: query
+      schema:
+        type: integer
+        minimum: 0
+        maximum: 9999
+    QuestionFilterPassageId:
+      name: passageId
+      in: query
+      schema:
+        type: string
+        format: uuid
+    QuestionFilterHasDraft:
+      name: hasDraft
+      in: query
+      schema:
+        type: boolean
+    QuestionFilterHasExplanation:
+      name: hasExplanation
+      in: query
+      schema:
+        type: boolean
+    QuestionFilterInPracticeBank:
+      name: inPracticeBank
+      in: query
+      schema:
+        type: boolean
+    QuestionFilterSearch:
+      name: search
+      in: query
+      description: A question's id, or terms that must all occur in its stem.
+      allowEmptyValue: true
+      schema:
+        type: string
+        maxLength: 100
     QuestionOrPassageId:
       name: id
       in: path

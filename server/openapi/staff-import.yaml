@@ -41,12 +41,8 @@ paths:
           in: query
           description: List only the rows with, or without, warnings.
           schema: { type: boolean }
-        - name: offset
-          in: query
-          schema: { type: integer, minimum: 0, maximum: 100000, default: 0 }
-        - name: limit
-          in: query
-          schema: { type: integer, minimum: 1, maximum: 500, default: 100 }
+        - $ref: '#/components/parameters/PageNumber'
+        - $ref: '#/components/parameters/PageSize'
       responses:
         '200':
           description: The counts for the whole file and one page of its rows.
@@ -82,7 +78,7 @@ paths:
                   }
       responses:
         '200':
-          description: The counts for the whole file and its first 100 rejected rows.
+          description: The counts for the whole file and the first page of its rejected rows.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ImportReport' }
@@ -104,12 +100,21 @@ paths:
   /staff/question-export:
     get:
       operationId: exportQuestions
-      summary: Get up to 100,000 questions as a workbook that imports back unchanged.
+      summary: Get up to 100,000 questions that match the list's filter, as a workbook that imports back unchanged.
       x-roles: [editor, admin]
       x-timeout-seconds: 300
       parameters:
-        - { name: subject, in: query, schema: { $ref: '#/components/schemas/SubjectCode' } }
-        - { name: type, in: query, schema: { $ref: '#/components/schemas/QuestionType' } }
+        - $ref: '#/components/parameters/QuestionFilterSubject'
+        - $ref: '#/components/parameters/QuestionFilterChapterId'
+        - $ref: '#/components/parameters/QuestionFilterType'
+        - $ref: '#/components/parameters/QuestionFilterState'
+        - $ref: '#/components/parameters/QuestionFilterExamYear'
+        - $ref: '#/components/parameters/QuestionFilterSyllabusYear'
+        - $ref: '#/components/parameters/QuestionFilterPassageId'
+        - $ref: '#/components/parameters/QuestionFilterHasDraft'
+        - $ref: '#/components/parameters/QuestionFilterHasExplanation'
+        - $ref: '#/components/parameters/QuestionFilterInPracticeBank'
+        - $ref: '#/components/parameters/QuestionFilterSearch'
       responses:
         '200': { $ref: '#/components/responses/Workbook' }
         default: { $ref: '#/components/responses/Error' }
@@ -227,7 +232,7 @@ components:
           items: { $ref: '#/components/schemas/ImportProblem' }
         items:
           type: array
-          maxItems: 500
+          maxItems: 100
           items: { $ref: '#/components/schemas/ImportRow' }
         totalCount:
           { type: integer, description: The number of rows that match the request's filter. }

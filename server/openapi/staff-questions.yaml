@@ -5,42 +5,17 @@ paths:
       summary: Search and filter questions, last changed first.
       x-roles: [teacher, editor, admin]
       parameters:
-        - name: subject
-          in: query
-          schema: { $ref: '#/components/schemas/SubjectCode' }
-        - name: chapterId
-          in: query
-          description: Matches the chapter and its children.
-          schema: { type: string, format: uuid }
-        - name: type
-          in: query
-          schema: { $ref: '#/components/schemas/QuestionType' }
-        - name: state
-          in: query
-          schema: { $ref: '#/components/schemas/QuestionState' }
-        - name: examYear
-          in: query
-          schema: { type: integer, minimum: 0, maximum: 9999 }
-        - name: syllabusYear
-          in: query
-          schema: { type: integer, minimum: 0, maximum: 9999 }
-        - name: passageId
-          in: query
-          schema: { type: string, format: uuid }
-        - name: hasDraft
-          in: query
-          schema: { type: boolean }
-        - name: hasExplanation
-          in: query
-          schema: { type: boolean }
-        - name: inPracticeBank
-          in: query
-          schema: { type: boolean }
-        - name: search
-          in: query
-          description: A question's id, or terms that must all occur in its stem.
-          allowEmptyValue: true
-          schema: { type: string, maxLength: 100 }
+        - $ref: '#/components/parameters/QuestionFilterSubject'
+        - $ref: '#/components/parameters/QuestionFilterChapterId'
+        - $ref: '#/components/parameters/QuestionFilterType'
+        - $ref: '#/components/parameters/QuestionFilterState'
+        - $ref: '#/components/parameters/QuestionFilterExamYear'
+        - $ref: '#/components/parameters/QuestionFilterSyllabusYear'
+        - $ref: '#/components/parameters/QuestionFilterPassageId'
+        - $ref: '#/components/parameters/QuestionFilterHasDraft'
+        - $ref: '#/components/parameters/QuestionFilterHasExplanation'
+        - $ref: '#/components/parameters/QuestionFilterInPracticeBank'
+        - $ref: '#/components/parameters/QuestionFilterSearch'
         - $ref: '#/components/parameters/PageNumber'
         - $ref: '#/components/parameters/PageSize'
       responses:
@@ -326,6 +301,53 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 components:
   parameters:
+    QuestionFilterSubject:
+      name: subject
+      in: query
+      schema: { $ref: '#/components/schemas/SubjectCode' }
+    QuestionFilterChapterId:
+      name: chapterId
+      in: query
+      description: Matches the chapter and its children.
+      schema: { type: string, format: uuid }
+    QuestionFilterType:
+      name: type
+      in: query
+      schema: { $ref: '#/components/schemas/QuestionType' }
+    QuestionFilterState:
+      name: state
+      in: query
+      schema: { $ref: '#/components/schemas/QuestionState' }
+    QuestionFilterExamYear:
+      name: examYear
+      in: query
+      schema: { type: integer, minimum: 0, maximum: 9999 }
+    QuestionFilterSyllabusYear:
+      name: syllabusYear
+      in: query
+      schema: { type: integer, minimum: 0, maximum: 9999 }
+    QuestionFilterPassageId:
+      name: passageId
+      in: query
+      schema: { type: string, format: uuid }
+    QuestionFilterHasDraft:
+      name: hasDraft
+      in: query
+      schema: { type: boolean }
+    QuestionFilterHasExplanation:
+      name: hasExplanation
+      in: query
+      schema: { type: boolean }
+    QuestionFilterInPracticeBank:
+      name: inPracticeBank
+      in: query
+      schema: { type: boolean }
+    QuestionFilterSearch:
+      name: search
+      in: query
+      description: A question's id, or terms that must all occur in its stem.
+      allowEmptyValue: true
+      schema: { type: string, maxLength: 100 }
     QuestionOrPassageId:
       name: id
       in: path

@@ -60,7 +60,7 @@ func (h *Handler) PreviewImport(ctx context.Context, request api.PreviewImportRe
 	if err != nil {
 		return nil, err
 	}
-	page := rowPage{status: (*Status)(params.Status), hasWarnings: params.HasWarnings, offset: params.Offset, limit: params.Limit}
+	page := rowPage{status: (*Status)(params.Status), hasWarnings: params.HasWarnings, number: params.Page, size: params.PageSize}
 	return api.PreviewImport200JSONResponse(toAPIReport(report, page)), nil
 }
 
@@ -117,8 +117,7 @@ func (h *Handler) ExportQuestions(ctx context.Context, request api.ExportQuestio
 	}
 	defer h.openFiles.Release(1)
 
-	filter := bank.QuestionFilter{SubjectCode: request.Params.Subject, Type: (*bank.QuestionType)(request.Params.Type)}
-	content, err := Export(h.db.WithContext(ctx), h.store, filter, auth.CurrentUser(ctx).Language)
+	content, err := Export(h.db.WithContext(ctx), h.store, toFilter(request.Params), auth.CurrentUser(ctx).Language)
 	if err != nil {
 		return nil, err
 	}
@@ -126,6 +125,22 @@ func (h *Handler) ExportQuestions(ctx context.Context, request api.ExportQuestio
 	return api.ExportQuestions200ApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse{
 		WorkbookApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse: download,
 	}, nil
+}
+
+func toFilter(params api.ExportQuestionsParams) bank.QuestionFilter {
+	return bank.QuestionFilter{
+		SubjectCode:    params.Subject,
+		ChapterID:      params.ChapterID,
+		Type:           (*bank.QuestionType)(params.Type),
+		State:          (*bank.State)(params.State),
+		ExamYear:       params.ExamYear,
+		SyllabusYear:   params.SyllabusYear,
+		PassageID:      params.PassageID,
+		HasDraft:       params.HasDraft,
+		HasExplanation: params.HasExplanation,
+		InPracticeBank: params.InPracticeBank,
+		Search:         params.Search,
+	}
 }
 
 type workbookResponse = api.WorkbookApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse

@@ -69,7 +69,7 @@ func TestPreviewImport_ReturnsARejectedRowAsADraftWithItsCause(t *testing.T) {
 func TestPreviewImport_PagesThroughTheFilteredRows(t *testing.T) {
 	editor := apitest.NewServer(t).CreateUser(auth.RoleEditor)
 
-	actual := previewFile(editor, fileWithRejectedRow, "&status=created&offset=1&limit=1")
+	actual := previewFile(editor, fileWithRejectedRow, "&status=created&page=2&pageSize=1")
 
 	assert.Equal(t, 2, actual.TotalCount)
 	require.Len(t, actual.Items, 1)

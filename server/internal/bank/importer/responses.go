@@ -13,7 +13,7 @@ import (
 )
 
 const (
-	defaultPageSize     = 100
+	defaultPageSize     = 20
 	maxFileWarningCount = 100
 )
 
@@ -21,8 +21,8 @@ const (
 type rowPage struct {
 	status      *Status
 	hasWarnings *bool
-	offset      *int
-	limit       *int
+	number      *int
+	size        *int
 }
 
 func (p rowPage) matches(row *RowResult) bool {
@@ -38,7 +38,8 @@ func toAPIReport(report *Report, page rowPage) api.ImportReport {
 		FileWarnings:   sliceutil.Map(report.FileWarnings[:min(len(report.FileWarnings), maxFileWarningCount)], toAPIProblem),
 		Items:          []api.ImportRow{},
 	}
-	offset, limit := *cmp.Or(page.offset, new(0)), *cmp.Or(page.limit, new(defaultPageSize))
+	pageSize := *cmp.Or(page.size, new(defaultPageSize))
+	offset := (*cmp.Or(page.number, new(1)) - 1) * pageSize
 	for _, row := range report.Rows {
 		if len(row.Warnings) > 0 {
 			converted.WarnedCount++
@@ -46,7 +47,7 @@ func toAPIReport(report *Report, page rowPage) api.ImportReport {
 		if !page.matches(row) {
 			continue
 		}
-		if converted.TotalCount >= offset && len(converted.Items) < limit {
+		if converted.TotalCount >= offset && len(converted.Items) < pageSize {
 			converted.Items = append(converted.Items, toAPIRow(row))
 		}
 		converted.TotalCount++

@@ -145,6 +145,16 @@ func (a archive) summarizePart(name, endTag string) (partSummary, error) {
 	return summary, scanner.Err()
 }
 
+// checkWellFormed returns the first XML syntax error in the named parts.
+func (a archive) checkWellFormed(names []string) error {
+	for _, name := range names {
+		if err := a.decodePart(name, &struct{}{}); err != nil && !errors.Is(err, fs.ErrNotExist) {
+			return err
+		}
+	}
+	return nil
+}
+
 // readMedia returns the content of every embedded image, by part name.
 func (a archive) readMedia() (map[string][]byte, error) {
 	media := map[string][]byte{}

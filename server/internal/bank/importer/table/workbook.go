@@ -8,6 +8,7 @@ import (
 	"slices"
 
 	"github.com/xuri/excelize/v2"
+	"golang.org/x/sync/errgroup"
 
 	"ashore/internal/bank/importer/problem"
 )
@@ -52,29 +53,35 @@ func readWorkbook(path string) (Workbook, error) {
 	if err := reader.inspectArchive(); err != nil {
 		return Workbook{}, err
 	}
-	if reader.file, err = openFile(path); err != nil {
-		return Workbook{}, err
-	}
-	defer func() { _ = reader.file.Close() }()
-	if hasNumberFormats(reader.file) {
-		if reader.storedFile, err = openFile(path); err != nil {
-			return Workbook{}, err
-		}
-		defer func() { _ = reader.storedFile.Close() }()
-	}
+	// excelize ends a sheet at a syntax error without reporting it, which would drop the later rows.
+	var syntaxCheck errgroup.Group
+	syntaxCheck.Go(func() error { return reader.archive.checkWellFormed(slices.Collect(maps.Keys(reader.summaries))) })
+	sheets, err := reader.readSheets(path)
+	return Workbook{Sheets: sheets, Media: slices.Collect(maps.Values(reader.media))}, errors.Join(err, syntaxCheck.Wait())
+}
 
-	workbook := Workbook{Media: slices.Collect(maps.Values(reader.media))}
-	for _, name := range reader.file.GetSheetList() {
-		if _, isWorksheet := reader.sheetParts[name]; !isWorksheet {
+func (r *workbookReader) readSheets(path string) (sheets []Sheet, err error) {
+	if r.file, err = openFile(path); err != nil {
+		return nil, err
+	}
+	defer func() { _ = r.file.Close() }()
+	if hasNumberFormats(r.file) {
+		if r.storedFile, err = openFile(path); err != nil {
+			return nil, err
+		}
+		defer func() { _ = r.storedFile.Close() }()
+	}
+	for _, name := range r.file.GetSheetList() {
+		if _, isWorksheet := r.sheetParts[name]; !isWorksheet {
 			continue
 		}
-		sheet, err := reader.readSheet(name)
+		sheet, err := r.readSheet(name)
 		if err != nil {
-			return Workbook{}, err
+			return nil, err
 		}
-		workbook.Sheets = append(workbook.Sheets, sheet)
+		sheets = append(sheets, sheet)
 	}
-	return workbook, nil
+	return sheets, nil
 }
 
 func openFile(path string) (*excelize.File, error) {

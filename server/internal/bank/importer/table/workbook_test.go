@@ -5,9 +5,11 @@ import (
 	"bytes"
 	"image"
 	"image/png"
+	"io/fs"
 	"os"
 	"path/filepath"
 	"testing"
+	"testing/fstest"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -32,12 +34,19 @@ func readFirstSheet(t *testing.T, file *excelize.File) Sheet {
 	return workbook.Sheets[0]
 }
 
-func writeArchive(t *testing.T, header *zip.FileHeader) string {
+func writeEmptyPart(t *testing.T, header *zip.FileHeader) string {
+	t.Helper()
+	return writeArchive(t, func(writer *zip.Writer) error {
+		_, err := writer.CreateRaw(header)
+		return err
+	})
+}
+
+func writeArchive(t *testing.T, addParts func(*zip.Writer) error) string {
 	t.Helper()
 	var buffer bytes.Buffer
 	writer := zip.NewWriter(&buffer)
-	_, err := writer.CreateRaw(header)
-	require.NoError(t, err)
+	require.NoError(t, addParts(writer))
 	require.NoError(t, writer.Close())
 	path := filepath.Join(t.TempDir(), "archive.xlsx")
 	require.NoError(t, os.WriteFile(path, buffer.Bytes(), 0o600))
@@ -134,13 +143,13 @@ func TestReadWorkbook_RefusesTooManyRows(t *testing.T) {
 }
 
 func TestReadWorkbook_RefusesAnOversizedArchiveUnread(t *testing.T) {
-	_, err := ReadWorkbook(writeArchive(t, &zip.FileHeader{Name: workbookPart, UncompressedSize64: MaxUnzippedBytes + 1}))
+	_, err := ReadWorkbook(writeEmptyPart(t, &zip.FileHeader{Name: workbookPart, UncompressedSize64: MaxUnzippedBytes + 1}))
 
 	requireProblem(t, problem.UnzippedTooLarge, err)
 }
 
 func TestReadWorkbook_RefusesAWordDocument(t *testing.T) {
-	_, err := ReadWorkbook(writeArchive(t, &zip.FileHeader{Name: "word/document.xml"}))
+	_, err := ReadWorkbook(writeEmptyPart(t, &zip.FileHeader{Name: "word/document.xml"}))
 
 	requireProblem(t, problem.FormatUnsupported, err)
 }
@@ -150,6 +159,24 @@ func TestReadWorkbook_RefusesATruncatedFile(t *testing.T) {
 	require.NoError(t, os.Truncate(path, 500))
 
 	_, err := ReadWorkbook(path)
+
+	requireProblem(t, problem.WorkbookDamaged, err)
+}
+
+func TestReadWorkbook_RefusesASheetWithASyntaxError(t *testing.T) {
+	original, err := zip.OpenReader(saveWorkbook(t, excelize.NewFile()))
+	require.NoError(t, err)
+	defer original.Close()
+	parts := fstest.MapFS{}
+	for _, part := range original.File {
+		data, err := fs.ReadFile(original, part.Name)
+		require.NoError(t, err)
+		parts[part.Name] = &fstest.MapFile{Data: data}
+	}
+	parts["xl/worksheets/sheet1.xml"].Data = []byte(`<worksheet><sheetData><row><c t="str"><v>a & b</v></c></row></sheetData></worksheet>`)
+	path := writeArchive(t, func(writer *zip.Writer) error { return writer.AddFS(parts) })
+
+	_, err = ReadWorkbook(path)
 
 	requireProblem(t, problem.WorkbookDamaged, err)
 }
