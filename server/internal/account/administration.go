@@ -31,7 +31,8 @@ type UserFilter struct {
 	IsSuspended *bool
 }
 
-func (f UserFilter) apply(query *gorm.DB) *gorm.DB {
+// Apply limits a query that includes users to the matching rows.
+func (f UserFilter) Apply(query *gorm.DB) *gorm.DB {
 	if f.Search != nil {
 		term := strings.ToLower(strings.TrimSpace(*f.Search))
 		query = query.Where("strpos(email, ?) > 0 OR strpos(lower(display_name), ?) > 0", width.Fold.String(term), term)
@@ -47,10 +48,10 @@ func (f UserFilter) apply(query *gorm.DB) *gorm.DB {
 
 // ListUsers returns one page of the matching users, newest first, and the count of all matches.
 func (s *Service) ListUsers(ctx context.Context, filter UserFilter, page database.Page) (users []User, totalCount int64, err error) {
-	if err := s.db(ctx).Model(&User{}).Scopes(filter.apply).Count(&totalCount).Error; err != nil {
+	if err := s.db(ctx).Model(&User{}).Scopes(filter.Apply).Count(&totalCount).Error; err != nil {
 		return nil, 0, err
 	}
-	err = s.db(ctx).Scopes(filter.apply, page.Apply).Order("created_at DESC, id").Find(&users).Error
+	err = s.db(ctx).Scopes(filter.Apply, page.Apply).Order("created_at DESC, id").Find(&users).Error
 	return users, totalCount, err
 }
 

@@ -15,6 +15,7 @@ import (
 	"ashore/internal/account/pages"
 	"ashore/internal/config"
 	"ashore/internal/console"
+	"ashore/internal/course"
 	"ashore/internal/httpserver"
 	"ashore/internal/mail"
 	"ashore/internal/media"
@@ -44,7 +45,9 @@ type Application struct {
 
 	Accounts *account.Service
 	Media    *media.Store
+	Links    *media.Links
 	Practice *practice.Service
+	Courses  *course.Service
 	Plans    *plan.Service
 
 	handlers handlers
@@ -61,6 +64,7 @@ type handlers struct {
 	*syllabusEditorHandler
 	*importerHandler
 	*practiceHandler
+	*courseHandler
 	*planHandler
 	*overviewHandler
 }
@@ -75,6 +79,7 @@ func New(dependencies Dependencies) (*Application, error) {
 	app.wireBank()
 	app.wireImporter()
 	app.wirePractice()
+	app.wireCourse()
 	app.wirePlan()
 	app.wireOverview()
 
@@ -100,6 +105,7 @@ func (a *Application) wireRouter() error {
 	if err != nil {
 		return err
 	}
+	a.Links.Register(a.Router)
 	if a.Config.ConsoleDir != "" {
 		if err := console.Register(a.Router, a.Config.ConsoleDir); err != nil {
 			return err

@@ -40,12 +40,13 @@ func (h *Handler) GetFigure(_ context.Context, request api.GetFigureRequestObjec
 
 // UploadFigure handles POST /staff/figures.
 func (h *Handler) UploadFigure(_ context.Context, request api.UploadFigureRequestObject) (api.UploadFigureResponseObject, error) {
-	content, err := readFilePart(request.Body)
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+	part, err := FindFilePart(request.Body)
+	if err != nil {
 		return nil, err
 	}
+	content, err := io.ReadAll(part)
 	if err != nil {
-		return nil, apperror.InvalidField("invalid_request", "file", "the form has no complete part with this name")
+		return nil, translateFormError(err)
 	}
 	figure, err := h.store.SaveFigure(content)
 	if err != nil {
@@ -54,14 +55,22 @@ func (h *Handler) UploadFigure(_ context.Context, request api.UploadFigureReques
 	return api.UploadFigure201JSONResponse{URL: figure.URL(), Width: figure.Width, Height: figure.Height}, nil
 }
 
-func readFilePart(form *multipart.Reader) ([]byte, error) {
+// FindFilePart returns the part named "file" of an upload, unread.
+func FindFilePart(form *multipart.Reader) (*multipart.Part, error) {
 	for {
 		part, err := form.NextPart()
 		if err != nil {
-			return nil, err
+			return nil, translateFormError(err)
 		}
 		if part.FormName() == "file" {
-			return io.ReadAll(part)
+			return part, nil
 		}
 	}
+}
+
+func translateFormError(err error) error {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return err
+	}
+	return apperror.InvalidField("invalid_request", "file", "the form has no complete part with this name")
 }

@@ -55,3 +55,27 @@ func (s *Store) WriteFile(name string, content io.Reader) error {
 	}
 	return root.Rename(temporaryName, name)
 }
+
+// GetFileSize returns the length of a file in bytes.
+func (s *Store) GetFileSize(name string) (int64, error) {
+	file, err := s.OpenFile(name)
+	if err != nil {
+		return 0, err
+	}
+	defer file.Close()
+	info, err := file.Stat()
+	if err != nil {
+		return 0, err
+	}
+	return info.Size(), nil
+}
+
+// RemoveAll deletes a file, or a directory with its content. A missing name is not an error.
+func (s *Store) RemoveAll(name string) error {
+	root, err := os.OpenRoot(s.directory)
+	if err != nil {
+		return err
+	}
+	defer root.Close()
+	return root.RemoveAll(name)
+}
