@@ -2,11 +2,13 @@ import { AxiosError } from 'axios';
 
 import { accountRoutes } from './accountRoutes';
 import { bankRoutes } from './bankRoutes';
+import { courseRoutes } from './courseRoutes';
 import { fixedToken } from './fixtures';
 import { HttpError } from './HttpError';
 import { planRoutes } from './planRoutes';
 import { practiceRoutes } from './practiceRoutes';
 
+export { buildCourse, buildMaterial, buildSession } from './courseRoutes';
 export * from './fixtures';
 export { buildProfile } from './planRoutes';
 export { HttpError };
@@ -15,7 +17,7 @@ export { HttpError };
  * One entry per routes file: `{createState, handlers, publicRoutes?}`. `handlers` maps a route such
  * as `GET /things/:id` to `({state, params, query, body}) => responseBody`, which may be async.
  */
-const features = [accountRoutes, bankRoutes, practiceRoutes, planRoutes];
+const features = [accountRoutes, bankRoutes, practiceRoutes, courseRoutes, planRoutes];
 
 const cloneJson = (value) => (value === undefined ? '' : JSON.parse(JSON.stringify(value)));
 
