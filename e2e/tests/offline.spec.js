@@ -1,0 +1,153 @@
+import { completeOnboarding } from '@ashore/dev/stack/profile.mjs';
+import { expect, test } from '../support/fixtures.js';
+import { addMistakes, openNotebook, openQuestionBank } from '../support/notebook.js';
+import { openSignInPage, signIn, submitSignInForm } from '../support/signIn.js';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function openDownloadedBank(page) {
+  await openQuestionBank(page);
+  await expect(page.getByText('Updated today · saved offline')).toBeVisible();
+}
+
+/** Starts a practice, answers `count` questions with option A, and returns to the bank. */
+async function practiseQuestions(page, count) {
+  await getButton(page, 'Practice 20').click();
+  for (let index = 0; index < count; index += 1) {
+    await expect(page.getByRole('heading', { name: `${index + 1} / 20` })).toBeVisible();
+    await page.getByRole('radio', { name: /^A\b/ }).click();
+    await getButton(page, 'Submit').click();
+    await getButton(page, 'Next').click();
+  }
+  await getButton(page, 'Close').click();
+}
+
+async function deleteFirstItem(page) {
+  await getButton(page, 'Delete').first().click();
+  await getButton(page, 'Delete from notebook').click();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+}
+
+async function fetchAttemptCount(api) {
+  return (await api.get('/me/progress')).data.attemptCount;
+}
+
+async function fetchWrongItems(api) {
+  return (await api.get('/wrong-items')).data.items;
+}
+
+test('acceptance 7: a deleted notebook item stays gone after a restart', async ({
+  page,
+  student,
+}) => {
+  const [question] = await addMistakes(student.api, 1);
+  await signIn(page, student);
+  await openNotebook(page);
+  await expect(page.getByText(question.stem.slice(0, 30))).toBeVisible();
+
+  await deleteFirstItem(page);
+  await expect(page.getByText('No wrong answers yet')).toBeVisible();
+  await page.reload();
+  await openNotebook(page);
+
+  await expect(page.getByText('No wrong answers yet')).toBeVisible();
+  await expect.poll(() => fetchWrongItems(student.api)).toEqual([]);
+  expect(await fetchAttemptCount(student.api)).toBe(1);
+});
+
+test('acceptance 9: five answers given in airplane mode reach the server', async ({
+  page,
+  context,
+  student,
+}) => {
+  await signIn(page, student);
+  await openDownloadedBank(page);
+  await context.setOffline(true);
+
+  await practiseQuestions(page, 5);
+  await expect(
+    page
+      .getByText('You’re offline. 5 answers will be sent later.')
+      .filter({ visible: true })
+      .last(),
+  ).toBeVisible();
+  expect(await fetchAttemptCount(student.api)).toBe(0);
+  await context.setOffline(false);
+
+  await expect.poll(() => fetchAttemptCount(student.api)).toBe(5);
+  await expect(page.getByText('You’re offline')).toHaveCount(0);
+});
+
+test('a second device shows the notebook that the first changed offline', async ({
+  page,
+  context,
+  student,
+  openDevice,
+}) => {
+  await addMistakes(student.api, 4);
+  await signIn(page, student);
+  await openNotebook(page);
+  await expect(page.getByRole('heading', { name: 'Politics · 4' })).toBeVisible();
+  await context.setOffline(true);
+  await deleteFirstItem(page);
+  await getButton(page, 'Mark as mastered').first().click();
+  await expect(page.getByText('1 mastered so far')).toBeVisible();
+  await context.setOffline(false);
+  const countToReview = async () =>
+    (await fetchWrongItems(student.api)).filter((item) => !item.mastered).length;
+  await expect.poll(countToReview).toBe(2);
+
+  const secondPage = await openDevice();
+  await signIn(secondPage, student);
+  await openNotebook(secondPage);
+
+  const items = await fetchWrongItems(student.api);
+  for (const devicePage of [page, secondPage]) {
+    await expect(devicePage.getByRole('heading', { name: 'Politics · 2' })).toBeVisible();
+    await expect(devicePage.getByText('1 mastered so far')).toBeVisible();
+    for (const { question } of items.filter((item) => !item.mastered)) {
+      await expect(devicePage.getByText(question.stem.slice(0, 30))).toBeVisible();
+    }
+  }
+});
+
+test('the next account sees nothing of the last, and sends none of its answers', async ({
+  page,
+  student,
+  createUser,
+}) => {
+  const nextStudent = await createUser({ name: 'Mei' });
+  await completeOnboarding(nextStudent.api);
+  await addMistakes(student.api, 2);
+  await signIn(page, student);
+  await openDownloadedBank(page);
+  await page.route('**/attempts', (route) => route.abort());
+  await practiseQuestions(page, 1);
+
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await getButton(page, 'Sign out').click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: /Sign out/ })
+    .click();
+  await submitSignInForm(await openSignInPage(page), nextStudent);
+  await page.unroute('**/attempts');
+  await openNotebook(page);
+
+  await expect(page.getByText('No wrong answers yet')).toBeVisible();
+  expect(await fetchAttemptCount(nextStudent.api)).toBe(0);
+  expect(await listStorageKeys(page)).not.toContainEqual(expect.stringContaining(student.user.id));
+});
+
+/** Lists the keys of the browser stand-in for AsyncStorage. */
+function listStorageKeys(page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        indexedDB.open('keyval-store').onsuccess = ({ target }) => {
+          const request = target.result.transaction('keyval').objectStore('keyval').getAllKeys();
+          request.onsuccess = () => resolve(request.result);
+        };
+      }),
+  );
+}
