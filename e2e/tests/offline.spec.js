@@ -126,10 +126,7 @@ test('the next account sees nothing of the last, and sends none of its answers',
 
   await page.getByRole('tab', { name: 'Me', exact: true }).click();
   await getButton(page, 'Sign out').click();
-  await page
-    .getByRole('alertdialog')
-    .getByRole('button', { name: /Sign out/ })
-    .click();
+  await getButton(page, 'Sign out anyway').click();
   await submitSignInForm(await openSignInPage(page), nextStudent);
   await page.unroute('**/attempts');
   await openNotebook(page);

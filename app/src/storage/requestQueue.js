@@ -97,7 +97,10 @@ export async function openRequestQueue({ store, client, kinds, lastAcknowledgeme
       if (!kindsByName.has(kind.name)) {
         throw new Error(`Request kind "${kind.name}" is not listed in requestKinds`);
       }
-      await log.append(kind.name, payload);
+      await log.append(kind.name, payload).catch((cause) => {
+        const error = new Error(`Request not stored: ${cause.message}`, { cause });
+        throw Object.assign(error, { code: 'storage_write_failed' });
+      });
     },
 
     /** Sends unsent requests in order. Never rejects: a failure becomes `state.pauseError`. */

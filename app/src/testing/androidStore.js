@@ -6,7 +6,7 @@ const defaultCapacityBytes = 6 * 1024 * 1024;
 const measureEntry = (key, value) => (value ? Buffer.byteLength(key + value) : 0);
 
 /**
- * The part of AsyncStorage that user stores call, with Android's limits: a value over 2 MB can be
+ * AsyncStorage's interface over a Map, with the limits that Android sets: a value over 2 MB can be
  * written but not read, and a write beyond `capacityBytes` fails as a whole. `values`, `readKeys`,
  * `scanCount`, `usedBytes` and `capacityBytes` are open to tests.
  */
@@ -47,6 +47,10 @@ export function createAndroidStore({ capacityBytes = defaultCapacityBytes } = {}
         values.delete(key);
       }
     },
+
+    getItem: async (key) => (await store.multiGet([key]))[0][1],
+    setItem: (key, value) => store.multiSet([[key, value]]),
+    removeItem: (key) => store.multiRemove([key]),
 
     async getAllKeys() {
       store.scanCount += 1;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useClock } from '../../hooks/useClock';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -26,7 +27,11 @@ export function BankSyncHeader({ syllabusYear, bank }) {
 
   return (
     <>
-      <SectionHeader title={t('syllabus', { year: syllabusYear })} caption={getCaption()} />
+      <SectionHeader
+        title={t('syllabus', { year: syllabusYear })}
+        caption={getCaption()}
+        style={styles.heading}
+      />
       {isDownloading && (
         <ProgressBar progress={sync.receivedCount / sync.totalCount} label={t('sync.progress')} />
       )}
@@ -50,3 +55,7 @@ export function BankSyncHeader({ syllabusYear, bank }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexWrap: 'wrap', rowGap: 0 },
+});

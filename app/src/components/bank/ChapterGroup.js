@@ -36,7 +36,7 @@ export function ChapterGroup({ node, isInitiallyExpanded, onPractise }) {
           size={chevronSize}
           color="textMuted"
         />
-        <Text variant="row" style={styles.title}>
+        <Text variant="row" color={node.totalCount > 0 ? 'text' : 'textMuted'} style={styles.title}>
           {title}
         </Text>
         <Text variant="caption" color="textMuted" tabular>

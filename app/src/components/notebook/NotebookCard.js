@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { redoCountForMastery } from '../../domain/notebook';
 import { useClock } from '../../hooks/useClock';
@@ -8,6 +8,7 @@ import { spacing } from '../../styles';
 import { Badge, Button, Card, Divider, Text } from '../ui';
 import { QuestionPreview } from './QuestionPreview';
 
+const minWidthForFullLabels = 360;
 const timesWrongKeys = { 1: 'wrongOnce', 2: 'wrongTwice' };
 
 export function NotebookCard({ item, onRedo, onToggleMastered, onDelete }) {
@@ -15,6 +16,9 @@ export function NotebookCard({ item, onRedo, onToggleMastered, onDelete }) {
   const formatDate = useDateFormat();
   const clock = useClock();
   const { timesWrong, correctRedoCount, mastered } = item;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < minWidthForFullLabels;
+  const markLabel = t(mastered ? 'unmark' : 'mark');
   const caption =
     correctRedoCount > 0 && !mastered
       ? t('redoProgress', { correctRedoCount, redoCountForMastery })
@@ -39,7 +43,8 @@ export function NotebookCard({ item, onRedo, onToggleMastered, onDelete }) {
           variant="muted"
           size="small"
           icon={mastered ? 'undo' : 'check'}
-          label={t(mastered ? 'unmark' : 'mark')}
+          label={isNarrow && !mastered ? t('markShort') : markLabel}
+          aria-label={markLabel}
           onPress={onToggleMastered}
           style={styles.flexibleAction}
         />

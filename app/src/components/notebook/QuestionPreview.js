@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useNotebookQuestion } from '../../hooks/useNotebookQuestion';
+import { describeRichText } from '../richText/inlineMetrics';
 import { RichText } from '../richText/RichText';
 import { Skeleton, Text } from '../ui';
 
@@ -14,7 +15,7 @@ export function QuestionPreview({ item }) {
     <>
       {question.passage && (
         <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {question.passage.text}
+          {describeRichText(question.passage.text)}
         </Text>
       )}
       <RichText

@@ -33,7 +33,7 @@ export function Header({ title, leading = 'back', onBack, trailing }) {
         role="heading"
         variant="section"
         weight="semibold"
-        tabular
+        tabular={/\d/.test(title)}
         numberOfLines={1}
         style={styles.title}
       >

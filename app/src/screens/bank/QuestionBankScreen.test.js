@@ -9,6 +9,7 @@ import { buildProfile } from '@ashore/dev/fakeServer/planRoutes';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createAndroidStore } from '../../testing/androidStore';
+import { changeAppState } from '../../testing/device';
 import { openTab, press, renderApp } from '../../testing/renderApp';
 
 const limits = buildQuestions(6, {}, 'limits');
@@ -112,6 +113,17 @@ test('downloads new questions on reconnect', async () => {
   act(() => server.setOnline(true));
 
   expect(await findButton('Calculus, 0/7')).toBeVisible();
+});
+
+test('shows answers from another device on return to the foreground', async () => {
+  const { server } = await renderMaths();
+  await findButton('Calculus, 0/6');
+  await changeAppState('background');
+  server.state.attempts.push(buildAttempt(limits[0]));
+
+  await changeAppState('active');
+
+  expect(await findButton('Calculus, 1/6')).toBeVisible();
 });
 
 test('shows download progress while the first pages are usable', async () => {
