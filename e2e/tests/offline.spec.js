@@ -1,9 +1,11 @@
 import { completeOnboarding } from '@ashore/dev/stack/profile.mjs';
 import { expect, test } from '../support/fixtures.js';
 import { addMistakes, openNotebook, openQuestionBank } from '../support/notebook.js';
+import { pressButton, submitOption } from '../support/practice.js';
 import { openSignInPage, signIn, submitSignInForm } from '../support/signIn.js';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const pressFirstButton = (page, name) =>
+  page.getByRole('button', { name, exact: true }).first().click();
 
 async function openDownloadedBank(page) {
   await openQuestionBank(page);
@@ -12,19 +14,18 @@ async function openDownloadedBank(page) {
 
 /** Starts a practice, answers `count` questions with option A, and returns to the bank. */
 async function practiseQuestions(page, count) {
-  await getButton(page, 'Practice 20').click();
+  await pressButton(page, 'Practice 20');
   for (let index = 0; index < count; index += 1) {
     await expect(page.getByRole('heading', { name: `${index + 1} / 20` })).toBeVisible();
-    await page.getByRole('radio', { name: /^A\b/ }).click();
-    await getButton(page, 'Submit').click();
-    await getButton(page, 'Next').click();
+    await submitOption(page, 'A');
+    await pressButton(page, 'Next');
   }
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 }
 
 async function deleteFirstItem(page) {
-  await getButton(page, 'Delete').first().click();
-  await getButton(page, 'Delete from notebook').click();
+  await pressFirstButton(page, 'Delete');
+  await pressButton(page, 'Delete from notebook');
   await expect(page.getByRole('alertdialog')).toBeHidden();
 }
 
@@ -90,7 +91,7 @@ test('a second device shows the notebook that the first changed offline', async 
   await expect(page.getByRole('heading', { name: 'Politics · 4' })).toBeVisible();
   await context.setOffline(true);
   await deleteFirstItem(page);
-  await getButton(page, 'Mark as mastered').first().click();
+  await pressFirstButton(page, 'Mark as mastered');
   await expect(page.getByText('1 mastered so far')).toBeVisible();
   await context.setOffline(false);
   const countToReview = async () =>
@@ -125,8 +126,8 @@ test('the next account sees nothing of the last, and sends none of its answers',
   await practiseQuestions(page, 1);
 
   await page.getByRole('tab', { name: 'Me', exact: true }).click();
-  await getButton(page, 'Sign out').click();
-  await getButton(page, 'Sign out anyway').click();
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Sign out anyway');
   await submitSignInForm(await openSignInPage(page), nextStudent);
   await page.unroute('**/attempts');
   await openNotebook(page);

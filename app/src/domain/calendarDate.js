@@ -7,13 +7,23 @@ export function toCalendarDate(date) {
   return format(date, 'yyyy-MM-dd');
 }
 
+// Creating a formatter costs far more than using one, and overlays date thousands of attempts.
+const dateFormatters = new Map();
+
+function getDateFormatter(timeZone) {
+  if (!dateFormatters.has(timeZone)) {
+    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    dateFormatters.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+  }
+  return dateFormatters.get(timeZone);
+}
+
 /**
  * Returns the calendar date that `instant` has in an IANA time zone. This calls Intl directly
  * because `@date-fns/tz` needs a polyfill on Hermes.
  */
 export function getDateInZone(instant, timeZone) {
-  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(instant).split('/');
+  const [month, day, year] = getDateFormatter(timeZone).format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
 

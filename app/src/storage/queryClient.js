@@ -5,6 +5,9 @@ import { isInSnapshot, isUnsent } from './requestQueue.js';
 
 const staleTimeMs = 30_000;
 
+/** Only useCachedQuery produces snapshots; other queries read local data and are not stored. */
+const isSnapshot = (data) => data?.kindNames !== undefined;
+
 /** A failed query that a screen still shows is fetched again with backoff. */
 function getRefetchInterval({ state }) {
   return state.error?.isTransient ? getBackoffDelayMs(state.errorUpdateCount) : false;
@@ -33,8 +36,7 @@ export function createUserQueryClient({ snapshots, queue }) {
   }
 
   function saveSnapshot({ type, action, query }) {
-    const isSnapshot = query.state.data?.kindNames !== undefined;
-    if (type === 'updated' && action.type === 'success' && isSnapshot) {
+    if (type === 'updated' && action.type === 'success' && isSnapshot(query.state.data)) {
       snapshots.save(query.state.data);
     }
   }
@@ -46,8 +48,9 @@ export function createUserQueryClient({ snapshots, queue }) {
       refetchType: 'none',
       predicate: ({ state: { data, isInvalidated } }) =>
         !isInvalidated &&
+        isSnapshot(data) &&
         acceptedRequests.some(
-          (request) => data?.kindNames?.includes(request.kind) && !isInSnapshot(request, data),
+          (request) => data.kindNames.includes(request.kind) && !isInSnapshot(request, data),
         ),
     });
   }

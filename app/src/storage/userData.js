@@ -74,7 +74,10 @@ export async function openUserData({
       ...snapshots.initialSnapshots.map((snapshot) => snapshot.acknowledgementIndex),
     ),
   });
-  await pruneRequestLog(queue, snapshots.initialSnapshots);
+  // A full disk must not stop the app from opening.
+  await pruneRequestLog(queue, snapshots.initialSnapshots).catch((error) =>
+    console.warn('Request log not pruned', error),
+  );
 
   const notebookQuestions = createNotebookQuestionStore(store);
   const figures = createFigurePrefetcher(store, figureStore);

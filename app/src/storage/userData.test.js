@@ -45,6 +45,20 @@ describe('accounts', () => {
   });
 });
 
+test('opens and keeps its unsent requests when no write can succeed', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const device = await openTestDevice({ server: createFakeServer({ questions: [question] }) });
+  await device.enqueueAttempt(question);
+  await device.queue.flush();
+  await device.enqueueAttempt(question);
+  device.keyValueStore.capacityBytes = 0;
+
+  const restarted = await device.restart();
+
+  expect(restarted.listUnsent()).toHaveLength(1);
+  warn.mockRestore();
+});
+
 describe('cached values', () => {
   test('another format version discards the cache and keeps the queue', async () => {
     const device = await openTestDevice();
