@@ -5,11 +5,13 @@ import (
 	"net/url"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"ashore/internal/api"
 	"ashore/internal/apitest"
+	"ashore/internal/bank"
 	"ashore/internal/bank/banktest"
 	"ashore/internal/sliceutil"
 )
@@ -85,4 +87,14 @@ func TestListPassages_CountsTheQuestionsOfEachGroup(t *testing.T) {
 	actual := apitest.Decode[api.StaffPassagePage](f.editor.Get("/staff/passages?subject=maths"), http.StatusOK)
 
 	assert.Equal(t, api.StaffPassagePage{Items: []api.StaffPassage{{ID: *passageID, Text: "A passage.", QuestionCount: 2}}, TotalCount: 1}, actual)
+}
+
+func TestCourseQuestion_IsInNeitherTheStaffListNorTheSync(t *testing.T) {
+	f := newFixture(t)
+	id := banktest.PublishReserved(t, f.DB, banktest.NewSingle("Homework", "A"))
+	require.NoError(t, f.DB.Model(&bank.Question{ID: id}).Update("course_id", uuid.New()).Error)
+
+	assert.Empty(t, f.listStems(""))
+	assert.Empty(t, f.syncQuestions("").RemovedIds)
+	f.editor.Get(buildPath(id, "")).RequireError(http.StatusNotFound, "question_not_found")
 }
