@@ -3,6 +3,7 @@ import { createConnectivity } from '@ashore/app/src/services/connectivity';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createFigureStore } from './figureStore';
+import { files } from './files';
 import { indexedDbStore } from './indexedDbStore';
 import { createTokenStore } from './tokenStore';
 
@@ -22,6 +23,7 @@ export function createBrowserServices() {
     authBrowser: createAuthBrowser(`${origin}/`),
     connectivity: createConnectivity(baseUrl),
     figureStore: createFigureStore(baseUrl),
+    files,
     haptics: silentHaptics,
     DateTimePicker: BrowserDateTimePicker,
   };

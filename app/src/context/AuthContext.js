@@ -34,6 +34,7 @@ export function AuthProvider({ children }) {
         const removals = [
           sessionStore.clear(),
           keepsData || wipeUserData(services.keyValueStore, userId),
+          keepsData || services.files.removeAll(userId),
         ];
         await Promise.all(removals).catch(showErrorToast);
       },

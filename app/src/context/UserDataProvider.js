@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { createDownloads } from '../storage/downloads';
 import { startSyncSession } from '../storage/syncSession';
 import { openUserData } from '../storage/userData';
 import { BankSyncRunner } from './BankSyncRunner';
@@ -12,7 +13,7 @@ import { UserDataContext } from './UserDataContext';
  * data; `wipeUserData` in storage/userData.js removes it.
  *
  * @param {object} props
- * @param {{http, keyValueStore, figureStore, connectivity}} props.services
+ * @param {{http, keyValueStore, figureStore, files, connectivity}} props.services
  * @param {(error: import('@ashore/common/api/ApiError.js').ApiError) => void} props.onUnauthorized Receives each
  *   401; `error.code` is `unauthenticated` or `account_deleted`.
  * @param {import('react').ReactNode} [props.fallback] Shown while storage is read.
@@ -25,13 +26,14 @@ export function UserDataProvider({
   fallback = null,
   children,
 }) {
-  const { http, keyValueStore, figureStore, connectivity } = services;
+  const { http, keyValueStore, figureStore, files, connectivity } = services;
   const [opened, setOpened] = useState(null);
   const reportUnauthorized = useEffectEvent(onUnauthorized);
 
   useEffect(() => {
     let isMounted = true;
     let session;
+    const downloads = createDownloads({ files, userId, baseUrl: http.baseUrl });
     openUserData({
       keyValueStore,
       figureStore,
@@ -43,7 +45,7 @@ export function UserDataProvider({
       (userData) => {
         if (!isMounted) return;
         session = startSyncSession(userData, connectivity);
-        setOpened({ token, value: { ...userData, ...session } });
+        setOpened({ token, value: { ...userData, ...session, downloads } });
       },
       (error) => isMounted && setOpened({ token, error }),
     );
@@ -54,8 +56,9 @@ export function UserDataProvider({
       isMounted = false;
       subscription.remove();
       session?.stop();
+      downloads.cancelAll();
     };
-  }, [keyValueStore, figureStore, http, connectivity, userId, token]);
+  }, [keyValueStore, figureStore, files, http, connectivity, userId, token]);
 
   if (opened?.token !== token) return fallback;
   // Storage could not be read. Continuing with an empty queue would overwrite the stored one.

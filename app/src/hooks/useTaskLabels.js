@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useChapterName } from './useChapterName';
 import { useLocalizedName } from './useLocalizedName';
+import { useOwnedSessions } from './useOwnedSessions';
 import { useProfile } from './useProfile';
+import { useSessionLabels } from './useSessionLabels';
 import { useSubjects } from './useSubjects';
 
 /** Functions that describe plan tasks in the current language. */
@@ -9,6 +11,8 @@ export function useTaskLabels() {
   const { t } = useTranslation('plan');
   const localizeName = useLocalizedName();
   const getChapterName = useChapterName();
+  const { getTimeRange } = useSessionLabels();
+  const sessions = useOwnedSessions().data;
   const profile = useProfile().data;
   // Past days may name a subject that the student has since dropped, so all subjects are searched.
   const subjects = useSubjects().data?.items;
@@ -19,14 +23,21 @@ export function useTaskLabels() {
     return localizeName(variant?.name ?? subject?.shortName) || subjectCode;
   }
 
+  function findSession(task) {
+    return task.kind === 'session' ? sessions?.find(({ id }) => id === task.refId) : undefined;
+  }
+
   function getTaskTitle(task) {
+    const session = findSession(task);
+    if (session) return session.title;
     const chapter = getChapterName({ subject: task.subject, chapter: task.refId });
     return t(`task.${task.kind}`, chapter ? { context: 'chapter', chapter } : {});
   }
 
   function getTaskSubtitle(task) {
     const part = task.part && t('task.part', { part: task.part });
-    const duration = t('minutes', { minutes: task.minutes });
+    const session = findSession(task);
+    const duration = session ? getTimeRange(session) : t('minutes', { minutes: task.minutes });
     return [getSubjectName(task.subject), part, duration].filter(Boolean).join(' · ');
   }
 

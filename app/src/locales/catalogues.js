@@ -2,6 +2,7 @@
 export const catalogues = {
   bank: { en: require('./en/bank.json'), zh: require('./zh/bank.json') },
   common: { en: require('./en/common.json'), zh: require('./zh/common.json') },
+  courses: { en: require('./en/courses.json'), zh: require('./zh/courses.json') },
   errors: { en: require('./en/errors.json'), zh: require('./zh/errors.json') },
   question: { en: require('./en/question.json'), zh: require('./zh/question.json') },
   home: { en: require('./en/home.json'), zh: require('./zh/home.json') },

@@ -1,4 +1,7 @@
 import { QuestionBankScreen } from '../screens/bank/QuestionBankScreen';
+import { CourseScreen } from '../screens/courses/CourseScreen';
+import { CoursesScreen } from '../screens/courses/CoursesScreen';
+import { SessionScreen } from '../screens/courses/SessionScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { NotebookScreen } from '../screens/notebook/NotebookScreen';
@@ -10,6 +13,12 @@ import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 /** The tabs, in order. A tab's label is `tabs.<name>` in the common namespace. */
 export const tabRoutes = [
   { name: 'Home', component: HomeScreen, icon: 'home-outline', selectedIcon: 'home' },
+  {
+    name: 'Courses',
+    component: CoursesScreen,
+    icon: 'play-box-multiple-outline',
+    selectedIcon: 'play-box-multiple',
+  },
   {
     name: 'QuestionBank',
     component: QuestionBankScreen,
@@ -23,6 +32,8 @@ export const tabRoutes = [
 export const stackRoutes = [
   { name: 'EditProfile', component: EditProfileScreen },
   { name: 'Plan', component: PlanScreen },
+  { name: 'Course', component: CourseScreen },
+  { name: 'Session', component: SessionScreen },
   { name: 'Notebook', component: NotebookScreen },
   { name: 'Practice', component: PracticeScreen },
   { name: 'PracticeSummary', component: PracticeSummaryScreen },

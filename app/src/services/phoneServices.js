@@ -4,6 +4,7 @@ import { createAuthBrowser } from './authBrowser';
 import { createConnectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { createFigureStore } from './figureStore';
+import { files } from './files';
 import { haptics } from './haptics';
 import { tokenStore } from './tokenStore';
 
@@ -20,6 +21,7 @@ export function createPhoneServices() {
     authBrowser: createAuthBrowser(makeRedirectUri({ scheme: 'ashore', path: 'auth' })),
     connectivity: createConnectivity(baseUrl),
     figureStore: createFigureStore(baseUrl),
+    files,
     haptics,
     DateTimePicker,
   };

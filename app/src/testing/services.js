@@ -1,5 +1,6 @@
 import { createTokenStore } from '@ashore/dev/standIns/tokenStore';
 import { TextInput } from 'react-native';
+import { createTestFiles } from './files';
 
 /** AsyncStorage's interface over a Map. */
 export function createMemoryStore() {
@@ -33,6 +34,7 @@ export function createTestServices(server) {
       openPage: jest.fn(async () => {}),
     },
     figureStore: { load: jest.fn(async (name) => `file:///figures/${name}`) },
+    files: createTestFiles(),
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
     DateTimePicker: TestDateTimePicker,
   };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnqueue } from '../../hooks/useEnqueue';
+import { useOpenSession } from '../../hooks/useOpenSession';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import { planTickRequest } from '../../storage/requestKinds';
 import { ListCard, showToast } from '../ui';
@@ -11,6 +12,7 @@ import { TaskRow } from './TaskRow';
 export function TaskList({ tasks }) {
   const { t } = useTranslation('plan');
   const enqueue = useEnqueue();
+  const openSession = useOpenSession();
   const startPractice = useStartPractice();
   const [timerTask, setTimerTask] = useState(null);
 
@@ -24,6 +26,7 @@ export function TaskList({ tasks }) {
   }
 
   const openersByKind = {
+    session: ({ refId }) => openSession({ id: refId }),
     study: setTimerTask,
     drill: ({ subject, refId }) => startPractice({ subject, chapterIds: [refId] }),
     mixed: ({ subject }) => startPractice({ subject }),

@@ -1,5 +1,6 @@
 import { CountdownHero } from '../../components/home/CountdownHero';
 import { Greeting } from '../../components/home/Greeting';
+import { NextClass } from '../../components/home/NextClass';
 import { StatTiles } from '../../components/home/StatTiles';
 import { TodayTasks } from '../../components/home/TodayTasks';
 import { ExamOverCard } from '../../components/plan/ExamOverCard';
@@ -26,6 +27,7 @@ export function HomeScreen() {
       {!plan && <PlanFallback planQuery={planQuery} />}
       {plan && today < plan.examDate && <CountdownHero plan={plan} today={today} />}
       {plan && today >= plan.examDate && <ExamOverCard isExamDay={today === plan.examDate} />}
+      <NextClass />
       <ContinuePracticeCard />
       {!planQuery.isLoading && <StatTiles tasks={tasks} />}
       {tasks.length > 0 && <TodayTasks tasks={tasks} />}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../ui';
+
+const looksByState = {
+  scheduled: { tone: 'neutral' },
+  live: { tone: 'danger', icon: 'access-point' },
+  ended: { tone: 'neutral' },
+  replay_ready: { tone: 'primary', icon: 'play' },
+  cancelled: { tone: 'warning' },
+};
+
+export function SessionBadge({ state }) {
+  const { t } = useTranslation('courses');
+  return <Badge {...looksByState[state]} label={t(`state.${state}`)} />;
+}

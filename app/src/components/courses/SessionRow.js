@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOpenSession } from '../../hooks/useOpenSession';
+import { useSessionLabels } from '../../hooks/useSessionLabels';
+import { spacing } from '../../styles';
+import { Icon, Text, Touchable } from '../ui';
+import { SessionBadge } from './SessionBadge';
+
+/** A row of the syllabus. `number` counts from 1. */
+export function SessionRow({ session, number, isLocked }) {
+  const { t } = useTranslation('courses');
+  const openSession = useOpenSession();
+  const timing = useSessionLabels().getTiming(session);
+  const isCancelled = session.state === 'cancelled';
+  const isWatched = session.isCompleted && !isLocked;
+  const labelParts = [
+    session.title,
+    timing,
+    t(`state.${session.state}`),
+    isWatched && t('watched'),
+    isLocked && t('locked'),
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => openSession(session)}
+      style={styles.row}
+    >
+      <View style={styles.number}>
+        {isWatched ? (
+          <Icon name="check-circle" size={20} color="success" />
+        ) : (
+          <Text variant="label" color="textMuted" tabular>
+            {String(number).padStart(2, '0')}
+          </Text>
+        )}
+      </View>
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text
+            variant="row"
+            color={isCancelled ? 'textMuted' : 'text'}
+            style={isCancelled && styles.cancelled}
+          >
+            {session.title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {timing}
+          </Text>
+        </View>
+        <SessionBadge state={session.state} />
+      </View>
+      {isLocked && <Icon name="lock-outline" size={20} color="textMuted" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  number: { minWidth: spacing.xl },
+  // On a narrow screen the badge wraps below the text.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 136, gap: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+});

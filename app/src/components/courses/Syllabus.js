@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ListCard } from '../ui';
+import { SessionRow } from './SessionRow';
+
+export function Syllabus({ sessions, isLocked }) {
+  const { t } = useTranslation('courses');
+  if (sessions.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-clock-outline"
+        title={t('datesToCome')}
+        message={t('noSessionsMessage')}
+      />
+    );
+  }
+  return (
+    <ListCard>
+      {sessions.map((session, index) => (
+        <SessionRow key={session.id} session={session} number={index + 1} isLocked={isLocked} />
+      ))}
+    </ListCard>
+  );
+}
