@@ -11,7 +11,6 @@ export function RegenerateButton() {
   const [isConfirming, setIsConfirming] = useState(false);
   const { generate, isGenerating } = useGeneratePlan();
 
-  // The dialog closes first, because a toast shown while it is open disappears with it.
   function handleConfirm() {
     setIsConfirming(false);
     generate();

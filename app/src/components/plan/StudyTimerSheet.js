@@ -36,9 +36,7 @@ export function StudyTimerSheet({ task, onDone, onClose }) {
 
   return (
     <BottomSheet visible title={getTaskTitle(task)} footer={footer} onClose={onClose}>
-      <Text color="textMuted" style={styles.subtitle}>
-        {getTaskSubtitle(task)}
-      </Text>
+      <Text color="textMuted">{getTaskSubtitle(task)}</Text>
       <View style={styles.timer}>
         <ProgressRing
           size={184}
@@ -63,6 +61,5 @@ export function StudyTimerSheet({ task, onDone, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  subtitle: { marginTop: -spacing.sm },
   timer: { alignItems: 'center', gap: spacing.lg },
 });

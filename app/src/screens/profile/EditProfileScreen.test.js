@@ -5,6 +5,9 @@ import { Platform } from 'react-native';
 import { pressBackButton } from '../../testing/device';
 import { press, renderApp } from '../../testing/renderApp';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const goBack = () => (Platform.OS === 'android' ? pressBackButton() : press('Back'));
 
 /** Opens the form from Home, as a student whose exam date has passed. */

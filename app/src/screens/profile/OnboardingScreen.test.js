@@ -5,6 +5,9 @@ import { Platform } from 'react-native';
 import { changeAppState, pressBackButton } from '../../testing/device';
 import { press, renderApp } from '../../testing/renderApp';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const renderOnboarding = (server = createFakeServer({ profile: null })) => renderApp({ server });
 
 async function chooseTarget() {
