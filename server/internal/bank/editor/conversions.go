@@ -24,43 +24,6 @@ func fromAPIFilter(params api.ListStaffQuestionsParams) bank.QuestionFilter {
 	}
 }
 
-func fromAPIContent(input api.QuestionContent) bank.Content {
-	content := bank.Content{
-		Type:            bank.QuestionType(input.Type),
-		Passage:         input.Passage,
-		PassageIndex:    input.PassageIndex,
-		Stem:            input.Stem,
-		Options:         input.Options,
-		Answer:          input.Answer,
-		AcceptedAnswers: input.AcceptedAnswers,
-		Explanation:     input.Explanation,
-		Points:          input.Points,
-		ExamYear:        input.ExamYear,
-		SourcePaper:     input.SourcePaper,
-	}
-	if input.ChapterID != nil {
-		content.ChapterID = *input.ChapterID
-	}
-	return content
-}
-
-func toAPIContent(content bank.Content) api.QuestionContent {
-	return api.QuestionContent{
-		ChapterID:       &content.ChapterID,
-		Type:            api.QuestionType(content.Type),
-		Passage:         content.Passage,
-		PassageIndex:    content.PassageIndex,
-		Stem:            content.Stem,
-		Options:         content.Options,
-		Answer:          content.Answer,
-		AcceptedAnswers: content.AcceptedAnswers,
-		Explanation:     content.Explanation,
-		Points:          content.Points,
-		ExamYear:        content.ExamYear,
-		SourcePaper:     content.SourcePaper,
-	}
-}
-
 func toAPIQuestion(question Question) api.StaffQuestion {
 	content := question.GetContent()
 	return api.StaffQuestion{
@@ -74,7 +37,7 @@ func toAPIQuestion(question Question) api.StaffQuestion {
 		SyllabusYear:   question.SyllabusYear,
 		PassageID:      question.PassageID,
 		UpdatedAt:      question.UpdatedAt.UTC(),
-		Content:        toAPIContent(content),
+		Content:        bank.ToAPIContent(content),
 		Problems: sliceutil.Map(content.Validate(), func(problem bank.Problem) api.QuestionProblem {
 			return api.QuestionProblem{Field: problem.Field, Code: problem.Code, Message: problem.Message}
 		}),
@@ -84,7 +47,7 @@ func toAPIQuestion(question Question) api.StaffQuestion {
 func toAPIVersion(version Version) api.QuestionVersion {
 	return api.QuestionVersion{
 		Version:       version.Version,
-		Content:       toAPIContent(version.Content),
+		Content:       bank.ToAPIContent(version.Content),
 		SyllabusYear:  version.SyllabusYear,
 		PublishedAt:   version.PublishedAt.UTC(),
 		PublisherName: version.PublisherName,

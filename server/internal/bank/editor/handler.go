@@ -36,7 +36,7 @@ func (h *Handler) ListStaffQuestions(ctx context.Context, request api.ListStaffQ
 func (h *Handler) CreateQuestion(ctx context.Context, request api.CreateQuestionRequestObject) (api.CreateQuestionResponseObject, error) {
 	body := request.Body
 	inPracticeBank := body.InPracticeBank == nil || *body.InPracticeBank
-	id, err := h.service.CreateQuestion(ctx, body.Subject, fromAPIContent(body.Content), inPracticeBank)
+	id, err := h.service.CreateQuestion(ctx, body.Subject, bank.FromAPIContent(body.Content), inPracticeBank)
 	if err != nil {
 		return nil, err
 	}
@@ -52,7 +52,7 @@ func (h *Handler) GetStaffQuestion(ctx context.Context, request api.GetStaffQues
 
 // SaveQuestionDraft handles PUT /staff/questions/{id}/draft.
 func (h *Handler) SaveQuestionDraft(ctx context.Context, request api.SaveQuestionDraftRequestObject) (api.SaveQuestionDraftResponseObject, error) {
-	if err := h.service.SaveDraft(ctx, request.ID, request.Body.Revision, fromAPIContent(request.Body.Content)); err != nil {
+	if err := h.service.SaveDraft(ctx, request.ID, request.Body.Revision, bank.FromAPIContent(request.Body.Content)); err != nil {
 		return nil, err
 	}
 	question, err := h.loadQuestion(ctx, request.ID)

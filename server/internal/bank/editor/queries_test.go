@@ -5,7 +5,6 @@ import (
 	"net/url"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -13,6 +12,7 @@ import (
 	"ashore/internal/apitest"
 	"ashore/internal/bank"
 	"ashore/internal/bank/banktest"
+	"ashore/internal/course/coursetest"
 	"ashore/internal/sliceutil"
 )
 
@@ -92,7 +92,7 @@ func TestListPassages_CountsTheQuestionsOfEachGroup(t *testing.T) {
 func TestCourseQuestion_IsInNeitherTheStaffListNorTheSync(t *testing.T) {
 	f := newFixture(t)
 	id := banktest.PublishReserved(t, f.DB, banktest.NewSingle("Homework", "A"))
-	require.NoError(t, f.DB.Model(&bank.Question{ID: id}).Update("course_id", uuid.New()).Error)
+	require.NoError(t, f.DB.Model(&bank.Question{ID: id}).Update("course_id", coursetest.CreateCourse(t, f.Server).ID).Error)
 
 	assert.Empty(t, f.listStems(""))
 	assert.Empty(t, f.syncQuestions("").RemovedIds)

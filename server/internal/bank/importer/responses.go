@@ -4,8 +4,6 @@ import (
 	"cmp"
 	"maps"
 
-	"github.com/google/uuid"
-
 	"ashore/internal/api"
 	"ashore/internal/bank"
 	"ashore/internal/bank/importer/problem"
@@ -60,7 +58,7 @@ func toAPIRow(row *RowResult) api.ImportRow {
 		Sheet:     row.Sheet,
 		RowNumber: row.Number,
 		Status:    api.ImportRowStatus(row.Status),
-		Draft:     toAPIDraft(row.Content),
+		Draft:     api.ImportDraft(bank.ToAPIContent(row.Content)),
 		Warnings:  sliceutil.Map(row.Warnings, toAPIProblem),
 	}
 	if row.existing != nil {
@@ -70,26 +68,6 @@ func toAPIRow(row *RowResult) api.ImportRow {
 		converted.Error = new(toAPIProblem(row.Error))
 	}
 	return converted
-}
-
-func toAPIDraft(content bank.Content) api.ImportDraft {
-	draft := api.ImportDraft{
-		Type:            api.QuestionType(content.Type),
-		Passage:         content.Passage,
-		PassageIndex:    content.PassageIndex,
-		Stem:            content.Stem,
-		Options:         content.Options,
-		Answer:          content.Answer,
-		AcceptedAnswers: content.AcceptedAnswers,
-		Explanation:     content.Explanation,
-		Points:          content.Points,
-		ExamYear:        content.ExamYear,
-		SourcePaper:     content.SourcePaper,
-	}
-	if content.ChapterID != uuid.Nil {
-		draft.ChapterID = &content.ChapterID
-	}
-	return draft
 }
 
 func toAPIProblem(source *problem.Problem) api.ImportProblem {
