@@ -1,3 +1,10 @@
-const { expo } = require('../app/app.json');
+const appJson = JSON.stringify(require('../app/app.json').expo);
 
-module.exports = { ...expo, web: { output: 'single' } };
+// The app's paths are relative to app/, and this project's root is dev/.
+const appConfig = JSON.parse(appJson.replaceAll('"./', '"../app/'));
+
+module.exports = {
+  ...appConfig,
+  platforms: [...appConfig.platforms, 'web'],
+  web: { output: 'single' },
+};

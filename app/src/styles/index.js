@@ -1,4 +1,4 @@
 export { radii, sizes, spacing, transitionDurationMs } from '@ashore/common/styles/metrics.js';
 export { getSubjectLook } from '@ashore/common/styles/subjects.js';
 export { createThemedStyles, useTheme } from './theme';
-export { fontFamilies, maxFontScale, typography } from './typography';
+export { fontFamilies, getFontStyle, maxFontScale, typography } from './typography';

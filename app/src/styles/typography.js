@@ -11,6 +11,25 @@ export const fontFamilies = {
   bold: 'Inter_700Bold',
 };
 
+const fontWeights = {
+  [fontFamilies.medium]: '500',
+  [fontFamilies.semibold]: '600',
+  [fontFamilies.bold]: '700',
+};
+
+const chineseCharacterPattern = /[\u3400-\u9fff]/;
+
+/**
+ * Returns the font style for `text`. Each weight of Inter is a family of its own, so Chinese glyphs
+ * would fall back at regular weight; emphasised Chinese text asks for the system font instead.
+ */
+export function getFontStyle(fontFamily, text) {
+  const fontWeight = fontWeights[fontFamily];
+  return fontWeight && chineseCharacterPattern.test(text)
+    ? { fontFamily: 'System', fontWeight }
+    : { fontFamily };
+}
+
 function createTextStyle(fontSize, lineHeight, weight) {
   return { fontSize, lineHeight, fontFamily: fontFamilies[weight] };
 }

@@ -1,3 +1,7 @@
+// Animations end at once, so that none updates a component outside act(). This comes first,
+// because Animated reads the flag when it is loaded.
+jest.spyOn(require('react-native').Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
+
 // Replaces the native modules that jest-expo does not mock.
 require('react-native-reanimated').setUpTests();
 
@@ -34,9 +38,6 @@ Object.assign(require('react-native').AppState, {
     appStateListeners.forEach((listener) => listener(appState));
   },
 });
-
-// Animations end at once, so that none updates a component outside act().
-jest.spyOn(require('react-native').Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
 
 // The stack navigator reads this deprecated export, which warns once in every test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({

@@ -1,6 +1,8 @@
 import { ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDragToDismiss } from '../../hooks/useDragToDismiss';
 import { createThemedStyles, radii, spacing, transitionDurationMs } from '../../styles';
 import { Overlay } from './Overlay';
 import { SectionHeader } from './SectionHeader';
@@ -9,6 +11,7 @@ import { SectionHeader } from './SectionHeader';
 export function BottomSheet({ visible, title, caption, footer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { dragGesture, dragStyle } = useDragToDismiss(onClose);
   return (
     <Overlay
       visible={visible}
@@ -16,20 +19,25 @@ export function BottomSheet({ visible, title, caption, footer, onClose, children
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
     >
-      <Animated.View
-        testID="bottom-sheet"
-        entering={FadeInDown.duration(transitionDurationMs)}
-        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
-      >
-        <View style={styles.handle} />
-        <SectionHeader title={title} caption={caption} style={styles.inset} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.inset, styles.content]}
+      <Animated.View entering={FadeInDown.duration(transitionDurationMs)} style={styles.frame}>
+        <Animated.View
+          testID="bottom-sheet"
+          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }, dragStyle]}
         >
-          {children}
-        </ScrollView>
-        {footer && <View style={[styles.inset, styles.content]}>{footer}</View>}
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.top}>
+              <View style={styles.handle} />
+              <SectionHeader title={title} caption={caption} style={styles.inset} />
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.inset, styles.content]}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={[styles.inset, styles.content]}>{footer}</View>}
+        </Animated.View>
       </Animated.View>
     </Overlay>
   );
@@ -37,10 +45,11 @@ export function BottomSheet({ visible, title, caption, footer, onClose, children
 
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { justifyContent: 'flex-end' },
+  frame: { flexShrink: 1 },
+  top: { gap: spacing.md, paddingTop: 10 },
   sheet: {
     flexShrink: 1,
     gap: spacing.md,
-    paddingTop: 10,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,

@@ -20,6 +20,7 @@ export function ListRow({
   onPress,
   showsChevron = Boolean(onPress) && !trailing && !destructive,
   titleStyle,
+  style,
   ...props
 }) {
   const Content = onPress ? Touchable : View;
@@ -29,7 +30,7 @@ export function ListRow({
   };
   return (
     <View style={styles.row}>
-      <Content style={styles.content} {...pressProps} {...props}>
+      <Content style={[styles.content, style]} {...pressProps} {...props}>
         {icon && <Icon name={icon} size={22} color={destructive ? 'danger' : 'textMuted'} />}
         {leading}
         <View style={styles.text}>

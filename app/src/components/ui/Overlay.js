@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../../styles';
 import { ToastHost } from './ToastHost';
 
-/** A modal over a scrim. The scrim and Android's back button call `onClose`. */
+/**
+ * A modal over a scrim. The scrim and Android's back button call `onClose`.
+ * A native modal is a separate window, so it has its own gesture root and toast host.
+ */
 export function Overlay({ visible, onClose, keyboardVerticalOffset, style, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -18,21 +22,22 @@ export function Overlay({ visible, onClose, keyboardVerticalOffset, style, child
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        testID="overlay"
-        behavior="padding"
-        keyboardVerticalOffset={keyboardVerticalOffset}
-        style={[styles.scrim, style]}
-      >
-        <Pressable
-          role="button"
-          aria-label={t('dismiss')}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </KeyboardAvoidingView>
-      {/* A native modal covers the root host, so it needs one of its own. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          testID="overlay"
+          behavior="padding"
+          keyboardVerticalOffset={keyboardVerticalOffset}
+          style={[styles.scrim, style]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('dismiss')}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
       <ToastHost isInModal />
     </Modal>
   );

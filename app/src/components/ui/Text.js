@@ -1,5 +1,6 @@
+import { Children } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { fontFamilies, maxFontScale, typography, useTheme } from '../../styles';
+import { fontFamilies, getFontStyle, maxFontScale, typography, useTheme } from '../../styles';
 
 /**
  * `variant` is a key of `typography`, `color` a colour token and `weight` a key of `fontFamilies`.
@@ -15,13 +16,15 @@ export function Text({
   ...props
 }) {
   const { colors } = useTheme();
+  const fontFamily = fontFamilies[weight] ?? typography[variant].fontFamily;
+  const text = Children.toArray(props.children).join('');
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color] },
-        weight && { fontFamily: fontFamilies[weight] },
+        getFontStyle(fontFamily, text),
         align && { textAlign: align },
         tabular && styles.tabular,
         style,

@@ -21,7 +21,7 @@ export function MeScreen() {
       <ProgressCard />
       <ListCard>
         <NameRow />
-        <ListRow icon="email-outline" title={t('email')} value={user.email} />
+        <ListRow icon="email-outline" title={t('email')} subtitle={user.email} />
       </ListCard>
       <SettingsCard />
       <ListCard>

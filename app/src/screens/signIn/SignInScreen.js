@@ -34,6 +34,7 @@ export function SignInScreen() {
           {features.map(({ name, icon, tone }) => (
             <ListRow
               key={name}
+              style={styles.feature}
               leading={<IconCircle icon={icon} tone={tone} />}
               title={t(`features.${name}.title`)}
               subtitle={t(`features.${name}.subtitle`)}
@@ -76,7 +77,13 @@ export function SignInScreen() {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
   content: { flexGrow: 1 },
-  features: { flexGrow: 1, paddingHorizontal: 28, backgroundColor: colors.card },
+  features: {
+    flexGrow: 1,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: 28,
+    backgroundColor: colors.card,
+  },
+  feature: { paddingVertical: spacing.sm },
   footer: { paddingHorizontal: 28, paddingTop: spacing.sm },
   links: {
     flexDirection: 'row',
