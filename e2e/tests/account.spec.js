@@ -34,7 +34,7 @@ test('the account after a sign-out starts with its own onboarding', async ({
 
   await signIn(page, await createUser({ name: 'Chen' }));
 
-  await expect(page.getByText('What are you aiming for?')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Step 1 of 3' })).toBeVisible();
 });
 
 test('deleting the account signs out a second device', async ({ page, student, openDevice }) => {

@@ -29,7 +29,7 @@ test('Edit opens the goal form', async () => {
 
   await press('Edit goal and plan');
 
-  expect(await screen.findByText('What are you aiming for?')).toBeOnTheScreen();
+  expect(await findHeading('Step 1 of 3')).toBeOnTheScreen();
 });
 
 test('the content clears the status bar', async () => {
