@@ -28,12 +28,12 @@ func parseValidRow(t *testing.T, lines ...string) bank.Content {
 	return rows[0].Content.Normalize()
 }
 
-func requireRefusal(t *testing.T, expectedCode problem.Code, err error) *problem.Problem {
+func requireRefusal(t *testing.T, expectedCode problem.Code, err error) problem.Problem {
 	t.Helper()
 	var actual *problem.Problem
 	require.ErrorAs(t, err, &actual)
 	require.Equal(t, expectedCode, actual.Code, actual.Message)
-	return actual
+	return *actual
 }
 
 func newSheet(name string, lines ...string) table.Sheet {

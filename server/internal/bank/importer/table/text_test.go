@@ -14,12 +14,11 @@ import (
 
 const gbkStemHeader = "\xcc\xe2\xb8\xc9"
 
-func requireProblem(t *testing.T, expectedCode problem.Code, err error) *problem.Problem {
+func requireProblem(t *testing.T, expectedCode problem.Code, err error) {
 	t.Helper()
 	var actual *problem.Problem
 	require.ErrorAs(t, err, &actual)
 	require.Equal(t, expectedCode, actual.Code, actual.Message)
-	return actual
 }
 
 func getTexts(row Row) []string {
@@ -53,8 +52,8 @@ func TestDecodeText_ReadsEachEncoding(t *testing.T) {
 func TestDecodeText_RefusesGBKReadAsUTF8(t *testing.T) {
 	_, err := DecodeText([]byte("stem\n"+gbkStemHeader), UTF8)
 
-	actual := requireProblem(t, problem.EncodingMismatch, err)
-	assert.Regexp(t, "Line 2 .*GBK.*--encoding gb18030", actual.Message)
+	requireProblem(t, problem.EncodingMismatch, err)
+	assert.Regexp(t, "Line 2 .*GBK.*--encoding gb18030", err.Error())
 }
 
 func TestDecodeText_KeepsAnEncodedReplacementCharacter(t *testing.T) {
