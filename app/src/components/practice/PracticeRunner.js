@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { getAnswerStatus, summarizeSession } from '../../domain/practiceSession';
 import { useChapterName } from '../../hooks/useChapterName';
 import { usePracticeSession } from '../../hooks/usePracticeSession';
+import { createThemedStyles } from '../../styles';
 import { AnswerSheet } from '../question/AnswerSheet';
 import { QuestionView } from '../question/QuestionView';
 import { ConfirmDialog, Header, IconButton, ProgressBar, Screen } from '../ui';
@@ -24,6 +25,7 @@ function getFeedback(session, question, { stage, correct, selfMarkedPoints }) {
  * from the summary, on a finished session, it is read-only and shows every explanation.
  */
 export function PracticeRunner({ session, questions }) {
+  const styles = useStyles();
   const { t } = useTranslation(['practice', 'question']);
   const navigation = useNavigation();
   const getChapterName = useChapterName();
@@ -115,6 +117,6 @@ export function PracticeRunner({ session, questions }) {
   );
 }
 
-const styles = StyleSheet.create({
-  progress: { borderRadius: 0, backgroundColor: 'transparent' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  progress: { borderRadius: 0, backgroundColor: colors.card },
+}));

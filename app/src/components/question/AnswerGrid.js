@@ -30,13 +30,15 @@ export function AnswerGrid({ cells, currentIndex, onSelect }) {
   const { colors } = useTheme();
   const { t } = useTranslation('question');
   const columnCount = useWindowDimensions().width >= minWidthForSixColumns ? 6 : 5;
+  // Just under 100% in total, so that rounding cannot wrap the last column.
+  const columnWidth = `${99.9 / columnCount}%`;
   return (
     <View style={styles.grid}>
       {cells.map(({ index, status }) => {
         const look = looks[status];
         const isCurrent = index === currentIndex;
         return (
-          <View key={index} style={[styles.column, { width: `${99.9 / columnCount}%` }]}>
+          <View key={index} style={[styles.column, { width: columnWidth }]}>
             <Touchable
               aria-label={t('sheet.cell', { number: index + 1, status: t(`sheet.${status}`) })}
               aria-selected={isCurrent}

@@ -44,7 +44,7 @@ export function Figure({ name, alt, maxWidth }) {
       >
         <Image
           source={{ uri }}
-          alt={description}
+          accessibilityLabel={description}
           contentFit="contain"
           onLoad={({ source }) => setImageSize(source)}
           style={{ height }}

@@ -33,7 +33,13 @@ export function FigureViewer({ uri, description, onClose }) {
         <GestureDetector gesture={gesture}>
           <View collapsable={false} onLayout={onLayout} style={styles.viewport}>
             <Animated.View style={[styles.fill, animatedStyle]}>
-              <Image source={{ uri }} alt={description} contentFit="contain" style={styles.fill} />
+              <Image
+                source={{ uri }}
+                accessible
+                accessibilityLabel={description}
+                contentFit="contain"
+                style={styles.fill}
+              />
             </Animated.View>
           </View>
         </GestureDetector>
