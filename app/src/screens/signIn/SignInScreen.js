@@ -24,6 +24,11 @@ export function SignInScreen() {
   const { signIn, isSigningIn } = useSignIn();
   const openHostedPage = useOpenHostedPage();
   const otherLanguage = language === 'en' ? 'zh' : 'en';
+  const links = [
+    { role: 'link', label: t('terms'), onPress: () => openHostedPage('/terms') },
+    { role: 'link', label: t('privacy'), onPress: () => openHostedPage('/privacy') },
+    { label: languageNames[otherLanguage], onPress: () => setLanguage(otherLanguage) },
+  ];
 
   return (
     <View style={styles.screen}>
@@ -48,26 +53,9 @@ export function SignInScreen() {
       >
         <Button label={t('signIn')} loading={isSigningIn} onPress={signIn} />
         <View style={styles.links}>
-          <Button
-            role="link"
-            variant="text"
-            size="small"
-            label={t('terms')}
-            onPress={() => openHostedPage('/terms')}
-          />
-          <Button
-            role="link"
-            variant="text"
-            size="small"
-            label={t('privacy')}
-            onPress={() => openHostedPage('/privacy')}
-          />
-          <Button
-            variant="text"
-            size="small"
-            label={languageNames[otherLanguage]}
-            onPress={() => setLanguage(otherLanguage)}
-          />
+          {links.map((link) => (
+            <Button key={link.label} variant="text" size="small" {...link} />
+          ))}
         </View>
       </View>
     </View>
