@@ -17,3 +17,9 @@ export async function chooseOption(combobox, optionName) {
   const dropdown = combobox.page().locator('.ant-select-dropdown:visible').last();
   await dropdown.getByTitle(optionName, { exact: true }).click();
 }
+
+/** Opens the menu of the table row called `rowName` and picks `actionName`. */
+export async function chooseRowAction(page, rowName, actionName) {
+  await page.getByRole('button', { name: `Actions for ${rowName}`, exact: true }).click();
+  await page.getByRole('menuitem', { name: actionName }).click();
+}

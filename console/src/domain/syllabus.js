@@ -40,9 +40,15 @@ export function summarizeCoverage(chapters) {
   };
 }
 
-/** Returns `{subject, chapter}` for each leaf chapter with a gap, the most exam marks first. */
+/**
+ * Returns `{subject, chapter}` for each leaf chapter with a gap, the most exam marks first.
+ * A subject without any question comes last: nobody practises it yet.
+ */
 export function listGaps(subjects) {
-  const getMarks = ({ subject, chapter }) => subject.fullMarks * chapter.weight;
+  function getMarks({ subject, chapter }) {
+    const hasQuestions = subject.chapters.some(({ publishedCount }) => publishedCount > 0);
+    return hasQuestions ? subject.fullMarks * chapter.weight : 0;
+  }
   return subjects
     .flatMap((subject) =>
       listLeafChapters(subject.chapters)

@@ -32,6 +32,15 @@ test('ranks gaps by exam marks across subjects', () => {
   expect(listGaps(subjects).map(({ chapter }) => chapter.id)).toEqual(['vectors', 'series']);
 });
 
+test('ranks the gaps of a subject without questions last', () => {
+  const subjects = [
+    { fullMarks: 300, chapters: [{ ...vectors, publishedCount: 0 }] },
+    { fullMarks: 100, chapters: [series] },
+  ];
+
+  expect(listGaps(subjects).map(({ chapter }) => chapter.id)).toEqual(['series', 'vectors']);
+});
+
 test('keeps the parent of a chapter with a gap', () => {
   expect(keepChaptersWithGaps(chapters)).toEqual([algebra, vectors, series]);
 });

@@ -56,6 +56,7 @@ export function buildAntTheme({ isDark, colors }) {
         dangerShadow: 'none',
       },
       Form: { labelColor: colors.text, itemMarginBottom: 20, verticalLabelPadding: '0 0 6px' },
+      Modal: { titleFontSize: 17 },
       Segmented: { trackBg: colors.track, itemSelectedBg: colors.raised },
       Table: {
         headerBg: colors.card,

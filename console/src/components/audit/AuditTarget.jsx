@@ -16,7 +16,7 @@ export function AuditTarget({ entry }) {
   const fallbackName = action.startsWith('user.') ? t('deletedAccount') : targetId;
   const name = ownName || localizeName(details.name) || subjectName || fallbackName;
   const facts = Object.entries(details)
-    .filter(([key]) => i18n.exists(`audit:details.${key}`))
+    .filter(([key, value]) => value !== 0 && i18n.exists(`audit:details.${key}`))
     .map(([key, value]) => t(`details.${key}`, { value: translateValue(value) }));
 
   function translateValue(value) {

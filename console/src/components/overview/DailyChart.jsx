@@ -39,6 +39,7 @@ export function DailyChart({ title, days, field, tone }) {
         data={days}
         width="100%"
         height={chartHeight}
+        margin={{ top: 8, right: 16 }}
         barCategoryGap="18%"
       >
         <CartesianGrid vertical={false} stroke={colors.border} />
@@ -46,6 +47,7 @@ export function DailyChart({ title, days, field, tone }) {
           {...axisProps}
           dataKey="date"
           minTickGap={32}
+          interval="equidistantPreserveStart"
           tickFormatter={(date) => formatDate(date, 'shortDayMonth')}
         />
         <YAxis

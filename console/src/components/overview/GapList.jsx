@@ -6,7 +6,7 @@ import { GapBadges } from '../syllabus/GapBadges';
 import { EmptyState, Panel } from '../ui';
 import { SubjectRow } from './SubjectRow';
 
-const maxRowCount = 8;
+const maxRowCount = 6;
 
 export function GapList({ subjects, minQuestionCount }) {
   const { t } = useTranslation('overview');
@@ -28,7 +28,7 @@ export function GapList({ subjects, minQuestionCount }) {
             subjectCode={subject.code}
             title={localizeName(chapter.name)}
             detail={t('gapDetail', {
-              subject: localizeName(subject.shortName),
+              subject: localizeName(subject.name),
               weight: chapter.weight,
             })}
           >

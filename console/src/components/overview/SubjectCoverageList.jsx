@@ -5,9 +5,15 @@ import { ReadinessBar } from '../syllabus/ReadinessBar';
 import { Panel } from '../ui';
 import { SubjectRow } from './SubjectRow';
 
+const maxRowCount = 6;
+
 export function SubjectCoverageList({ subjects, minQuestionCount }) {
   const { t } = useTranslation('overview');
   const localizeName = useLocalizedName();
+  const rows = subjects
+    .map((subject) => ({ subject, coverage: summarizeCoverage(subject.chapters) }))
+    .sort((first, second) => second.coverage.publishedCount - first.coverage.publishedCount)
+    .slice(0, maxRowCount);
   return (
     <Panel
       isFlush
@@ -15,19 +21,16 @@ export function SubjectCoverageList({ subjects, minQuestionCount }) {
       description={t('syllabus:readyRule', { minQuestionCount })}
     >
       <div role="list">
-        {subjects.map((subject) => {
-          const coverage = summarizeCoverage(subject.chapters);
-          return (
-            <SubjectRow
-              key={subject.code}
-              subjectCode={subject.code}
-              title={localizeName(subject.name)}
-              detail={t('syllabus:questionCount', { count: coverage.publishedCount })}
-            >
-              <ReadinessBar coverage={coverage} />
-            </SubjectRow>
-          );
-        })}
+        {rows.map(({ subject, coverage }) => (
+          <SubjectRow
+            key={subject.code}
+            subjectCode={subject.code}
+            title={localizeName(subject.name)}
+            detail={t('syllabus:questionCount', { count: coverage.publishedCount })}
+          >
+            <ReadinessBar coverage={coverage} />
+          </SubjectRow>
+        ))}
       </div>
     </Panel>
   );

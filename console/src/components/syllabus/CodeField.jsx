@@ -19,7 +19,8 @@ export function CodeField({ name, placeholder, isFixed = false, getTakenCodes })
   return (
     <Form.Item name={name} label={t('code')} rules={rules} style={{ flex: 1 }}>
       <Input
-        disabled={isFixed}
+        readOnly={isFixed}
+        variant={isFixed ? 'filled' : 'outlined'}
         placeholder={placeholder}
         maxLength={maxCodeLength}
         spellCheck={false}

@@ -1,5 +1,5 @@
 import { DeleteOutlined, PlusOutlined } from '@ant-design/icons';
-import { Button, Flex, Form } from 'antd';
+import { Button, Divider, Flex, Form, Typography } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { CodeField } from './CodeField';
 import { NameFields } from './NameFields';
@@ -22,6 +22,14 @@ export function VariantFields({ savedCount }) {
     <Form.List name="variants">
       {(fields, { add, remove }) => (
         <>
+          <Divider
+            titlePlacement="start"
+            styles={{ content: { marginLeft: 0 } }}
+            style={{ margin: 0 }}
+          >
+            {t('variants')}
+          </Divider>
+          <Typography.Paragraph type="secondary">{t('variantsHint')}</Typography.Paragraph>
           {fields.map(({ key, name: index }) => (
             <Flex
               key={key}
@@ -45,7 +53,7 @@ export function VariantFields({ savedCount }) {
               />
             </Flex>
           ))}
-          <Form.Item extra={t('variantsHint')}>
+          <Form.Item>
             <Button
               icon={<PlusOutlined aria-hidden />}
               disabled={fields.length >= maxVariantCount}

@@ -15,7 +15,7 @@ export function RoleField({ roles }) {
   }));
   return (
     <Form.Item name="role" label={t('role')}>
-      <Radio.Group vertical aria-label={t('role')} options={options} />
+      <Radio.Group vertical aria-label={t('role')} options={options} style={{ gap: 12 }} />
     </Form.Item>
   );
 }

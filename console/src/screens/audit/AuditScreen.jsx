@@ -42,7 +42,7 @@ export function AuditScreen() {
   );
   const columns = [
     { title: t('time'), dataIndex: 'at', width: 190, render: (at) => formatDate(at, 'timestamp') },
-    { title: t('actor'), key: 'actor', width: 190, render: renderActor },
+    { title: t('actor'), key: 'actor', width: 260, render: renderActor },
     {
       title: t('change'),
       dataIndex: 'action',
