@@ -8,7 +8,7 @@ const createCode = () => `subject-${randomUUID().slice(0, 8)}`;
 const test = baseTest.extend({
   editor: async ({ createUser }, provide) => provide(await createUser({ role: 'editor' })),
 
-  /** The code of a new subject with the chapters Optics and Waves. No student is offered it. */
+  /** The code of a new subject with the chapters Optics and Waves. */
   code: async ({ editor }, provide) => {
     const code = createCode();
     const name = { en: code, zh: code };
