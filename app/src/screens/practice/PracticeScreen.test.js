@@ -93,7 +93,7 @@ describe('answering', () => {
     jest.spyOn(services.keyValueStore, 'multiSet').mockRejectedValue(new Error('Disk is full'));
     await press('Submit');
 
-    expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'B. Second option', checked: true })).toBeEnabled();
   });
 });
