@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { fetchQuestions } from '../../api/questionApi';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { PagedTable } from '../ui';
+import { QuestionFilters } from './QuestionFilters';
+import { QuestionPreview } from './QuestionPreview';
+import { QuestionStateBadges } from './QuestionStateBadges';
+import { QuestionSummary } from './QuestionSummary';
+
+/**
+ * The filtered, paged list of questions; a row expands into its preview. `selection`, which is
+ * optional, is `{questions, onChange(questions), isDisabled(question)}` and lasts across pages.
+ * `hasLinks` links each stem to its editor. Other props go to PagedTable.
+ */
+export function QuestionTable({ filters, fixedFilters, selection, hasLinks, ...tableProps }) {
+  const { t } = useTranslation('questions');
+  const parameters = { ...filters.parameters, ...fixedFilters };
+  const questions = usePagedQuery('questions', fetchQuestions, { parameters });
+  const columns = [
+    {
+      title: t('question'),
+      key: 'question',
+      render: ({ id, subject, content }) => (
+        <QuestionSummary
+          subjectCode={subject}
+          content={content}
+          to={hasLinks && `/questions/${id}`}
+        />
+      ),
+    },
+    {
+      title: t('type'),
+      key: 'type',
+      width: 140,
+      render: ({ content }) => t(`types.${content.type}`),
+    },
+    { title: t('year'), key: 'year', width: 80, render: ({ content }) => content.examYear ?? '–' },
+    {
+      title: t('state'),
+      key: 'state',
+      width: 180,
+      render: (question) => <QuestionStateBadges question={question} />,
+    },
+  ];
+  const rowSelection = selection && {
+    preserveSelectedRowKeys: true,
+    columnWidth: 44,
+    selectedRowKeys: selection.questions.map(({ id }) => id),
+    onChange: (_ids, selectedQuestions) => selection.onChange(selectedQuestions),
+    getCheckboxProps: (question) => ({
+      'aria-label': t('selectQuestion', { stem: question.content.stem }),
+      disabled: selection.isDisabled?.(question),
+    }),
+  };
+  const expandable = {
+    columnWidth: 40,
+    expandedRowRender: ({ content }) => (
+      <div style={{ maxWidth: 560, padding: 16, borderRadius: 12, background: 'var(--card)' }}>
+        <QuestionPreview content={content} />
+      </div>
+    ),
+  };
+  return (
+    <PagedTable
+      query={questions}
+      filters={filters}
+      toolbar={<QuestionFilters filters={filters} fixedFilters={fixedFilters} />}
+      tableLayout="fixed"
+      columns={columns}
+      rowSelection={rowSelection}
+      expandable={expandable}
+      {...tableProps}
+    />
+  );
+}

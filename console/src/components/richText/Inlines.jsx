@@ -1,0 +1,26 @@
+import { PictureOutlined } from '@ant-design/icons';
+import { Suspense, lazy } from 'react';
+import styles from './RichText.module.css';
+
+// MathJax is large, so it loads with the first formula.
+const Formula = lazy(() => import('./Formula').then((module) => ({ default: module.Formula })));
+
+/** Text, formulas and cloze blanks. A figure among them is shown as an icon. */
+export function Inlines({ inlines, isDisplayStyle = false, activeBlank }) {
+  return inlines.map((node, index) => {
+    if (node.type === 'text') return node.text;
+    if (node.type === 'figure') return <PictureOutlined key={index} title={node.alt} />;
+    if (node.type === 'cloze') {
+      return (
+        <span key={index} className={styles.cloze} data-active={node.number === activeBlank}>
+          {node.number}
+        </span>
+      );
+    }
+    return (
+      <Suspense key={index} fallback={node.source}>
+        <Formula node={node} isDisplayStyle={isDisplayStyle} />
+      </Suspense>
+    );
+  });
+}

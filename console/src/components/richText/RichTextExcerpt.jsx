@@ -1,0 +1,24 @@
+import { parseRichText } from '@ashore/common/richText/parseRichText.js';
+import { memo } from 'react';
+import { Inlines } from './Inlines';
+import styles from './RichText.module.css';
+
+const maxBlockCount = 4;
+const space = { type: 'text', text: ' ' };
+
+function listBlockInlines(block) {
+  if (block.type === 'paragraph') return block.inlines;
+  if (block.type === 'code') return [{ type: 'text', text: block.code }];
+  if (block.type === 'table') return block.rows[0].flatMap((cell) => [...cell, space]);
+  return [block];
+}
+
+/** The first two lines of rich text, for a table row. */
+export const RichTextExcerpt = memo(function RichTextExcerpt({ text }) {
+  const blocks = parseRichText(text).slice(0, maxBlockCount);
+  return (
+    <span className={styles.excerpt}>
+      <Inlines inlines={blocks.flatMap((block) => [...listBlockInlines(block), space])} />
+    </span>
+  );
+});
