@@ -13,6 +13,7 @@ const platformOptions = platforms.flatMap((platform) => ['--platform', platform]
 execFileSync('npx', ['expo', 'export', '--source-maps', ...platformOptions], {
   cwd: appDirectory,
   stdio: 'inherit',
+  env: { EXPO_PUBLIC_API_URL: 'https://ashore.example', ...process.env },
 });
 
 for (const platform of platforms) {
