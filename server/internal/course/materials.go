@@ -7,6 +7,7 @@ import (
 	"io"
 	"net/http"
 	"path"
+	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -43,6 +44,9 @@ var (
 		"application/zip": {"zip", "docx", "pptx", "xlsx"},
 	}
 )
+
+// fileSuffixPattern matches an extension, but not the ".2" of "Lecture 1.2".
+var fileSuffixPattern = regexp.MustCompile(`\.[A-Za-z][A-Za-z0-9]{1,3}$`)
 
 // Upload is a file on its way to becoming a Material.
 type Upload struct {
@@ -96,7 +100,7 @@ func describeUpload(upload Upload, head []byte) (Material, error) {
 	if !isSupported {
 		return Material{}, errMaterialUnsupported
 	}
-	suffix := path.Ext(upload.FileName)
+	suffix := fileSuffixPattern.FindString(upload.FileName)
 	extension := strings.ToLower(strings.TrimPrefix(suffix, "."))
 	if !slices.Contains(extensions, extension) {
 		extension = extensions[0]

@@ -56,11 +56,6 @@ func (s *Service) SaveProfile(ctx context.Context, profile Profile) error {
 	return db.Clauses(upsertByUser).Create(&profile).Error
 }
 
-// GetPlan returns the user's current plan.
-func (s *Service) GetPlan(ctx context.Context, userID uuid.UUID) (Plan, error) {
-	return loadPlan(s.db.WithContext(ctx), userID)
-}
-
 // CreatePlan generates a plan from the user's profile and merges it with the current plan.
 func (s *Service) CreatePlan(ctx context.Context, userID uuid.UUID) (Plan, error) {
 	var plan Plan
@@ -78,7 +73,11 @@ func (s *Service) CreatePlan(ctx context.Context, userID uuid.UUID) (Plan, error
 		if err != nil {
 			return err
 		}
-		if plan, err = buildPlan(profile, subjects, previous, s.now()); err != nil {
+		sessions, err := loadSessions(tx, profile)
+		if err != nil {
+			return err
+		}
+		if plan, err = buildPlan(profile, subjects, sessions, previous, s.now()); err != nil {
 			return err
 		}
 		return tx.Clauses(upsertByUser).Create(&plan).Error
@@ -98,7 +97,7 @@ func (s *Service) SaveTick(ctx context.Context, tick Tick) error {
 }
 
 // buildPlan returns the successor of previous, which is the zero Plan on the first generation.
-func buildPlan(profile Profile, subjects []Subject, previous Plan, now time.Time) (Plan, error) {
+func buildPlan(profile Profile, subjects []Subject, sessions []Session, previous Plan, now time.Time) (Plan, error) {
 	today, err := profile.getToday(now)
 	if err != nil {
 		return Plan{}, err
@@ -110,6 +109,7 @@ func buildPlan(profile Profile, subjects []Subject, previous Plan, now time.Time
 		HoursPerDay:       profile.HoursPerDay,
 		Tier:              profile.TargetTier,
 		Subjects:          subjects,
+		Sessions:          sessions,
 		StudiedChapterIDs: findStudiedChapters(previousDays, previous.DoneTaskIDs, today),
 	})
 	if err != nil {
