@@ -1,11 +1,12 @@
 import { createAccount } from '../stack/accounts.mjs';
+import { seedCourses } from './courses.mjs';
 import { seedFigures } from './figures.mjs';
 import { seedHistory } from './history.mjs';
 import { getLogin, logins } from './logins.mjs';
 import { seedQuestions } from './questions.mjs';
 
 /** Each step receives `{settings, language, accounts}`, with one account per key of `logins`. */
-const seedSteps = [seedFigures, seedQuestions, seedHistory];
+const seedSteps = [seedFigures, seedQuestions, seedHistory, seedCourses];
 
 /** Fills a running server's empty database with the test logins and model-written demo content. */
 export async function seedDemo(settings, language) {
