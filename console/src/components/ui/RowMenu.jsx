@@ -7,8 +7,15 @@ import { useTranslation } from 'react-i18next';
 export function RowMenu({ name, items }) {
   const { t } = useTranslation();
   const buttonRef = useRef(null);
-  // A dialog returns the focus to the element that had it, and the menu item is gone by then.
-  const menu = { items, onClick: () => buttonRef.current.focus() };
+
+  function handleChoice({ domEvent }) {
+    // Otherwise the same Enter would also press whichever button has the focus next.
+    domEvent.preventDefault();
+    // A dialog returns the focus to the element that had it, and the menu item is gone by then.
+    buttonRef.current.focus();
+  }
+
+  const menu = { items, onClick: handleChoice };
   return (
     <Dropdown autoFocus menu={menu} trigger={['click']} placement="bottomRight">
       <Button
