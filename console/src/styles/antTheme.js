@@ -55,9 +55,10 @@ export function buildAntTheme({ isDark, colors }) {
         defaultShadow: 'none',
         dangerShadow: 'none',
       },
-      Form: { labelColor: colors.text, itemMarginBottom: 20, verticalLabelPadding: '0 0 6px' },
+      Form: { labelColor: colors.text, itemMarginBottom: 24, verticalLabelPadding: '0 0 6px' },
       Modal: { titleFontSize: 17 },
       Segmented: { trackBg: colors.track, itemSelectedBg: colors.raised },
+      Skeleton: { gradientFromColor: colors.track, gradientToColor: colors.background },
       Table: {
         headerBg: colors.card,
         headerColor: colors.textMuted,

@@ -21,6 +21,11 @@ p {
   font-weight: 600;
 }
 
+.ant-form .ant-form-item-explain,
+.ant-form .ant-form-item .ant-form-item-extra {
+  font-size: 12px;
+}
+
 @media (prefers-reduced-motion: reduce) {
   * {
     animation-duration: 0.01ms !important;

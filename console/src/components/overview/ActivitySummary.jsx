@@ -1,6 +1,6 @@
 import { EditOutlined, RiseOutlined, TeamOutlined, UserAddOutlined } from '@ant-design/icons';
 import { useTranslation } from 'react-i18next';
-import { CardGrid, StatCard } from '../ui';
+import { CardGrid, StatCard, StatGrid } from '../ui';
 import { DailyChart } from './DailyChart';
 
 export function ActivitySummary({ activity }) {
@@ -18,7 +18,7 @@ export function ActivitySummary({ activity }) {
 
   return (
     <>
-      <CardGrid minWidth={230}>
+      <StatGrid>
         <StatCard icon={<RiseOutlined />} tone="english" {...describeTotal('activeStudentCount')} />
         <StatCard icon={<EditOutlined />} tone="primary" {...describeTotal('attemptCount')} />
         <StatCard icon={<UserAddOutlined />} tone="maths" {...describeTotal('newStudentCount')} />
@@ -29,7 +29,7 @@ export function ActivitySummary({ activity }) {
           value={formatCount(studentCount)}
           note={t('studentCountNote')}
         />
-      </CardGrid>
+      </StatGrid>
       <CardGrid minWidth={420}>
         <DailyChart title={t('attemptsPerDay')} days={days} field="attemptCount" tone="primary" />
         <DailyChart

@@ -1,13 +1,13 @@
 import { AimOutlined, CheckOutlined, CommentOutlined, FileTextOutlined } from '@ant-design/icons';
 import { useTranslation } from 'react-i18next';
 import { summarizeCoverage } from '../../domain/syllabus';
-import { CardGrid, StatCard } from '../ui';
+import { StatCard, StatGrid } from '../ui';
 
 export function SubjectSummary({ subject }) {
   const { t, i18n } = useTranslation('syllabus');
   const coverage = summarizeCoverage(subject.chapters);
   return (
-    <CardGrid minWidth={230}>
+    <StatGrid>
       <StatCard
         icon={<AimOutlined />}
         tone="maths"
@@ -35,6 +35,6 @@ export function SubjectSummary({ subject }) {
         value={coverage.missingExplanationCount.toLocaleString(i18n.language)}
         note={t('summary.unexplainedNote')}
       />
-    </CardGrid>
+    </StatGrid>
   );
 }

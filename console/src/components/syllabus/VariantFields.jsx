@@ -1,5 +1,5 @@
 import { DeleteOutlined, PlusOutlined } from '@ant-design/icons';
-import { Button, Divider, Flex, Form, Typography } from 'antd';
+import { Button, Flex, Form, Typography } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { CodeField } from './CodeField';
 import { NameFields } from './NameFields';
@@ -22,13 +22,7 @@ export function VariantFields({ savedCount }) {
     <Form.List name="variants">
       {(fields, { add, remove }) => (
         <>
-          <Divider
-            titlePlacement="start"
-            styles={{ content: { marginLeft: 0 } }}
-            style={{ margin: 0 }}
-          >
-            {t('variants')}
-          </Divider>
+          <Typography.Text strong>{t('variants')}</Typography.Text>
           <Typography.Paragraph type="secondary">{t('variantsHint')}</Typography.Paragraph>
           {fields.map(({ key, name: index }) => (
             <Flex

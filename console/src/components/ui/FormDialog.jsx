@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { Button, Flex, Form, Modal, Typography } from 'antd';
 import { useId, useState } from 'react';
+import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
 import { DiscardDialog } from './DiscardDialog';
@@ -26,15 +27,23 @@ export function FormDialog({
   const [form] = Form.useForm();
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [opener] = useState(() => document.activeElement);
+
+  // Modal returns the focus when it closes, but not when it is unmounted.
+  function close() {
+    flushSync(onClose);
+    opener.focus({ preventScroll: true });
+  }
+
   const submission = useMutation({
     mutationFn: (values) => onSubmit(values),
-    onSuccess: () => onClose(),
+    onSuccess: close,
     onError: (error) => showFormError(form, error),
   });
 
   function requestClose() {
     if (isDirty) setIsConfirmingDiscard(true);
-    else onClose();
+    else close();
   }
 
   return (
@@ -61,7 +70,7 @@ export function FormDialog({
       <UnsavedChangesGuard isDirty={isDirty && !submission.isPending} />
       <DiscardDialog
         isOpen={isConfirmingDiscard}
-        onDiscard={onClose}
+        onDiscard={close}
         onKeep={() => setIsConfirmingDiscard(false)}
       />
     </Modal>

@@ -13,6 +13,7 @@ export { QueryState } from './QueryState';
 export { RowMenu } from './RowMenu';
 export { SearchFilter } from './SearchFilter';
 export { StatCard } from './StatCard';
+export { StatGrid } from './StatGrid';
 export { SubjectIcon } from './SubjectIcon';
 export { UnsavedChangesGuard } from './UnsavedChangesGuard';
 export { UploadArea } from './UploadArea';
