@@ -1,0 +1,61 @@
+package live
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ashore/internal/course"
+)
+
+// MaintenanceJob is the name of the job that runs MaintainBroadcasts.
+const MaintenanceJob = "maintain-broadcasts"
+
+// MaintainBroadcasts ends abandoned sessions, resumes pipelines after a failure or a restart, and
+// deletes the working files of sessions that have their replay. It is idempotent.
+func (s *Service) MaintainBroadcasts(ctx context.Context) error {
+	var broadcasts []broadcast
+	if err := s.DB.WithContext(ctx).Find(&broadcasts, "finished_at IS NULL OR problem = ''").Error; err != nil {
+		return err
+	}
+	var errs []error
+	for _, current := range broadcasts {
+		errs = append(errs, s.maintainBroadcast(ctx, current))
+	}
+	return errors.Join(errs...)
+}
+
+func (s *Service) maintainBroadcast(ctx context.Context, current broadcast) error {
+	if current.FinishedAt != nil {
+		if s.Now().Sub(*current.FinishedAt) < WorkFileRetention {
+			return nil
+		}
+		if err := s.Store.RemoveAll(getStoredName(current.SessionID, workDirectory)); err != nil {
+			return err
+		}
+		return s.DB.WithContext(ctx).Delete(&current).Error
+	}
+	defer s.wakePipeline(current.SessionID)
+	if current.IsStopped || s.Now().Sub(current.LastChunkAt) < AbandonTimeout {
+		return nil
+	}
+	return s.endAbandonedSession(ctx, current.SessionID)
+}
+
+func (s *Service) endAbandonedSession(ctx context.Context, sessionID uuid.UUID) error {
+	var change course.SessionChange
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		session, err := course.LockSession(tx, sessionID)
+		if err != nil || session.State != course.StateLive {
+			return err
+		}
+		change, err = s.endSession(tx, sessionID)
+		return err
+	})
+	if err == nil && change.Current.ID != uuid.Nil {
+		s.Courses.NotifySessionChange(ctx, change)
+	}
+	return err
+}

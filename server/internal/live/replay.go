@@ -1,0 +1,110 @@
+package live
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"math"
+	"os"
+	"path/filepath"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ashore/internal/api"
+	"ashore/internal/course"
+	"ashore/internal/live/ffmpeg"
+)
+
+// buildReplay joins the segments of a stopped broadcast into the replay.
+func (p *pipeline) buildReplay(ctx context.Context) error {
+	latest, err := p.listLatestSegments()
+	if err != nil {
+		return err
+	}
+	if len(latest) == 0 {
+		return p.finishBroadcast(p.db, p.sessionID, api.BroadcastStatusProblemNothingRecorded)
+	}
+	if err := p.writePlaylist(true); err != nil {
+		return err
+	}
+
+	end := latest[len(latest)-1].getSuccessor()
+	temporaryPath := p.getPath(p.sessionID, workDirectory, "replay.mp4")
+	defer os.Remove(temporaryPath)
+	err = p.remuxSegments(ctx, end.Number, temporaryPath)
+	if isDiskFull(err) || ctx.Err() != nil {
+		return err
+	}
+	if err != nil {
+		return errors.Join(err, p.finishBroadcast(p.db, p.sessionID, api.BroadcastStatusProblemReplayFailed))
+	}
+
+	var change course.SessionChange
+	err = p.db.Transaction(func(tx *gorm.DB) (err error) {
+		change, err = p.publishReplay(tx, p.sessionID, temporaryPath, end.StartSeconds)
+		return err
+	})
+	if err == nil {
+		p.Courses.NotifySessionChange(ctx, change)
+	}
+	return err
+}
+
+func (p *pipeline) remuxSegments(ctx context.Context, segmentCount int, outputPath string) error {
+	reader, writer := io.Pipe()
+	defer reader.Close()
+	go func() { writer.CloseWithError(p.copySegments(writer, segmentCount)) }()
+	return ffmpeg.RemuxSegments(ctx, reader, outputPath)
+}
+
+func (p *pipeline) copySegments(writer io.Writer, segmentCount int) error {
+	for number := range segmentCount {
+		content, err := os.ReadFile(p.getPath(p.sessionID, streamDirectory, fmt.Sprintf(ffmpeg.SegmentNameFormat, number)))
+		if err != nil {
+			return err
+		}
+		if _, err := writer.Write(content); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// publishReplay moves the MP4 at sourcePath into place and takes the session to replay_ready
+// through the states that it has not passed yet.
+func (s *Service) publishReplay(tx *gorm.DB, sessionID uuid.UUID, sourcePath string, durationSeconds float64) (course.SessionChange, error) {
+	session, err := course.LockSession(tx, sessionID)
+	change := course.SessionChange{Previous: session, Current: session}
+	for err == nil && change.Current.State != course.StateReplayReady {
+		var step course.SessionChange
+		step, err = course.TransitionSession(tx, sessionID, nextStates[change.Current.State], s.Now())
+		change.Current = step.Current
+	}
+	if err != nil {
+		return change, err
+	}
+	change.Current.ReplaySeconds = new(max(1, int(math.Round(durationSeconds))))
+	if err := tx.Select("replay_seconds").Updates(&change.Current).Error; err != nil {
+		return change, err
+	}
+	if err := s.finishBroadcast(tx, sessionID, ""); err != nil {
+		return change, err
+	}
+	replayPath := s.getPath(sessionID, replayFile)
+	if err := os.MkdirAll(filepath.Dir(replayPath), directoryMode); err != nil {
+		return change, err
+	}
+	return change, os.Rename(sourcePath, replayPath)
+}
+
+var nextStates = map[course.State]course.State{
+	course.StateScheduled: course.StateLive,
+	course.StateLive:      course.StateEnded,
+	course.StateEnded:     course.StateReplayReady,
+}
+
+func (s *Service) finishBroadcast(db *gorm.DB, sessionID uuid.UUID, problem api.BroadcastStatusProblem) error {
+	return db.Select("problem", "finished_at").Updates(&broadcast{SessionID: sessionID, Problem: problem, FinishedAt: new(s.Now())}).Error
+}
