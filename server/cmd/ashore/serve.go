@@ -79,6 +79,7 @@ func runApplication(ctx context.Context, app *application.Application) error {
 	}
 	app.Logger.Info("listening", "address", listener.Addr().String(), "mailEnabled", app.Outbox.IsEnabled())
 	defer app.Logger.Info("stopped")
+	defer app.Live.Close()
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return httpserver.Serve(ctx, listener, app.Router, app.Logger) })

@@ -69,6 +69,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	}
 	app, err := application.New(dependencies)
 	require.NoError(t, err)
+	t.Cleanup(app.Live.Close)
 	return &Server{Application: app, Clock: clock, t: t, mailRecorder: mailRecorder}
 }
 

@@ -17,6 +17,7 @@ import (
 	"ashore/internal/console"
 	"ashore/internal/course"
 	"ashore/internal/httpserver"
+	"ashore/internal/live"
 	"ashore/internal/mail"
 	"ashore/internal/media"
 	"ashore/internal/plan"
@@ -49,6 +50,7 @@ type Application struct {
 	Practice *practice.Service
 	Courses  *course.Service
 	Plans    *plan.Service
+	Live     *live.Service
 
 	handlers handlers
 }
@@ -65,6 +67,7 @@ type handlers struct {
 	*importerHandler
 	*practiceHandler
 	*courseHandler
+	*liveHandler
 	*planHandler
 	*overviewHandler
 }
@@ -80,6 +83,9 @@ func New(dependencies Dependencies) (*Application, error) {
 	app.wireImporter()
 	app.wirePractice()
 	app.wireCourse()
+	if err := app.wireLive(); err != nil {
+		return nil, err
+	}
 	app.wirePlan()
 	app.wireOverview()
 
