@@ -17,7 +17,15 @@ export function Tabs() {
     headerShown: false,
     tabBarInactiveTintColor: colors.textMuted,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { fontFamily: fontFamilies.semibold, fontSize: 11, lineHeight: 15 },
+    tabBarLabelStyle: {
+      fontFamily: fontFamilies.semibold,
+      fontSize: 11,
+      lineHeight: 15,
+      // "Question Bank" needs the item's padding on a 320-point screen.
+      maxWidth: '120%',
+      marginHorizontal: -5,
+      letterSpacing: -0.1,
+    },
     tabBarStyle: { height: tabBarHeight + insets.bottom },
   };
   return (

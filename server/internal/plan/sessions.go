@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ashore/internal/apperror"
 	"ashore/internal/auth"
 	"ashore/internal/course"
 )
@@ -60,6 +61,10 @@ func loadCurrentPlan(db *gorm.DB, profile Profile, now time.Time) (plan Plan, is
 	}
 
 	generatedDays, err := regenerateDays(db, profile, plan, sessions)
+	if _, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+		// The profile names a paper that no longer exists, so the stored plan is all there is.
+		return plan, false, nil
+	}
 	if err != nil {
 		return Plan{}, false, err
 	}

@@ -137,3 +137,12 @@ func TestGetPlan_KeepsDoneTaskThatSessionsCrowdOut(t *testing.T) {
 	require.Len(t, tasks, 5)
 	assert.Equal(t, doneTask.ID, tasks[4].ID)
 }
+
+func TestGetPlan_ReturnsStoredPlanWhenProfileNamesRemovedPaper(t *testing.T) {
+	t.Parallel()
+	class := createPlannedClass(t, classStart)
+	class.course.Grant(class.student)
+	require.NoError(t, class.server.DB.Exec("DELETE FROM subject_variants WHERE code = 'maths-1'").Error)
+
+	assert.Equal(t, class.plan, getPlan(class.student))
+}

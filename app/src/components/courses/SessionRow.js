@@ -6,7 +6,7 @@ import { spacing } from '../../styles';
 import { Icon, Text, Touchable } from '../ui';
 import { SessionBadge } from './SessionBadge';
 
-/** A row of the syllabus. `number` counts from 1. */
+/** A row of the syllabus. `number` counts from 1; a cancelled session has none. */
 export function SessionRow({ session, number, isLocked }) {
   const { t } = useTranslation('courses');
   const openSession = useOpenSession();
@@ -32,7 +32,7 @@ export function SessionRow({ session, number, isLocked }) {
           <Icon name="check-circle" size={20} color="success" />
         ) : (
           <Text variant="label" color="textMuted" tabular>
-            {String(number).padStart(2, '0')}
+            {isCancelled ? '–' : String(number).padStart(2, '0')}
           </Text>
         )}
       </View>
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   number: { minWidth: spacing.xl },
   // On a narrow screen the badge wraps below the text.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 136, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

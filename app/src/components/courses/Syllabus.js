@@ -13,10 +13,16 @@ export function Syllabus({ sessions, isLocked }) {
       />
     );
   }
+  const numberedSessions = sessions.filter((session) => session.state !== 'cancelled');
   return (
     <ListCard>
-      {sessions.map((session, index) => (
-        <SessionRow key={session.id} session={session} number={index + 1} isLocked={isLocked} />
+      {sessions.map((session) => (
+        <SessionRow
+          key={session.id}
+          session={session}
+          number={numberedSessions.indexOf(session) + 1}
+          isLocked={isLocked}
+        />
       ))}
     </ListCard>
   );

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useSessionLabels } from '../../hooks/useSessionLabels';
-import { useSubjectName } from '../../hooks/useSubjectName';
 import { spacing } from '../../styles';
 import { CourseArtwork } from '../courses/CourseArtwork';
 import { SessionCountdown } from '../courses/SessionCountdown';
@@ -14,7 +13,6 @@ export function NextClassCard({ session, coverUrl, now }) {
   const openSession = useOpenSession();
   const day = useDateFormat()(session.startAt, 'relativeDay', now);
   const timeRange = useSessionLabels().getTimeRange(session);
-  const subjectName = useSubjectName(session.subject);
   const isLive = session.state === 'live';
   const actionLabel = t(isLive ? 'home.watch' : 'home.open');
   return (
@@ -31,7 +29,7 @@ export function NextClassCard({ session, coverUrl, now }) {
           {session.title}
         </Text>
         <Text variant="caption" color="textMuted">
-          {[subjectName, `${day} ${timeRange}`].filter(Boolean).join(' · ')}
+          {day} · {timeRange}
         </Text>
       </View>
       <Button

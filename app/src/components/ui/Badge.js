@@ -8,7 +8,7 @@ export function Badge({ label, icon, tone = 'primary', style }) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Soft`] }, style]}>
       {icon && <Icon name={icon} size={14} color={`${tone}Text`} />}
-      <Text variant="badge" color={`${tone}Text`} style={styles.label}>
+      <Text variant="badge" color={`${tone}Text`} tabular style={styles.label}>
         {label}
       </Text>
     </View>
