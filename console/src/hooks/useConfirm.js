@@ -3,14 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';
 
 /**
- * Returns `confirm({title, message, actionLabel, successMessage, isDanger, onConfirm})`. The dialog
- * waits for `onConfirm`, then a toast shows `successMessage` or the error.
+ * Returns `confirm({title, message, actionLabel, cancelLabel, successMessage, isDanger, onConfirm})`.
+ * The dialog waits for `onConfirm`, then a toast shows `successMessage` or the error.
  */
 export function useConfirm() {
   const { t } = useTranslation();
   const { modal } = App.useApp();
   const { showSuccess, showError } = useFeedback();
-  return function confirm({ title, message, actionLabel, successMessage, isDanger, onConfirm }) {
+  return function confirm({
+    title,
+    message,
+    actionLabel,
+    cancelLabel = t('cancel'),
+    successMessage,
+    isDanger,
+    onConfirm,
+  }) {
     modal.confirm({
       title,
       content: message,
@@ -18,7 +26,7 @@ export function useConfirm() {
       centered: true,
       okText: actionLabel,
       okButtonProps: { danger: isDanger },
-      cancelText: t('cancel'),
+      cancelText: cancelLabel,
       focusable: { autoFocusButton: isDanger ? 'cancel' : 'ok' },
       onOk: () => onConfirm().then(() => showSuccess(successMessage), showError),
     });

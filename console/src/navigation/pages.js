@@ -2,6 +2,7 @@ import * as icons from '@ant-design/icons';
 
 export const staff = ['teacher', 'editor', 'admin'];
 export const editors = ['editor', 'admin'];
+export const teachers = ['teacher', 'admin'];
 export const admins = ['admin'];
 
 /** The headings of the menu, in order. Their text is `menuGroups` in common.json. */
@@ -17,6 +18,8 @@ export const pages = [
   { path: 'overview', screen: 'overview/OverviewScreen', roles: staff, icon: icons.DashboardOutlined },
   { path: 'syllabus', screen: 'syllabus/SyllabusScreen', roles: editors, icon: icons.ApartmentOutlined, group: 'content' },
   { path: 'syllabus/:code', screen: 'syllabus/SubjectScreen', roles: editors },
+  { path: 'courses', screen: 'courses/CoursesScreen', roles: teachers, icon: icons.VideoCameraOutlined, group: 'teaching' },
+  { path: 'courses/:courseId', screen: 'courses/CourseScreen', roles: teachers },
   { path: 'users', screen: 'users/UsersScreen', roles: admins, icon: icons.TeamOutlined, group: 'admin' },
   { path: 'audit', screen: 'audit/AuditScreen', roles: admins, icon: icons.HistoryOutlined, group: 'admin' },
 ];
