@@ -98,9 +98,8 @@ export function listMissingFields({ stem, options, answer }) {
   return Object.keys(isMissing).filter((field) => isMissing[field]);
 }
 
-/** Returns the content of a new question that follows `members`, the questions of one passage. */
-export function createGroupContent(members, { sharesOptions }) {
-  const [last] = members.toSorted((first, second) => second.passageIndex - first.passageIndex);
+/** Returns the content of a new question that follows `last` in its passage group. */
+export function createGroupContent(last, { sharesOptions }) {
   return createContent({
     ...last,
     passageIndex: Math.min(last.passageIndex + 1, limits.maxPassageIndex),

@@ -16,6 +16,10 @@ export const menuGroups = ['content', 'teaching', 'admin'];
 // prettier-ignore
 export const pages = [
   { path: 'overview', screen: 'overview/OverviewScreen', roles: staff, icon: icons.DashboardOutlined },
+  { path: 'questions', screen: 'questions/QuestionsScreen', roles: staff, icon: icons.FileTextOutlined, group: 'content' },
+  { path: 'questions/new', screen: 'questions/NewQuestionScreen', roles: editors },
+  { path: 'questions/:id', screen: 'questions/QuestionScreen', roles: staff },
+  { path: 'import', screen: 'import/ImportScreen', roles: editors, icon: icons.ImportOutlined, group: 'content' },
   { path: 'syllabus', screen: 'syllabus/SyllabusScreen', roles: editors, icon: icons.ApartmentOutlined, group: 'content' },
   { path: 'syllabus/:code', screen: 'syllabus/SubjectScreen', roles: editors },
   { path: 'courses', screen: 'courses/CoursesScreen', roles: teachers, icon: icons.VideoCameraOutlined, group: 'teaching' },

@@ -77,3 +77,12 @@
   border-radius: 8px;
   overflow-y: auto;
 }
+
+.sideLabel {
+  font-size: 12px;
+  font-weight: 600;
+}
+
+.sideText {
+  color: var(--text);
+}

@@ -1,6 +1,6 @@
 import { Flex, Typography } from 'antd';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
+import { Link, useLocation } from 'react-router';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useSubjects } from '../../hooks/useSubjects';
 import { RichTextExcerpt } from '../richText/RichTextExcerpt';
@@ -9,6 +9,7 @@ import { RichTextExcerpt } from '../richText/RichTextExcerpt';
 export function QuestionSummary({ subjectCode, content, to }) {
   const { t } = useTranslation('questions');
   const localizeName = useLocalizedName();
+  const { search } = useLocation();
   const subject = useSubjects().data?.find(({ code }) => code === subjectCode);
   const chapter = subject?.chapters.find(({ id }) => id === content.chapterId);
   const details = [
@@ -21,7 +22,7 @@ export function QuestionSummary({ subjectCode, content, to }) {
   return (
     <Flex vertical gap={2}>
       {to ? (
-        <Link to={to} style={{ color: 'inherit', fontWeight: 500 }}>
+        <Link to={to} state={{ listSearch: search }} style={{ color: 'inherit', fontWeight: 500 }}>
           {excerpt}
         </Link>
       ) : (

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { fetchQuestions } from '../../api/questionApi';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { PagedTable } from '../ui';
+import { createPreviewExpander } from './createPreviewExpander';
 import { QuestionFilters } from './QuestionFilters';
-import { QuestionPreview } from './QuestionPreview';
 import { QuestionStateBadges } from './QuestionStateBadges';
 import { QuestionSummary } from './QuestionSummary';
 
@@ -52,14 +52,6 @@ export function QuestionTable({ filters, fixedFilters, selection, hasLinks, ...t
       disabled: selection.isDisabled?.(question),
     }),
   };
-  const expandable = {
-    columnWidth: 40,
-    expandedRowRender: ({ content }) => (
-      <div style={{ maxWidth: 560, padding: 16, borderRadius: 12, background: 'var(--card)' }}>
-        <QuestionPreview content={content} />
-      </div>
-    ),
-  };
   return (
     <PagedTable
       query={questions}
@@ -68,7 +60,7 @@ export function QuestionTable({ filters, fixedFilters, selection, hasLinks, ...t
       tableLayout="fixed"
       columns={columns}
       rowSelection={rowSelection}
-      expandable={expandable}
+      expandable={createPreviewExpander(({ content }) => content)}
       {...tableProps}
     />
   );

@@ -1,3 +1,4 @@
+export { ActionBar } from './ActionBar';
 export { Badge } from './Badge';
 export { CardGrid } from './CardGrid';
 export { EmptyState } from './EmptyState';

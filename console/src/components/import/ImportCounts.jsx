@@ -1,0 +1,37 @@
+import { CloseOutlined, EditOutlined, MinusOutlined, PlusOutlined } from '@ant-design/icons';
+import { useTranslation } from 'react-i18next';
+import { StatCard, StatGrid } from '../ui';
+
+/** `fixCount` rejected rows have been fixed, and no longer count as rejected. */
+export function ImportCounts({ report, fixCount }) {
+  const { t, i18n } = useTranslation('import');
+  const cards = [
+    { status: 'created', tone: 'success', icon: <PlusOutlined />, count: report.createdCount },
+    { status: 'updated', tone: 'primary', icon: <EditOutlined />, count: report.updatedCount },
+    { status: 'unchanged', tone: 'neutral', icon: <MinusOutlined />, count: report.unchangedCount },
+    {
+      status: 'rejected',
+      tone: 'danger',
+      icon: <CloseOutlined />,
+      count: report.rejectedCount - fixCount,
+    },
+  ];
+  return (
+    <StatGrid>
+      {cards.map(({ status, tone, icon, count }) => (
+        <StatCard
+          key={status}
+          icon={icon}
+          tone={tone}
+          label={t(`statuses.${status}`)}
+          value={count.toLocaleString(i18n.language)}
+          note={
+            status === 'rejected' && fixCount > 0
+              ? t('fix.count', { count: fixCount })
+              : t(`statusNotes.${status}`)
+          }
+        />
+      ))}
+    </StatGrid>
+  );
+}

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { confirmImport, publishRowFix } from '../api/importApi';
+import { useApiClient } from './useApiClient';
+import { useFeedback } from './useFeedback';
+import { useRegradeOffer } from './useRegradeOffer';
+
+export function getRowKey({ sheet = '', rowNumber }) {
+  return `${sheet}:${rowNumber}`;
+}
+
+/**
+ * Holds the fixes of rejected rows, by getRowKey, until `publish` confirms the upload and then
+ * publishes each. A retry after a failure repeats only what has not succeeded.
+ *
+ * @param {{uploadId: string, subject: string, encoding?: string, fileName?: string}} source
+ */
+export function useImport(source) {
+  const client = useApiClient();
+  const { showError } = useFeedback();
+  const offerRegrade = useRegradeOffer();
+  const [fixes, setFixes] = useState({});
+  const [result, setResult] = useState(null);
+  const pendingFixes = Object.entries(fixes).filter(([, fix]) => !fix.isPublished);
+
+  function setFix(row, content) {
+    // A conflicting row matches the question of an earlier row, which the fix must not replace.
+    const questionId = row.error.code === 'row_conflict' ? undefined : row.questionId;
+    setFixes({ ...fixes, [getRowKey(row)]: { questionId, content, isPublished: false } });
+  }
+
+  async function publishRows() {
+    const regradableIds = [];
+    try {
+      if (!result) {
+        const report = await confirmImport(client, source);
+        setResult(report);
+        regradableIds.push(...(report.regradableIds ?? []));
+      }
+      for (const [key, fix] of pendingFixes) {
+        const question = await publishRowFix(client, source.subject, fix);
+        setFixes((current) => ({ ...current, [key]: { ...fix, isPublished: true } }));
+        if (question.canRegrade) regradableIds.push(question.id);
+      }
+    } finally {
+      offerRegrade(regradableIds);
+    }
+  }
+
+  const publishing = useMutation({ mutationFn: publishRows, onError: showError });
+  return {
+    fixes,
+    setFix,
+    result,
+    pendingFixCount: pendingFixes.length,
+    publishedFixCount: Object.keys(fixes).length - pendingFixes.length,
+    publish: () => publishing.mutate(),
+    isPublishing: publishing.isPending,
+  };
+}

@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+import { fetchQuestion, fetchQuestions } from '../api/questionApi';
+import { limits } from '../domain/question';
+import { useApiClient } from './useApiClient';
+import { useChange } from './useChange';
+
+/** Returns the query of one question. It is not cached, so an edit starts from the stored revision. */
+export function useQuestion(id) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['question', id],
+    queryFn: () => fetchQuestion(client, id),
+    gcTime: 0,
+  });
+}
+
+/** Returns a query of the questions that share a passage, in their order. */
+export function usePassageGroup(passageId) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['questions', 'group', passageId],
+    queryFn: () => fetchQuestions(client, { passageId, pageSize: limits.maxPassageIndex }),
+    select: ({ items }) =>
+      items.toSorted((first, second) => first.content.passageIndex - second.content.passageIndex),
+    gcTime: 0,
+  });
+}
+
+/** Returns useChange's function for a request that changes questions. */
+export function useQuestionChange() {
+  return useChange([
+    'question',
+    'questions',
+    'questionVersions',
+    'passages',
+    'syllabus',
+    'subjects',
+  ]);
+}
