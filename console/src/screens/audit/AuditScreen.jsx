@@ -42,11 +42,11 @@ export function AuditScreen() {
   );
   const columns = [
     { title: t('time'), dataIndex: 'at', width: 190, render: (at) => formatDate(at, 'timestamp') },
-    { title: t('actor'), key: 'actor', width: 260, render: renderActor },
+    { title: t('actor'), key: 'actor', width: 170, render: renderActor },
     {
       title: t('change'),
       dataIndex: 'action',
-      width: 250,
+      width: 230,
       render: (action) => (
         <Typography.Text strong>{t(`changes.${action}`, action)}</Typography.Text>
       ),
