@@ -105,6 +105,15 @@ test('a new chapter is listed under its parent', async ({ subjectPage: page }) =
   await expect(getChapterRows(page)).toHaveText([/^Optics/, /^Lenses12\.5%/, /^Waves/]);
 });
 
+test('a chapter opens its questions', async ({ code, stack, subjectPage: page }) => {
+  const csvText = 'chapter,type,stem,answer\nOptics,fill,On lenses,1\nWaves,fill,On sound,2';
+  await importQuestions(stack.settings, code, csvText);
+
+  await page.getByRole('link', { name: 'Optics' }).click();
+
+  await expect(page.getByRole('row', { name: /On (lenses|sound)/ })).toHaveText([/On lenses/]);
+});
+
 test('a chapter moves up', async ({ subjectPage: page }) => {
   await chooseRowAction(page, 'Waves', 'Move up');
 

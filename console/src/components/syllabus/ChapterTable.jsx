@@ -1,5 +1,6 @@
-import { Flex, Table, Typography } from 'antd';
+import { Flex, Table } from 'antd';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { listLeafChapters } from '../../domain/syllabus';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { Badge } from '../ui';
@@ -19,7 +20,12 @@ export function ChapterTable({ subject, chapters, minQuestionCount, onEdit }) {
     const variants = subject.variants.filter(({ code }) => chapter.variants.includes(code));
     return (
       <Flex wrap align="center" gap={6} style={{ paddingLeft: chapter.parentId ? childIndent : 0 }}>
-        <Typography.Text strong={!chapter.parentId}>{localizeName(chapter.name)}</Typography.Text>
+        <Link
+          to={`/questions?subject=${subject.code}&chapterId=${chapter.id}`}
+          style={{ fontWeight: chapter.parentId ? 400 : 600 }}
+        >
+          {localizeName(chapter.name)}
+        </Link>
         {variants.map(({ code, name }) => (
           <Badge key={code}>{localizeName(name)}</Badge>
         ))}
