@@ -1,0 +1,50 @@
+import { createChatClient } from '@ashore/common/chat/createChatClient.js';
+import { useChat } from '@ashore/common/chat/useChat.js';
+import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../context/ServicesContext';
+import { useApiClient } from './useApiClient';
+import { useIsOnline } from './useIsOnline';
+
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+const getIsInBackground = () => AppState.currentState === 'background';
+
+/**
+ * A session's chat, for ChatPanel: `messages`, `connectionState`, `sessionState` (undefined until
+ * joined), `viewerCount`, `isHost` and the rest of what `useChat` returns. It is connected while
+ * the app is online and in the foreground. Each call opens a connection, so call it once a screen.
+ */
+export function useSessionChat(sessionId, { enabled = true } = {}) {
+  const { http, tokenStore } = useServices();
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isInBackground = useSyncExternalStore(subscribeToAppState, getIsInBackground);
+  const chatClient = useMemo(
+    () =>
+      createChatClient({
+        ...http,
+        sessionId,
+        client,
+        getToken: tokenStore.get,
+        createId: randomUUID,
+      }),
+    [http, sessionId, client, tokenStore],
+  );
+  const chat = useChat(chatClient, enabled && isOnline && !isInBackground);
+  const { sessionState, startAt } = chat;
+  const isRefused = chat.connectionState === 'refused';
+
+  // The cached courses follow the session. After a refusal this shows Buy, or signs the user out.
+  useEffect(() => {
+    if (sessionState || isRefused) queryClient.invalidateQueries({ queryKey: ['courses'] });
+  }, [queryClient, sessionState, startAt, isRefused]);
+
+  return chat;
+}
