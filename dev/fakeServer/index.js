@@ -2,12 +2,15 @@ import { AxiosError } from 'axios';
 
 import { accountRoutes } from './accountRoutes';
 import { bankRoutes } from './bankRoutes';
+import { chatRoutes } from './chatRoutes';
+import { createChatServer } from './chatServer';
 import { courseRoutes } from './courseRoutes';
 import { fixedToken } from './fixtures';
 import { HttpError } from './HttpError';
 import { planRoutes } from './planRoutes';
 import { practiceRoutes } from './practiceRoutes';
 
+export { buildMessage } from './chatRoutes';
 export { buildCourse, buildMaterial, buildSession } from './courseRoutes';
 export * from './fixtures';
 export { buildProfile } from './planRoutes';
@@ -17,7 +20,7 @@ export { HttpError };
  * One entry per routes file: `{createState, handlers, publicRoutes?}`. `handlers` maps a route such
  * as `GET /things/:id` to `({state, params, query, body}) => responseBody`, which may be async.
  */
-const features = [accountRoutes, bankRoutes, practiceRoutes, courseRoutes, planRoutes];
+const features = [accountRoutes, bankRoutes, practiceRoutes, courseRoutes, chatRoutes, planRoutes];
 
 const cloneJson = (value) => (value === undefined ? '' : JSON.parse(JSON.stringify(value)));
 
@@ -63,6 +66,7 @@ export function createFakeServer(initialState = {}) {
   const connectivityListeners = new Set();
   const requests = [];
   let isOnline = true;
+  const chat = createChatServer(state, () => isOnline);
 
   async function handleRequest(request, config) {
     try {
@@ -96,7 +100,9 @@ export function createFakeServer(initialState = {}) {
     state,
     /** Every request that arrived, as `{route, params, query, body}`. */
     requests,
-    http: { baseUrl: 'http://ashore.test', adapter },
+    /** The in-memory Socket.IO server. */
+    chat,
+    http: { baseUrl: 'http://ashore.test', adapter, openSocket: chat.openSocket },
     connectivity: {
       subscribe(listener) {
         connectivityListeners.add(listener);

@@ -4,8 +4,8 @@ import { createContext, useContext } from 'react';
  * What only a phone has. `app/index.js` passes the phone's adapters, `dev/` passes stand-ins.
  *
  * @typedef {object} Services
- * @property {{baseUrl: string, adapter?: import('axios').AxiosAdapter}} http The server's origin;
- *   tests replace the network with `adapter`.
+ * @property {{baseUrl: string, adapter?: import('axios').AxiosAdapter, openSocket?: Function}} http
+ *   The server's origin; tests replace the network with `adapter` and `openSocket`.
  * @property {{get: () => Promise<string | null>, set: (token: string) => Promise<void>,
  *   clear: () => Promise<void>}} tokenStore
  * @property {object} keyValueStore AsyncStorage's getItem, setItem, removeItem, multiGet,

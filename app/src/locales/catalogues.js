@@ -1,6 +1,7 @@
 /** One i18next namespace per area, one line each. */
 export const catalogues = {
   bank: { en: require('./en/bank.json'), zh: require('./zh/bank.json') },
+  chat: { en: require('./en/chat.json'), zh: require('./zh/chat.json') },
   common: { en: require('./en/common.json'), zh: require('./zh/common.json') },
   courses: { en: require('./en/courses.json'), zh: require('./zh/courses.json') },
   errors: { en: require('./en/errors.json'), zh: require('./zh/errors.json') },
