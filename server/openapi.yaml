@@ -3530,6 +3530,13 @@ components:
         warnedCount:
           type: integer
           description: The number of rows with warnings.
+        regradableIds:
+          type: array
+          description: After confirming, the updated questions with a corrected answer key.
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
         fileWarnings:
           type: array
           description: Ignored sheets, columns and notes.

@@ -38,6 +38,29 @@ func LoadVersionsForGrading(tx *gorm.DB, ids []VersionID) (map[VersionID]Publish
 	return questionByID, err
 }
 
+// FindRegradable returns those of ids whose answer key was corrected without a regrade.
+func FindRegradable(db *gorm.DB, ids []uuid.UUID) ([]uuid.UUID, error) {
+	// batchSize bounds the question bodies in memory and the parameters of a statement.
+	const batchSize = 1000
+	regradableIDs := []uuid.UUID{}
+	for batch := range slices.Chunk(ids, batchSize) {
+		var versions []QuestionVersion
+		if err := db.Order("version").Find(&versions, "question_id IN ?", batch).Error; err != nil {
+			return nil, err
+		}
+		versionsByQuestion := map[uuid.UUID][]QuestionVersion{}
+		for _, version := range versions {
+			versionsByQuestion[version.QuestionID] = append(versionsByQuestion[version.QuestionID], version)
+		}
+		for _, id := range batch {
+			if len(FindCorrectableVersions(versionsByQuestion[id])) > 0 {
+				regradableIDs = append(regradableIDs, id)
+			}
+		}
+	}
+	return regradableIDs, nil
+}
+
 // FindCorrectableVersions returns the numbers of the versions that are graded against another key
 // than the latest one, although it applies to them. versions are one question's, oldest first.
 func FindCorrectableVersions(versions []QuestionVersion) []int {

@@ -35,13 +35,22 @@ func toAPIQuestion(question Question) api.StaffQuestion {
 		HasDraft:       question.Draft != nil,
 		InPracticeBank: question.InPracticeBank,
 		SyllabusYear:   question.SyllabusYear,
-		PassageID:      question.PassageID,
+		PassageID:      getGroupID(question),
 		UpdatedAt:      question.UpdatedAt.UTC(),
 		Content:        bank.ToAPIContent(content),
 		Problems: sliceutil.Map(content.Validate(), func(problem bank.Problem) api.QuestionProblem {
 			return api.QuestionProblem{Field: problem.Field, Code: problem.Code, Message: problem.Message}
 		}),
 	}
+}
+
+// getGroupID returns nil for a draft that has left its published group, so that an edit of the
+// draft's passage is not applied to that group.
+func getGroupID(question Question) *uuid.UUID {
+	if question.Published != nil && question.GetContent().Passage != question.Published.Passage {
+		return nil
+	}
+	return question.PassageID
 }
 
 func toAPIVersion(version Version) api.QuestionVersion {

@@ -160,6 +160,16 @@ func TestUpdatePassage_ChangesTheWholeGroupAndPublishesNoDraft(t *testing.T) {
 	assert.Equal(t, "New text.", f.getQuestion(question.ID).Content.Passage)
 }
 
+func TestSaveDraft_HasNoPassageIDOnceItLeavesItsPublishedGroup(t *testing.T) {
+	f := newFixture(t)
+	question := f.getQuestion(f.createGroup("Old text.")[0])
+	question.Content.Passage = "Another text."
+
+	actual := decodeQuestion(f.saveDraft(question))
+
+	assert.Nil(t, actual.PassageID)
+}
+
 func TestUpdatePassage_RefusesAStaleEdit(t *testing.T) {
 	f := newFixture(t)
 	passageID := f.getQuestion(f.createGroup("Old text.")[0]).PassageID

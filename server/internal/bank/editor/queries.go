@@ -3,7 +3,6 @@ package editor
 import (
 	"context"
 	"errors"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -57,17 +56,7 @@ func (s *Service) ListVersions(ctx context.Context, id uuid.UUID) ([]Version, er
 
 // FindRegradable returns those of ids whose answer key was corrected without a regrade.
 func (s *Service) FindRegradable(ctx context.Context, ids ...uuid.UUID) ([]uuid.UUID, error) {
-	var versions []bank.QuestionVersion
-	if err := s.db.WithContext(ctx).Order("version").Find(&versions, "question_id IN ?", ids).Error; err != nil {
-		return nil, err
-	}
-	versionsByQuestion := map[uuid.UUID][]bank.QuestionVersion{}
-	for _, version := range versions {
-		versionsByQuestion[version.QuestionID] = append(versionsByQuestion[version.QuestionID], version)
-	}
-	return slices.DeleteFunc(slices.Clone(ids), func(id uuid.UUID) bool {
-		return len(bank.FindCorrectableVersions(versionsByQuestion[id])) == 0
-	}), nil
+	return bank.FindRegradable(s.db.WithContext(ctx), ids)
 }
 
 func queryQuestions(db *gorm.DB) *gorm.DB {

@@ -77,7 +77,19 @@ func (h *Handler) ConfirmImport(ctx context.Context, request api.ConfirmImportRe
 	if err != nil {
 		return nil, err
 	}
-	return api.ConfirmImport200JSONResponse(toAPIReport(report, rowPage{status: new(StatusRejected)})), nil
+	response := toAPIReport(report, rowPage{status: new(StatusRejected)})
+	response.RegradableIds, err = bank.FindRegradable(h.db.WithContext(ctx), listUpdatedIDs(report))
+	return api.ConfirmImport200JSONResponse(response), err
+}
+
+func listUpdatedIDs(report *Report) []uuid.UUID {
+	var ids []uuid.UUID
+	for _, row := range report.Rows {
+		if row.Status == StatusUpdated {
+			ids = append(ids, row.QuestionID)
+		}
+	}
+	return ids
 }
 
 func (h *Handler) importUpload(ctx context.Context, uploadID uuid.UUID, request Request) (report *Report, err error) {

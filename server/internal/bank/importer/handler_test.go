@@ -110,6 +110,19 @@ func TestConfirmImport_PublishesOnceAndRecordsTheEditor(t *testing.T) {
 	assert.Equal(t, "题库.csv", entries[0].Details["fileName"])
 }
 
+func TestConfirmImport_ListsTheQuestionsWithACorrectedKey(t *testing.T) {
+	editor := apitest.NewServer(t).CreateUser(auth.RoleEditor)
+	body := apitest.JSON{"subject": "maths"}
+	editor.Post(uploadFile(editor, fileWithRejectedRow)+"/confirm", body).RequireStatus(http.StatusOK)
+	const correctedFile = "题干,A,B,答案,解析\nQ1,x,y,B,\nQ3,x,y,B,explained"
+	expected := *previewFile(editor, correctedFile, "").Items[0].QuestionID
+
+	actual := apitest.Decode[api.ImportReport](editor.Post(uploadFile(editor, correctedFile)+"/confirm", body), http.StatusOK)
+
+	require.Len(t, actual.RegradableIds, 1)
+	assert.Equal(t, expected, actual.RegradableIds[0])
+}
+
 func TestConfirmImport_RefusesAFileInTheWrongEncoding(t *testing.T) {
 	editor := apitest.NewServer(t).CreateUser(auth.RoleEditor)
 
