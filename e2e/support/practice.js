@@ -6,7 +6,7 @@ import { test as baseTest } from './fixtures.js';
 import { signIn } from './signIn.js';
 
 // The demo content has no questions in this subject, so these tests disturb no others.
-const subject = 'economics-396';
+export const subject = 'economics-396';
 
 /** Turns `options: ['x', 'y']` into the import columns optionA and optionB. */
 function createImportRow({ options = [], ...columns }, examYear) {
@@ -25,22 +25,30 @@ export const test = baseTest.extend({
       const columns = [...new Set(rows.flatMap(Object.keys))];
       await importQuestions(stack.settings, subject, stringify(rows, { header: true, columns }));
       const account = await createUser();
-      await completeOnboarding(account.api, {
-        specialSubject: subject,
-        levels: { [subject]: 3 },
-        variants: {},
-      });
-
-      await signIn(page, account);
-      await page.getByRole('tab', { name: 'Question Bank' }).click();
-      await page.getByText(/saved offline/).waitFor();
-      await pressButton(page, 'Past papers');
-      await page.getByRole('radio', { name: `${examYear} paper` }).click();
-      await pressButton(page, 'Practice 20');
-      await page.getByRole('button', { name: 'Answer sheet' }).waitFor();
+      await signInToSubject(page, account);
+      await startPaper(page, examYear);
       return account;
     }),
 });
+
+/** Signs `account` in as a student of `subject` and opens the Question Bank. */
+export async function signInToSubject(page, account) {
+  await completeOnboarding(account.api, {
+    specialSubject: subject,
+    levels: { [subject]: 3 },
+    variants: {},
+  });
+  await signIn(page, account);
+  await page.getByRole('tab', { name: 'Question Bank' }).click();
+}
+
+export async function startPaper(page, examYear) {
+  await page.getByText(/saved offline/).waitFor();
+  await pressButton(page, 'Past papers');
+  await page.getByRole('radio', { name: `${examYear} paper` }).click();
+  await pressButton(page, 'Practice 20');
+  await page.getByRole('button', { name: 'Answer sheet' }).waitFor();
+}
 
 export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
