@@ -1,5 +1,6 @@
 import { buildCourse, buildMaterial, buildSession, createFakeServer } from '@ashore/dev/fakeServer';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { changeAppState, pressBackButton, windowMetrics } from '../../testing/device';
 import { openTab, press, renderApp } from '../../testing/renderApp';
 
@@ -107,7 +108,7 @@ describe('an owned course', () => {
   it('returns to the list on the back button', async () => {
     await openCourse({ isOwned: true });
 
-    await pressBackButton();
+    await (Platform.OS === 'android' ? pressBackButton() : press('Back'));
 
     expect(await screen.findByRole('radio', { name: 'Specialised' })).toBeOnTheScreen();
   });
