@@ -22,6 +22,7 @@ import (
 	"ashore/internal/media"
 	"ashore/internal/plan"
 	"ashore/internal/practice"
+	"ashore/internal/reminder"
 	"ashore/internal/scheduler"
 )
 
@@ -44,13 +45,14 @@ type Application struct {
 	Scheduler *scheduler.Scheduler
 	Outbox    *mail.Outbox
 
-	Accounts *account.Service
-	Media    *media.Store
-	Links    *media.Links
-	Practice *practice.Service
-	Courses  *course.Service
-	Plans    *plan.Service
-	Live     *live.Service
+	Accounts  *account.Service
+	Media     *media.Store
+	Links     *media.Links
+	Practice  *practice.Service
+	Courses   *course.Service
+	Plans     *plan.Service
+	Reminders *reminder.Service
+	Live      *live.Service
 
 	handlers handlers
 }
@@ -69,6 +71,7 @@ type handlers struct {
 	*courseHandler
 	*liveHandler
 	*planHandler
+	*reminderHandler
 	*overviewHandler
 }
 
@@ -87,6 +90,7 @@ func New(dependencies Dependencies) (*Application, error) {
 		return nil, err
 	}
 	app.wirePlan()
+	app.wireReminder()
 	app.wireOverview()
 
 	if err := app.wireRouter(); err != nil {
