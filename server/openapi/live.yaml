@@ -122,10 +122,11 @@ components:
         durationSeconds: { type: integer, description: The length of a replay. }
     BroadcastStatus:
       type: object
-      required: [state, isEncoderInstalled, recordedSeconds]
+      required: [state, isEncoderInstalled, canUploadReplay, recordedSeconds]
       properties:
         state: { $ref: '#/components/schemas/SessionState' }
         isEncoderInstalled: { type: boolean, description: The server finds ffmpeg and ffprobe. }
+        canUploadReplay: { type: boolean }
         recordedSeconds: { type: integer, description: The length of the video encoded so far. }
         endsAt:
           type: string

@@ -98,11 +98,13 @@ func (s *Service) GetStatus(ctx context.Context, sessionID uuid.UUID) (api.Broad
 	if err != nil {
 		return api.BroadcastStatus{}, err
 	}
-	var current broadcast
-	if err := db.Find(&current, "session_id = ?", sessionID).Error; err != nil {
+	current, err := findBroadcast(db, sessionID)
+	if err != nil {
 		return api.BroadcastStatus{}, err
 	}
-	status := api.BroadcastStatus{State: api.SessionState(session.State), IsEncoderInstalled: ffmpeg.IsInstalled()}
+	status := api.BroadcastStatus{
+		State: api.SessionState(session.State), IsEncoderInstalled: ffmpeg.IsInstalled(), CanUploadReplay: canUploadReplay(session, current),
+	}
 	if current.Problem != "" {
 		status.Problem = &current.Problem
 	}
@@ -112,4 +114,15 @@ func (s *Service) GetStatus(ctx context.Context, sessionID uuid.UUID) (api.Broad
 	err = db.Model(&recording{}).Where("session_id = ?", sessionID).
 		Select("coalesce(sum(encoded_seconds), 0)::integer").Scan(&status.RecordedSeconds).Error
 	return status, err
+}
+
+// findBroadcast returns a zero broadcast for a session that has none.
+func findBroadcast(db *gorm.DB, sessionID uuid.UUID) (broadcast, error) {
+	var current broadcast
+	err := db.Find(&current, "session_id = ?", sessionID).Error
+	return current, err
+}
+
+func (b broadcast) isRunning() bool {
+	return b.SessionID != uuid.Nil && b.FinishedAt == nil
 }

@@ -72,13 +72,12 @@ func (p *pipeline) runExclusively(ctx context.Context) error {
 func (p *pipeline) run(ctx context.Context) error {
 	for {
 		// The broadcast is read first: once it is stopped, no recording can be added.
-		var current broadcast
-		found := p.db.Find(&current, "session_id = ? AND finished_at IS NULL", p.sessionID)
-		if found.Error != nil || found.RowsAffected == 0 {
-			return found.Error
+		current, err := findBroadcast(p.db, p.sessionID)
+		if err != nil || !current.isRunning() {
+			return err
 		}
 		var next recording
-		err := p.db.Order("number").Limit(1).Find(&next, "session_id = ? AND NOT is_encoded", p.sessionID).Error
+		err = p.db.Order("number").Limit(1).Find(&next, "session_id = ? AND NOT is_encoded", p.sessionID).Error
 		if err != nil {
 			return err
 		}

@@ -63,12 +63,16 @@ func (s *Service) UploadReplay(ctx context.Context, sessionID uuid.UUID, content
 	})
 }
 
+func canUploadReplay(session course.Session, current broadcast) bool {
+	return session.State != course.StateCancelled && !current.isRunning()
+}
+
 func requireUploadAllowed(db *gorm.DB, session course.Session) error {
-	unfinished := db.Find(&broadcast{}, "session_id = ? AND finished_at IS NULL", session.ID)
-	if unfinished.RowsAffected > 0 || session.State == course.StateCancelled {
+	current, err := findBroadcast(db, session.ID)
+	if err == nil && !canUploadReplay(session, current) {
 		return errReplayNotAllowed
 	}
-	return unfinished.Error
+	return err
 }
 
 func saveUpload(path string, content io.Reader) error {

@@ -6,13 +6,19 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"os"
+	"path/filepath"
 	"slices"
 	"strconv"
 	"strings"
+	"syscall"
 )
 
 // SegmentNameFormat formats a segment's number as its file name.
 const SegmentNameFormat = "%d.ts"
+
+// packetBytes is the size of an MPEG-TS packet.
+const packetBytes = 188
 
 // Every segment has the same picture size, frame rate and sample rate, so that the segments of a
 // class can be joined without re-encoding. There is one key frame a second, and a cut at each.
@@ -83,13 +89,13 @@ func runEncoder(encoder process, output Output) error {
 	if err := encoder.Start(); err != nil {
 		return err
 	}
-	if err := reportSegments(segmentList, output.OnSegment); err != nil {
+	if err := reportSegments(segmentList, output); err != nil {
 		return errors.Join(err, encoder.Cancel(), encoder.Wait())
 	}
 	return encoder.describeError(encoder.Wait())
 }
 
-func reportSegments(segmentList io.Reader, onSegment func(durationSeconds float64) error) error {
+func reportSegments(segmentList io.Reader, output Output) error {
 	lines := bufio.NewScanner(segmentList)
 	for lines.Scan() {
 		var number int
@@ -101,11 +107,23 @@ func reportSegments(segmentList io.Reader, onSegment func(durationSeconds float6
 		if endSeconds <= startSeconds {
 			continue
 		}
-		if err := onSegment(endSeconds - startSeconds); err != nil {
+		if err := checkSegment(filepath.Join(output.Directory, fmt.Sprintf(SegmentNameFormat, number))); err != nil {
+			return err
+		}
+		if err := output.OnSegment(endSeconds - startSeconds); err != nil {
 			return err
 		}
 	}
 	return lines.Err()
+}
+
+// checkSegment detects a segment that a full disk cut short, which ffmpeg lists like any other.
+func checkSegment(path string) error {
+	info, err := os.Stat(path)
+	if err == nil && (info.Size() == 0 || info.Size()%packetBytes != 0) {
+		return fmt.Errorf("segment %s ends after %d bytes: %w", path, info.Size(), syscall.ENOSPC)
+	}
+	return err
 }
 
 func formatSeconds(seconds float64) string {

@@ -1,0 +1,12 @@
+.settings {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(240px, 1fr));
+  gap: 12px 20px;
+  padding-top: 16px;
+  border-top: 1px solid var(--border);
+}
+
+.settings :global(.ant-form-item) {
+  min-width: 0;
+  margin-bottom: 0;
+}
