@@ -1,6 +1,7 @@
 // `npm run dev`: starts the server, a mail sink, the console and Expo. Arguments go to `expo start`.
 import { join } from 'node:path';
 import { execa } from 'execa';
+import { startLiveClass } from './seed/liveClass.mjs';
 import { getLogin, logins } from './seed/logins.mjs';
 import { seedOnce } from './seed/seedOnce.mjs';
 import { getDevConsoleUrl, startDevConsole } from './stack/console.mjs';
@@ -11,6 +12,7 @@ import { preparePrerequisites } from './stack/prerequisites.mjs';
 import { buildServer, runServerCommand, startServer } from './stack/server.mjs';
 
 const expoArguments = process.argv.slice(2);
+const demoLanguage = process.env.DEMO_LANGUAGE ?? 'en';
 const serverLogFile = join(dataDirectory, 'server.log');
 
 function printInstructions({ host, expoPort, consolePort, settings, inboxUrl }) {
@@ -61,7 +63,8 @@ async function runDevStack() {
     inboxPort: await findPort(1080),
   });
   await startServer({ ...settings, ...mailSink.settings }, serverLogFile);
-  await seedOnce(settings, process.env.DEMO_LANGUAGE ?? 'en');
+  await seedOnce(settings, demoLanguage);
+  await startLiveClass(settings, demoLanguage);
   await startDevConsole(consolePort, settings.PUBLIC_URL);
 
   printInstructions({ host, expoPort, consolePort, settings, inboxUrl: mailSink.inboxUrl });

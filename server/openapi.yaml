@@ -2949,6 +2949,7 @@ components:
       required:
         - state
         - isEncoderInstalled
+        - canUploadReplay
         - recordedSeconds
       properties:
         state:
@@ -2956,6 +2957,8 @@ components:
         isEncoderInstalled:
           type: boolean
           description: The server finds ffmpeg and ffprobe.
+        canUploadReplay:
+          type: boolean
         recordedSeconds:
           type: integer
           description: The length of the video encoded so far.

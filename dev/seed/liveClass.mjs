@@ -21,5 +21,7 @@ export async function startLiveClass(settings, language) {
   const { api } = await signIn(settings, getLogin('teacher'));
   const session = await findOrAddSession(api, language);
   const { finished } = await startDemoBroadcast(api, session.id, { language });
-  finished.then((error) => console.log(`The demo class stopped: ${error?.code ?? 'ffmpeg exited'}`));
+  finished.then((error) =>
+    console.log(`The demo class stopped: ${error?.code ?? 'ffmpeg exited'}`),
+  );
 }

@@ -6,6 +6,9 @@ export async function preparePrerequisites(databaseUrl) {
   if (!which.sync('go', { nothrow: true })) {
     throw new Error('Go is not on PATH: install Go 1.26 or newer.');
   }
+  if (!which.sync('ffmpeg', { nothrow: true }) || !which.sync('ffprobe', { nothrow: true })) {
+    throw new Error('ffmpeg is not on PATH: install ffmpeg 5.1 or newer, with ffprobe.');
+  }
   try {
     await createDatabaseIfMissing(databaseUrl);
   } catch (error) {

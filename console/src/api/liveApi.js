@@ -7,7 +7,10 @@ const chunkTimeoutMs = 30_000;
  * @returns {Promise<Schemas['CourseSession'][]>}
  */
 export async function fetchTaughtSessions(client) {
-  const [sessions, courses] = await Promise.all([client.get('/me/sessions'), client.get('/courses')]);
+  const [sessions, courses] = await Promise.all([
+    client.get('/me/sessions'),
+    client.get('/courses'),
+  ]);
   const taughtCourses = courses.data.items.filter((course) => course.isTeaching);
   const taughtIds = new Set(taughtCourses.map((course) => course.id));
   return sessions.data.items.filter((session) => taughtIds.has(session.courseId));

@@ -14,7 +14,8 @@ function createUploader() {
   const listSentChunks = () =>
     Promise.all(
       callbacks.sendChunk.mock.calls.map(
-        async ([{ recordingId, index, content }]) => `${recordingId} ${index} ${await content.text()}`,
+        async ([{ recordingId, index, content }]) =>
+          `${recordingId} ${index} ${await content.text()}`,
       ),
     );
   const enqueue = (text, target = recording) => uploader.enqueue(target, new Blob([text]));

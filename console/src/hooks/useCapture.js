@@ -19,7 +19,10 @@ function requestDevice(kind, deviceId) {
 /** Keeps the camera or microphone `deviceId` open while `isEnabled`. `retry()` asks for it again. */
 function useDevice(kind, deviceId, isEnabled) {
   const { stream, errorName, open, close } = useInputStream();
-  const retry = useCallback(() => open(() => requestDevice(kind, deviceId)), [open, kind, deviceId]);
+  const retry = useCallback(
+    () => open(() => requestDevice(kind, deviceId)),
+    [open, kind, deviceId],
+  );
   const [devices, setDevices] = useState([]);
 
   useEffect(() => {
@@ -80,5 +83,15 @@ export function useCapture() {
 
   const hasPicture = Boolean(camera.stream || screen.stream);
   const isReady = hasPicture && Boolean(microphone.stream);
-  return { settings, updateSettings, camera, microphone, screen, shareScreen, mixer, hasPicture, isReady };
+  return {
+    settings,
+    updateSettings,
+    camera,
+    microphone,
+    screen,
+    shareScreen,
+    mixer,
+    hasPicture,
+    isReady,
+  };
 }

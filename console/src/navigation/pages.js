@@ -24,6 +24,8 @@ export const pages = [
   { path: 'syllabus/:code', screen: 'syllabus/SubjectScreen', roles: editors },
   { path: 'courses', screen: 'courses/CoursesScreen', roles: teachers, icon: icons.VideoCameraOutlined, group: 'teaching' },
   { path: 'courses/:courseId', screen: 'courses/CourseScreen', roles: teachers },
+  { path: 'live', screen: 'live/LiveClassesScreen', roles: teachers, icon: icons.PlaySquareOutlined, group: 'teaching' },
+  { path: 'live/:sessionId', screen: 'live/StudioScreen', roles: teachers },
   { path: 'users', screen: 'users/UsersScreen', roles: admins, icon: icons.TeamOutlined, group: 'admin' },
   { path: 'audit', screen: 'audit/AuditScreen', roles: admins, icon: icons.HistoryOutlined, group: 'admin' },
 ];

@@ -1,6 +1,7 @@
 import { Flex } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
 import { cancelSession } from '../../api/courseApi';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useCourseChange } from '../../hooks/useCourses';
@@ -11,6 +12,7 @@ export function SessionActions({ session }) {
   const { t } = useTranslation('courses');
   const change = useCourseChange();
   const confirm = useConfirm();
+  const navigate = useNavigate();
   const [isEditing, setIsEditing] = useState(false);
   const isScheduled = session.state === 'scheduled';
 
@@ -27,6 +29,11 @@ export function SessionActions({ session }) {
   }
 
   const items = [
+    session.state !== 'cancelled' && {
+      key: 'studio',
+      label: t(`live:list.actions.${session.state}`),
+      onClick: () => navigate(`/live/${session.id}`),
+    },
     {
       key: 'edit',
       label: t(isScheduled ? 'sessions.reschedule' : 'sessions.rename'),

@@ -14,5 +14,13 @@ export function AudioLevel({ mixer }) {
 
   // The square root keeps quiet speech visible.
   const percent = Math.round(Math.sqrt(level) * 100);
-  return <Progress aria-label={t('inputs.level')} percent={percent} status="success" size="small" showInfo={false} />;
+  return (
+    <Progress
+      aria-label={t('inputs.level')}
+      percent={percent}
+      status="success"
+      size="small"
+      showInfo={false}
+    />
+  );
 }

@@ -61,7 +61,13 @@ export function ClassTable({ sessions }) {
   ];
   return (
     <Panel isFlush>
-      <Table rowKey="id" dataSource={sessions} columns={columns} pagination={pagination} scroll={{ x: 860 }} />
+      <Table
+        rowKey="id"
+        dataSource={sessions}
+        columns={columns}
+        pagination={pagination}
+        scroll={{ x: 860 }}
+      />
     </Panel>
   );
 }

@@ -18,7 +18,14 @@ export function Preview({ capture, recordedSeconds }) {
 
   return (
     <div className={styles.frame}>
-      <video ref={videoRef} className={styles.video} aria-label={t('preview.label')} autoPlay muted playsInline />
+      <video
+        ref={videoRef}
+        className={styles.video}
+        aria-label={t('preview.label')}
+        autoPlay
+        muted
+        playsInline
+      />
       {!hasPicture && (
         <div className={styles.message}>
           <VideoCameraOutlined aria-hidden className={styles.icon} />

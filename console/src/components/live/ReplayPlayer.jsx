@@ -20,7 +20,12 @@ export function ReplayPlayer({ sessionId }) {
       {({ url }) => (
         <Panel title={t('replay.title')} description={t('replay.description')}>
           <div className={styles.frame}>
-            <video className={styles.video} aria-label={t('replay.title')} src={serverUrl + url} controls />
+            <video
+              className={styles.video}
+              aria-label={t('replay.title')}
+              src={serverUrl + url}
+              controls
+            />
           </div>
         </Panel>
       )}

@@ -16,7 +16,10 @@ export function ReplayUploadPanel({ sessionId, state }) {
     { onSuccess: () => showSuccess(t('replayUpload.done')) },
   );
   return (
-    <Panel title={t(`replayUpload.${state}.title`)} description={t(`replayUpload.${state}.message`)}>
+    <Panel
+      title={t(`replayUpload.${state}.title`)}
+      description={t(`replayUpload.${state}.message`)}
+    >
       <UploadArea
         upload={upload}
         accept=".mp4,.m4v,.mov,.mkv,.flv"

@@ -15,7 +15,12 @@ export function Studio({ sessionId, status }) {
   if (state === 'cancelled') {
     return (
       <Panel>
-        <EmptyState icon={<StopOutlined />} tone="neutral" title={t('cancelled.title')} message={t('cancelled.message')} />
+        <EmptyState
+          icon={<StopOutlined />}
+          tone="neutral"
+          title={t('cancelled.title')}
+          message={t('cancelled.message')}
+        />
       </Panel>
     );
   }
@@ -27,7 +32,12 @@ export function Studio({ sessionId, status }) {
     if (canTransmit()) return <BroadcastPanel sessionId={sessionId} status={status} />;
     return (
       <Panel>
-        <EmptyState icon={<WarningOutlined />} tone="warning" title={t('unsupported.title')} message={t('unsupported.message')} />
+        <EmptyState
+          icon={<WarningOutlined />}
+          tone="warning"
+          title={t('unsupported.title')}
+          message={t('unsupported.message')}
+        />
       </Panel>
     );
   }

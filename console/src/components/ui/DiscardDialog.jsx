@@ -1,7 +1,8 @@
 import { Modal } from 'antd';
 import { useTranslation } from 'react-i18next';
 
-export function DiscardDialog({ isOpen, onDiscard, onKeep }) {
+/** `textKey` names a group of texts with `title`, `message`, `leave` and `stay`. */
+export function DiscardDialog({ isOpen, onDiscard, onKeep, textKey = 'unsaved' }) {
   const { t } = useTranslation();
   return (
     <Modal
@@ -9,14 +10,14 @@ export function DiscardDialog({ isOpen, onDiscard, onKeep }) {
       width={420}
       open={isOpen}
       closable={false}
-      title={t('unsaved.title')}
-      okText={t('unsaved.leave')}
+      title={t(`${textKey}.title`)}
+      okText={t(`${textKey}.leave`)}
       okButtonProps={{ danger: true }}
-      cancelText={t('unsaved.stay')}
+      cancelText={t(`${textKey}.stay`)}
       onOk={onDiscard}
       onCancel={onKeep}
     >
-      {t('unsaved.message')}
+      {t(`${textKey}.message`)}
     </Modal>
   );
 }

@@ -31,7 +31,9 @@ export function StudioScreen() {
       <PageHeader
         parent={{ to: '/live', label: t('title') }}
         title={session?.title ?? t('studio')}
-        description={session && `${session.courseTitle} · ${formatDate(session.startAt, 'dateTime')}`}
+        description={
+          session && `${session.courseTitle} · ${formatDate(session.startAt, 'dateTime')}`
+        }
         badge={statusQuery.data && <SessionStateBadge state={statusQuery.data.state} />}
       />
       <QueryState query={statusQuery}>
