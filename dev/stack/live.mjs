@@ -8,7 +8,7 @@ import { devDirectory } from './paths.mjs';
 
 const chunkIntervalMs = 500;
 
-/** Returns the path of a 60-second slide show without sound. `subject` is maths, politics or english. */
+/** Returns the path of a 60-second slide show without sound. `subject` is a subject code. */
 export function getDemoVideoPath({ subject = 'maths', language = 'en' } = {}) {
   return join(devDirectory, 'content', 'videos', `${subject}.${language}.mp4`);
 }
