@@ -129,6 +129,27 @@ test('an import that corrects a key offers to regrade', async ({
   await expect(page.getByRole('dialog')).toContainText('The answer key of 1 question changed.');
 });
 
+test('a fixed row does not replace the pending draft of its question', async ({
+  editor,
+  tag,
+  createQuestion,
+  openConsole,
+}) => {
+  await createQuestion({ stem: tag, explanation: 'Work in progress' }, { isDraft: true });
+  const page = await openConsole(editor, importPath);
+  await uploadFile(page, 'keys.csv', `stem,A,B,answer\n${tag},Yes,No,C`);
+  await pressButton(page, 'Fix row 2');
+  await page.getByRole('radio', { name: 'B is correct' }).check();
+  await pressButton(page, 'Use this fix');
+
+  await pressButton(page, 'Publish 1 question');
+
+  await expect(page.getByText('has unpublished edits')).toBeVisible();
+  expect(await searchQuestions(editor, tag)).toMatchObject([
+    { state: 'draft', content: { answer: ['A'] } },
+  ]);
+});
+
 test('the export of a filtered list imports back unchanged', async ({
   editor,
   tag,

@@ -1,3 +1,4 @@
+import { ApiError } from '@ashore/common/api/ApiError.js';
 import { toRequestContent } from '../domain/question';
 import { downloadWorkbook } from './downloadWorkbook';
 import { createQuestion, fetchQuestion, publishQuestion, saveDraft } from './questionApi';
@@ -35,11 +36,23 @@ export async function confirmImport(client, { uploadId, ...body }) {
   return data;
 }
 
+/** Refuses to replace a pending draft, which may be someone else's work. */
+async function saveFirstDraft(client, questionId, content) {
+  const question = await fetchQuestion(client, questionId);
+  if (question.hasDraft) {
+    throw new ApiError({
+      code: 'question_has_draft',
+      message: `question ${questionId} has a draft`,
+    });
+  }
+  return saveDraft(client, question, content);
+}
+
 /** Publishes the corrected content of a rejected row, as `questionId` if the row matched one. */
 export async function publishRowFix(client, subject, { questionId, content }) {
   const requestContent = toRequestContent(content);
   const draft = questionId
-    ? await saveDraft(client, await fetchQuestion(client, questionId), requestContent)
+    ? await saveFirstDraft(client, questionId, requestContent)
     : await createQuestion(client, { subject, content: requestContent });
   return publishQuestion(client, draft);
 }

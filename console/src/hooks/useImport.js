@@ -31,20 +31,21 @@ export function useImport(source) {
 
   async function publishRows() {
     const regradableIds = [];
-    try {
-      if (!result) {
-        const report = await confirmImport(client, source);
-        setResult(report);
-        regradableIds.push(...(report.regradableIds ?? []));
-      }
-      for (const [key, fix] of pendingFixes) {
+    if (!result) {
+      const report = await confirmImport(client, source);
+      setResult(report);
+      regradableIds.push(...(report.regradableIds ?? []));
+    }
+    for (const [key, fix] of pendingFixes) {
+      try {
         const question = await publishRowFix(client, source.subject, fix);
         setFixes((current) => ({ ...current, [key]: { ...fix, isPublished: true } }));
         if (question.canRegrade) regradableIds.push(question.id);
+      } catch (error) {
+        showError(error);
       }
-    } finally {
-      offerRegrade(regradableIds);
     }
+    offerRegrade(regradableIds);
   }
 
   const publishing = useMutation({ mutationFn: publishRows, onError: showError });

@@ -2,12 +2,24 @@ import { CloseOutlined, EditOutlined, MinusOutlined, PlusOutlined } from '@ant-d
 import { useTranslation } from 'react-i18next';
 import { StatCard, StatGrid } from '../ui';
 
-/** `fixCount` rejected rows have been fixed, and no longer count as rejected. */
-export function ImportCounts({ report, fixCount }) {
+/** Each of `fixes` moves a rejected row to the new or the updated ones. */
+export function ImportCounts({ report, fixes }) {
   const { t, i18n } = useTranslation('import');
+  const fixCount = fixes.length;
+  const updatingFixCount = fixes.filter((fix) => fix.questionId).length;
   const cards = [
-    { status: 'created', tone: 'success', icon: <PlusOutlined />, count: report.createdCount },
-    { status: 'updated', tone: 'primary', icon: <EditOutlined />, count: report.updatedCount },
+    {
+      status: 'created',
+      tone: 'success',
+      icon: <PlusOutlined />,
+      count: report.createdCount + fixCount - updatingFixCount,
+    },
+    {
+      status: 'updated',
+      tone: 'primary',
+      icon: <EditOutlined />,
+      count: report.updatedCount + updatingFixCount,
+    },
     { status: 'unchanged', tone: 'neutral', icon: <MinusOutlined />, count: report.unchangedCount },
     {
       status: 'rejected',

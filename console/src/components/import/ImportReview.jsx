@@ -61,7 +61,7 @@ export function ImportReview({ subject, preview, filters, job, onRestart }) {
           title={t('published', { count: changedCount + publishedFixCount })}
         />
       )}
-      <ImportCounts report={report} fixCount={fixCount} />
+      <ImportCounts report={report} fixes={Object.values(fixes)} />
       {!result && fileWarnings.length > 0 && (
         <Alert
           showIcon

@@ -17,7 +17,7 @@ export function RefusalPanel({ refusal, encoding, onReadAsGbk, onRestart }) {
         title={offersGbk ? t('gbk.title') : t('refused')}
         message={offersGbk ? t('gbk.message') : <ProblemText showsRow problem={refusal} />}
         action={
-          <Flex gap="small">
+          <Flex gap="small" justify="center">
             <Button onClick={onRestart}>{t('chooseAnother')}</Button>
             {offersGbk && (
               <Button type="primary" onClick={onReadAsGbk}>

@@ -11,5 +11,13 @@
   border: 1px solid var(--border);
   border-radius: 12px;
   background: var(--card);
-  box-shadow: 0 4px 24px var(--shadow);
+  /* The second shadow hides the content that scrolls through the gap under the bar. */
+  box-shadow:
+    0 -4px 24px var(--shadow),
+    0 14px 0 2px var(--background);
+}
+
+/* Keeps a focused field from scrolling to a position behind the bar. */
+html:has(.bar) {
+  scroll-padding-bottom: 88px;
 }
