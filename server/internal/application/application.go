@@ -69,6 +69,7 @@ type handlers struct {
 	*importerHandler
 	*practiceHandler
 	*courseHandler
+	*billingHandler
 	*liveHandler
 	*planHandler
 	*reminderHandler
@@ -86,6 +87,9 @@ func New(dependencies Dependencies) (*Application, error) {
 	app.wireImporter()
 	app.wirePractice()
 	app.wireCourse()
+	if err := app.wireBilling(); err != nil {
+		return nil, err
+	}
 	if err := app.wireLive(); err != nil {
 		return nil, err
 	}

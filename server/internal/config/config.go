@@ -23,6 +23,8 @@ type Database struct {
 // Config holds the settings of the server. docs/operations.md describes each.
 type Config struct {
 	Database         Database
+	AppStore         AppStore
+	GooglePlay       GooglePlay
 	HTTPAddr         string     `env:"HTTP_ADDR" envDefault:":8080"`
 	PublicURL        string     `env:"PUBLIC_URL,notEmpty"`
 	SecretKey        string     `env:"SECRET_KEY,notEmpty"`
