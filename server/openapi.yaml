@@ -458,6 +458,151 @@ paths:
                 $ref: "#/components/schemas/MediaLink"
         default:
           $ref: "#/components/responses/Error"
+  /mock-papers:
+    get:
+      operationId: listMockPapers
+      summary: List the published papers in order of creation.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      responses:
+        "200":
+          description: The papers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MockPaperList"
+        default:
+          $ref: "#/components/responses/Error"
+  /mock-papers/{paperId}/results:
+    post:
+      operationId: startMockExam
+      summary: Start the clock, or return the user's open result for the paper.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/MockPaperId"
+      responses:
+        "200":
+          description: The result, with its questions and their answer keys.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MockResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /mock-results:
+    get:
+      operationId: listMockResults
+      summary: List the user's results, oldest first.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      responses:
+        "200":
+          description: The results.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MockResultList"
+        default:
+          $ref: "#/components/responses/Error"
+  /mock-results/{resultId}:
+    get:
+      operationId: getMockResult
+      summary: Get one of the user's results.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/MockResultId"
+      responses:
+        "200":
+          description: The result.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MockResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /mock-results/{resultId}/answers:
+    post:
+      operationId: saveMockAnswers
+      summary: Merge answers by the latest `answeredAt` up to the deadline.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      x-max-body-bytes: 4194304
+      parameters:
+        - $ref: "#/components/parameters/MockResultId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MockAnswerBatch"
+      responses:
+        "204":
+          description: The answers are merged.
+        default:
+          $ref: "#/components/responses/Error"
+  /mock-results/{resultId}/submission:
+    put:
+      operationId: submitMockExam
+      summary: Merge the final answers and score the result. Repeating it changes
+        nothing.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      x-max-body-bytes: 4194304
+      parameters:
+        - $ref: "#/components/parameters/MockResultId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MockSubmission"
+      responses:
+        "204":
+          description: The result is submitted.
+        default:
+          $ref: "#/components/responses/Error"
+  /mock-results/{resultId}/self-marks:
+    post:
+      operationId: saveMockSelfMark
+      summary: Mark a written question of a finished result. The latest `markedAt` wins.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/MockResultId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MockSelfMark"
+      responses:
+        "204":
+          description: The mark is merged.
+        default:
+          $ref: "#/components/responses/Error"
   /sessions/{sessionId}/playback-link:
     post:
       operationId: createPlaybackLink
@@ -1375,6 +1520,169 @@ paths:
       responses:
         "204":
           description: The account does not own the course.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/mock-blueprints:
+    get:
+      operationId: listMockBlueprints
+      summary: List the structures of the real papers.
+      x-roles:
+        - editor
+        - admin
+      responses:
+        "200":
+          description: The blueprints.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MockBlueprintList"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/mock-papers:
+    get:
+      operationId: listStaffMockPapers
+      summary: List the papers, newest first.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - name: subject
+          in: query
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+        - name: published
+          in: query
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/PageNumber"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffMockPaperPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createMockPaper
+      summary: Create an unpublished paper, which may be incomplete.
+      x-roles:
+        - editor
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MockPaperInput"
+      responses:
+        "201":
+          description: The paper.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffMockPaper"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/mock-papers/{paperId}:
+    get:
+      operationId: getStaffMockPaper
+      summary: Get a paper with its questions and problems.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/MockPaperId"
+      responses:
+        "200":
+          description: The paper.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffMockPaper"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateMockPaper
+      summary: Replace a paper. A published paper must have no problems.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/MockPaperId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MockPaperUpdate"
+      responses:
+        "200":
+          description: The paper.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffMockPaper"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteMockPaper
+      summary: Delete a paper that nobody has started.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/MockPaperId"
+      responses:
+        "204":
+          description: The paper is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/mock-papers/{paperId}/publication:
+    put:
+      operationId: publishMockPaper
+      summary: Show a paper that has no problems to students.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/MockPaperId"
+      responses:
+        "204":
+          description: The paper is published.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: unpublishMockPaper
+      summary: Hide a paper. Results that have started are unaffected.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/MockPaperId"
+      responses:
+        "204":
+          description: The paper is hidden.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/mock-papers/{paperId}/scores:
+    get:
+      operationId: getMockScoreDistribution
+      summary: Summarise the objective scores of each student's first result.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/MockPaperId"
+      responses:
+        "200":
+          description: The distribution.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MockScoreDistribution"
         default:
           $ref: "#/components/responses/Error"
   /staff/imports:
@@ -3117,6 +3425,264 @@ components:
         expiresAt:
           type: string
           format: date-time
+    MockSectionSummary:
+      type: object
+      required:
+        - name
+        - type
+        - questionCount
+        - totalPoints
+      properties:
+        name:
+          type: string
+        type:
+          $ref: "#/components/schemas/QuestionType"
+        questionCount:
+          type: integer
+        totalPoints:
+          type: number
+    MockPaper:
+      type: object
+      required:
+        - id
+        - title
+        - subject
+        - durationMin
+        - fullMarks
+        - sections
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        variant:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        durationMin:
+          type: integer
+        fullMarks:
+          type: number
+        sections:
+          type: array
+          items:
+            $ref: "#/components/schemas/MockSectionSummary"
+    MockPaperList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MockPaper"
+    MockResultState:
+      type: string
+      description: The server sets `closed` when no submission arrived in time.
+      enum:
+        - open
+        - closed
+        - submitted
+    MockAnswer:
+      type: object
+      required:
+        - questionId
+        - response
+        - answeredAt
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        response:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            maxLength: 20000
+        answeredAt:
+          type: string
+          format: date-time
+          maxLength: 40
+    MockAnswerBatch:
+      type: object
+      required:
+        - answers
+      properties:
+        answers:
+          type: array
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/MockAnswer"
+    MockSubmission:
+      type: object
+      required:
+        - answers
+        - submittedAt
+      properties:
+        answers:
+          type: array
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/MockAnswer"
+        submittedAt:
+          type: string
+          format: date-time
+          maxLength: 40
+    MockSelfMark:
+      type: object
+      required:
+        - questionId
+        - points
+        - markedAt
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        points:
+          type: number
+          minimum: 0
+          maximum: 1000
+        markedAt:
+          type: string
+          format: date-time
+          maxLength: 40
+    MockRank:
+      type: object
+      required:
+        - studentCount
+        - lowerCount
+      properties:
+        studentCount:
+          type: integer
+        lowerCount:
+          type: integer
+          description: The ranked students with a lower score.
+    MockResultSummary:
+      type: object
+      required:
+        - id
+        - paperId
+        - title
+        - subject
+        - state
+        - startedAt
+        - deadlineAt
+        - fullMarks
+        - score
+        - selfMarkedScore
+      properties:
+        id:
+          type: string
+          format: uuid
+        paperId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        state:
+          $ref: "#/components/schemas/MockResultState"
+        startedAt:
+          type: string
+          format: date-time
+        deadlineAt:
+          type: string
+          format: date-time
+        submittedAt:
+          type: string
+          format: date-time
+        fullMarks:
+          type: number
+        score:
+          type: number
+          description: The marks of the choices and fill-ins.
+        selfMarkedScore:
+          type: number
+          description: The marks of the written questions.
+    MockResultList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MockResultSummary"
+    MockResult:
+      type: object
+      required:
+        - id
+        - paperId
+        - title
+        - subject
+        - state
+        - startedAt
+        - deadlineAt
+        - fullMarks
+        - score
+        - selfMarkedScore
+        - sections
+        - sectionScores
+        - questions
+        - answers
+        - selfMarks
+      properties:
+        id:
+          type: string
+          format: uuid
+        paperId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        state:
+          $ref: "#/components/schemas/MockResultState"
+        startedAt:
+          type: string
+          format: date-time
+        deadlineAt:
+          type: string
+          format: date-time
+        submittedAt:
+          type: string
+          format: date-time
+        fullMarks:
+          type: number
+        score:
+          type: number
+          description: The marks of the choices and fill-ins.
+        selfMarkedScore:
+          type: number
+          description: The marks of the written questions.
+        sections:
+          type: array
+          items:
+            $ref: "#/components/schemas/MockSectionSummary"
+        sectionScores:
+          type: array
+          description: One for each section.
+          items:
+            type: number
+        questions:
+          type: array
+          description: In section order, each with its points in this paper.
+          items:
+            $ref: "#/components/schemas/Question"
+        answers:
+          type: array
+          items:
+            $ref: "#/components/schemas/MockAnswer"
+        selfMarks:
+          type: array
+          items:
+            $ref: "#/components/schemas/MockSelfMark"
+        rank:
+          $ref: "#/components/schemas/MockRank"
     PlaybackLink:
       type: object
       required:
@@ -3829,6 +4395,236 @@ components:
             $ref: "#/components/schemas/RosterEntry"
         totalCount:
           type: integer
+    MockPoints:
+      type: number
+      description: At most two decimal places.
+      minimum: 0.01
+      maximum: 1000
+    MockQuestionInput:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+        points:
+          $ref: "#/components/schemas/MockPoints"
+    MockSectionInput:
+      type: object
+      required:
+        - name
+        - type
+        - points
+        - questions
+      properties:
+        name:
+          type: string
+          maxLength: 100
+          pattern: \S
+        type:
+          $ref: "#/components/schemas/QuestionType"
+        points:
+          $ref: "#/components/schemas/MockPoints"
+        expectedCount:
+          type: integer
+          minimum: 1
+          maximum: 200
+          x-go-type-skip-optional-pointer: true
+        expectedPoints:
+          $ref: "#/components/schemas/MockPoints"
+        questions:
+          type: array
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/MockQuestionInput"
+    MockPaperInput:
+      type: object
+      required:
+        - title
+        - subject
+        - durationMin
+        - fullMarks
+        - sections
+      properties:
+        title:
+          type: string
+          maxLength: 100
+          pattern: \S
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        variant:
+          type: string
+          maxLength: 40
+          x-go-type-skip-optional-pointer: true
+        durationMin:
+          type: integer
+          minimum: 1
+          maximum: 360
+        fullMarks:
+          $ref: "#/components/schemas/MockPoints"
+        sections:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/MockSectionInput"
+    MockPaperUpdate:
+      type: object
+      required:
+        - revision
+        - content
+      properties:
+        revision:
+          type: integer
+          description: The revision that the edit is based on.
+        content:
+          $ref: "#/components/schemas/MockPaperInput"
+    MockPaperProblem:
+      type: object
+      required:
+        - code
+      properties:
+        code:
+          type: string
+        sectionNumber:
+          type: integer
+          x-go-type-skip-optional-pointer: true
+        questionNumber:
+          type: integer
+          x-go-type-skip-optional-pointer: true
+    MockPaperQuestion:
+      type: object
+      required:
+        - id
+        - content
+      properties:
+        id:
+          type: string
+          format: uuid
+        content:
+          $ref: "#/components/schemas/QuestionContent"
+    StaffMockPaper:
+      type: object
+      required:
+        - id
+        - revision
+        - published
+        - content
+        - questions
+        - problems
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        published:
+          type: boolean
+        content:
+          $ref: "#/components/schemas/MockPaperInput"
+        questions:
+          type: array
+          description: The latest version of each question that has one.
+          items:
+            $ref: "#/components/schemas/MockPaperQuestion"
+        problems:
+          type: array
+          description: What keeps the paper from being published.
+          items:
+            $ref: "#/components/schemas/MockPaperProblem"
+    StaffMockPaperRow:
+      type: object
+      required:
+        - paper
+        - published
+        - resultCount
+      properties:
+        paper:
+          $ref: "#/components/schemas/MockPaper"
+        published:
+          type: boolean
+        resultCount:
+          type: integer
+    StaffMockPaperPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StaffMockPaperRow"
+        totalCount:
+          type: integer
+    MockBlueprintSection:
+      type: object
+      required:
+        - name
+        - type
+        - questionCount
+        - points
+        - totalPoints
+      properties:
+        name:
+          $ref: "#/components/schemas/LocalizedName"
+        type:
+          $ref: "#/components/schemas/QuestionType"
+        questionCount:
+          type: integer
+        points:
+          type: number
+        totalPoints:
+          type: number
+    MockBlueprint:
+      type: object
+      required:
+        - subject
+        - durationMin
+        - sections
+      properties:
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        variant:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        durationMin:
+          type: integer
+        sections:
+          type: array
+          items:
+            $ref: "#/components/schemas/MockBlueprintSection"
+    MockBlueprintList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MockBlueprint"
+    MockScoreDistribution:
+      type: object
+      required:
+        - studentCount
+        - meanScore
+        - medianScore
+        - highestScore
+        - bucketCounts
+      properties:
+        studentCount:
+          type: integer
+        meanScore:
+          type: number
+        medianScore:
+          type: number
+        highestScore:
+          type: number
+        bucketCounts:
+          type: array
+          description: Ten bands of 10% of the objective marks. The last includes 100%.
+          items:
+            type: integer
     ImportEncoding:
       type: string
       description: The encoding of a text file without a byte-order mark; utf-8 when absent.
@@ -4555,6 +5351,20 @@ components:
         format: uuid
     MaterialId:
       name: materialId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    MockPaperId:
+      name: paperId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    MockResultId:
+      name: resultId
       in: path
       required: true
       schema:

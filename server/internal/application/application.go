@@ -71,6 +71,7 @@ type handlers struct {
 	*courseHandler
 	*billingHandler
 	*liveHandler
+	*examHandler
 	*planHandler
 	*reminderHandler
 	*overviewHandler
@@ -93,6 +94,7 @@ func New(dependencies Dependencies) (*Application, error) {
 	if err := app.wireLive(); err != nil {
 		return nil, err
 	}
+	app.wireExam()
 	app.wirePlan()
 	app.wireReminder()
 	app.wireOverview()

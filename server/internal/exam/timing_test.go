@@ -1,0 +1,158 @@
+package exam_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ashore/internal/api"
+	"ashore/internal/auth"
+	"ashore/internal/bank/banktest"
+)
+
+func TestStartMockExam_GivesSimultaneousStartsOneResult(t *testing.T) {
+	f := newFixture(t)
+	paper := f.publishSingles(1)
+
+	runConcurrently(4, func() { startExam(f.student, paper) })
+
+	assert.Len(t, listResults(f.student), 1)
+}
+
+func TestStartMockExam_ResumesWithTheOriginalDeadlineAndAnswers(t *testing.T) {
+	f := newFixture(t)
+	paper := f.publishSingles(1)
+	exam := startExam(f.student, paper)
+	exam.saveAnswers(exam.buildAnswer(0, 0, "C"))
+	f.setMinute(30)
+
+	actual := startExam(f.student, paper)
+
+	assert.Equal(t, getTimeAtMinute(durationMin), actual.DeadlineAt)
+	assert.Equal(t, []string{"C"}, actual.Answers[0].Response)
+}
+
+func TestStartMockExam_RefusesAnUnpublishedPaper(t *testing.T) {
+	f := newFixture(t)
+	paper := f.createPaper(5, f.buildSection(5, buildSingles(1)...))
+
+	f.student.Post("/mock-papers/"+paper.ID.String()+"/results", nil).RequireError(http.StatusNotFound, "mock_paper_not_found")
+}
+
+func TestStartMockExam_PinsVersionsAndPoints(t *testing.T) {
+	f := newFixture(t)
+	paper := f.publishSingles(1)
+	exam := startExam(f.student, paper)
+	banktest.PublishVersion(t, f.DB, exam.Questions[0].ID, banktest.NewSingle("Another stem", "D"))
+	paper.Content.FullMarks, paper.Content.Sections[0].Points = 9, 9
+	f.editor.Put(getStaffPath(paper), api.MockPaperUpdate{Revision: paper.Revision, Content: paper.Content}).RequireStatus(http.StatusOK)
+
+	actual := exam.submitExam(0, exam.buildAnswer(0, 0, "A"))
+
+	assert.Exactly(t, 5.0, actual.Score)
+	assert.Equal(t, exam.Questions, actual.Questions)
+}
+
+func TestMockResult_IsHiddenFromOtherStudents(t *testing.T) {
+	f := newFixture(t)
+	path := startExam(f.student, f.publishSingles(1)).getPath()
+	other := f.CreateUser(auth.RoleStudent)
+
+	other.Get(path).RequireError(http.StatusNotFound, "mock_result_not_found")
+	other.Post(path+"/answers", api.MockAnswerBatch{Answers: []api.MockAnswer{}}).RequireError(http.StatusNotFound, "mock_result_not_found")
+}
+
+func TestSaveMockAnswers_ScoresOnlyTheLatestAnswerInAnyOrder(t *testing.T) {
+	f := newFixture(t)
+	exam := startExam(f.student, f.publishSingles(1))
+	f.setMinute(10)
+	exam.saveAnswers(exam.buildAnswer(0, 3, "A"))
+	exam.saveAnswers(exam.buildAnswer(0, 2, "B"))
+
+	assert.Exactly(t, 5.0, exam.submitExam(10).Score)
+	assert.Empty(t, listWrongItems(f.student))
+}
+
+func TestSaveMockAnswers_IgnoresAnAnswerGivenAfterTheSubmission(t *testing.T) {
+	f := newFixture(t)
+	exam := startExam(f.student, f.publishSingles(1))
+	f.setMinute(20)
+	exam.submitExam(10, exam.buildAnswer(0, 1, "B"))
+
+	exam.saveAnswers(exam.buildAnswer(0, 11, "A"))
+
+	assert.Zero(t, exam.getResult().Score)
+}
+
+func TestSubmitMockExam_CountsAnswersUpToTheDeadline(t *testing.T) {
+	f := newFixture(t)
+	exam := startExam(f.student, f.publishSingles(2))
+	f.setMinute(durationMin + 1)
+
+	actual := exam.submitExam(durationMin+1, exam.buildAnswer(0, durationMin, "A"), exam.buildAnswer(1, durationMin+1, "A"))
+
+	assert.Exactly(t, 5.0, actual.Score)
+	assert.Equal(t, exam.DeadlineAt, *actual.SubmittedAt)
+}
+
+func TestCloseOverdueResults_ScoresSavedAnswersAfterTwoMinutes(t *testing.T) {
+	f := newFixture(t)
+	exam := startExam(f.student, f.publishSingles(3))
+	exam.saveAnswers(exam.buildAnswer(0, 0, "A"), exam.buildAnswer(1, 0, "B"))
+	f.setMinute(durationMin + 1)
+	f.RunJob(closingJob)
+	require.Equal(t, api.MockResultStateOpen, exam.getResult().State)
+
+	f.setMinute(durationMin + 2)
+	f.RunJob(closingJob)
+
+	actual := exam.getResult()
+	assert.Equal(t, api.MockResultStateClosed, actual.State)
+	assert.Exactly(t, 5.0, actual.Score)
+	assert.Len(t, listWrongItems(f.student), 1)
+}
+
+func TestSubmitMockExam_MergesAnOfflineSubmissionIntoAClosedResult(t *testing.T) {
+	f := newFixture(t)
+	paper := f.publishSingles(3)
+	phone, tablet := startExam(f.student, paper), startExam(f.SignIn(f.student.User), paper)
+	f.setMinute(10)
+	phone.saveAnswers(phone.buildAnswer(0, 1, "B"))
+	tablet.saveAnswers(tablet.buildAnswer(1, 5, "A"))
+	f.setMinute(durationMin + 30)
+	f.RunJob(closingJob)
+
+	actual := phone.submitExam(20, phone.buildAnswer(0, 15, "A"), phone.buildAnswer(2, 16, "A"))
+
+	assert.Len(t, listResults(f.student), 1)
+	assert.Exactly(t, 15.0, actual.Score)
+	assert.Equal(t, getTimeAtMinute(20), *actual.SubmittedAt)
+	assert.Empty(t, listWrongItems(f.student))
+}
+
+func TestSubmitMockExam_WithdrawsTheAttemptOfAnAnswerClearedOffline(t *testing.T) {
+	f := newFixture(t)
+	exam := startExam(f.student, f.publishSingles(1))
+	exam.saveAnswers(exam.buildAnswer(0, 0, "B"))
+	f.setMinute(durationMin + 30)
+	f.RunJob(closingJob)
+
+	exam.submitExam(20, exam.buildAnswer(0, 15))
+
+	assert.Empty(t, listWrongItems(f.student))
+	assert.Zero(t, countAttempts(f.student))
+}
+
+func TestSubmitMockExam_KeepsOfflineAnswersWhenAnotherDeviceSubmittedFirst(t *testing.T) {
+	f := newFixture(t)
+	exam := startExam(f.student, f.publishSingles(2))
+	f.setMinute(durationMin)
+	exam.submitExam(durationMin, exam.buildAnswer(0, 30, "A"))
+
+	actual := exam.submitExam(20, exam.buildAnswer(1, 15, "A"))
+
+	assert.Exactly(t, 10.0, actual.Score)
+	assert.Equal(t, getTimeAtMinute(20), *actual.SubmittedAt)
+}
