@@ -31,6 +31,8 @@ const emblem = `
 const images = {
   'icon.png': scene,
   'adaptive-icon.png': `<g transform="translate(19 18) scale(0.62)">${emblem}</g>`,
+  // Android draws only the alpha channel of this one.
+  'notification-icon.png': `<g transform="translate(-10 -12) scale(1.2)">${emblem}</g>`,
   'splash-icon.png': `<g transform="translate(15 14) scale(0.7)">${emblem}</g>`,
 };
 

@@ -9,18 +9,28 @@ import { fixedToken } from './fixtures';
 import { HttpError } from './HttpError';
 import { planRoutes } from './planRoutes';
 import { practiceRoutes } from './practiceRoutes';
+import { reminderRoutes } from './reminderRoutes';
 
 export { buildMessage } from './chatRoutes';
 export { buildCourse, buildMaterial, buildSession } from './courseRoutes';
 export * from './fixtures';
 export { buildProfile } from './planRoutes';
+export { buildReminder } from './reminderRoutes';
 export { HttpError };
 
 /**
  * One entry per routes file: `{createState, handlers, publicRoutes?}`. `handlers` maps a route such
  * as `GET /things/:id` to `({state, params, query, body}) => responseBody`, which may be async.
  */
-const features = [accountRoutes, bankRoutes, practiceRoutes, courseRoutes, chatRoutes, planRoutes];
+const features = [
+  accountRoutes,
+  bankRoutes,
+  practiceRoutes,
+  courseRoutes,
+  chatRoutes,
+  planRoutes,
+  reminderRoutes,
+];
 
 const cloneJson = (value) => (value === undefined ? '' : JSON.parse(JSON.stringify(value)));
 

@@ -2,6 +2,7 @@ import { createAuthBrowser } from '@ashore/app/src/services/authBrowser';
 import { createConnectivity } from '@ashore/app/src/services/connectivity';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createBrowserNotifier } from './browserNotifier';
 import { createFigureStore } from './figureStore';
 import { files } from './files';
 import { indexedDbStore } from './indexedDbStore';
@@ -25,6 +26,7 @@ export function createBrowserServices() {
     figureStore: createFigureStore(baseUrl),
     files,
     haptics: silentHaptics,
+    notifier: createBrowserNotifier(),
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -15,6 +15,7 @@ import { createContext, useContext } from 'react';
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
  * @property {{load: (name: string) => Promise<string>}} figureStore Resolves to a local URI.
  * @property {typeof import('../services/files').files} files
+ * @property {import('../services/notifier').Notifier} notifier
  * @property {import('react').ComponentType} DateTimePicker
  */
 

@@ -10,6 +10,8 @@ export const catalogues = {
   plan: { en: require('./en/plan.json'), zh: require('./zh/plan.json') },
   profile: { en: require('./en/profile.json'), zh: require('./zh/profile.json') },
   notebook: { en: require('./en/notebook.json'), zh: require('./zh/notebook.json') },
+  reminders: { en: require('./en/reminders.json'), zh: require('./zh/reminders.json') },
+  timetable: { en: require('./en/timetable.json'), zh: require('./zh/timetable.json') },
   sync: { en: require('./en/sync.json'), zh: require('./zh/sync.json') },
   signIn: { en: require('./en/signIn.json'), zh: require('./zh/signIn.json') },
   practice: { en: require('./en/practice.json'), zh: require('./zh/practice.json') },

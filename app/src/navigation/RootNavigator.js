@@ -1,5 +1,9 @@
+import { useEffect } from 'react';
+import { showErrorToast } from '../components/ui';
 import { useAuth } from '../context/AuthContext';
+import { useServices } from '../context/ServicesContext';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { reconcileNotifications } from '../services/reconcileNotifications';
 import { SignedInNavigator } from './SignedInNavigator';
 import { Stack } from './Stack';
 
@@ -7,5 +11,12 @@ const signedOutRoutes = [{ name: 'SignIn', component: SignInScreen }];
 
 export function RootNavigator() {
   const { user } = useAuth();
+  const { notifier } = useServices();
+
+  // However the session ended, a signed-out phone keeps no notification.
+  useEffect(() => {
+    if (!user) reconcileNotifications(notifier, []).catch(showErrorToast);
+  }, [notifier, user]);
+
   return user ? <SignedInNavigator key={user.id} /> : <Stack routes={signedOutRoutes} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui';
 import { fontFamilies, useTheme } from '../styles';
+import { ReminderRunner } from './ReminderRunner';
 import { tabRoutes } from './routes';
 
 const { Navigator, Screen } = createBottomTabNavigator();
@@ -29,24 +30,27 @@ export function Tabs() {
     tabBarStyle: { height: tabBarHeight + insets.bottom },
   };
   return (
-    <Navigator screenOptions={screenOptions}>
-      {tabRoutes.map(({ name, component, icon, selectedIcon }) => (
-        <Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{
-            title: t(`tabs.${name}`),
-            tabBarAccessibilityLabel: t(`tabs.${name}`),
-            tabBarIcon: ({ focused }) => (
-              <Icon
-                name={focused ? selectedIcon : icon}
-                color={focused ? 'primary' : 'textMuted'}
-              />
-            ),
-          }}
-        />
-      ))}
-    </Navigator>
+    <>
+      <ReminderRunner />
+      <Navigator screenOptions={screenOptions}>
+        {tabRoutes.map(({ name, component, icon, selectedIcon }) => (
+          <Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: t(`tabs.${name}`),
+              tabBarAccessibilityLabel: t(`tabs.${name}`),
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  name={focused ? selectedIcon : icon}
+                  color={focused ? 'primary' : 'textMuted'}
+                />
+              ),
+            }}
+          />
+        ))}
+      </Navigator>
+    </>
   );
 }

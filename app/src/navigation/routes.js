@@ -9,6 +9,8 @@ import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { PracticeSummaryScreen } from '../screens/practice/PracticeSummaryScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { TimetableScreen } from '../screens/timetable/TimetableScreen';
 
 /** The tabs, in order. A tab's label is `tabs.<name>` in the common namespace. */
 export const tabRoutes = [
@@ -34,6 +36,8 @@ export const stackRoutes = [
   { name: 'Plan', component: PlanScreen },
   { name: 'Course', component: CourseScreen },
   { name: 'Session', component: SessionScreen },
+  { name: 'Timetable', component: TimetableScreen },
+  { name: 'Reminders', component: RemindersScreen },
   { name: 'Notebook', component: NotebookScreen },
   { name: 'Practice', component: PracticeScreen },
   { name: 'PracticeSummary', component: PracticeSummaryScreen },

@@ -6,6 +6,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { createFigureStore } from './figureStore';
 import { files } from './files';
 import { haptics } from './haptics';
+import { createNotifier } from './notifier';
 import { tokenStore } from './tokenStore';
 
 /** @returns {import('../context/ServicesContext').Services} */
@@ -23,6 +24,7 @@ export function createPhoneServices() {
     figureStore: createFigureStore(baseUrl),
     files,
     haptics,
+    notifier: createNotifier(),
     DateTimePicker,
   };
 }

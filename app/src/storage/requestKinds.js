@@ -2,6 +2,12 @@
 // nothing from React Native.
 import { setPlanTaskDone } from '../api/planApi.js';
 import { createAttempts, deleteWrongItem, setWrongItemMastered } from '../api/practiceApi.js';
+import {
+  deleteReminder,
+  saveReminder,
+  setCourseReminder,
+  setReminderMail,
+} from '../api/reminderApi.js';
 
 /**
  * How the queue delivers one kind of request. Delivery is at least once, so the operation must be
@@ -52,10 +58,44 @@ export const planTickRequest = {
   send: setPlanTaskDone,
 };
 
+const getReminderKey = ({ reminderId }) => `reminder/${reminderId}`;
+
+/** @type {RequestKind} */
+export const reminderSaveRequest = {
+  name: 'reminderSave',
+  getEntityKey: getReminderKey,
+  send: saveReminder,
+};
+
+/** @type {RequestKind} */
+export const reminderDeletionRequest = {
+  name: 'reminderDeletion',
+  getEntityKey: getReminderKey,
+  send: deleteReminder,
+};
+
+/** @type {RequestKind} */
+export const courseReminderRequest = {
+  name: 'courseReminder',
+  getEntityKey: ({ courseId }) => `courseReminder/${courseId}`,
+  send: setCourseReminder,
+};
+
+/** @type {RequestKind} */
+export const reminderMailRequest = {
+  name: 'reminderMail',
+  getEntityKey: () => 'reminderMail',
+  send: setReminderMail,
+};
+
 /** Every kind that the queue can deliver. */
 export const requestKinds = [
   attemptRequest,
   notebookDeletionRequest,
   notebookMarkRequest,
   planTickRequest,
+  reminderSaveRequest,
+  reminderDeletionRequest,
+  courseReminderRequest,
+  reminderMailRequest,
 ];

@@ -1,3 +1,4 @@
+import { createFakeNotifier } from '@ashore/dev/standIns/notifier';
 import { createTokenStore } from '@ashore/dev/standIns/tokenStore';
 import { TextInput } from 'react-native';
 import { createTestFiles } from './files';
@@ -36,6 +37,7 @@ export function createTestServices(server) {
     figureStore: { load: jest.fn(async (name) => `file:///figures/${name}`) },
     files: createTestFiles(),
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
+    notifier: createFakeNotifier(),
     DateTimePicker: TestDateTimePicker,
   };
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAuth } from '../../context/AuthContext';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../styles';
+import { TimetableButton } from '../timetable/TimetableButton';
 import { IconButton, LargeTitle } from '../ui';
 
 const updateIntervalMs = 60_000;
@@ -26,17 +27,19 @@ export function Greeting({ today }) {
       overline={formatDate(today, 'weekdayDate')}
       title={t(`greeting.${partOfDay}`, { name: user.displayName })}
       trailing={
-        <IconButton
-          icon="calendar-month-outline"
-          label={t('openPlan')}
-          onPress={() => navigation.navigate('Plan')}
-          style={styles.action}
-        />
+        <View style={styles.actions}>
+          <TimetableButton />
+          <IconButton
+            icon="calendar-month-outline"
+            label={t('openPlan')}
+            onPress={() => navigation.navigate('Plan')}
+          />
+        </View>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  action: { marginRight: -spacing.sm },
+  actions: { flexDirection: 'row', marginRight: -spacing.sm },
 });

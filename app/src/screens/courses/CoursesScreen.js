@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CourseList } from '../../components/courses/CourseList';
 import { CourseListSkeleton } from '../../components/courses/CourseListSkeleton';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { TimetableButton } from '../../components/timetable/TimetableButton';
 import { EmptyState, ErrorState, LargeTitle, Screen, SegmentedControl } from '../../components/ui';
 import { selectCourses } from '../../domain/course';
 import { useCourses } from '../../hooks/useCourses';
@@ -40,7 +41,7 @@ export function CoursesScreen() {
     <Screen scrollable={false}>
       <View style={styles.header}>
         <OfflineBanner />
-        <LargeTitle title={t('title')} />
+        <LargeTitle title={t('title')} trailing={<TimetableButton style={styles.action} />} />
         <SegmentedControl
           label={t('categoryLabel')}
           options={categories.map((value) => ({ value, label: t(`category.${value}`) }))}
@@ -59,5 +60,6 @@ export function CoursesScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  action: { marginRight: -spacing.sm },
   fallback: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

@@ -3,6 +3,7 @@ import { DeleteAccountRow } from '../../components/me/DeleteAccountRow';
 import { NameRow } from '../../components/me/NameRow';
 import { ProfileHeader } from '../../components/me/ProfileHeader';
 import { ProgressCard } from '../../components/me/ProgressCard';
+import { RemindersRow } from '../../components/me/RemindersRow';
 import { SettingsCard } from '../../components/me/SettingsCard';
 import { SignOutRow } from '../../components/me/SignOutRow';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
@@ -19,6 +20,9 @@ export function MeScreen() {
       <OfflineBanner />
       <ProfileHeader />
       <ProgressCard />
+      <ListCard>
+        <RemindersRow />
+      </ListCard>
       <ListCard>
         <NameRow />
         <ListRow icon="email-outline" title={t('email')} subtitle={user.email} />

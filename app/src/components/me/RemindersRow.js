@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { listPendingReminders } from '../../domain/reminder';
+import { useNow } from '../../hooks/useNow';
+import { useReminders } from '../../hooks/useReminders';
+import { useReminderSources } from '../../hooks/useReminderSources';
+import { ListRow } from '../ui';
+
+const updateIntervalMs = 60_000;
+
+export function RemindersRow() {
+  const { t } = useTranslation('reminders');
+  const navigation = useNavigation();
+  const list = useReminders().data;
+  const { targetsByType } = useReminderSources();
+  const now = useNow(updateIntervalMs);
+  const pendingCount = list ? listPendingReminders(list, targetsByType, now).length : 0;
+  return (
+    <ListRow
+      icon="bell-outline"
+      title={t('title')}
+      value={pendingCount > 0 ? String(pendingCount) : undefined}
+      onPress={() => navigation.navigate('Reminders')}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenSession } from '../../hooks/useOpenSession';
+import { useReminderLabels } from '../../hooks/useReminderLabels';
+import { useSessionLabels } from '../../hooks/useSessionLabels';
+import { getSubjectLook } from '../../styles';
+import { SessionBadge } from '../courses/SessionBadge';
+import { IconButton, IconCircle, ListRow } from '../ui';
+
+/** `bell` is null for a session that can no longer be reminded of, which shows its state. */
+export function DaySessionRow({ session, bell }) {
+  const { t } = useTranslation('timetable');
+  const openSession = useOpenSession();
+  const { getTimeRange } = useSessionLabels();
+  const { getLead } = useReminderLabels();
+  const detail = bell?.isOn ? t('reminder', { lead: getLead(bell.leadMin) }) : session.courseTitle;
+
+  return (
+    <ListRow
+      leading={<IconCircle {...getSubjectLook(session.subject)} />}
+      title={session.title}
+      subtitle={`${getTimeRange(session)} · ${detail}`}
+      onPress={() => openSession(session)}
+      trailing={
+        bell ? (
+          <IconButton
+            role="switch"
+            aria-checked={bell.isOn}
+            label={t('reminders:remindMe', { title: session.title })}
+            icon={bell.isOn ? 'bell' : 'bell-outline'}
+            color={bell.isOn ? 'primary' : 'textMuted'}
+            onPress={bell.toggle}
+          />
+        ) : (
+          <SessionBadge state={session.state} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { toCalendarDate } from '../../domain/calendarDate';
+import { getMinuteOfDay, hoursPerGridLine, minutesPerHour } from '../../domain/timetable';
+import { createThemedStyles, spacing } from '../../styles';
+import { Card, Text } from '../ui';
+import { DayHeading } from './DayHeading';
+import { getTop, gutterWidth } from './gridMetrics';
+import { SessionBlock } from './SessionBlock';
+
+const minInsetWindowWidth = 380;
+const hourLabelHeight = 14;
+
+/** Draws `week`, a result of `buildWeek`. On a narrow phone it takes the screen's margins too. */
+export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
+  const styles = useStyles();
+  const { t } = useTranslation('timetable');
+  const isNarrow = useWindowDimensions().width < minInsetWindowWidth;
+  const { days, startHour, endHour } = week;
+  const today = toCalendarDate(now);
+  const height = getTop(endHour * minutesPerHour, startHour);
+  const nowTop = getTop(getMinuteOfDay(now), startHour);
+  const showsNow = days.some(({ date }) => date === today) && nowTop >= 0 && nowTop <= height;
+  const hours = Array.from(
+    { length: (endHour - startHour) / hoursPerGridLine + 1 },
+    (_, index) => startHour + index * hoursPerGridLine,
+  );
+
+  return (
+    <Card style={[styles.card, isNarrow && styles.fullWidth]}>
+      <View role="radiogroup" aria-label={t('days')} style={styles.columns}>
+        {days.map((day) => (
+          <DayHeading
+            key={day.date}
+            day={day}
+            isToday={day.date === today}
+            isSelected={day.date === selectedDate}
+            onPress={() => onSelect(day.date)}
+          />
+        ))}
+      </View>
+      <View style={[styles.columns, { height }]}>
+        {hours.map((hour) => (
+          <View
+            key={hour}
+            aria-hidden
+            style={[styles.hour, { top: getTop(hour * minutesPerHour, startHour) }]}
+          >
+            <Text color="textMuted" align="center" allowFontScaling={false} style={styles.label}>
+              {`${hour}:00`}
+            </Text>
+            <View style={styles.line} />
+          </View>
+        ))}
+        {showsNow && <View style={[styles.now, { top: nowTop }]} />}
+        {days.map(({ date, blocks }) => (
+          <View key={date} style={styles.column}>
+            {blocks.map((block) => (
+              <SessionBlock
+                key={block.sessions[0].id}
+                block={block}
+                startHour={startHour}
+                getBell={getBell}
+                onSelectDay={() => onSelect(date)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: spacing.md, paddingTop: spacing.sm, paddingLeft: 0, paddingRight: spacing.xs },
+  fullWidth: { marginHorizontal: -spacing.lg, borderRadius: 0 },
+  columns: { flexDirection: 'row', paddingLeft: gutterWidth },
+  column: { flex: 1 },
+  hour: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    marginTop: -hourLabelHeight / 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  label: { width: gutterWidth, fontSize: 10, lineHeight: hourLabelHeight },
+  line: { flex: 1, height: 1, backgroundColor: colors.border },
+  now: {
+    position: 'absolute',
+    left: gutterWidth,
+    right: 0,
+    height: 2,
+    borderRadius: 1,
+    backgroundColor: colors.danger,
+  },
+}));
