@@ -5,6 +5,7 @@ import { bankRoutes } from './bankRoutes';
 import { chatRoutes } from './chatRoutes';
 import { createChatServer } from './chatServer';
 import { courseRoutes } from './courseRoutes';
+import { examRoutes } from './examRoutes';
 import { fixedToken } from './fixtures';
 import { HttpError } from './HttpError';
 import { planRoutes } from './planRoutes';
@@ -13,6 +14,7 @@ import { reminderRoutes } from './reminderRoutes';
 
 export { buildMessage } from './chatRoutes';
 export { buildCourse, buildMaterial, buildSession } from './courseRoutes';
+export { buildMockPaper, buildMockResult } from './examRoutes';
 export * from './fixtures';
 export { buildProfile } from './planRoutes';
 export { buildReminder } from './reminderRoutes';
@@ -27,6 +29,7 @@ const features = [
   bankRoutes,
   practiceRoutes,
   courseRoutes,
+  examRoutes,
   chatRoutes,
   planRoutes,
   reminderRoutes,

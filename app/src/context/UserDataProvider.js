@@ -6,6 +6,7 @@ import { createDownloads } from '../storage/downloads';
 import { startSyncSession } from '../storage/syncSession';
 import { openUserData } from '../storage/userData';
 import { BankSyncRunner } from './BankSyncRunner';
+import { ExamSupervisors } from './ExamSupervisors';
 import { UserDataContext } from './UserDataContext';
 
 /**
@@ -67,6 +68,7 @@ export function UserDataProvider({
     <UserDataContext.Provider value={opened.value}>
       <QueryClientProvider client={opened.value.queryClient}>
         <BankSyncRunner />
+        <ExamSupervisors />
         {children}
       </QueryClientProvider>
     </UserDataContext.Provider>

@@ -19,7 +19,8 @@ import { useObservable } from './useObservable';
 const noRequests = [];
 const getKindNames = (overlay) => overlay?.kinds.map((kind) => kind.name) ?? [];
 
-async function fetchSnapshot(userData, { queryKey, overlay }, fetchData) {
+/** Calls `fetchData` and wraps its data as the Snapshot that useCachedQuery caches. */
+export async function fetchSnapshot(userData, { queryKey, overlay }, fetchData) {
   const readData = () => fetchData(userData.client, userData);
   const result = overlay
     ? await userData.queue.readSnapshot(readData)

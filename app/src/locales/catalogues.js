@@ -5,6 +5,7 @@ export const catalogues = {
   common: { en: require('./en/common.json'), zh: require('./zh/common.json') },
   courses: { en: require('./en/courses.json'), zh: require('./zh/courses.json') },
   errors: { en: require('./en/errors.json'), zh: require('./zh/errors.json') },
+  exam: { en: require('./en/exam.json'), zh: require('./zh/exam.json') },
   question: { en: require('./en/question.json'), zh: require('./zh/question.json') },
   home: { en: require('./en/home.json'), zh: require('./zh/home.json') },
   plan: { en: require('./en/plan.json'), zh: require('./zh/plan.json') },

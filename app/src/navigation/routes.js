@@ -2,6 +2,10 @@ import { QuestionBankScreen } from '../screens/bank/QuestionBankScreen';
 import { CourseScreen } from '../screens/courses/CourseScreen';
 import { CoursesScreen } from '../screens/courses/CoursesScreen';
 import { SessionScreen } from '../screens/courses/SessionScreen';
+import { MockBriefingScreen } from '../screens/exam/MockBriefingScreen';
+import { MockExamScreen } from '../screens/exam/MockExamScreen';
+import { MockPapersScreen } from '../screens/exam/MockPapersScreen';
+import { MockReviewScreen } from '../screens/exam/MockReviewScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { NotebookScreen } from '../screens/notebook/NotebookScreen';
@@ -41,4 +45,8 @@ export const stackRoutes = [
   { name: 'Notebook', component: NotebookScreen },
   { name: 'Practice', component: PracticeScreen },
   { name: 'PracticeSummary', component: PracticeSummaryScreen },
+  { name: 'MockPapers', component: MockPapersScreen },
+  { name: 'MockBriefing', component: MockBriefingScreen },
+  { name: 'MockExam', component: MockExamScreen },
+  { name: 'MockReview', component: MockReviewScreen },
 ];

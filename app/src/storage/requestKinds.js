@@ -1,5 +1,6 @@
 // Node runs this module and its imports in benchmarks: keep the `.js` extensions, and import
 // nothing from React Native.
+import { saveMockAnswers, saveMockSelfMark, submitMockExam } from '../api/examApi.js';
 import { setPlanTaskDone } from '../api/planApi.js';
 import { createAttempts, deleteWrongItem, setWrongItemMastered } from '../api/practiceApi.js';
 import {
@@ -88,12 +89,38 @@ export const reminderMailRequest = {
   send: setReminderMail,
 };
 
+/** @type {RequestKind} A refused batch must not hold back the submission, so their keys differ. */
+export const examAnswersRequest = {
+  name: 'examAnswers',
+  getEntityKey: ({ resultId }) => `mockAnswers/${resultId}`,
+  send: saveMockAnswers,
+};
+
+const getMockResultKey = ({ resultId }) => `mockResult/${resultId}`;
+
+/** @type {RequestKind} */
+export const examSubmissionRequest = {
+  name: 'examSubmission',
+  getEntityKey: getMockResultKey,
+  send: submitMockExam,
+};
+
+/** @type {RequestKind} */
+export const examSelfMarkRequest = {
+  name: 'examSelfMark',
+  getEntityKey: getMockResultKey,
+  send: saveMockSelfMark,
+};
+
 /** Every kind that the queue can deliver. */
 export const requestKinds = [
   attemptRequest,
   notebookDeletionRequest,
   notebookMarkRequest,
   planTickRequest,
+  examAnswersRequest,
+  examSubmissionRequest,
+  examSelfMarkRequest,
   reminderSaveRequest,
   reminderDeletionRequest,
   courseReminderRequest,

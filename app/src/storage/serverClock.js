@@ -8,6 +8,7 @@ export async function openServerClock(store) {
   let offsetMs = Number(await store.get(offsetKey)) || 0;
   let storedOffsetMs = offsetMs;
   let lastTimestampMs = 0;
+  let steadyOffsetMs = Date.now() + offsetMs - performance.now();
 
   return {
     /** @returns {Date} */
@@ -21,7 +22,19 @@ export async function openServerClock(store) {
       return new Date(lastTimestampMs).toISOString();
     },
 
+    /**
+     * Server time measured by the monotonic clock, which a change to the device's clock cannot
+     * move. It may fall behind while the phone sleeps, until the next response.
+     */
+    getSteadyTimeMs: () => Math.round(performance.now() + steadyOffsetMs),
+
+    /** Moves the steady time forward to `timeMs`, and never back. */
+    advanceSteadyTime(timeMs) {
+      steadyOffsetMs = Math.max(steadyOffsetMs, timeMs - performance.now());
+    },
+
     setServerTime(serverTimeMs) {
+      steadyOffsetMs = serverTimeMs - performance.now();
       offsetMs = serverTimeMs - Date.now();
       if (Math.abs(offsetMs - storedOffsetMs) < jitterMs) return;
       storedOffsetMs = offsetMs;

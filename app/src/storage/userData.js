@@ -1,6 +1,7 @@
 import { createApiClient } from '@ashore/common/api/client.js';
 import { openBankStore } from './bankStore.js';
 import { createBankSync } from './bankSync.js';
+import { openExamStore } from './examStore.js';
 import { createFigurePrefetcher } from './figurePrefetcher.js';
 import { createNotebookQuestionStore } from './notebookQuestionStore.js';
 import { openPracticeStore } from './practiceStore.js';
@@ -83,6 +84,7 @@ export async function openUserData({
   const figures = createFigurePrefetcher(store, figureStore);
   const bankSync = createBankSync({ bank, client, clock, figures });
   const practice = await openPracticeStore(store);
+  const exams = await openExamStore(store);
 
   /** Reads questions from the bank, or else from the notebook, and omits those in neither. */
   async function getQuestions(questionIds) {
@@ -102,6 +104,8 @@ export async function openUserData({
     bankSync,
     notebookQuestions,
     practice,
+    exams,
+    figures,
     getQuestions,
   };
 }

@@ -43,9 +43,15 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
 
   const shortcuts = [
     {
+      label: t('exam:title'),
+      icon: 'timer-outline',
+      tone: 'primary',
+      onPress: () => navigation.navigate('MockPapers', { subject: subject.code }),
+    },
+    {
       label: t('papers.title'),
       icon: 'file-document-multiple-outline',
-      tone: 'primary',
+      tone: 'maths',
       onPress: openPaperFilter,
     },
     {

@@ -7,6 +7,12 @@ import { Icon, Text, Touchable } from '../ui';
 const looks = {
   unanswered: { fill: 'card', border: 'border', text: 'textMuted' },
   answered: { fill: 'primarySoft', border: 'primarySoft', text: 'primaryText' },
+  unmarked: {
+    fill: 'warningSoft',
+    border: 'warningSoft',
+    text: 'warningText',
+    icon: 'pencil-circle',
+  },
   correct: {
     fill: 'successSoft',
     border: 'successSoft',
@@ -21,7 +27,7 @@ const minWidthForSixColumns = 360;
  * Numbered circles that open their questions.
  *
  * @param {object} props
- * @param {{index: number, status: keyof typeof looks}[]} props.cells
+ * @param {{index: number, status: keyof typeof looks, isFlagged?: boolean}[]} props.cells
  * @param {number} [props.currentIndex]
  * @param {(index: number) => void} props.onSelect
  */
@@ -34,13 +40,16 @@ export function AnswerGrid({ cells, currentIndex, onSelect }) {
   const columnWidth = `${99.9 / columnCount}%`;
   return (
     <View style={styles.grid}>
-      {cells.map(({ index, status }) => {
+      {cells.map(({ index, status, isFlagged }) => {
         const look = looks[status];
         const isCurrent = index === currentIndex;
         return (
           <View key={index} style={[styles.column, { width: columnWidth }]}>
             <Touchable
-              aria-label={t('sheet.cell', { number: index + 1, status: t(`sheet.${status}`) })}
+              aria-label={t(isFlagged ? 'sheet.flaggedCell' : 'sheet.cell', {
+                number: index + 1,
+                status: t(`sheet.${status}`),
+              })}
               aria-selected={isCurrent}
               onPress={() => onSelect(index)}
               style={[
@@ -52,6 +61,7 @@ export function AnswerGrid({ cells, currentIndex, onSelect }) {
               <Text variant="label" color={look.text} maxFontSizeMultiplier={1.4} tabular>
                 {index + 1}
               </Text>
+              {isFlagged && <Icon name="flag" size={18} color="warning" style={styles.flag} />}
               {look.icon && (
                 <View style={styles.mark}>
                   <Icon name={look.icon} size={15} color={look.text} />
@@ -77,6 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
   },
   current: { borderWidth: 2, borderColor: colors.primary },
+  flag: { position: 'absolute', top: -5, right: -6 },
   mark: {
     position: 'absolute',
     top: -3,

@@ -1,3 +1,4 @@
+import { ContinueExamCards } from '../../components/exam/ContinueExamCards';
 import { CountdownHero } from '../../components/home/CountdownHero';
 import { Greeting } from '../../components/home/Greeting';
 import { NextClass } from '../../components/home/NextClass';
@@ -24,6 +25,7 @@ export function HomeScreen() {
     <Screen onRefresh={syncNow}>
       <OfflineBanner />
       <Greeting today={today} />
+      <ContinueExamCards />
       {!plan && <PlanFallback planQuery={planQuery} />}
       {plan && today < plan.examDate && <CountdownHero plan={plan} today={today} />}
       {plan && today >= plan.examDate && <ExamOverCard isExamDay={today === plan.examDate} />}

@@ -1,0 +1,78 @@
+import { differenceInMinutes } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getTotalScore, sumMarks } from '../../domain/examScore';
+import { useProfile } from '../../hooks/useProfile';
+import { useSubjects } from '../../hooks/useSubjects';
+import { spacing } from '../../styles';
+import { Badge, Card, ProgressRing, Text } from '../ui';
+
+function describeRank(t, rank) {
+  const percent = Math.floor((100 * rank.lowerCount) / rank.studentCount);
+  return t('result.rank', { percent, studentCount: rank.studentCount });
+}
+
+function describeTimeUsed(t, { startedAt, submittedAt }) {
+  const totalMinutes = differenceInMinutes(submittedAt, startedAt, { roundingMethod: 'ceil' });
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return t(hours > 0 ? 'result.hoursUsed' : 'result.minutesUsed', { hours, minutes });
+}
+
+/** The score ring. `result` holds the device's scores; `previous` is a comparable result, if any. */
+export function ResultHeadline({ result, previous }) {
+  const { t } = useTranslation('exam');
+  const targetTier = useProfile().data?.targetTier;
+  const subject = useSubjects().data?.items.find(({ code }) => code === result.subject);
+  const { fullMarks, score, selfMarkedScore, rank } = result;
+  const total = getTotalScore(result);
+  const change = previous && sumMarks([total, -getTotalScore(previous)]);
+  const target = subject?.fullMarks === fullMarks && subject.targetScores[targetTier];
+  const notes = [
+    selfMarkedScore > 0 && t('result.split', { score, selfMarkedScore }),
+    rank && describeRank(t, rank),
+    [target && t('result.target', { target }), describeTimeUsed(t, result)]
+      .filter(Boolean)
+      .join(' · '),
+  ];
+  return (
+    <Card style={styles.card}>
+      <ProgressRing
+        size={104}
+        strokeWidth={9}
+        progress={total / fullMarks}
+        label={t('result.score', { total, fullMarks })}
+      >
+        <Text variant="title" maxFontSizeMultiplier={1.2} tabular>
+          {total}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+          {t('result.outOf', { fullMarks })}
+        </Text>
+      </ProgressRing>
+      <View style={styles.details}>
+        <Text role="heading" variant="section">
+          {result.title}
+        </Text>
+        {Boolean(change) && (
+          <Badge
+            tone={change > 0 ? 'success' : 'warning'}
+            icon={change > 0 ? 'trending-up' : 'trending-down'}
+            label={t(change > 0 ? 'result.gain' : 'result.loss', { marks: Math.abs(change) })}
+          />
+        )}
+        {notes.filter(Boolean).map((note) => (
+          <Text key={note} variant="caption" color="textMuted">
+            {note}
+          </Text>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+});

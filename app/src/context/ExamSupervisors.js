@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useObservable } from '../hooks/useObservable';
+import { startExamSupervisor } from '../storage/examSupervisor';
+import { useUserData } from './UserDataContext';
+
+function ExamSupervisor({ resultId }) {
+  const userData = useUserData();
+  useEffect(() => {
+    const supervisor = startExamSupervisor(userData, resultId);
+    const subscription = AppState.addEventListener('change', (appState) =>
+      appState === 'active' ? supervisor.resume() : supervisor.suspend(),
+    );
+    return () => {
+      subscription.remove();
+      supervisor.stop();
+    };
+  }, [userData, resultId]);
+  return null;
+}
+
+/** Runs a supervisor for each exam in progress. Renders nothing. */
+export function ExamSupervisors() {
+  const { drafts } = useObservable(useUserData().exams);
+  return drafts.map(({ id }) => <ExamSupervisor key={id} resultId={id} />);
+}

@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { showErrorToast } from '../components/ui';
+import { useUserData } from '../context/UserDataContext';
+import { createDraft, mergeAnswers, setDraftResponse, toggleDraftFlag } from '../domain/exam';
+import { queueSubmission } from '../storage/examRequests';
+import { useObservable } from './useObservable';
+
+/** The state and actions of an open `result`. Every change is stored as it is made. */
+export function useExamDraft(result) {
+  const userData = useUserData();
+  const { exams, clock } = userData;
+  const draft = useObservable(exams, () => exams.getDraft(result.id)) ?? createDraft(result);
+  const showError = (error) => showErrorToast(error);
+  const updateDraft = (change) => exams.updateDraft(result.id, change).catch(showError);
+
+  const openDraft = useEffectEvent(() => exams.ensureDraft(result).catch(showError));
+  useEffect(() => {
+    openDraft();
+  }, []);
+
+  return {
+    index: draft.index,
+    flaggedIds: draft.flaggedIds,
+    /** Includes the answers that another device saved. */
+    answers: mergeAnswers(result.answers, draft.answers),
+    setResponse: (questionId, response) =>
+      updateDraft((current) =>
+        setDraftResponse(current, questionId, response, clock.getSteadyTimeMs()),
+      ),
+    toggleFlag: (questionId) => updateDraft((current) => toggleDraftFlag(current, questionId)),
+    goToQuestion: (index) => updateDraft((current) => ({ ...current, index })),
+    submit: () => queueSubmission(userData, result.id).catch(showError),
+  };
+}
