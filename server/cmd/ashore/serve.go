@@ -87,5 +87,9 @@ func runApplication(ctx context.Context, app *application.Application) error {
 		app.Scheduler.Run(ctx)
 		return nil
 	})
+	group.Go(func() error {
+		app.Gateway.Run(ctx)
+		return nil
+	})
 	return group.Wait()
 }

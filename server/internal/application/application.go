@@ -13,6 +13,8 @@ import (
 
 	"ashore/internal/account"
 	"ashore/internal/account/pages"
+	"ashore/internal/chat"
+	"ashore/internal/chat/gateway"
 	"ashore/internal/config"
 	"ashore/internal/console"
 	"ashore/internal/course"
@@ -50,6 +52,8 @@ type Application struct {
 	Links     *media.Links
 	Practice  *practice.Service
 	Courses   *course.Service
+	Chat      *chat.Service
+	Gateway   *gateway.Gateway
 	Plans     *plan.Service
 	Reminders *reminder.Service
 	Live      *live.Service
@@ -69,6 +73,7 @@ type handlers struct {
 	*importerHandler
 	*practiceHandler
 	*courseHandler
+	*chatHandler
 	*billingHandler
 	*liveHandler
 	*examHandler
@@ -88,6 +93,7 @@ func New(dependencies Dependencies) (*Application, error) {
 	app.wireImporter()
 	app.wirePractice()
 	app.wireCourse()
+	app.wireChat()
 	if err := app.wireBilling(); err != nil {
 		return nil, err
 	}
@@ -122,6 +128,7 @@ func (a *Application) wireRouter() error {
 		return err
 	}
 	a.Links.Register(a.Router)
+	a.Gateway.Register(a.Router)
 	if a.Config.ConsoleDir != "" {
 		if err := console.Register(a.Router, a.Config.ConsoleDir); err != nil {
 			return err

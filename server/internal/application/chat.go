@@ -1,0 +1,31 @@
+package application
+
+import (
+	"context"
+
+	"ashore/internal/account"
+	"ashore/internal/chat"
+	"ashore/internal/chat/gateway"
+	"ashore/internal/course"
+)
+
+type chatHandler = chat.Handler
+
+func (a *Application) wireChat() {
+	relay := chat.NewRelay(a.DB, a.Config.Database.URL, a.Logger)
+	a.Chat = chat.NewService(a.DB, a.Now, relay)
+	a.Gateway = gateway.New(gateway.Options{Service: a.Chat, Relay: relay, Logger: a.Logger, Authenticate: a.Accounts.Authenticate})
+	a.handlers.chatHandler = chat.NewHandler(a.Chat)
+
+	a.Courses.OnSessionChange(func(ctx context.Context, change course.SessionChange) {
+		relay.Publish(ctx, chat.Notice{Kind: chat.NoticeSession, SessionID: change.Current.ID})
+	})
+	a.Courses.OnEntitlementChange(func(ctx context.Context, change course.EntitlementChange) {
+		if !change.IsActive {
+			relay.Publish(ctx, chat.Notice{Kind: chat.NoticeAccess, UserID: change.UserID})
+		}
+	})
+	a.Accounts.OnRevocation(func(ctx context.Context, revocation account.Revocation) {
+		relay.Publish(ctx, chat.Notice{Kind: chat.NoticeAccess, UserID: revocation.UserID})
+	})
+}
