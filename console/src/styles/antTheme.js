@@ -64,6 +64,7 @@ export function buildAntTheme({ isDark, colors }) {
         headerColor: colors.textMuted,
         headerSplitColor: colors.transparent,
         rowHoverBg: colors.background,
+        rowSelectedHoverBg: colors.primarySoft,
         cellPaddingBlock: 12,
       },
     },

@@ -1,6 +1,7 @@
 import { SearchOutlined } from '@ant-design/icons';
 import { Input } from 'antd';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useNavigation } from 'react-router';
 
 const debounceMs = 300;
 const maxSearchLength = 100;
@@ -11,14 +12,16 @@ export function SearchFilter({ filters, name = 'search', label }) {
   // Null while the field shows the URL's value.
   const [draft, setDraft] = useState(null);
   const [isComposing, setIsComposing] = useState(false);
+  // Changing the URL would cancel a navigation whose page is still loading.
+  const isNavigating = useNavigation().state !== 'idle';
   if (draft === appliedText) setDraft(null);
 
   const applyDraft = useEffectEvent(() => filters.update({ [name]: draft }));
   useEffect(() => {
-    if (draft === null || isComposing) return undefined;
+    if (draft === null || isComposing || isNavigating) return undefined;
     const timer = setTimeout(() => applyDraft(), debounceMs);
     return () => clearTimeout(timer);
-  }, [draft, isComposing]);
+  }, [draft, isComposing, isNavigating]);
 
   return (
     <Input
