@@ -1,7 +1,9 @@
-// `npm run dev`: starts the server, a mail sink, the console and Expo. Arguments go to `expo start`.
+// `npm run dev`: starts the server, a mail sink, the sandbox store, the console and Expo.
+// Arguments go to `expo start`.
 import { join } from 'node:path';
 import { execa } from 'execa';
 import { startLiveClass } from './seed/liveClass.mjs';
+import { sandboxStorePath, startSandboxStore } from './sandboxStore/index.mjs';
 import { getLogin, logins } from './seed/logins.mjs';
 import { seedOnce } from './seed/seedOnce.mjs';
 import { getDevConsoleUrl, startDevConsole } from './stack/console.mjs';
@@ -15,7 +17,7 @@ const expoArguments = process.argv.slice(2);
 const demoLanguage = process.env.DEMO_LANGUAGE ?? 'en';
 const serverLogFile = join(dataDirectory, 'server.log');
 
-function printInstructions({ host, expoPort, consolePort, settings, inboxUrl }) {
+function printInstructions({ host, expoPort, consolePort, settings, inboxUrl, storeUrl }) {
   const loginLines = Object.keys(logins)
     .map((key) => getLogin(key))
     .map(({ email, password, description }) => `  ${email.padEnd(22)}${password}  ${description}`);
@@ -27,19 +29,24 @@ Ashore is running. Ctrl-C stops everything.
   Console   ${getDevConsoleUrl(consolePort)}
   Server    ${settings.PUBLIC_URL} (log: ${serverLogFile})
   Mail      ${inboxUrl}
+  Store     ${storeUrl}/tester
 
 Test logins
 ${loginLines.join('\n')}
 `);
 }
 
-function runExpo({ host, expoPort, settings }) {
+function runExpo({ host, expoPort, settings, storeUrl }) {
   return execa('expo', ['start', '--port', String(expoPort), ...expoArguments], {
     cwd: devDirectory,
     preferLocal: true,
     stdio: 'inherit',
     reject: false,
-    env: { EXPO_PUBLIC_API_URL: settings.PUBLIC_URL, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    env: {
+      EXPO_PUBLIC_API_URL: settings.PUBLIC_URL,
+      EXPO_PUBLIC_SANDBOX_STORE_URL: storeUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    },
   });
 }
 
@@ -62,13 +69,27 @@ async function runDevStack() {
     smtpPort: await findPort(1025),
     inboxPort: await findPort(1080),
   });
-  await startServer({ ...settings, ...mailSink.settings }, serverLogFile);
+  const storePort = await findPort(8200);
+  const storeUrl = `http://${host}:${storePort}${sandboxStorePath}`;
+  const store = await startSandboxStore({
+    host: host === 'localhost' ? '127.0.0.1' : undefined,
+    port: storePort,
+    ledgerFile: join(dataDirectory, 'sandbox-store.json'),
+  });
+  await startServer({ ...settings, ...mailSink.settings, ...store.settings }, serverLogFile);
   await seedOnce(settings, demoLanguage);
   await startLiveClass(settings, demoLanguage);
   await startDevConsole(consolePort, settings.PUBLIC_URL);
 
-  printInstructions({ host, expoPort, consolePort, settings, inboxUrl: mailSink.inboxUrl });
-  const expo = await runExpo({ host, expoPort, settings });
+  printInstructions({
+    host,
+    expoPort,
+    consolePort,
+    settings,
+    inboxUrl: mailSink.inboxUrl,
+    storeUrl,
+  });
+  const expo = await runExpo({ host, expoPort, settings, storeUrl });
   return expo.exitCode ?? 0;
 }
 

@@ -10,6 +10,7 @@ import { fixedToken } from './fixtures';
 import { HttpError } from './HttpError';
 import { planRoutes } from './planRoutes';
 import { practiceRoutes } from './practiceRoutes';
+import { purchaseRoutes } from './purchaseRoutes';
 import { reminderRoutes } from './reminderRoutes';
 
 export { buildMessage } from './chatRoutes';
@@ -29,6 +30,7 @@ const features = [
   bankRoutes,
   practiceRoutes,
   courseRoutes,
+  purchaseRoutes,
   examRoutes,
   chatRoutes,
   planRoutes,

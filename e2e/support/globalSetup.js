@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { startSandboxStore } from '@ashore/dev/sandboxStore/index.mjs';
 import { seedDemo } from '@ashore/dev/seed/index.mjs';
 import { buildConsole } from '@ashore/dev/stack/console.mjs';
 import { startMailSink } from '@ashore/dev/stack/mailSink.mjs';
@@ -21,13 +22,20 @@ export default async function startStack() {
     smtpPort: await getFreePort(),
     inboxPort: await getFreePort(),
   });
+  const storePort = await getFreePort();
+  const store = await startSandboxStore({ host: '127.0.0.1', port: storePort });
   const server = await startTemporaryServer({
     PUBLIC_URL: appUrl,
     AUTH_REDIRECT_URIS: `${appUrl}/`,
     CONSOLE_DIR: consoleDirectory,
     ...mailSink.settings,
+    ...store.settings,
   });
-  const preview = await startPreviewServer(previewPort, server.url);
+  const preview = await startPreviewServer(
+    previewPort,
+    server.url,
+    `http://127.0.0.1:${storePort}`,
+  );
   await seedDemo(server.settings, process.env.DEMO_LANGUAGE ?? 'en');
 
   const stack = { appUrl, inboxUrl: mailSink.inboxUrl, settings: server.settings };
@@ -35,6 +43,7 @@ export default async function startStack() {
 
   return async () => {
     preview.stop();
+    store.stop();
     await server.stop();
     await mailSink.stop();
   };

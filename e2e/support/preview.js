@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
+import { sandboxStorePath } from '@ashore/dev/sandboxStore/index.mjs';
 import { dataDirectory, devDirectory } from '@ashore/dev/stack/paths.mjs';
 import { execa } from 'execa';
 import { createProxyServer } from 'httpxy';
@@ -18,13 +19,14 @@ export async function buildPreview() {
   });
 }
 
-/** Serves the exported app on `port` and forwards every other request to `serverUrl`. */
-export async function startPreviewServer(port, serverUrl) {
+/** Serves the exported app on `port` and forwards every other request to the store or the server. */
+export async function startPreviewServer(port, serverUrl, storeUrl) {
   const serveFile = sirv(previewDirectory, { etag: true });
   const proxy = createProxyServer({ target: serverUrl });
   const server = createServer((request, response) => {
+    const target = request.url.startsWith(sandboxStorePath) ? storeUrl : serverUrl;
     serveFile(request, response, () =>
-      proxy.web(request, response).catch(() => response.destroy()),
+      proxy.web(request, response, { target }).catch(() => response.destroy()),
     );
   });
   server.on('upgrade', (request, socket, head) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { addSessions, publishCourse, uploadMaterial } from '@ashore/dev/stack/courses.mjs';
 import { addDays } from 'date-fns';
+import { openCourse } from '../support/courses.js';
 import { expect, test } from '../support/fixtures.js';
 import { signIn } from '../support/signIn.js';
 
@@ -14,17 +15,6 @@ async function createCourse(admin, fields) {
   await addSessions(admin.api, course.id, { titles: ['Opening class'], firstStart });
   await uploadMaterial(admin.api, course.id, { fileName: 'Notes.pdf', content: handoutContent });
   return course;
-}
-
-async function openCourse(page, course) {
-  const card = page.getByRole('button', { name: course.title });
-  await page.getByRole('tab', { name: 'Courses' }).click();
-  // The list is virtualised, and other tests add courses to it.
-  await expect(async () => {
-    await page.mouse.move(100, 300);
-    await page.mouse.wheel(0, 400);
-    await card.click({ timeout: 500 });
-  }).toPass();
 }
 
 test('joining a free course puts its class on Home and in the plan', async ({

@@ -14,6 +14,7 @@ import { createContext, useContext } from 'react';
  * @property {{notifySuccess: () => void, notifyError: () => void, notifySelection: () => void}} haptics
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
  * @property {{load: (name: string) => Promise<string>}} figureStore Resolves to a local URI.
+ * @property {import('../services/billing').Billing} billing
  * @property {typeof import('../services/files').files} files
  * @property {import('../services/notifier').Notifier} notifier
  * @property {import('react').ComponentType} DateTimePicker

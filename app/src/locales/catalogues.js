@@ -6,6 +6,7 @@ export const catalogues = {
   courses: { en: require('./en/courses.json'), zh: require('./zh/courses.json') },
   errors: { en: require('./en/errors.json'), zh: require('./zh/errors.json') },
   exam: { en: require('./en/exam.json'), zh: require('./zh/exam.json') },
+  purchases: { en: require('./en/purchases.json'), zh: require('./zh/purchases.json') },
   question: { en: require('./en/question.json'), zh: require('./zh/question.json') },
   home: { en: require('./en/home.json'), zh: require('./zh/home.json') },
   plan: { en: require('./en/plan.json'), zh: require('./zh/plan.json') },

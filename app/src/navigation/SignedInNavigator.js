@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useAccountSync } from '../hooks/useAccountSync';
+import { useOrderDelivery } from '../hooks/useOrderDelivery';
 import { useProfile } from '../hooks/useProfile';
 import { OnboardingScreen } from '../screens/profile/OnboardingScreen';
 import { ProfileLoadingScreen } from '../screens/profile/ProfileLoadingScreen';
@@ -15,6 +16,7 @@ const historyAfterOnboarding = ['Tabs', 'Plan'];
 /** Switches on the profile. Finishing onboarding opens Plan, with the tabs below it. */
 export function SignedInNavigator() {
   useAccountSync();
+  useOrderDelivery();
   const profile = useProfile().data;
   const [hasShownOnboarding, setHasShownOnboarding] = useState(false);
   if (profile === null && !hasShownOnboarding) setHasShownOnboarding(true);

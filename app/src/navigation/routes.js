@@ -13,6 +13,7 @@ import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { PracticeSummaryScreen } from '../screens/practice/PracticeSummaryScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { PurchasesScreen } from '../screens/purchases/PurchasesScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { TimetableScreen } from '../screens/timetable/TimetableScreen';
 
@@ -37,6 +38,7 @@ export const tabRoutes = [
 /** The screens that open above the tabs. Each draws its own Header. */
 export const stackRoutes = [
   { name: 'EditProfile', component: EditProfileScreen },
+  { name: 'Purchases', component: PurchasesScreen },
   { name: 'Plan', component: PlanScreen },
   { name: 'Course', component: CourseScreen },
   { name: 'Session', component: SessionScreen },

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { makeRedirectUri } from 'expo-auth-session';
 import { createAuthBrowser } from './authBrowser';
+import { billing } from './billing';
 import { createConnectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { createFigureStore } from './figureStore';
@@ -22,6 +23,7 @@ export function createPhoneServices() {
     authBrowser: createAuthBrowser(makeRedirectUri({ scheme: 'ashore', path: 'auth' })),
     connectivity: createConnectivity(baseUrl),
     figureStore: createFigureStore(baseUrl),
+    billing,
     files,
     haptics,
     notifier: createNotifier(),

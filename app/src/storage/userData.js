@@ -4,6 +4,7 @@ import { createBankSync } from './bankSync.js';
 import { openExamStore } from './examStore.js';
 import { createFigurePrefetcher } from './figurePrefetcher.js';
 import { createNotebookQuestionStore } from './notebookQuestionStore.js';
+import { openOrderStore } from './orderStore.js';
 import { openPracticeStore } from './practiceStore.js';
 import { requestKinds } from './requestKinds.js';
 import { isInSnapshot, openRequestQueue } from './requestQueue.js';
@@ -83,6 +84,7 @@ export async function openUserData({
   const notebookQuestions = createNotebookQuestionStore(store);
   const figures = createFigurePrefetcher(store, figureStore);
   const bankSync = createBankSync({ bank, client, clock, figures });
+  const orderStore = await openOrderStore(store);
   const practice = await openPracticeStore(store);
   const exams = await openExamStore(store);
 
@@ -103,6 +105,7 @@ export async function openUserData({
     bank,
     bankSync,
     notebookQuestions,
+    orderStore,
     practice,
     exams,
     figures,

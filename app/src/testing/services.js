@@ -1,6 +1,7 @@
 import { createFakeNotifier } from '@ashore/dev/standIns/notifier';
 import { createTokenStore } from '@ashore/dev/standIns/tokenStore';
 import { TextInput } from 'react-native';
+import { createTestBilling } from './billing';
 import { createTestFiles } from './files';
 
 /** AsyncStorage's interface over a Map. */
@@ -35,6 +36,7 @@ export function createTestServices(server) {
       openPage: jest.fn(async () => {}),
     },
     figureStore: { load: jest.fn(async (name) => `file:///figures/${name}`) },
+    billing: createTestBilling(),
     files: createTestFiles(),
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
     notifier: createFakeNotifier(),

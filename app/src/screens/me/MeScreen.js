@@ -4,6 +4,7 @@ import { NameRow } from '../../components/me/NameRow';
 import { ProfileHeader } from '../../components/me/ProfileHeader';
 import { ProgressCard } from '../../components/me/ProgressCard';
 import { RemindersRow } from '../../components/me/RemindersRow';
+import { PurchasesCard } from '../../components/me/PurchasesCard';
 import { SettingsCard } from '../../components/me/SettingsCard';
 import { SignOutRow } from '../../components/me/SignOutRow';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
@@ -27,6 +28,7 @@ export function MeScreen() {
         <NameRow />
         <ListRow icon="email-outline" title={t('email')} subtitle={user.email} />
       </ListCard>
+      <PurchasesCard />
       <SettingsCard />
       <ListCard>
         <SignOutRow />

@@ -1,0 +1,56 @@
+import { useQueries } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { verifyReceipt } from '../api/purchaseApi';
+import { showToast } from '../components/ui';
+import { useAuth } from '../context/AuthContext';
+import { useServices } from '../context/ServicesContext';
+import { useUserData } from '../context/UserDataContext';
+import { useOrders } from './useOrders';
+import { useRefreshCourses } from './useRefreshCourses';
+
+export const receiptQueryName = 'receipt';
+
+/**
+ * Records the store's updates and sends each stored receipt to the server. As a query, a receipt
+ * that did not arrive is sent again on launch, on foreground, on reconnect and with backoff.
+ */
+export function useOrderDelivery() {
+  const { t } = useTranslation('purchases');
+  const { billing, haptics } = useServices();
+  const { client, orderStore } = useUserData();
+  const userId = useAuth().user.id;
+  const refreshCourses = useRefreshCourses();
+  const confirmedOrders = useOrders().filter((order) => order.status === 'confirmed');
+
+  useEffect(() => {
+    // Another user's result stays unfinished, so the store reports it again when they sign in.
+    return billing.onUpdate((result) => {
+      if (!result.accountToken || result.accountToken === userId) orderStore.record(result);
+    });
+  }, [billing, orderStore, userId]);
+
+  async function deliverOrder({ productId, receipt }) {
+    try {
+      await verifyReceipt(client, receipt);
+    } catch (error) {
+      if (error.isTransient) throw error;
+      haptics.notifyError();
+      await orderStore.refuse(productId, error.code);
+      return 'refused';
+    }
+    await refreshCourses();
+    await orderStore.remove(productId);
+    haptics.notifySuccess();
+    showToast({ message: t('granted') });
+    return 'granted';
+  }
+
+  useQueries({
+    queries: confirmedOrders.map((order) => ({
+      queryKey: [receiptQueryName, order.productId],
+      queryFn: () => deliverOrder(order),
+      staleTime: 0,
+    })),
+  });
+}
