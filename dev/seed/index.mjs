@@ -4,10 +4,18 @@ import { seedFigures } from './figures.mjs';
 import { seedHistory } from './history.mjs';
 import { getLogin, logins } from './logins.mjs';
 import { seedQuestions } from './questions.mjs';
+import { seedReminders } from './reminders.mjs';
 import { seedReplays } from './replays.mjs';
 
 /** Each step receives `{settings, language, accounts}`, with one account per key of `logins`. */
-const seedSteps = [seedFigures, seedQuestions, seedHistory, seedCourses, seedReplays];
+const seedSteps = [
+  seedFigures,
+  seedQuestions,
+  seedHistory,
+  seedCourses,
+  seedReplays,
+  seedReminders,
+];
 
 /** Fills a running server's empty database with the test logins and model-written demo content. */
 export async function seedDemo(settings, language) {

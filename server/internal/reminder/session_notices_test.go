@@ -1,0 +1,67 @@
+package reminder_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ashore/internal/auth"
+)
+
+func TestSessionNotice_TellsEveryOwnerOfARescheduleOnce(t *testing.T) {
+	f := newFixture(t)
+	f.course.AddOwner()
+	f.CreateUser(auth.RoleStudent)
+	f.rescheduleSession(getTime(26 * time.Hour))
+
+	actual := f.sendNotices()
+
+	require.Len(t, actual, 2)
+	assert.Contains(t, actual[0].Body, "now starts on Tuesday 2 June at 12:00 (UTC+08:00), instead of Monday 1 June at 11:00")
+	assert.Empty(t, f.sendNotices())
+}
+
+func TestSessionNotice_IsLeftToTheJob(t *testing.T) {
+	f := newFixture(t)
+
+	f.rescheduleSession(getTime(2 * time.Hour))
+
+	assert.Empty(t, f.DeliverMail())
+}
+
+func TestSessionNotice_MergesAMoveAndACancellation(t *testing.T) {
+	f := newFixture(t)
+	f.rescheduleSession(getTime(2 * time.Hour))
+	f.cancelSession()
+
+	actual := f.sendNotices()
+
+	require.Len(t, actual, 1)
+	assert.Contains(t, actual[0].Body, "planned for Monday 1 June at 11:00 (UTC+08:00), is cancelled")
+}
+
+func TestSessionNotice_IsNotSentForAMoveThatWasUndone(t *testing.T) {
+	f := newFixture(t)
+	f.rescheduleSession(getTime(2 * time.Hour))
+	f.rescheduleSession(f.session.StartAt)
+
+	assert.Empty(t, f.sendNotices())
+}
+
+func TestSessionNotice_IsNotSentForARename(t *testing.T) {
+	f := newFixture(t)
+	f.session.Title = "Limits and continuity"
+	f.rescheduleSession(f.session.StartAt)
+
+	assert.Empty(t, f.sendNotices())
+}
+
+func TestSessionNotice_SkipsAnUnconfirmedAddress(t *testing.T) {
+	f := newFixture(t)
+	f.updateStudent("UPDATE users SET email_confirmed = false WHERE id = ?")
+	f.cancelSession()
+
+	assert.Empty(t, f.sendNotices())
+}
