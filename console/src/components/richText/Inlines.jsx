@@ -1,4 +1,5 @@
 import { PictureOutlined } from '@ant-design/icons';
+import { splitAtLineBreaks } from '@ashore/common/richText/splitAtLineBreaks.js';
 import { Suspense, lazy } from 'react';
 import styles from './RichText.module.css';
 
@@ -7,7 +8,7 @@ const Formula = lazy(() => import('./Formula').then((module) => ({ default: modu
 
 /** Text, formulas and cloze blanks. A figure among them is shown as an icon. */
 export function Inlines({ inlines, isDisplayStyle = false, activeBlank }) {
-  return inlines.map((node, index) => {
+  function renderNode(node, index) {
     if (node.type === 'text') return node.text;
     if (node.type === 'figure') return <PictureOutlined key={index} title={node.alt} />;
     if (node.type === 'cloze') {
@@ -22,5 +23,16 @@ export function Inlines({ inlines, isDisplayStyle = false, activeBlank }) {
         <Formula node={node} isDisplayStyle={isDisplayStyle} />
       </Suspense>
     );
-  });
+  }
+
+  // A browser would break the line between a formula and its punctuation.
+  return splitAtLineBreaks(inlines).map((run, index) =>
+    run.every((node) => node.type === 'text') ? (
+      run.map(renderNode).join('')
+    ) : (
+      <span key={index} className={styles.run}>
+        {run.map(renderNode)}
+      </span>
+    ),
+  );
 }

@@ -42,6 +42,11 @@
   text-align: center;
 }
 
+.run {
+  display: inline-block;
+  white-space: pre;
+}
+
 .formula {
   margin-top: 2px;
   font-size: 1.12em;
