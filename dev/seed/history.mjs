@@ -3,6 +3,7 @@ import { randomLcg } from 'd3-random';
 import { addMinutes, format, setHours, startOfDay, subDays } from 'date-fns';
 import { demoSubjects } from '../content/questions.mjs';
 import { queryDatabase } from '../stack/database.mjs';
+import { buildResponse } from '../stack/papers.mjs';
 import { completeOnboarding } from '../stack/profile.mjs';
 import { listQuestions } from '../stack/questions.mjs';
 
@@ -27,11 +28,6 @@ async function backdatePlan(settings, userId) {
      WHERE user_id = $1`,
     [userId, historyDayCount],
   );
-}
-
-function buildResponse(question, isCorrect) {
-  if (isCorrect) return question.answer;
-  return question.answer.join('') === 'B' ? ['C'] : ['B'];
 }
 
 function buildAttempts(questions, startTime, random) {

@@ -3,6 +3,7 @@ import { seedCourses } from './courses.mjs';
 import { seedFigures } from './figures.mjs';
 import { seedHistory } from './history.mjs';
 import { getLogin, logins } from './logins.mjs';
+import { seedPapers } from './papers.mjs';
 import { seedQuestions } from './questions.mjs';
 import { seedReminders } from './reminders.mjs';
 import { seedReplays } from './replays.mjs';
@@ -12,6 +13,7 @@ const seedSteps = [
   seedFigures,
   seedQuestions,
   seedHistory,
+  seedPapers,
   seedCourses,
   seedReplays,
   seedReminders,

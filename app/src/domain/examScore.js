@@ -1,13 +1,10 @@
+import { sumMarks } from '@ashore/common/sumMarks.js';
+
 import { findResponse, listQuestionSections } from './exam';
 import { gradeResponse } from './grading';
 import { isBlankResponse } from './question';
 
 const weakChapterCount = 3;
-
-/** Sums marks of up to two decimal places without floating-point error. */
-export function sumMarks(marks) {
-  return marks.reduce((hundredths, mark) => hundredths + Math.round(mark * 100), 0) / 100;
-}
 
 export function getTotalScore({ score, selfMarkedScore }) {
   return sumMarks([score, selfMarkedScore]);

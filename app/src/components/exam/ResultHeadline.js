@@ -1,8 +1,9 @@
+import { sumMarks } from '@ashore/common/sumMarks.js';
 import { differenceInMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getTotalScore, sumMarks } from '../../domain/examScore';
+import { getTotalScore } from '../../domain/examScore';
 import { useProfile } from '../../hooks/useProfile';
 import { useSubjects } from '../../hooks/useSubjects';
 import { spacing } from '../../styles';

@@ -1,6 +1,7 @@
+import { sumMarks } from '@ashore/common/sumMarks.js';
 import { useTranslation } from 'react-i18next';
 
-import { listWeakestChapters, sumMarks } from '../../domain/examScore';
+import { listWeakestChapters } from '../../domain/examScore';
 import { useChapterName } from '../../hooks/useChapterName';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import { IconCircle, ListCard, ListRow, SectionHeader } from '../ui';
