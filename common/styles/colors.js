@@ -30,6 +30,13 @@ const sharedColors = {
   specialisedArtStart: '#A25AD8',
   specialisedArtEnd: '#722AA4',
   artHighlight: 'rgba(255, 255, 255, 0.16)',
+  // The video player is dark in both themes, and carries `onHero`.
+  player: '#0B1220',
+  playerScrim: 'rgba(11, 18, 32, 0.62)',
+  playerClear: 'rgba(11, 18, 32, 0)',
+  playerAccent: '#62A8FF',
+  onPlayerMuted: '#A9B5C4',
+  live: '#C92A37',
   onToast: '#FFFFFF',
   toastAction: '#9CC7FF',
   switchThumb: '#FFFFFF',

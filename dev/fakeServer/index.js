@@ -9,6 +9,7 @@ import { examRoutes } from './examRoutes';
 import { fixedToken } from './fixtures';
 import { HttpError } from './HttpError';
 import { planRoutes } from './planRoutes';
+import { playbackRoutes } from './playbackRoutes';
 import { practiceRoutes } from './practiceRoutes';
 import { purchaseRoutes } from './purchaseRoutes';
 import { reminderRoutes } from './reminderRoutes';
@@ -33,6 +34,7 @@ const features = [
   purchaseRoutes,
   examRoutes,
   chatRoutes,
+  playbackRoutes,
   planRoutes,
   reminderRoutes,
 ];

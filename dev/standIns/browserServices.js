@@ -9,6 +9,7 @@ import { indexedDbStore } from './indexedDbStore';
 import { createTokenStore } from './tokenStore';
 
 const silentHaptics = { notifySuccess() {}, notifyError() {}, notifySelection() {} };
+const fixedOrientation = { lockLandscape() {}, lockPortrait() {} };
 
 /** The services of the browser preview. */
 export function createBrowserServices() {
@@ -26,6 +27,7 @@ export function createBrowserServices() {
     figureStore: createFigureStore(baseUrl),
     files,
     haptics: silentHaptics,
+    orientation: fixedOrientation,
     notifier: createBrowserNotifier(),
     DateTimePicker: BrowserDateTimePicker,
   };

@@ -7,6 +7,7 @@ import { startSyncSession } from '../storage/syncSession';
 import { openUserData } from '../storage/userData';
 import { BankSyncRunner } from './BankSyncRunner';
 import { ExamSupervisors } from './ExamSupervisors';
+import { DownloadCleaner } from './DownloadCleaner';
 import { UserDataContext } from './UserDataContext';
 
 /**
@@ -34,7 +35,7 @@ export function UserDataProvider({
   useEffect(() => {
     let isMounted = true;
     let session;
-    const downloads = createDownloads({ files, userId, baseUrl: http.baseUrl });
+    let downloads;
     openUserData({
       keyValueStore,
       figureStore,
@@ -45,6 +46,13 @@ export function UserDataProvider({
     }).then(
       (userData) => {
         if (!isMounted) return;
+        downloads = createDownloads({
+          files,
+          store: userData.store,
+          userId,
+          baseUrl: http.baseUrl,
+        });
+        downloads.removeUnfinished().catch((error) => console.warn('Downloads not read', error));
         session = startSyncSession(userData, connectivity);
         setOpened({ token, value: { ...userData, ...session, downloads } });
       },
@@ -57,7 +65,7 @@ export function UserDataProvider({
       isMounted = false;
       subscription.remove();
       session?.stop();
-      downloads.cancelAll();
+      downloads?.cancelAll();
     };
   }, [keyValueStore, figureStore, files, http, connectivity, userId, token]);
 
@@ -68,6 +76,7 @@ export function UserDataProvider({
     <UserDataContext.Provider value={opened.value}>
       <QueryClientProvider client={opened.value.queryClient}>
         <BankSyncRunner />
+        <DownloadCleaner />
         <ExamSupervisors />
         {children}
       </QueryClientProvider>

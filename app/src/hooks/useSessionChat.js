@@ -2,18 +2,11 @@ import { createChatClient } from '@ashore/common/chat/createChatClient.js';
 import { useChat } from '@ashore/common/chat/useChat.js';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useApiClient } from './useApiClient';
+import { useIsInBackground } from './useIsInBackground';
 import { useIsOnline } from './useIsOnline';
-
-function subscribeToAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-const getIsInBackground = () => AppState.currentState === 'background';
 
 /**
  * A session's chat, for ChatPanel: `messages`, `connectionState`, `sessionState` (undefined until
@@ -25,7 +18,7 @@ export function useSessionChat(sessionId, { enabled = true } = {}) {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const isInBackground = useSyncExternalStore(subscribeToAppState, getIsInBackground);
+  const isInBackground = useIsInBackground();
   const chatClient = useMemo(
     () =>
       createChatClient({

@@ -10,6 +10,7 @@ export const catalogues = {
   question: { en: require('./en/question.json'), zh: require('./zh/question.json') },
   home: { en: require('./en/home.json'), zh: require('./zh/home.json') },
   plan: { en: require('./en/plan.json'), zh: require('./zh/plan.json') },
+  playback: { en: require('./en/playback.json'), zh: require('./zh/playback.json') },
   profile: { en: require('./en/profile.json'), zh: require('./zh/profile.json') },
   notebook: { en: require('./en/notebook.json'), zh: require('./zh/notebook.json') },
   reminders: { en: require('./en/reminders.json'), zh: require('./zh/reminders.json') },

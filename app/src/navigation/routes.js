@@ -2,6 +2,7 @@ import { QuestionBankScreen } from '../screens/bank/QuestionBankScreen';
 import { CourseScreen } from '../screens/courses/CourseScreen';
 import { CoursesScreen } from '../screens/courses/CoursesScreen';
 import { SessionScreen } from '../screens/courses/SessionScreen';
+import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
 import { MockBriefingScreen } from '../screens/exam/MockBriefingScreen';
 import { MockExamScreen } from '../screens/exam/MockExamScreen';
 import { MockPapersScreen } from '../screens/exam/MockPapersScreen';
@@ -42,6 +43,7 @@ export const stackRoutes = [
   { name: 'Plan', component: PlanScreen },
   { name: 'Course', component: CourseScreen },
   { name: 'Session', component: SessionScreen },
+  { name: 'Downloads', component: DownloadsScreen },
   { name: 'Timetable', component: TimetableScreen },
   { name: 'Reminders', component: RemindersScreen },
   { name: 'Notebook', component: NotebookScreen },

@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 
 const getUserDirectory = (userId) => new Directory(Paths.document, 'downloads', userId);
 const getFile = (userId, name) => new File(getUserDirectory(userId), name);
+const getPartialName = (name) => `${name}.partial`;
 
 function deleteIfPresent(entry) {
   if (entry.exists) entry.delete();
@@ -19,7 +20,7 @@ export const files = {
   /** Stores `url` as `name`. `onProgress` receives a fraction, and `signal` aborts. */
   async download(userId, name, url, { onProgress, signal }) {
     // Android leaves a partial file after a failed download, so the final name is given last.
-    const partialName = `${name}.partial`;
+    const partialName = getPartialName(name);
     const partialFile = getFile(userId, partialName);
     partialFile.parentDirectory.create({ intermediates: true, idempotent: true });
     try {
@@ -38,7 +39,10 @@ export const files = {
   open: (uri, { contentType, title }) =>
     shareAsync(uri, { mimeType: contentType, dialogTitle: title }),
 
-  remove: async (userId, name) => deleteIfPresent(getFile(userId, name)),
+  async remove(userId, name) {
+    deleteIfPresent(getFile(userId, name));
+    deleteIfPresent(getFile(userId, getPartialName(name)));
+  },
 
   removeAll: async (userId) => deleteIfPresent(getUserDirectory(userId)),
 };

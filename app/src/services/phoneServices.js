@@ -8,6 +8,7 @@ import { createFigureStore } from './figureStore';
 import { files } from './files';
 import { haptics } from './haptics';
 import { createNotifier } from './notifier';
+import { orientation } from './orientation';
 import { tokenStore } from './tokenStore';
 
 /** @returns {import('../context/ServicesContext').Services} */
@@ -26,6 +27,7 @@ export function createPhoneServices() {
     billing,
     files,
     haptics,
+    orientation,
     notifier: createNotifier(),
     DateTimePicker,
   };

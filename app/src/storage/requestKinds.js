@@ -2,6 +2,7 @@
 // nothing from React Native.
 import { saveMockAnswers, saveMockSelfMark, submitMockExam } from '../api/examApi.js';
 import { setPlanTaskDone } from '../api/planApi.js';
+import { savePlaybackPosition } from '../api/playbackApi.js';
 import { createAttempts, deleteWrongItem, setWrongItemMastered } from '../api/practiceApi.js';
 import {
   deleteReminder,
@@ -112,12 +113,20 @@ export const examSelfMarkRequest = {
   send: saveMockSelfMark,
 };
 
+/** @type {RequestKind} */
+export const playbackPositionRequest = {
+  name: 'playbackPosition',
+  getEntityKey: ({ sessionId }) => `session/${sessionId}`,
+  send: savePlaybackPosition,
+};
+
 /** Every kind that the queue can deliver. */
 export const requestKinds = [
   attemptRequest,
   notebookDeletionRequest,
   notebookMarkRequest,
   planTickRequest,
+  playbackPositionRequest,
   examAnswersRequest,
   examSubmissionRequest,
   examSelfMarkRequest,

@@ -40,6 +40,7 @@ export function createTestServices(server) {
     files: createTestFiles(),
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
     notifier: createFakeNotifier(),
+    orientation: { lockLandscape: jest.fn(), lockPortrait: jest.fn() },
     DateTimePicker: TestDateTimePicker,
   };
 }

@@ -15,6 +15,8 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
+jest.mock('expo-video', () => require('./video').expoVideoMock);
+
 // The mocked native module returns no value, which would make every id undefined.
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

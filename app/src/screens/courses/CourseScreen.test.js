@@ -90,6 +90,7 @@ describe('an owned course', () => {
     await openCourse({ isOwned: true });
 
     await press(/^Limits and continuity/);
+    await press('Materials', 'radio');
 
     expect(await screen.findByRole('button', { name: /^Class notes/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Formula sheet/ })).toBeNull();

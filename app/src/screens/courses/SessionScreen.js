@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { EnrolFooter } from '../../components/courses/EnrolFooter';
-import { MaterialList } from '../../components/courses/MaterialList';
-import { SessionNotice } from '../../components/courses/SessionNotice';
-import { SessionSummary } from '../../components/courses/SessionSummary';
+import { OwnedSession } from '../../components/session/OwnedSession';
+import { UnavailableSession } from '../../components/session/UnavailableSession';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { ErrorState, Header, Screen, SectionHeader, SkeletonList } from '../../components/ui';
+import { ErrorState, Header, Screen, SkeletonList } from '../../components/ui';
 import { useCourseSession } from '../../hooks/useCourseSession';
 import { useRefreshCourses } from '../../hooks/useRefreshCourses';
 
@@ -16,11 +14,10 @@ export function SessionScreen({ route }) {
     route.params.sessionId,
     route.params.courseId,
   );
-  const header = <Header title={t('session')} />;
 
   if (!session) {
     return (
-      <Screen header={header}>
+      <Screen header={<Header title={t('session')} />}>
         <OfflineBanner />
         {isLoading ? (
           <SkeletonList count={3} />
@@ -31,21 +28,8 @@ export function SessionScreen({ route }) {
     );
   }
 
-  return (
-    <Screen
-      header={header}
-      footer={!hasAccess && <EnrolFooter course={course} />}
-      onRefresh={refreshCourses}
-    >
-      <OfflineBanner />
-      <SessionNotice session={session} isLocked={!hasAccess} />
-      <SessionSummary session={session} course={course} />
-      {materials.length > 0 && (
-        <>
-          <SectionHeader title={t('section.materials')} />
-          <MaterialList materials={materials} isLocked={!hasAccess} />
-        </>
-      )}
-    </Screen>
-  );
+  if (!hasAccess) {
+    return <UnavailableSession session={session} course={course} materials={materials} isLocked />;
+  }
+  return <OwnedSession key={session.id} session={session} course={course} materials={materials} />;
 }

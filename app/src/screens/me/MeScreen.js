@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountRow } from '../../components/me/DeleteAccountRow';
+import { DownloadsRow } from '../../components/me/DownloadsRow';
 import { NameRow } from '../../components/me/NameRow';
 import { ProfileHeader } from '../../components/me/ProfileHeader';
 import { ProgressCard } from '../../components/me/ProgressCard';
@@ -23,6 +24,7 @@ export function MeScreen() {
       <ProgressCard />
       <ListCard>
         <RemindersRow />
+        <DownloadsRow />
       </ListCard>
       <ListCard>
         <NameRow />

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { EnrolFooter } from '../courses/EnrolFooter';
+import { MaterialList } from '../courses/MaterialList';
+import { SessionSummary } from '../courses/SessionSummary';
+import { PlayerMessage } from '../player/PlayerMessage';
+import { PlayerScreen } from '../player/PlayerScreen';
+import { PlayerTitleBar } from '../player/PlayerTitleBar';
+import { SectionHeader } from '../ui';
+import { SessionBody } from './SessionBody';
+
+/** A session without video or chat: it is cancelled, or its course is not the user's. */
+export function UnavailableSession({ session, course, materials, isLocked }) {
+  const { t } = useTranslation('playback');
+  const player = (
+    <>
+      <PlayerTitleBar />
+      {session.state === 'cancelled' ? (
+        <PlayerMessage
+          icon="calendar-remove-outline"
+          title={t('cancelled.title')}
+          message={t('cancelled.hint')}
+        />
+      ) : (
+        <PlayerMessage
+          icon="lock-outline"
+          title={t('locked.title')}
+          message={t(`locked.${session.state}`)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <PlayerScreen player={player} footer={isLocked && <EnrolFooter course={course} />}>
+      <SessionBody>
+        <SessionSummary session={session} course={course} />
+        {materials.length > 0 && (
+          <>
+            <SectionHeader title={t('courses:section.materials')} />
+            <MaterialList materials={materials} isLocked={isLocked} />
+          </>
+        )}
+      </SessionBody>
+    </PlayerScreen>
+  );
+}
