@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import { getEventTime, markAnswersQueued, mergeAnswers } from '../domain/exam.js';
 import { examAnswersRequest, examSelfMarkRequest, examSubmissionRequest } from './requestKinds.js';
 import { isUnsent } from './requestQueue.js';
@@ -18,7 +20,7 @@ export async function queueAnswers({ exams, queue }, resultId) {
   if (!draft?.unqueuedIds.length) return;
   if (hasUnsentRequest(queue.getState(), examAnswersRequest, resultId)) return;
   const answers = draft.answers.filter(({ questionId }) => draft.unqueuedIds.includes(questionId));
-  await queue.enqueue(examAnswersRequest, { resultId, answers });
+  await queue.enqueue(examAnswersRequest, { id: randomUUID(), resultId, answers });
   await exams.updateDraft(resultId, (current) => markAnswersQueued(current, answers));
 }
 
@@ -27,7 +29,8 @@ export async function queueSubmission({ exams, queue, clock, refresh }, resultId
   const draft = exams.getDraft(resultId);
   if (!draft) return;
   const at = getEventTime(draft, clock.getSteadyTimeMs());
-  await queue.enqueue(examSubmissionRequest, { resultId, answers: draft.answers, at });
+  const submission = { id: randomUUID(), resultId, answers: draft.answers, at };
+  await queue.enqueue(examSubmissionRequest, submission);
   await exams.removeDraft(resultId);
   // The score, the rank and the notebook all change on the server.
   refresh();

@@ -84,6 +84,19 @@ describe('answering', () => {
     await waitFor(() => expect(result.answers).toMatchObject([{ response: ['C'] }]));
   });
 
+  test('a submission after a batch delivers the later answer', async () => {
+    const { result } = await startExam();
+    await chooseOption('C');
+    await changeAppState('background');
+    await changeAppState('active');
+    await chooseOption('B');
+
+    await submitPaper();
+
+    const expected = { state: 'submitted', answers: [{ response: ['B'] }] };
+    await waitFor(() => expect(result).toMatchObject(expected));
+  });
+
   test('after a kill, Home resumes the exam offline with its answers', async () => {
     const { server, restartApp } = await startExam();
     await press('Next');
