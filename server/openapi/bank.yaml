@@ -167,6 +167,10 @@ components:
           items:
             type: array
             items: { type: string }
+        blankCount:
+          type: integer
+          description: The blanks of a fill-in whose answer key is withheld.
+          x-go-type-skip-optional-pointer: true
         explanation: { type: string }
         points: { type: number }
         syllabusYear: { type: integer }

@@ -113,8 +113,8 @@ paths:
     post:
       operationId: regradeQuestion
       summary: Grade past attempts against the latest answer key and correct the notebooks.
-      description: Versions whose type, blank count or option order differs keep their own key.
-      x-roles: [editor, admin]
+      description: Versions whose type, blank count or option order differs keep their own key. A teacher can regrade only the questions of their own courses.
+      x-roles: [teacher, editor, admin]
       x-timeout-seconds: 300
       parameters:
         - name: id

@@ -3,7 +3,7 @@ paths:
     post:
       operationId: uploadImportFile
       summary: Keep an XLSX, CSV, TSV or numbered text file for 24 hours, for its sender only.
-      x-roles: [editor, admin]
+      x-roles: [teacher, editor, admin]
       x-max-body-bytes: 104857600
       x-timeout-seconds: 900
       requestBody:
@@ -22,7 +22,7 @@ paths:
     get:
       operationId: previewImport
       summary: Report what confirming would do with each row. No question changes.
-      x-roles: [editor, admin]
+      x-roles: [teacher, editor, admin]
       x-timeout-seconds: 180
       parameters:
         - $ref: '#/components/parameters/ImportId'
@@ -30,6 +30,10 @@ paths:
           in: query
           required: true
           schema: { $ref: '#/components/schemas/SubjectCode' }
+        - name: courseId
+          in: query
+          description: Import as the questions of this course. A teacher must give it.
+          schema: { type: string, format: uuid }
         - name: encoding
           in: query
           schema: { $ref: '#/components/schemas/ImportEncoding' }
@@ -55,7 +59,7 @@ paths:
     post:
       operationId: confirmImport
       summary: Publish the file's valid rows. Confirming again changes nothing.
-      x-roles: [editor, admin]
+      x-roles: [teacher, editor, admin]
       x-timeout-seconds: 300
       parameters:
         - $ref: '#/components/parameters/ImportId'
@@ -68,6 +72,7 @@ paths:
               required: [subject]
               properties:
                 subject: { $ref: '#/components/schemas/SubjectCode' }
+                courseId: { type: string, format: uuid }
                 encoding: { $ref: '#/components/schemas/ImportEncoding' }
                 fileName:
                   {
@@ -88,7 +93,7 @@ paths:
     get:
       operationId: downloadImportTemplate
       summary: Get an empty workbook with instructions and a subject's chapters, in the user's language.
-      x-roles: [editor, admin]
+      x-roles: [teacher, editor, admin]
       parameters:
         - name: subject
           in: query

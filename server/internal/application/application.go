@@ -79,6 +79,7 @@ type handlers struct {
 	*examHandler
 	*planHandler
 	*reminderHandler
+	*homeworkHandler
 	*overviewHandler
 }
 
@@ -103,6 +104,7 @@ func New(dependencies Dependencies) (*Application, error) {
 	app.wireExam()
 	app.wirePlan()
 	app.wireReminder()
+	app.wireHomework()
 	app.wireOverview()
 
 	if err := app.wireRouter(); err != nil {

@@ -5,6 +5,8 @@ import (
 	"slices"
 	"strings"
 	"unicode/utf8"
+
+	"ashore/internal/apperror"
 )
 
 // OptionLetters are the labels of a choice question's options, in order.
@@ -137,4 +139,18 @@ func (c Content) validateWritten(problems *problemList) {
 		problems.add("answer", "answer_count", "a written question has one model answer, but %d are given", len(c.Answer))
 	}
 	problems.checkLength("answer", MaxTextLength, c.Answer...)
+}
+
+// CheckPublishable returns the problems of Validate as a refusal, or nil if there are none.
+func (c Content) CheckPublishable() *apperror.Error {
+	problems := c.Validate()
+	if len(problems) == 0 {
+		return nil
+	}
+	refusal := apperror.Invalid("invalid_question", problems[0].Message)
+	refusal.Fields = map[string]string{}
+	for _, problem := range problems {
+		refusal.Fields["content."+problem.Field] = problem.Message
+	}
+	return refusal
 }

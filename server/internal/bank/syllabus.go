@@ -65,3 +65,11 @@ func (s Subject) FindChapter(id uuid.UUID) (Chapter, error) {
 	}
 	return s.Chapters[index], nil
 }
+
+// ResolveChapter returns the subject's chapter with this id, or its unsorted chapter for uuid.Nil.
+func (s Subject) ResolveChapter(tx *gorm.DB, id uuid.UUID) (Chapter, error) {
+	if id == uuid.Nil {
+		return EnsureUnsortedChapter(tx, s.Code)
+	}
+	return s.FindChapter(id)
+}

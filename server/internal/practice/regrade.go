@@ -9,7 +9,9 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ashore/internal/audit"
+	"ashore/internal/auth"
 	"ashore/internal/bank"
+	"ashore/internal/course"
 	"ashore/internal/sliceutil"
 )
 
@@ -28,6 +30,9 @@ type RegradeCounts struct {
 func (s *Service) RegradeQuestion(ctx context.Context, questionID uuid.UUID) (RegradeCounts, error) {
 	var counts RegradeCounts
 	err := audit.RunChange(ctx, s.db, "question.regrade", s.now(), func(tx *gorm.DB, entry *audit.Entry) error {
+		if err := checkMayRegrade(tx, auth.CurrentUser(ctx), questionID); err != nil {
+			return err
+		}
 		correction, err := bank.CorrectKeys(tx, questionID)
 		if err != nil {
 			return err
@@ -46,6 +51,19 @@ func (s *Service) RegradeQuestion(ctx context.Context, questionID uuid.UUID) (Re
 		return s.notifyRegradeListeners(tx, correction)
 	})
 	return counts, err
+}
+
+// checkMayRegrade limits a teacher to the questions of their own courses.
+func checkMayRegrade(tx *gorm.DB, user auth.User, questionID uuid.UUID) error {
+	if user.Role != auth.RoleTeacher {
+		return nil
+	}
+	var matchCount int64
+	err := tx.Model(&bank.Question{}).Where("id = ? AND course_id IN (?)", questionID, course.SelectTaughtCourseIDs(tx, user)).Count(&matchCount).Error
+	if err == nil && matchCount == 0 {
+		return bank.ErrQuestionNotFound
+	}
+	return err
 }
 
 func queryCorrectedAttempts(tx *gorm.DB, correction bank.KeyCorrection) *gorm.DB {

@@ -68,7 +68,7 @@ func (s *Service) DiscardDraft(ctx context.Context, id uuid.UUID, revision int) 
 }
 
 func (c change) saveDraft(question Question, content bank.Content) error {
-	chapter, err := c.resolveChapter(content.ChapterID)
+	chapter, err := c.subject.ResolveChapter(c.tx, content.ChapterID)
 	if err != nil {
 		return err
 	}
@@ -78,13 +78,6 @@ func (c change) saveDraft(question Question, content bank.Content) error {
 		question.Draft = nil
 	}
 	return c.writeDrafts([]Question{question})
-}
-
-func (c change) resolveChapter(id uuid.UUID) (bank.Chapter, error) {
-	if id == uuid.Nil {
-		return bank.EnsureUnsortedChapter(c.tx, c.subject.Code)
-	}
-	return c.subject.FindChapter(id)
 }
 
 // writeDrafts stores each question's Draft field as its next revision.

@@ -51,16 +51,7 @@ func (s *Service) SetInPracticeBank(ctx context.Context, id uuid.UUID, inPractic
 }
 
 func (q Question) checkPublishable() *apperror.Error {
-	problems := q.GetContent().Validate()
-	if len(problems) == 0 {
-		return nil
-	}
-	refusal := apperror.Invalid("invalid_question", problems[0].Message)
-	refusal.Fields = map[string]string{}
-	for _, problem := range problems {
-		refusal.Fields["content."+problem.Field] = problem.Message
-	}
-	return refusal
+	return q.GetContent().CheckPublishable()
 }
 
 func (q Question) checkRetirable() *apperror.Error {

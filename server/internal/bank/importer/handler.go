@@ -12,10 +12,12 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/api"
+	"ashore/internal/apperror"
 	"ashore/internal/auth"
 	"ashore/internal/bank"
 	"ashore/internal/bank/importer/problem"
 	"ashore/internal/bank/importer/table"
+	"ashore/internal/course"
 	"ashore/internal/media"
 )
 
@@ -50,6 +52,7 @@ func (h *Handler) PreviewImport(ctx context.Context, request api.PreviewImportRe
 	params := request.Params
 	report, err := h.importUpload(ctx, request.ID, Request{
 		SubjectCode:          params.Subject,
+		CourseID:             params.CourseID,
 		Encoding:             toEncoding(params.Encoding),
 		IsDryRun:             true,
 		SavesPreviewPictures: true,
@@ -68,6 +71,7 @@ func (h *Handler) PreviewImport(ctx context.Context, request api.PreviewImportRe
 func (h *Handler) ConfirmImport(ctx context.Context, request api.ConfirmImportRequestObject) (api.ConfirmImportResponseObject, error) {
 	report, err := h.importUpload(ctx, request.ID, Request{
 		SubjectCode: request.Body.Subject,
+		CourseID:    request.Body.CourseID,
 		Encoding:    toEncoding(request.Body.Encoding),
 		FileName:    request.Body.FileName,
 	})
@@ -92,7 +96,22 @@ func listUpdatedIDs(report *Report) []uuid.UUID {
 	return ids
 }
 
+// checkTarget lets a teacher import only into a course of their own.
+func (h *Handler) checkTarget(ctx context.Context, courseID *uuid.UUID) error {
+	user := auth.CurrentUser(ctx)
+	if courseID != nil {
+		return course.RequireTeaching(h.db.WithContext(ctx), user, *courseID)
+	}
+	if user.Role == auth.RoleTeacher {
+		return apperror.Forbidden("forbidden", "a teacher must give courseId")
+	}
+	return nil
+}
+
 func (h *Handler) importUpload(ctx context.Context, uploadID uuid.UUID, request Request) (report *Report, err error) {
+	if err := h.checkTarget(ctx, request.CourseID); err != nil {
+		return nil, err
+	}
 	userID := auth.CurrentUser(ctx).ID
 	if request.Path, err = h.uploads.FindPath(userID, uploadID); err != nil {
 		return nil, err

@@ -17,6 +17,7 @@ import (
 	"ashore/internal/auth"
 	"ashore/internal/bank/importer"
 	"ashore/internal/bank/importer/table"
+	"ashore/internal/course/coursetest"
 )
 
 const (
@@ -137,10 +138,14 @@ func TestUploadImportFile_RefusesAnOversizedBodyUnread(t *testing.T) {
 	apitest.NewServer(t).CreateUser(auth.RoleEditor).Do(request).RequireError(http.StatusRequestEntityTooLarge, "body_too_large")
 }
 
-func TestUploadImportFile_RefusesATeacher(t *testing.T) {
-	teacher := apitest.NewServer(t).CreateUser(auth.RoleTeacher)
+func TestConfirmImport_LimitsATeacherToTheirOwnCourse(t *testing.T) {
+	server := apitest.NewServer(t)
+	own, other := coursetest.CreateCourse(t, server), coursetest.CreateCourse(t, server)
+	path := uploadFile(own.Teacher, fileWithRejectedRow) + "/confirm"
 
-	teacher.Do(newUploadRequest(fileWithRejectedRow)).RequireError(http.StatusForbidden, "forbidden")
+	own.Teacher.Post(path, map[string]any{"subject": "maths"}).RequireError(http.StatusForbidden, "forbidden")
+	own.Teacher.Post(path, map[string]any{"subject": "maths", "courseId": other.ID}).RequireError(http.StatusForbidden, "course_not_taught")
+	own.Teacher.Post(path, map[string]any{"subject": "maths", "courseId": own.ID}).RequireStatus(http.StatusOK)
 }
 
 func TestRemoveExpiredUploads_KeepsRecentOnes(t *testing.T) {

@@ -6,7 +6,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
@@ -17,6 +16,7 @@ import (
 	"ashore/internal/bank/importer"
 	"ashore/internal/bank/importer/problem"
 	"ashore/internal/bank/importer/table"
+	"ashore/internal/course/coursetest"
 )
 
 func newRequest(t *testing.T, lines ...string) importer.Request {
@@ -214,7 +214,7 @@ func TestImport_KeepsACoursesQuestionsApartFromThePracticeBank(t *testing.T) {
 	server := apitest.NewServer(t)
 	request := newRequest(t, "stem,answer", "Q ____,1")
 	runImport(t, server, request)
-	request.CourseID = new(uuid.New())
+	request.CourseID = new(coursetest.CreateCourse(t, server).ID)
 
 	runImport(t, server, request)
 	runImport(t, server, request)
