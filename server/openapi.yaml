@@ -694,6 +694,154 @@ paths:
           description: The mark is merged.
         default:
           $ref: "#/components/responses/Error"
+  /homework:
+    get:
+      operationId: listHomework
+      summary: List the homework of the courses that the user owns, by due date.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      responses:
+        "200":
+          description: The homework.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HomeworkList"
+        default:
+          $ref: "#/components/responses/Error"
+  /homework/{homeworkId}:
+    get:
+      operationId: getHomework
+      summary: Get the questions and the user’s answers. Answer keys are withheld
+        until submission.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+      responses:
+        "200":
+          description: The homework.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HomeworkDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /homework/{homeworkId}/answers/{questionId}:
+    put:
+      operationId: saveHomeworkAnswer
+      summary: Save a draft answer. The latest `at` wins, and a save after submission
+        changes nothing.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+        - $ref: "#/components/parameters/HomeworkQuestionId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HomeworkDraftAnswer"
+      responses:
+        "204":
+          description: The request was handled.
+        default:
+          $ref: "#/components/responses/Error"
+  /homework/{homeworkId}/answers/{questionId}/photos:
+    post:
+      operationId: uploadHomeworkPhoto
+      summary: Add a JPEG or PNG photo of up to 15 MiB to a written answer, which
+        takes at most four.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      x-max-body-bytes: 15750000
+      x-timeout-seconds: 180
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+        - $ref: "#/components/parameters/HomeworkQuestionId"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "201":
+          description: The homework with the photo.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HomeworkDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /homework/{homeworkId}/photos/{photoId}:
+    delete:
+      operationId: deleteHomeworkPhoto
+      summary: Delete a photo from a draft.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+        - $ref: "#/components/parameters/HomeworkPhotoId"
+      responses:
+        "200":
+          description: The homework without the photo.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HomeworkDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /homework/{homeworkId}/submission:
+    post:
+      operationId: submitHomework
+      summary: Grade and lock the draft, with `answers` laid over it. Repeating it
+        returns the first result.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      x-max-body-bytes: 2097152
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HomeworkSubmissionInput"
+      responses:
+        "200":
+          description: The result, with answer keys.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HomeworkDetail"
+        default:
+          $ref: "#/components/responses/Error"
   /sessions/{sessionId}/playback-link:
     post:
       operationId: createPlaybackLink
@@ -1197,8 +1345,9 @@ paths:
       summary: Grade past attempts against the latest answer key and correct the
         notebooks.
       description: Versions whose type, blank count or option order differs keep their
-        own key.
+        own key. A teacher can regrade only the questions of their own courses.
       x-roles:
+        - teacher
         - editor
         - admin
       x-timeout-seconds: 300
@@ -1776,12 +1925,263 @@ paths:
                 $ref: "#/components/schemas/MockScoreDistribution"
         default:
           $ref: "#/components/responses/Error"
+  /staff/courses/{courseId}/homework:
+    get:
+      operationId: listCourseHomework
+      summary: List a course’s homework with the class’s progress, latest due date
+        first.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/CourseId"
+      responses:
+        "200":
+          description: The homework.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffHomeworkList"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/homework:
+    post:
+      operationId: createHomework
+      summary: Set homework from the latest versions of questions. A passage group is
+        taken whole.
+      x-roles:
+        - teacher
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HomeworkInput"
+      responses:
+        "201":
+          description: The homework.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffHomeworkDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/homework/{homeworkId}:
+    get:
+      operationId: getStaffHomework
+      summary: Get homework with how often each question was missed.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+      responses:
+        "200":
+          description: The homework.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffHomeworkDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: updateHomework
+      summary: Rename homework or move its due date. A move can clear `late` but never
+        sets it.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HomeworkChange"
+      responses:
+        "204":
+          description: The homework is saved.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteHomework
+      summary: Delete homework that nobody has submitted.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+      responses:
+        "204":
+          description: The homework is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/homework/{homeworkId}/submissions:
+    get:
+      operationId: listHomeworkSubmissions
+      summary: List the course’s owners with their state, unmarked submissions first.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+        - $ref: "#/components/parameters/PageNumber"
+        - $ref: "#/components/parameters/PageSize"
+        - name: state
+          in: query
+          schema:
+            $ref: "#/components/schemas/HomeworkState"
+      responses:
+        "200":
+          description: One page of students.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HomeworkStudentPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/homework/{homeworkId}/submissions/{userId}:
+    get:
+      operationId: getHomeworkSubmission
+      summary: Get a student’s submitted answers. A draft is private.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+        - $ref: "#/components/parameters/HomeworkStudentId"
+      responses:
+        "200":
+          description: The submission.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HomeworkSubmission"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/homework/{homeworkId}/submissions/{userId}/marks/{questionId}:
+    put:
+      operationId: markHomeworkAnswer
+      summary: Give a written answer its points and a comment, replacing an earlier
+        mark.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+        - $ref: "#/components/parameters/HomeworkStudentId"
+        - $ref: "#/components/parameters/HomeworkQuestionId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/HomeworkMark"
+      responses:
+        "204":
+          description: The mark is saved.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/homework/{homeworkId}/export:
+    get:
+      operationId: exportHomeworkScores
+      summary: Get every owner’s scores as a workbook, in the user’s language.
+      x-roles:
+        - teacher
+        - admin
+      x-timeout-seconds: 120
+      parameters:
+        - $ref: "#/components/parameters/HomeworkId"
+        - name: timeZone
+          in: query
+          required: true
+          description: The IANA time zone of the submission times.
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 64
+      responses:
+        "200":
+          $ref: "#/components/responses/Workbook"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/courses/{courseId}/questions:
+    get:
+      operationId: listCourseQuestions
+      summary: List the questions that belong to a course, newest first.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/CourseId"
+        - $ref: "#/components/parameters/PageNumber"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of questions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CourseQuestionPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createCourseQuestion
+      summary: Publish a question for one course’s homework, outside the practice bank.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/CourseId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuestionContent"
+      responses:
+        "201":
+          description: The question.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CourseQuestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/courses/{courseId}/questions/{questionId}:
+    put:
+      operationId: updateCourseQuestion
+      summary: Publish the next version. Homework that is already set keeps its own.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/CourseId"
+        - $ref: "#/components/parameters/HomeworkQuestionId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuestionContent"
+      responses:
+        "200":
+          description: The question.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CourseQuestion"
+        default:
+          $ref: "#/components/responses/Error"
   /staff/imports:
     post:
       operationId: uploadImportFile
       summary: Keep an XLSX, CSV, TSV or numbered text file for 24 hours, for its
         sender only.
       x-roles:
+        - teacher
         - editor
         - admin
       x-max-body-bytes: 104857600
@@ -1807,6 +2207,7 @@ paths:
       operationId: previewImport
       summary: Report what confirming would do with each row. No question changes.
       x-roles:
+        - teacher
         - editor
         - admin
       x-timeout-seconds: 180
@@ -1817,6 +2218,12 @@ paths:
           required: true
           schema:
             $ref: "#/components/schemas/SubjectCode"
+        - name: courseId
+          in: query
+          description: Import as the questions of this course. A teacher must give it.
+          schema:
+            type: string
+            format: uuid
         - name: encoding
           in: query
           schema:
@@ -1849,6 +2256,7 @@ paths:
       operationId: confirmImport
       summary: Publish the file's valid rows. Confirming again changes nothing.
       x-roles:
+        - teacher
         - editor
         - admin
       x-timeout-seconds: 300
@@ -1865,6 +2273,9 @@ paths:
               properties:
                 subject:
                   $ref: "#/components/schemas/SubjectCode"
+                courseId:
+                  type: string
+                  format: uuid
                 encoding:
                   $ref: "#/components/schemas/ImportEncoding"
                 fileName:
@@ -1890,6 +2301,7 @@ paths:
       summary: Get an empty workbook with instructions and a subject's chapters, in
         the user's language.
       x-roles:
+        - teacher
         - editor
         - admin
       parameters:
@@ -3136,6 +3548,10 @@ components:
             type: array
             items:
               type: string
+        blankCount:
+          type: integer
+          description: The blanks of a fill-in whose answer key is withheld.
+          x-go-type-skip-optional-pointer: true
         explanation:
           type: string
         points:
@@ -3848,6 +4264,164 @@ components:
             $ref: "#/components/schemas/MockSelfMark"
         rank:
           $ref: "#/components/schemas/MockRank"
+    HomeworkState:
+      type: string
+      enum:
+        - not_started
+        - draft
+        - submitted
+        - late
+    HomeworkResponse:
+      type: array
+      maxItems: 20
+      items:
+        type: string
+        maxLength: 5000
+    Homework:
+      type: object
+      required:
+        - id
+        - sessionId
+        - sessionTitle
+        - courseId
+        - courseTitle
+        - subject
+        - title
+        - dueAt
+        - questionCount
+        - totalPoints
+        - state
+        - unmarkedCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        sessionTitle:
+          type: string
+        courseId:
+          type: string
+          format: uuid
+        courseTitle:
+          type: string
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        title:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+        questionCount:
+          type: integer
+        totalPoints:
+          type: number
+        state:
+          $ref: "#/components/schemas/HomeworkState"
+        submittedAt:
+          type: string
+          format: date-time
+        score:
+          type: number
+          description: The points given so far.
+        unmarkedCount:
+          type: integer
+          description: Written answers that await the teacher.
+    HomeworkList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Homework"
+    HomeworkPhoto:
+      type: object
+      required:
+        - id
+        - url
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          description: A signed path that lasts an hour.
+    HomeworkAnswer:
+      type: object
+      required:
+        - questionId
+        - response
+        - photos
+        - comment
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        response:
+          $ref: "#/components/schemas/HomeworkResponse"
+        photos:
+          type: array
+          items:
+            $ref: "#/components/schemas/HomeworkPhoto"
+        correct:
+          type: boolean
+        points:
+          type: number
+        comment:
+          type: string
+    HomeworkDetail:
+      type: object
+      required:
+        - homework
+        - questions
+        - answers
+      properties:
+        homework:
+          $ref: "#/components/schemas/Homework"
+        questions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Question"
+        answers:
+          type: array
+          description: One for each question, in the same order.
+          items:
+            $ref: "#/components/schemas/HomeworkAnswer"
+    HomeworkDraftAnswer:
+      type: object
+      required:
+        - response
+        - at
+      properties:
+        response:
+          $ref: "#/components/schemas/HomeworkResponse"
+        at:
+          type: string
+          format: date-time
+    HomeworkFinalAnswer:
+      type: object
+      required:
+        - questionId
+        - response
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        response:
+          $ref: "#/components/schemas/HomeworkResponse"
+    HomeworkSubmissionInput:
+      type: object
+      required:
+        - answers
+      properties:
+        answers:
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/HomeworkFinalAnswer"
     PlaybackLink:
       type: object
       required:
@@ -4790,6 +5364,232 @@ components:
           description: Ten bands of 10% of the objective marks. The last includes 100%.
           items:
             type: integer
+    HomeworkInput:
+      type: object
+      required:
+        - sessionId
+        - title
+        - dueAt
+        - questionIds
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        dueAt:
+          type: string
+          format: date-time
+        questionIds:
+          type: array
+          minItems: 1
+          maxItems: 100
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+    HomeworkChange:
+      type: object
+      required:
+        - title
+        - dueAt
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        dueAt:
+          type: string
+          format: date-time
+    StaffHomework:
+      type: object
+      required:
+        - id
+        - sessionId
+        - sessionTitle
+        - courseId
+        - courseTitle
+        - subject
+        - title
+        - dueAt
+        - questionCount
+        - totalPoints
+        - studentCount
+        - submittedCount
+        - lateCount
+        - unmarkedCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        sessionTitle:
+          type: string
+        courseId:
+          type: string
+          format: uuid
+        courseTitle:
+          type: string
+        subject:
+          $ref: "#/components/schemas/SubjectCode"
+        title:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+        questionCount:
+          type: integer
+        totalPoints:
+          type: number
+        studentCount:
+          type: integer
+        submittedCount:
+          type: integer
+          description: Late submissions included.
+        lateCount:
+          type: integer
+        unmarkedCount:
+          type: integer
+          description: Submissions with an unmarked answer.
+        averageScore:
+          type: number
+          description: Of the fully marked submissions.
+    StaffHomeworkList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StaffHomework"
+    HomeworkQuestionResult:
+      type: object
+      required:
+        - id
+        - content
+        - inPracticeBank
+        - gradedCount
+        - missedCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        content:
+          $ref: "#/components/schemas/QuestionContent"
+        inPracticeBank:
+          type: boolean
+        gradedCount:
+          type: integer
+        missedCount:
+          type: integer
+    StaffHomeworkDetail:
+      type: object
+      required:
+        - homework
+        - questions
+      properties:
+        homework:
+          $ref: "#/components/schemas/StaffHomework"
+        questions:
+          type: array
+          items:
+            $ref: "#/components/schemas/HomeworkQuestionResult"
+    HomeworkStudent:
+      type: object
+      required:
+        - userId
+        - displayName
+        - email
+        - state
+        - unmarkedCount
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+        state:
+          $ref: "#/components/schemas/HomeworkState"
+        submittedAt:
+          type: string
+          format: date-time
+        score:
+          type: number
+        unmarkedCount:
+          type: integer
+    HomeworkStudentPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HomeworkStudent"
+        totalCount:
+          type: integer
+    HomeworkSubmission:
+      type: object
+      required:
+        - student
+        - answers
+      properties:
+        student:
+          $ref: "#/components/schemas/HomeworkStudent"
+        answers:
+          type: array
+          items:
+            $ref: "#/components/schemas/HomeworkAnswer"
+        nextUnmarkedUserId:
+          type: string
+          format: uuid
+    HomeworkMark:
+      type: object
+      required:
+        - points
+        - comment
+      properties:
+        points:
+          type: number
+          minimum: 0
+          maximum: 1000
+        comment:
+          type: string
+          maxLength: 2000
+    CourseQuestion:
+      type: object
+      required:
+        - id
+        - content
+        - canRegrade
+      properties:
+        id:
+          type: string
+          format: uuid
+        content:
+          $ref: "#/components/schemas/QuestionContent"
+        canRegrade:
+          type: boolean
+    CourseQuestionPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CourseQuestion"
+        totalCount:
+          type: integer
     ImportEncoding:
       type: string
       description: The encoding of a text file without a byte-order mark; utf-8 when absent.
@@ -5535,8 +6335,36 @@ components:
       schema:
         type: string
         format: uuid
+    HomeworkId:
+      name: homeworkId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    HomeworkQuestionId:
+      name: questionId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    HomeworkPhotoId:
+      name: photoId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
     WrongItemQuestionId:
       name: questionId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    HomeworkStudentId:
+      name: userId
       in: path
       required: true
       schema:
