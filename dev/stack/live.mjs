@@ -30,7 +30,7 @@ export function waitForBroadcast(staffApi, sessionId, isExpected) {
   const path = `/staff/sessions/${sessionId}/broadcast`;
   return pWaitFor(async () => isExpected((await staffApi.get(path)).data), {
     interval: 50,
-    timeout: 180_000,
+    timeout: 90_000,
   });
 }
 

@@ -1,3 +1,5 @@
+import { fetchCourses } from './courseApi';
+
 /** @typedef {import('@ashore/common/apiTypes').components['schemas']} Schemas */
 
 const chunkTimeoutMs = 30_000;
@@ -7,12 +9,8 @@ const chunkTimeoutMs = 30_000;
  * @returns {Promise<Schemas['CourseSession'][]>}
  */
 export async function fetchTaughtSessions(client) {
-  const [sessions, courses] = await Promise.all([
-    client.get('/me/sessions'),
-    client.get('/courses'),
-  ]);
-  const taughtCourses = courses.data.items.filter((course) => course.isTeaching);
-  const taughtIds = new Set(taughtCourses.map((course) => course.id));
+  const [sessions, courses] = await Promise.all([client.get('/me/sessions'), fetchCourses(client)]);
+  const taughtIds = new Set(courses.map((course) => course.id));
   return sessions.data.items.filter((session) => taughtIds.has(session.courseId));
 }
 

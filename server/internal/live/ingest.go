@@ -76,7 +76,8 @@ func (s *Service) findOrCreateRecording(tx *gorm.DB, chunk Chunk) (recording, er
 	if found.Error != nil || found.RowsAffected > 0 || chunk.Index > 0 {
 		return target, found.Error
 	}
-	if !bytes.HasPrefix(chunk.Content, webmSignature) {
+	// Chromium's first chunk can be a single byte.
+	if !bytes.HasPrefix(chunk.Content, webmSignature) && !bytes.HasPrefix(webmSignature, chunk.Content) {
 		return target, errInvalidRecording
 	}
 	if err := closeRecordings(tx, chunk.SessionID); err != nil {

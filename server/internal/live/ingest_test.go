@@ -10,6 +10,7 @@ import (
 
 	"ashore/internal/api"
 	"ashore/internal/application"
+	"ashore/internal/live"
 )
 
 func TestStoreChunk_StoresARepeatedChunkOnce(t *testing.T) {
@@ -24,6 +25,17 @@ func TestStoreChunk_StoresARepeatedChunkOnce(t *testing.T) {
 	c.stop()
 
 	c.assertReplayPlays(3)
+}
+
+func TestStoreChunk_AcceptsAFirstChunkOfOneByte(t *testing.T) {
+	c := startClass(t)
+	recordingID, content := uuid.New(), makeRecording(t, 1)
+
+	c.storeChunk(recordingID, 0, content[:1])
+	c.storeChunk(recordingID, 1, content[1:])
+	c.stop()
+
+	c.assertReplayPlays(1)
 }
 
 func TestStoreChunk_RefusesAGap(t *testing.T) {
@@ -63,6 +75,20 @@ func TestPipeline_SkipsARecordingThatCannotBeDecoded(t *testing.T) {
 	c.stop()
 
 	c.assertReplayPlays(2)
+}
+
+func TestMaintenance_KeepsARecordingThatWasSkipped(t *testing.T) {
+	c := startClass(t)
+	skippedID, content := uuid.New(), makeRecording(t, 1)
+	c.storeChunk(skippedID, 0, content[:20])
+	c.storeChunk(uuid.New(), 0, content)
+	c.stop()
+	c.waitForReplay()
+	c.server.Clock.Advance(live.WorkFileRetention)
+
+	c.server.RunJob(live.MaintenanceJob)
+
+	assert.FileExists(t, c.getMediaPath("work/recordings/"+skippedID.String()+".webm"))
 }
 
 func TestPipeline_ResumesAfterAServerRestart(t *testing.T) {

@@ -17,7 +17,10 @@ const MaintenanceJob = "maintain-broadcasts"
 // deletes the working files of sessions that have their replay. It is idempotent.
 func (s *Service) MaintainBroadcasts(ctx context.Context) error {
 	var broadcasts []broadcast
-	if err := s.DB.WithContext(ctx).Find(&broadcasts, "finished_at IS NULL OR problem = ''").Error; err != nil {
+	// Working files stay if they hold video that is missing from the replay.
+	err := s.DB.WithContext(ctx).Find(&broadcasts, `finished_at IS NULL OR problem = '' AND NOT EXISTS (
+		SELECT FROM recordings WHERE recordings.session_id = broadcasts.session_id AND failure_count >= ?)`, maxEncoderFailures).Error
+	if err != nil {
 		return err
 	}
 	var errs []error

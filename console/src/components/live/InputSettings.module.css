@@ -1,7 +1,7 @@
 .settings {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(240px, 1fr));
-  gap: 12px 20px;
+  grid-template-columns: repeat(auto-fill, minmax(210px, 1fr));
+  gap: 12px 16px;
   padding-top: 16px;
   border-top: 1px solid var(--border);
 }
