@@ -22,7 +22,7 @@ export async function buildPreview() {
 /** Serves the exported app on `port` and forwards every other request to the store or the server. */
 export async function startPreviewServer(port, serverUrl, storeUrl) {
   const serveFile = sirv(previewDirectory, { etag: true });
-  const proxy = createProxyServer({ target: serverUrl });
+  const proxy = createProxyServer();
   const server = createServer((request, response) => {
     const target = request.url.startsWith(sandboxStorePath) ? storeUrl : serverUrl;
     serveFile(request, response, () =>
@@ -30,7 +30,7 @@ export async function startPreviewServer(port, serverUrl, storeUrl) {
     );
   });
   server.on('upgrade', (request, socket, head) => {
-    proxy.ws(request, socket, {}, head).catch(() => socket.destroy());
+    proxy.ws(request, socket, { target: serverUrl }, head).catch(() => socket.destroy());
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return {
