@@ -291,3 +291,16 @@ test('a bulk move puts the questions in the chosen chapter', async ({
   await expect(page.getByText('1 question changed')).toBeVisible();
   expect((await getQuestion(editor, id)).content.chapterId).toBe(chapter.id);
 });
+
+test('the list shows a stem that has an empty code listing', async ({
+  editor,
+  tag,
+  createQuestion,
+  openConsole,
+}) => {
+  await createQuestion({ stem: `${tag}\n\`\`\`` }, { isDraft: true });
+
+  const page = await openConsole(editor, `questions?search=${tag}`);
+
+  await expect(page.getByRole('link', { name: tag })).toBeVisible();
+});

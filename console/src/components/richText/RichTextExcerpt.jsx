@@ -8,7 +8,7 @@ const space = { type: 'text', text: ' ' };
 
 function listBlockInlines(block) {
   if (block.type === 'paragraph') return block.inlines;
-  if (block.type === 'code') return [{ type: 'text', text: block.code }];
+  if (block.type === 'code') return block.code ? [{ type: 'text', text: block.code }] : [];
   if (block.type === 'table') return block.rows[0].flatMap((cell) => [...cell, space]);
   return [block];
 }
