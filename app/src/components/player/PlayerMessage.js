@@ -11,7 +11,9 @@ export function PlayerMessage({ icon, isBusy = false, title, message, action, ch
   return (
     <ScrollView role="status" bounces={false} contentContainerStyle={styles.content}>
       {icon && <Icon name={icon} size={32} color="onPlayerMuted" />}
-      {isBusy && <ActivityIndicator aria-hidden size="large" color={colors.onHero} />}
+      {isBusy && (
+        <ActivityIndicator aria-hidden size="large" color={colors.onHero} style={styles.spinner} />
+      )}
       {children}
       <Text variant="row" color="onHero" align="center">
         {title}
@@ -35,5 +37,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.xl,
   },
+  spinner: { marginBottom: spacing.sm },
   action: { marginTop: spacing.xs },
 });
