@@ -32,7 +32,7 @@ export function useReminderLabels() {
     if (reminder.repeat === 'none') return getDayAndTime(nextFireAt, now);
     const schedule = t(`schedule.${reminder.repeat}`, {
       time: formatDate(reminder.fireAt, 'time'),
-      weekday: formatDate(reminder.fireAt, 'weekday'),
+      weekday: formatDate(reminder.fireAt, 'shortWeekday'),
     });
     return new Date(reminder.fireAt) > now
       ? t('schedule.from', { schedule, date: formatDate(reminder.fireAt, 'shortDayMonth') })

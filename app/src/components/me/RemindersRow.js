@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { listPendingReminders } from '../../domain/reminder';
+import { listOwnReminders } from '../../domain/reminder';
 import { useNow } from '../../hooks/useNow';
 import { useReminders } from '../../hooks/useReminders';
 import { useReminderSources } from '../../hooks/useReminderSources';
@@ -14,12 +14,12 @@ export function RemindersRow() {
   const list = useReminders().data;
   const { targetsByType } = useReminderSources();
   const now = useNow(updateIntervalMs);
-  const pendingCount = list ? listPendingReminders(list, targetsByType, now).length : 0;
+  const reminderCount = list ? listOwnReminders(list, targetsByType, now).length : 0;
   return (
     <ListRow
       icon="bell-outline"
       title={t('title')}
-      value={pendingCount > 0 ? String(pendingCount) : undefined}
+      value={reminderCount > 0 ? String(reminderCount) : undefined}
       onPress={() => navigation.navigate('Reminders')}
     />
   );

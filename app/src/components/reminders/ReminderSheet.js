@@ -91,6 +91,6 @@ export function ReminderSheet({ edited, list, targetsByType, now, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.lg },
   save: { flex: 1 },
 });
