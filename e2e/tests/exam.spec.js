@@ -138,8 +138,13 @@ test.describe('console', () => {
     const checkboxes = page.getByRole('dialog').locator('tbody').getByRole('checkbox');
     await checkboxes.nth(0).check();
     await checkboxes.nth(1).check();
-    await pressButton(page, /^Add 2/);
-    await page.getByLabel('Marks of question 2').fill('2.5');
+    await checkboxes.nth(2).check();
+    await pressButton(page, /^Add 3/);
+    await page.getByLabel('Marks of question 3').fill('2.5');
+    await pressButton(page, 'Remove question 1');
+    await pressButton(page, 'Add a section');
+    await pressButton(page, 'Move Section 2 up');
+    await pressButton(page, 'Remove Section 1');
 
     await pressButton(page, 'Publish');
     await expect(page.getByText(/isn’t ready for students/)).toBeVisible();

@@ -71,6 +71,10 @@ export function getRemainingSeconds(deadlineAt, nowMs) {
   return Math.max(0, Math.ceil((Date.parse(deadlineAt) - nowMs) / 1000));
 }
 
+export function countQuestions(paper) {
+  return paper.sections.reduce((count, section) => count + section.questionCount, 0);
+}
+
 /** Returns the section of each question, in order. */
 export function listQuestionSections(sections) {
   return sections.flatMap((section) => Array(section.questionCount).fill(section));

@@ -64,7 +64,7 @@ export function ExamRunner({ result, questions }) {
   );
   const mainAction =
     index < total - 1
-      ? { label: t('common:next'), onPress: () => draft.goToQuestion(index + 1) }
+      ? { label: t('next'), onPress: () => draft.goToQuestion(index + 1) }
       : { label: t('checkAndSubmit'), onPress: openAnswerSheet };
 
   return (

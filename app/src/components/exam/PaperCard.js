@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { countQuestions } from '../../domain/exam';
 import { findBestResult, getTotalScore } from '../../domain/examScore';
 import { getSubjectLook, spacing } from '../../styles';
 import { Badge, Card, Icon, IconCircle, Text } from '../ui';
@@ -25,7 +26,7 @@ export function PaperCard({ paper, results, isOpen }) {
   const facts = t('paperFacts', {
     minutes: paper.durationMin,
     marks: paper.fullMarks,
-    count: paper.sections.reduce((count, section) => count + section.questionCount, 0),
+    count: countQuestions(paper),
   });
   return (
     <Card

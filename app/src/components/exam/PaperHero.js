@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { countQuestions } from '../../domain/exam';
 import { spacing } from '../../styles';
 import { HeroCard, Text } from '../ui';
 
@@ -8,7 +9,7 @@ export function PaperHero({ paper }) {
   const { t } = useTranslation('exam');
   const figures = {
     minutes: paper.durationMin,
-    questions: paper.sections.reduce((count, section) => count + section.questionCount, 0),
+    questions: countQuestions(paper),
     fullMarks: paper.fullMarks,
   };
   return (

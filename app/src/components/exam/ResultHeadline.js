@@ -33,9 +33,8 @@ export function ResultHeadline({ result, previous }) {
   const notes = [
     selfMarkedScore > 0 && t('result.split', { score, selfMarkedScore }),
     rank && describeRank(t, rank),
-    [target && t('result.target', { target }), describeTimeUsed(t, result)]
-      .filter(Boolean)
-      .join(' · '),
+    target && t('result.target', { target }),
+    describeTimeUsed(t, result),
   ];
   return (
     <Card style={styles.card}>

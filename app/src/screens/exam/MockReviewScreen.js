@@ -35,7 +35,7 @@ export function MockReviewScreen({ route, navigation }) {
   const item = shownItems[position];
   const mainAction =
     position < shownItems.length - 1
-      ? { label: t('common:next'), onPress: () => setPosition(position + 1) }
+      ? { label: t('next'), onPress: () => setPosition(position + 1) }
       : { label: t('backToResult'), onPress: () => navigation.goBack() };
 
   return (
