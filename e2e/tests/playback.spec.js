@@ -117,7 +117,7 @@ test('a saved replay plays offline after a restart', async ({ page, student, rep
   await getButton(page, 'Saved').waitFor();
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Me' }).click();
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
   await page.context().setOffline(true);
   await page.getByRole('button', { name: /^Downloads/ }).click();
   await page.getByRole('button', { name: /^Opening class/ }).click();

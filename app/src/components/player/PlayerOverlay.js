@@ -8,10 +8,10 @@ import { IconButton } from '../ui';
 const hideDelayMs = 4000;
 
 /**
- * The controls over a video: `titleBar`, `middle` and a `bottom` row that ends with the full-screen
+ * The controls over a video: `titleBar` and a `bottom` row that ends with the full-screen
  * button. While `canHide`, they hide after a few seconds without a touch, and a tap toggles them.
  */
-export function PlayerOverlay({ titleBar, middle, bottom, canHide, isBuffering, fullScreen }) {
+export function PlayerOverlay({ titleBar, bottom, canHide, isBuffering, fullScreen }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('playback');
@@ -49,7 +49,6 @@ export function PlayerOverlay({ titleBar, middle, bottom, canHide, isBuffering, 
           <LinearGradient colors={[colors.playerScrim, colors.playerScrim, colors.playerClear]}>
             {titleBar}
           </LinearGradient>
-          <View style={styles.middle}>{middle}</View>
           <LinearGradient
             colors={[colors.playerClear, colors.playerScrim, colors.playerScrim]}
             style={styles.bottom}
@@ -70,17 +69,9 @@ export function PlayerOverlay({ titleBar, middle, bottom, canHide, isBuffering, 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  overlay: { flex: 1 },
+  overlay: { flex: 1, justifyContent: 'space-between' },
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   centred: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   spinner: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.playerScrim },
-  middle: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xs,
-    pointerEvents: 'box-none',
-  },
   bottom: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
 }));

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getNextRate, skipSeconds } from '../../domain/playback';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlaybackSource } from '../../hooks/usePlaybackSource';
 import { getErrorMessage } from '../../locales/errorMessages';
-import { Button, IconButton } from '../ui';
+import { IconButton } from '../ui';
 import { PlayerMessage } from './PlayerMessage';
 import { PlayerOverlay } from './PlayerOverlay';
 import { PlayerTitleBar } from './PlayerTitleBar';
-import { RoundButton } from './RoundButton';
+import { ReplayActions } from './ReplayActions';
 import { SeekBar } from './SeekBar';
 import { VideoSurface } from './VideoSurface';
 
@@ -41,16 +40,6 @@ export function ReplayPlayer({ session, replay, fullScreen }) {
     replay.recordSeconds(seconds);
   }
 
-  const rateButton = (
-    <Button
-      variant="onHero"
-      size="small"
-      label={`${rate}×`}
-      aria-label={t('replay.changeSpeed', { rate })}
-      onPress={() => replay.setRate(getNextRate(rate))}
-    />
-  );
-
   return (
     <>
       {isLoaded && (
@@ -73,22 +62,9 @@ export function ReplayPlayer({ session, replay, fullScreen }) {
         isBuffering={!isLoaded || activity === 'buffering'}
         titleBar={
           <PlayerTitleBar
-            {...(fullScreen.isActive && { title: session.title, trailing: rateButton })}
+            title={fullScreen.isActive ? session.title : undefined}
+            trailing={<ReplayActions replay={replay} showsRate={fullScreen.isActive} />}
           />
-        }
-        middle={
-          <>
-            <RoundButton
-              icon="rewind-10"
-              label={t('replay.rewind', { count: skipSeconds })}
-              onPress={() => replay.seek(replay.getSeconds() - skipSeconds)}
-            />
-            <RoundButton
-              icon="fast-forward-10"
-              label={t('replay.forward', { count: skipSeconds })}
-              onPress={() => replay.seek(replay.getSeconds() + skipSeconds)}
-            />
-          </>
         }
         bottom={
           <>

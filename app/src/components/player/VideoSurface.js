@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 const progressIntervalSeconds = 0.5;
@@ -45,14 +45,23 @@ export function VideoSurface({
 
   useImperativeHandle(ref, () => ({ seek, play: () => player.play() }));
 
-  useEventListener(player, 'statusChange', ({ status, error }) => {
+  function handleStatus({ status, error }) {
     setIsBuffering(status === 'loading');
     if (status === 'error') onError(error?.message);
     if (status === 'readyToPlay' && !hasLoaded) {
       if (getStartSeconds) seek(getStartSeconds());
       setHasLoaded(true);
     }
+  }
+
+  // The player loads from the moment it is created, and can settle before a listener is added.
+  const handleEarlyStatus = useEffectEvent(() => {
+    if (['readyToPlay', 'error'].includes(player.status)) handleStatus({ status: player.status });
   });
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useEffect(() => handleEarlyStatus(), []);
+
+  useEventListener(player, 'statusChange', handleStatus);
   useEventListener(player, 'playingChange', (event) => setIsPlaying(event.isPlaying));
   useEventListener(player, 'playToEnd', () => hasLoaded && onEnd());
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {

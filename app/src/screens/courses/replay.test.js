@@ -33,6 +33,24 @@ describe('the controls', () => {
     expect(player.playbackRate).toBe(1.5);
   });
 
+  it('step to the next speed in full screen', async () => {
+    const { player } = await openReplay();
+    await press('Full screen');
+
+    await press('Speed 1×, change');
+
+    expect(player.playbackRate).toBe(1.25);
+  });
+
+  it('rewind no further than the start', async () => {
+    const { player } = await openReplay();
+    await playUntil(4);
+
+    await press('Rewind 10 seconds');
+
+    expect(player.currentTime).toBe(0);
+  });
+
   it('seek to where the bar is released', async () => {
     const { player } = await openReplay();
     const slider = screen.getByRole('slider');
