@@ -31,7 +31,6 @@ const sharedColors = {
   specialisedArtEnd: '#722AA4',
   artHighlight: 'rgba(255, 255, 255, 0.16)',
   // The video player is dark in both themes, and carries `onHero`.
-  player: '#0B1220',
   playerScrim: 'rgba(11, 18, 32, 0.62)',
   playerClear: 'rgba(11, 18, 32, 0)',
   playerAccent: '#62A8FF',
@@ -50,6 +49,7 @@ export const lightColors = {
   background: '#F4F6FA',
   card: '#FFFFFF',
   raised: '#FFFFFF',
+  player: '#0B1220',
   text: '#16202E',
   textMuted: '#5B6778',
   border: '#E3E8EF',
@@ -94,6 +94,7 @@ export const darkColors = {
   background: '#0E141C',
   card: '#19222E',
   raised: '#3C4A5E',
+  player: '#000000',
   text: '#EDF1F7',
   textMuted: '#9BA8B9',
   border: '#2A3544',
