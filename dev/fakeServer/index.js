@@ -7,6 +7,7 @@ import { createChatServer } from './chatServer';
 import { courseRoutes } from './courseRoutes';
 import { examRoutes } from './examRoutes';
 import { fixedToken } from './fixtures';
+import { homeworkRoutes } from './homeworkRoutes';
 import { HttpError } from './HttpError';
 import { planRoutes } from './planRoutes';
 import { playbackRoutes } from './playbackRoutes';
@@ -18,6 +19,7 @@ export { buildMessage } from './chatRoutes';
 export { buildCourse, buildMaterial, buildSession } from './courseRoutes';
 export { buildMockPaper, buildMockResult } from './examRoutes';
 export * from './fixtures';
+export { buildHomework } from './homeworkRoutes';
 export { buildProfile } from './planRoutes';
 export { buildReminder } from './reminderRoutes';
 export { HttpError };
@@ -35,6 +37,7 @@ const features = [
   examRoutes,
   chatRoutes,
   playbackRoutes,
+  homeworkRoutes,
   planRoutes,
   reminderRoutes,
 ];
@@ -103,7 +106,7 @@ export function createFakeServer(initialState = {}) {
     const request = {
       ...matchRoute(Object.keys(handlers), `${config.method.toUpperCase()} ${config.url}`),
       query: cloneJson(config.params ?? {}),
-      body: config.data ? JSON.parse(config.data) : undefined,
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     };
     requests.push(request);
     const { status, data } = await withTimeout(handleRequest(request, config), config);

@@ -2,6 +2,7 @@ import { createAccount } from '../stack/accounts.mjs';
 import { seedCourses } from './courses.mjs';
 import { seedFigures } from './figures.mjs';
 import { seedHistory } from './history.mjs';
+import { seedHomework } from './homework.mjs';
 import { getLogin, logins } from './logins.mjs';
 import { seedPapers } from './papers.mjs';
 import { seedQuestions } from './questions.mjs';
@@ -15,6 +16,7 @@ const seedSteps = [
   seedHistory,
   seedPapers,
   seedCourses,
+  seedHomework,
   seedReplays,
   seedReminders,
 ];

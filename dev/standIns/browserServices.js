@@ -6,6 +6,7 @@ import { createBrowserNotifier } from './browserNotifier';
 import { createFigureStore } from './figureStore';
 import { files } from './files';
 import { indexedDbStore } from './indexedDbStore';
+import { photoPicker } from './photoPicker';
 import { createTokenStore } from './tokenStore';
 
 const silentHaptics = { notifySuccess() {}, notifyError() {}, notifySelection() {} };
@@ -26,6 +27,7 @@ export function createBrowserServices() {
     connectivity: createConnectivity(baseUrl),
     figureStore: createFigureStore(baseUrl),
     files,
+    photoPicker,
     haptics: silentHaptics,
     orientation: fixedOrientation,
     notifier: createBrowserNotifier(),

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useHomeworkReminderSource } from './useHomeworkReminderSource';
 import { useLiveReminderSource } from './useLiveReminderSource';
 
 /**
@@ -13,14 +14,15 @@ import { useLiveReminderSource } from './useLiveReminderSource';
 /** One source for each reminder type but custom. The reminder form offers these types. */
 export function useReminderSources() {
   const live = useLiveReminderSource();
+  const homework = useHomeworkReminderSource();
 
   return useMemo(() => {
-    const sources = { live };
+    const sources = { live, homework };
     const entries = Object.entries(sources);
     return {
       sources,
       targetsByType: Object.fromEntries(entries.map(([type, { targets }]) => [type, targets])),
       isLoading: entries.some(([, source]) => source.isLoading),
     };
-  }, [live]);
+  }, [live, homework]);
 }

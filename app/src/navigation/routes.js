@@ -8,6 +8,9 @@ import { MockExamScreen } from '../screens/exam/MockExamScreen';
 import { MockPapersScreen } from '../screens/exam/MockPapersScreen';
 import { MockReviewScreen } from '../screens/exam/MockReviewScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { HomeworkListScreen } from '../screens/homework/HomeworkListScreen';
+import { HomeworkQuestionsScreen } from '../screens/homework/HomeworkQuestionsScreen';
+import { HomeworkScreen } from '../screens/homework/HomeworkScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { NotebookScreen } from '../screens/notebook/NotebookScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
@@ -46,6 +49,9 @@ export const stackRoutes = [
   { name: 'Downloads', component: DownloadsScreen },
   { name: 'Timetable', component: TimetableScreen },
   { name: 'Reminders', component: RemindersScreen },
+  { name: 'HomeworkList', component: HomeworkListScreen },
+  { name: 'HomeworkQuestions', component: HomeworkQuestionsScreen },
+  { name: 'Homework', component: HomeworkScreen },
   { name: 'Notebook', component: NotebookScreen },
   { name: 'Practice', component: PracticeScreen },
   { name: 'PracticeSummary', component: PracticeSummaryScreen },

@@ -9,6 +9,7 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { createNotifier } from './notifier';
 import { orientation } from './orientation';
+import { photoPicker } from './photoPicker';
 import { tokenStore } from './tokenStore';
 
 /** @returns {import('../context/ServicesContext').Services} */
@@ -27,6 +28,7 @@ export function createPhoneServices() {
     billing,
     files,
     haptics,
+    photoPicker,
     orientation,
     notifier: createNotifier(),
     DateTimePicker,

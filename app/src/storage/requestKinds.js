@@ -1,6 +1,7 @@
 // Node runs this module and its imports in benchmarks: keep the `.js` extensions, and import
 // nothing from React Native.
 import { saveMockAnswers, saveMockSelfMark, submitMockExam } from '../api/examApi.js';
+import { saveHomeworkAnswer } from '../api/homeworkApi.js';
 import { setPlanTaskDone } from '../api/planApi.js';
 import { savePlaybackPosition } from '../api/playbackApi.js';
 import { createAttempts, deleteWrongItem, setWrongItemMastered } from '../api/practiceApi.js';
@@ -120,12 +121,20 @@ export const playbackPositionRequest = {
   send: savePlaybackPosition,
 };
 
+/** @type {RequestKind} */
+export const homeworkAnswerRequest = {
+  name: 'homeworkAnswer',
+  getEntityKey: ({ homeworkId, questionId }) => `homework/${homeworkId}/${questionId}`,
+  send: saveHomeworkAnswer,
+};
+
 /** Every kind that the queue can deliver. */
 export const requestKinds = [
   attemptRequest,
   notebookDeletionRequest,
   notebookMarkRequest,
   planTickRequest,
+  homeworkAnswerRequest,
   playbackPositionRequest,
   examAnswersRequest,
   examSubmissionRequest,

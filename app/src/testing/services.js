@@ -41,6 +41,10 @@ export function createTestServices(server) {
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
     notifier: createFakeNotifier(),
     orientation: { lockLandscape: jest.fn(), lockPortrait: jest.fn() },
+    photoPicker: {
+      takePhoto: jest.fn(async () => 'photo'),
+      choosePhoto: jest.fn(async () => 'photo'),
+    },
     DateTimePicker: TestDateTimePicker,
   };
 }

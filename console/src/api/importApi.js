@@ -1,6 +1,7 @@
 import { ApiError } from '@ashore/common/api/ApiError.js';
 import { toRequestContent } from '../domain/question';
 import { downloadWorkbook } from './downloadWorkbook';
+import { publishCourseQuestion } from './homeworkApi';
 import { createQuestion, fetchQuestion, publishQuestion, saveDraft } from './questionApi';
 
 /** @typedef {import('@ashore/common/apiTypes').components['schemas']} Schemas */
@@ -49,7 +50,8 @@ async function saveFirstDraft(client, questionId, content) {
 }
 
 /** Publishes the corrected content of a rejected row, as `questionId` if the row matched one. */
-export async function publishRowFix(client, subject, { questionId, content }) {
+export async function publishRowFix(client, { subject, courseId }, { questionId, content }) {
+  if (courseId) return publishCourseQuestion(client, courseId, { questionId, content });
   const requestContent = toRequestContent(content);
   const draft = questionId
     ? await saveFirstDraft(client, questionId, requestContent)

@@ -13,7 +13,7 @@ export function getRowKey({ sheet = '', rowNumber }) {
  * Holds the fixes of rejected rows, by getRowKey, until `publish` confirms the upload and then
  * publishes each. A retry after a failure repeats only what has not succeeded.
  *
- * @param {{uploadId: string, subject: string, encoding?: string, fileName?: string}} source
+ * @param {{uploadId: string, subject: string, courseId?: string, encoding?: string, fileName?: string}} source
  */
 export function useImport(source) {
   const client = useApiClient();
@@ -38,7 +38,7 @@ export function useImport(source) {
     }
     for (const [key, fix] of pendingFixes) {
       try {
-        const question = await publishRowFix(client, source.subject, fix);
+        const question = await publishRowFix(client, source, fix);
         setFixes((current) => ({ ...current, [key]: { ...fix, isPublished: true } }));
         if (question.canRegrade) regradableIds.push(question.id);
       } catch (error) {

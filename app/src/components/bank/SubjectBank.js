@@ -61,10 +61,10 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
       onPress: () => navigation.navigate('Notebook'),
     },
     {
-      label: t('shortcuts.plan'),
-      icon: 'calendar-check-outline',
-      tone: 'success',
-      onPress: () => navigation.navigate('Plan'),
+      label: t('homework:title'),
+      icon: 'clipboard-edit-outline',
+      tone: 'warning',
+      onPress: () => navigation.navigate('HomeworkList'),
     },
   ];
 

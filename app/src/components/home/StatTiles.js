@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { sumMinutes } from '../../domain/plan';
 import { useNotebook } from '../../hooks/useNotebook';
 import { spacing } from '../../styles';
+import { HomeworkTile } from '../homework/HomeworkTile';
 import { StatTile } from './StatTile';
 
 const minutesPerHour = 60;
 const unknownValue = '–';
 
-/** The time left in today's `tasks`, and the number of wrong questions to review. */
+/** The time left in today's `tasks`, the homework that is due and the wrong questions to review. */
 export function StatTiles({ tasks }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
@@ -31,6 +32,7 @@ export function StatTiles({ tasks }) {
           onPress={() => navigation.navigate('Plan')}
         />
       )}
+      <HomeworkTile />
       <StatTile
         icon="notebook-outline"
         tone="danger"

@@ -41,7 +41,8 @@ function listKeySections(t, { type, answer }) {
 export function FeedbackPanel({ question, footer, ...result }) {
   const styles = useStyles();
   const { t } = useTranslation('question');
-  const { icon, tone, title } = getVerdict(t, question, result);
+  const { icon, tone, ...verdict } = getVerdict(t, question, result);
+  const title = result.title ?? verdict.title;
   const keySections = listKeySections(t, question);
   const explanation = {
     label: keySections.length > 0 && t('feedback.explanation'),

@@ -20,7 +20,14 @@ const answerInputs = {
 const feedbackPreviewHeight = 200;
 
 /** The scrolling part of QuestionView, which documents the props. */
-export function QuestionBody({ question, response, onChangeResponse, caption, feedback }) {
+export function QuestionBody({
+  question,
+  response,
+  onChangeResponse,
+  caption,
+  attachments,
+  feedback,
+}) {
   const { scrollProps, contentProps, scrollIntoView } = useScrollIntoView();
   const feedbackRef = useRef(null);
   const showsFeedback = Boolean(feedback) && hasAnswerKey(question);
@@ -50,6 +57,7 @@ export function QuestionBody({ question, response, onChangeResponse, caption, fe
           onFocusField={scrollIntoView}
           feedback={showsFeedback ? feedback : undefined}
         />
+        {attachments}
         {showsFeedback && (
           <View ref={feedbackRef} collapsable={false}>
             <FeedbackPanel question={question} {...feedback} />

@@ -13,9 +13,10 @@ import { QuestionBody } from './QuestionBody';
  * @param {string[]} props.response Option letters, one text for each blank, or one written answer.
  * @param {(response: string[]) => void} [props.onChangeResponse] Without it the view is read-only.
  * @param {string} [props.caption] Shown beside the question type, such as the chapter's name.
+ * @param {import('react').ReactNode} [props.attachments] Shown under the answer, such as its photos.
  * @param {{correct?: boolean, selfMarkedPoints?: number, isSelfMarking?: boolean,
- *   footer?: import('react').ReactNode}} [props.feedback] Shows the answer key and explanation,
- *   with a verdict when `correct` is set.
+ *   title?: string, footer?: import('react').ReactNode}} [props.feedback] Shows the answer key and explanation,
+ *   with a verdict when `correct` is set. `title` replaces the verdict's text.
  */
 export function QuestionView(props) {
   const { id, passage, passageIndex } = props.question;

@@ -11,7 +11,7 @@ import { IconButton, Text } from '../ui';
 import { Overlay } from '../ui/Overlay';
 
 /** A full-screen figure with pinch, drag and double tap, and buttons that zoom without gestures. */
-export function FigureViewer({ uri, description, onClose }) {
+export function FigureViewer({ uri, description, cachePolicy, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('question');
   const insets = useSafeAreaInsets();
@@ -35,6 +35,7 @@ export function FigureViewer({ uri, description, onClose }) {
             <Animated.View style={[styles.fill, animatedStyle]}>
               <Image
                 source={{ uri }}
+                cachePolicy={cachePolicy}
                 accessible
                 accessibilityLabel={description}
                 contentFit="contain"

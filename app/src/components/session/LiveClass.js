@@ -4,6 +4,7 @@ import { useFullScreen } from '../../hooks/useFullScreen';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { ChatPanel } from '../chat/ChatPanel';
 import { MaterialList } from '../courses/MaterialList';
+import { SessionHomework } from '../homework/SessionHomework';
 import { LivePlayer } from '../player/LivePlayer';
 import { PlayerMessage } from '../player/PlayerMessage';
 import { PlayerScreen } from '../player/PlayerScreen';
@@ -50,7 +51,15 @@ export function LiveClass({ session, materials, chat, onWatchReplay }) {
 
   return (
     <PlayerScreen player={player} isFullScreen={fullScreen.isActive} background="card">
-      <ChatPanel chat={chat} materials={<MaterialList materials={materials} />} />
+      <ChatPanel
+        chat={chat}
+        materials={
+          <>
+            <SessionHomework sessionId={session.id} />
+            <MaterialList materials={materials} />
+          </>
+        }
+      />
     </PlayerScreen>
   );
 }

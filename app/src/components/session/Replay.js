@@ -3,6 +3,7 @@ import { playbackRates } from '../../domain/playback';
 import { useFullScreen } from '../../hooks/useFullScreen';
 import { useReplay } from '../../hooks/useReplay';
 import { MaterialList } from '../courses/MaterialList';
+import { SessionHomework } from '../homework/SessionHomework';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { ReplayPlayer } from '../player/ReplayPlayer';
 import { SegmentedControl } from '../ui';
@@ -29,6 +30,7 @@ export function Replay({ session, materials }) {
           value={replay.rate}
           onChange={replay.setRate}
         />
+        <SessionHomework sessionId={session.id} />
         {materials.length > 0 && <MaterialList materials={materials} />}
         <AnsweredQuestions sessionId={session.id} onPlayFrom={replay.playFrom} />
       </SessionBody>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EnrolFooter } from '../courses/EnrolFooter';
 import { MaterialList } from '../courses/MaterialList';
 import { SessionSummary } from '../courses/SessionSummary';
+import { SessionHomework } from '../homework/SessionHomework';
 import { PlayerMessage } from '../player/PlayerMessage';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { PlayerTitleBar } from '../player/PlayerTitleBar';
@@ -34,6 +35,7 @@ export function UnavailableSession({ session, course, materials, isLocked }) {
     <PlayerScreen player={player} footer={isLocked && <EnrolFooter course={course} />}>
       <SessionBody>
         <SessionSummary session={session} course={course} />
+        <SessionHomework sessionId={session.id} />
         {materials.length > 0 && (
           <>
             <SectionHeader title={t('courses:section.materials')} />

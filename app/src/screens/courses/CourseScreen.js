@@ -5,12 +5,13 @@ import { CourseHeading } from '../../components/courses/CourseHeading';
 import { EnrolFooter } from '../../components/courses/EnrolFooter';
 import { MaterialList } from '../../components/courses/MaterialList';
 import { Syllabus } from '../../components/courses/Syllabus';
+import { CourseHomework } from '../../components/homework/CourseHomework';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { ErrorState, Header, Screen, SegmentedControl, SkeletonList } from '../../components/ui';
 import { hasCourseAccess } from '../../domain/course';
 import { useCourse } from '../../hooks/useCourse';
 
-const sectionNames = ['syllabus', 'materials'];
+const sectionNames = ['syllabus', 'materials', 'homework'];
 
 /** Course detail. The route's parameter is `courseId`. */
 export function CourseScreen({ route }) {
@@ -45,6 +46,7 @@ export function CourseScreen({ route }) {
       />
       {section === 'syllabus' && <Syllabus sessions={sessions} isLocked={isLocked} />}
       {section === 'materials' && <MaterialList materials={materials} isLocked={isLocked} />}
+      {section === 'homework' && <CourseHomework course={course} />}
     </CourseFrame>
   );
 }

@@ -1,3 +1,5 @@
+import { CourseQuestionPanel } from '../homework/CourseQuestionPanel';
+import { HomeworkPanel } from '../homework/HomeworkPanel';
 import { MaterialPanel } from './MaterialPanel';
 import { RosterPanel } from './RosterPanel';
 import { SessionPanel } from './SessionPanel';
@@ -9,5 +11,7 @@ import { SessionPanel } from './SessionPanel';
 export const courseTabs = [
   { key: 'sessions', label: 'courses:sessions.title', Component: SessionPanel },
   { key: 'materials', label: 'courses:materials.title', Component: MaterialPanel },
+  { key: 'homework', label: 'homework:title', Component: HomeworkPanel },
+  { key: 'questions', label: 'homework:courseQuestions.title', Component: CourseQuestionPanel },
   { key: 'roster', label: 'courses:roster.title', Component: RosterPanel },
 ];

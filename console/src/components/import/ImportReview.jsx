@@ -21,7 +21,7 @@ export const rowViews = {
 };
 
 /** A readable upload's report, before and after it is published. `job` comes from useImport. */
-export function ImportReview({ subject, preview, filters, job, onRestart }) {
+export function ImportReview({ subject, listPath, preview, filters, job, onRestart }) {
   const { t } = useTranslation('import');
   const navigate = useNavigate();
   const [fixing, setFixing] = useState(null);
@@ -93,7 +93,7 @@ export function ImportReview({ subject, preview, filters, job, onRestart }) {
             {t('publish', { count: pendingCount })}
           </Button>
         ) : (
-          <Button type="primary" onClick={() => navigate(`/questions?subject=${subject}`)}>
+          <Button type="primary" onClick={() => navigate(listPath)}>
             {t('viewQuestions')}
           </Button>
         )}

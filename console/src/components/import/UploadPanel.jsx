@@ -9,7 +9,7 @@ import { CardGrid, Panel, UploadArea } from '../ui';
 
 const tips = ['columns', 'update', 'figures', 'fractions'];
 
-export function UploadPanel({ subject, onSubjectChange, onUploaded }) {
+export function UploadPanel({ subject, isSubjectFixed, onSubjectChange, onUploaded }) {
   const { t } = useTranslation('import');
   const template = useWorkbookDownload(
     downloadImportTemplate,
@@ -24,7 +24,11 @@ export function UploadPanel({ subject, onSubjectChange, onUploaded }) {
       <Panel title={t('upload.title')} description={t('upload.description')}>
         <Form layout="vertical" component="div">
           <Form.Item label={t('questions:subject')}>
-            <SubjectSelect value={subject} onChange={onSubjectChange} disabled={upload.isPending} />
+            <SubjectSelect
+              value={subject}
+              onChange={onSubjectChange}
+              disabled={isSubjectFixed || upload.isPending}
+            />
           </Form.Item>
         </Form>
         <UploadArea

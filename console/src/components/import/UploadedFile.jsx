@@ -17,13 +17,14 @@ export function UploadedFile({ source, onReadAsGbk, onRestart }) {
   const client = useApiClient();
   const filters = useLocalFilters();
   const job = useImport(source);
-  const { uploadId, subject, encoding, fileName } = source;
+  const { uploadId, subject, courseId, encoding, fileName } = source;
   const subjectName = localizeName(useSubjects().data?.find(({ code }) => code === subject)?.name);
   // After the import, only the rejected rows are still of interest.
   const view = rowViews[job.result ? 'rejected' : (filters.values.view ?? 'all')];
   const parameters = {
     uploadId,
     subject,
+    courseId,
     encoding,
     page: filters.page,
     pageSize: filters.pageSize,
@@ -50,6 +51,7 @@ export function UploadedFile({ source, onReadAsGbk, onRestart }) {
     return (
       <ImportReview
         subject={subject}
+        listPath={courseId ? `/courses/${courseId}?tab=questions` : `/questions?subject=${subject}`}
         preview={preview}
         filters={filters}
         job={job}
@@ -62,7 +64,7 @@ export function UploadedFile({ source, onReadAsGbk, onRestart }) {
     <>
       <PageHeader
         title={job.result ? t('doneTitle') : t('reviewTitle')}
-        parent={!preview.data && { to: `/import?subject=${subject}`, label: t('title') }}
+        parent={!preview.data && { to: `?subject=${subject}`, label: t('title') }}
         badge={encoding === 'gb18030' && <Badge tone="primary">{t('gbk.badge')}</Badge>}
         description={[fileName, subjectName].filter(Boolean).join(' · ')}
       />

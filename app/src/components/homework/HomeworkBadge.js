@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { getDisplayState } from '../../domain/homework';
+import { useNow } from '../../hooks/useNow';
+import { Badge } from '../ui';
+
+const refreshIntervalMs = 60_000;
+const looks = {
+  not_started: { tone: 'neutral' },
+  draft: { tone: 'warning' },
+  overdue: { tone: 'danger', icon: 'alert-circle-outline' },
+  submitted: { tone: 'success', icon: 'check' },
+  late: { tone: 'warning', icon: 'clock-alert-outline' },
+};
+
+export function HomeworkBadge({ homework }) {
+  const { t } = useTranslation('homework');
+  const state = getDisplayState(homework, useNow(refreshIntervalMs));
+  return <Badge {...looks[state]} label={t(`state.${state}`)} />;
+}
