@@ -1,6 +1,6 @@
 .settings {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(210px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(280px, 1fr));
   gap: 12px 16px;
   padding-top: 16px;
   border-top: 1px solid var(--border);
