@@ -1,7 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { addSessions, publishCourse } from '@ashore/dev/stack/courses.mjs';
 import playwrightConfig from '../playwright.config.js';
-
-export { startDemoBroadcast, uploadDemoReplay } from '@ashore/dev/stack/live.mjs';
 
 /** Launch options that give Chromium a generated camera, microphone and screen, already allowed. */
 export const fakeCaptureOptions = {
@@ -11,7 +10,7 @@ export const fakeCaptureOptions = {
 
 /** Publishes a free course of `teacher` with one class that starts now, and returns the class. */
 export async function scheduleClass({ admin, teacher, title = 'Limits and continuity' }) {
-  const fields = { title: 'Calculus clinic', teacherIds: [teacher.user.id] };
+  const fields = { title: `Calculus clinic ${randomUUID().slice(0, 8)}`, teacherIds: [teacher.user.id] };
   const course = await publishCourse(admin.api, fields);
   const series = { titles: [title], firstStart: new Date() };
   const [session] = await addSessions(teacher.api, course.id, series);

@@ -1,6 +1,8 @@
 import { getDemoVideoPath, waitForBroadcast } from '@ashore/dev/stack/live.mjs';
 import { test as baseTest, expect } from '../support/fixtures.js';
 import { endClass, fakeCaptureOptions, scheduleClass, startClass } from '../support/live.js';
+import { signIn } from '../support/signIn.js';
+import { expectVideoToPlay } from '../support/video.js';
 
 const test = baseTest.extend({
   /** A scheduled class whose teacher has its studio open. */
@@ -22,6 +24,24 @@ async function getReplaySeconds(studio) {
   await expect.poll(() => video.evaluate((element) => element.duration)).toBeGreaterThan(0);
   return video.evaluate((element) => element.duration);
 }
+
+test('a student watches the teacher’s camera live, then the replay', async ({ lesson, student, page }) => {
+  const { session, studio, waitForRecordedSeconds } = lesson;
+  await student.api.post(`/courses/${session.courseId}/join`);
+  await signIn(page, student);
+  await page.getByRole('tab', { name: 'Courses' }).click();
+  await page.getByRole('button', { name: session.courseTitle }).click();
+  await page.getByRole('button', { name: session.title }).click();
+  await expect(page.getByText('Waiting for the teacher')).toBeVisible();
+
+  await startClass(studio);
+  await expectVideoToPlay(page);
+
+  await waitForRecordedSeconds(8);
+  await endClass(studio);
+  await page.getByRole('button', { name: 'Watch replay' }).click();
+  await expectVideoToPlay(page);
+});
 
 test('a dropped connection loses none of the class', async ({ lesson }) => {
   const { studio, waitForRecordedSeconds } = lesson;

@@ -25,7 +25,7 @@ func TestBroadcast_ServesSegmentsWhileLive(t *testing.T) {
 	link := c.createLink()
 
 	assert.Equal(t, api.PlaybackLinkKindLive, link.Kind)
-	assert.Contains(t, string(c.download(link.URL)), "#EXTINF:1.000,\n1.ts\n")
+	assert.Contains(t, string(c.download(link.URL)), "#EXTINF:1.520,\n1.ts\n")
 	assert.NotEmpty(t, c.download(path.Dir(link.URL)+"/1.ts"))
 }
 

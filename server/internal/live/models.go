@@ -39,7 +39,7 @@ type recording struct {
 	IsEncoded bool
 }
 
-// segment is about a second of encoded video. Its number counts from 0 through the whole session.
+// segment is about 1.5 seconds of encoded video. Its number counts from 0 through the whole session.
 type segment struct {
 	SessionID       uuid.UUID
 	Number          int

@@ -10,8 +10,8 @@ import (
 const (
 	playlistSegmentCount = 12
 	// minPlaylistSegmentCount gives the first viewers a buffer.
-	minPlaylistSegmentCount = 3
-	// targetDurationSeconds is twice a segment's length, because iOS gives up on a playlist that
+	minPlaylistSegmentCount = 2
+	// targetDurationSeconds exceeds a segment's length, because iOS gives up on a playlist that
 	// has not changed for 1.5 target durations.
 	targetDurationSeconds = 2
 	// startOffsetSeconds replaces the players' default of three target durations from the end.

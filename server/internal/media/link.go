@@ -131,7 +131,7 @@ func (l *Links) serveFile(c *gin.Context) error {
 		c.Header("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": claims.DownloadName}))
 	}
 	// Without a modification time there is no 304: a live playlist changes more than once a second.
-	http.ServeContent(c.Writer, c.Request, name, time.Time{}, file)
+	http.ServeContent(sendfileWriter{c.Writer}, c.Request, name, time.Time{}, file)
 	return nil
 }
 
@@ -141,8 +141,11 @@ func (l *Links) verifyToken(ctx context.Context, token string) (linkClaims, erro
 	if !hmac.Equal([]byte(signature), []byte(l.computeSignature(payload))) {
 		return claims, errLinkInvalid
 	}
-	decoder := base64.NewDecoder(base64.RawURLEncoding, strings.NewReader(payload))
-	if err := json.NewDecoder(decoder).Decode(&claims); err != nil {
+	encoded, err := base64.RawURLEncoding.DecodeString(payload)
+	if err != nil {
+		return claims, err
+	}
+	if err := json.Unmarshal(encoded, &claims); err != nil {
 		return claims, err
 	}
 	now := l.now()

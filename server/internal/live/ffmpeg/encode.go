@@ -21,12 +21,12 @@ const SegmentNameFormat = "%d.ts"
 const packetBytes = 188
 
 // Every segment has the same picture size, frame rate and sample rate, so that the segments of a
-// class can be joined without re-encoding. There is one key frame a second, and a cut at each.
+// class can be joined without re-encoding. There is a key frame every 1.52 seconds, and a cut at each.
 var encodingArguments = strings.Fields(`
 	-map 0:v:0 -map 0:a:0
 	-vf fps=25:start_time=0,scale=1280:720:force_original_aspect_ratio=decrease:force_divisible_by=2,pad=1280:720:-1:-1,setsar=1,format=yuv420p
-	-c:v libx264 -preset veryfast -tune zerolatency -profile:v main -crf 25 -maxrate 1500k -bufsize 1500k
-	-g 25 -sc_threshold 0
+	-c:v libx264 -preset superfast -tune zerolatency -profile:v main -crf 25 -maxrate 1500k -bufsize 1500k
+	-g 38 -sc_threshold 0
 	-af aresample=48000:async=1:first_pts=0 -c:a aac -ac 1 -b:a 64k
 	-f segment -segment_time 0.5 -segment_format mpegts -individual_header_trailer 0
 	-segment_list pipe:1 -segment_list_type csv`)
