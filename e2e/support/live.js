@@ -10,7 +10,10 @@ export const fakeCaptureOptions = {
 
 /** Publishes a free course of `teacher` with one class that starts now, and returns the class. */
 export async function scheduleClass({ admin, teacher, title = 'Limits and continuity' }) {
-  const fields = { title: `Calculus clinic ${randomUUID().slice(0, 8)}`, teacherIds: [teacher.user.id] };
+  const fields = {
+    title: `Calculus clinic ${randomUUID().slice(0, 8)}`,
+    teacherIds: [teacher.user.id],
+  };
   const course = await publishCourse(admin.api, fields);
   const series = { titles: [title], firstStart: new Date() };
   const [session] = await addSessions(teacher.api, course.id, series);

@@ -25,7 +25,11 @@ async function getReplaySeconds(studio) {
   return video.evaluate((element) => element.duration);
 }
 
-test('a student watches the teacher’s camera live, then the replay', async ({ lesson, student, page }) => {
+test('a student watches the teacher’s camera live, then the replay', async ({
+  lesson,
+  student,
+  page,
+}) => {
   const { session, studio, waitForRecordedSeconds } = lesson;
   await student.api.post(`/courses/${session.courseId}/join`);
   await signIn(page, student);

@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"runtime/debug"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -30,11 +31,16 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 		if len(c.Errors) > 0 {
 			level = slog.LevelError
 			attributes = append(attributes, slog.Any("errors", c.Errors.Errors()))
-		} else if c.FullPath() == "/healthz" {
+		} else if c.FullPath() == "/healthz" || isServedMedia(c) {
 			level = slog.LevelDebug
 		}
 		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
 	}
+}
+
+// isServedMedia matches the requests that every viewer of a live class makes each second.
+func isServedMedia(c *gin.Context) bool {
+	return strings.HasPrefix(c.FullPath(), "/media/") && c.Writer.Status() < http.StatusBadRequest
 }
 
 // recoverPanics discards Gin's own report, which holds the URL.
