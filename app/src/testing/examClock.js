@@ -7,10 +7,10 @@ import { act } from '@testing-library/react-native';
 export function mockExamClocks(server) {
   const getRealTimeMs = () => new Date().getTime();
   const offsetsMs = { server: 0, wall: 0, monotonic: 0 };
-  const spies = [
-    jest.spyOn(Date, 'now').mockImplementation(() => getRealTimeMs() + offsetsMs.wall),
-    jest.spyOn(performance, 'now').mockImplementation(() => getRealTimeMs() + offsetsMs.monotonic),
-  ];
+  // The preset's performance.now is a mock already, which restoring a spy would leave empty.
+  const original = { getWallMs: Date.now, getMonotonicMs: performance.now };
+  Date.now = () => getRealTimeMs() + offsetsMs.wall;
+  performance.now = () => getRealTimeMs() + offsetsMs.monotonic;
 
   async function adapter(config) {
     const response = await server.http.adapter(config);
@@ -24,7 +24,10 @@ export function mockExamClocks(server) {
 
   return {
     http: { ...server.http, adapter },
-    restore: () => spies.forEach((spy) => spy.mockRestore()),
+    restore() {
+      Date.now = original.getWallMs;
+      performance.now = original.getMonotonicMs;
+    },
     passTime: (durationMs) => advanceClocks(['server', 'wall', 'monotonic'], durationMs),
     /** Time passes while the phone sleeps, which stops its monotonic clock. */
     passTimeAsleep: (durationMs) => advanceClocks(['server', 'wall'], durationMs),
