@@ -21,7 +21,8 @@ export const initialChatState = {
   startAt: undefined,
   viewerCount: 0,
   isHost: false,
-  mutedUserIds: [],
+  /** `{userId, displayName}` of each muted student. A student is told only their own. */
+  mutes: [],
   storedMessages: [],
   windows: {
     all: { startSequence: 0, hasEarlier: false },
@@ -80,10 +81,12 @@ export function removePendingMessage(state, messageId) {
   return { ...state, pendingMessages: state.pendingMessages.filter(({ id }) => id !== messageId) };
 }
 
-export function setMuted(state, { userId, isMuted }) {
-  const otherIds = state.mutedUserIds.filter((id) => id !== userId);
-  return { ...state, mutedUserIds: isMuted ? [...otherIds, userId] : otherIds };
+export function applyMute(state, mute) {
+  const otherMutes = state.mutes.filter(({ userId }) => userId !== mute.userId);
+  return { ...state, mutes: mute.isMuted ? [...otherMutes, mute] : otherMutes };
 }
+
+export const isUserMuted = (state, userId) => state.mutes.some((mute) => mute.userId === userId);
 
 /** The messages to show under a filter, `all` or `questions`, oldest first. */
 export function selectMessages({ storedMessages, windows }, filter) {

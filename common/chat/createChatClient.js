@@ -3,11 +3,11 @@ import { fetchMessages } from '../api/chatApi.js';
 import { fetchMissedHistory } from './chatHistory.js';
 import { createChatSocket, createNetworkError, isFinalError, sendRequest } from './chatSocket.js';
 import {
+  applyMute,
   initialChatState,
   mergeHistoryPage,
   mergeMessages,
   removePendingMessage,
-  setMuted,
   setPendingMessage,
   trimMessages,
 } from './chatState.js';
@@ -63,7 +63,7 @@ export function createChatClient({ sessionId, client, createId, ...socketOptions
     const joinIndex = ++connectionIndex;
     try {
       const room = await sendRequest(socket, 'join', { sessionId, acceptsBatches: true });
-      assignState({ isHost: room.isHost, mutedUserIds: room.mutedUserIds });
+      assignState({ isHost: room.isHost, mutes: room.mutes });
       const applyHistory = await fetchMissedHistory(client, sessionId, cursor, room);
       if (joinIndex !== connectionIndex) return;
       cursor = room.sequence;
@@ -116,7 +116,7 @@ export function createChatClient({ sessionId, client, createId, ...socketOptions
   socket.on('messages', (messages) => receiveMessages(messages, messages.at(-1).sequence));
   socket.on('answered', ({ message }) => receiveMessages([message], message.changeSequence));
   socket.on('message_deleted', ({ message }) => receiveMessages([message], message.changeSequence));
-  socket.on('muted', (change) => setState(setMuted(state, change)));
+  socket.on('muted', (mute) => setState(applyMute(state, mute)));
   socket.on('viewer_count', ({ count }) => assignState({ viewerCount: count }));
   socket.on('session_state', (change) =>
     assignState({ sessionState: change.state, startAt: change.startAt }),
@@ -139,8 +139,8 @@ export function createChatClient({ sessionId, client, createId, ...socketOptions
       markAnswered: (messageId) => changeMessage('mark_answered', messageId),
       deleteMessage: (messageId) => changeMessage('delete_message', messageId),
       async setUserMuted(userId, isMuted) {
-        await sendRequest(socket, 'mute', { userId, isMuted });
-        setState(setMuted(state, { userId, isMuted }));
+        const mute = await sendRequest(socket, 'mute', { userId, isMuted });
+        setState(applyMute(state, mute));
       },
       async loadEarlier(filter) {
         const before = state.windows[filter].startSequence;

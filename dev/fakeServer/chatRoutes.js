@@ -51,6 +51,6 @@ function listMessages({ state, params, query }) {
 
 /** There are no messages until a test passes `messages`, oldest first. */
 export const chatRoutes = {
-  createState: () => ({ messages: [], mutedUserIds: [], viewerCount: 1 }),
+  createState: () => ({ messages: [], mutes: [], viewerCount: 1 }),
   handlers: { 'GET /sessions/:id/messages': listMessages },
 };

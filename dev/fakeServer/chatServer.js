@@ -76,7 +76,7 @@ export function createChatServer(state, getIsOnline) {
         startAt: session.startAt,
       });
       socket.receive('viewer_count', { count: state.viewerCount });
-      return { sequence: getSequence(), isHost, mutedUserIds: state.mutedUserIds };
+      return { sequence: getSequence(), isHost, mutes: state.mutes };
     },
     message({ sessionId, isHost }, payload) {
       const { id: userId, displayName } = state.user;

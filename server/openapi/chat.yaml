@@ -98,7 +98,7 @@ components:
           description: The sequence number of the latest change. Of two copies, the higher is newer.
         offsetSeconds:
           type: integer
-          description: An answered question's moment in the replay. Only history has it.
+          description: With the filter `answered`, the question's moment in the replay, if it has one.
     ChatMessagePage:
       type: object
       required: [items, hasMore]

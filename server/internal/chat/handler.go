@@ -18,12 +18,16 @@ var errAfterCombined = apperror.InvalidField("invalid_request", "after", "cannot
 
 // Handler implements the operations in openapi/chat.yaml.
 type Handler struct {
-	service *Service
+	service     *Service
+	getTimeline TimelineLoader
 }
 
+// TimelineLoader returns the Timeline of a session.
+type TimelineLoader func(ctx context.Context, sessionID uuid.UUID) (Timeline, error)
+
 // NewHandler returns a Handler.
-func NewHandler(service *Service) *Handler {
-	return &Handler{service: service}
+func NewHandler(service *Service, getTimeline TimelineLoader) *Handler {
+	return &Handler{service: service, getTimeline: getTimeline}
 }
 
 // ListChatMessages handles GET /sessions/{sessionId}/messages.
@@ -36,11 +40,16 @@ func (h *Handler) ListChatMessages(ctx context.Context, request api.ListChatMess
 	if err != nil {
 		return nil, err
 	}
-	items := sliceutil.Map(messages, func(message Message) api.ChatMessage {
-		item := ToAPIMessage(message)
-		item.OffsetSeconds = getOffsetSeconds(message, session)
-		return item
-	})
+	items := sliceutil.Map(messages, ToAPIMessage)
+	if filter := request.Params.Filter; filter != nil && *filter == api.ChatFilterAnswered {
+		timeline, err := h.getTimeline(ctx, session.ID)
+		if err != nil {
+			return nil, err
+		}
+		for index, question := range messages {
+			items[index].OffsetSeconds = getOffsetSeconds(question, session, timeline)
+		}
+	}
 	return api.ListChatMessages200JSONResponse{Items: items, HasMore: hasMore}, nil
 }
 

@@ -84,19 +84,29 @@ func isClosed(session course.Session, now time.Time) bool {
 	return session.State == course.StateCancelled || (session.EndedAt != nil && now.Sub(*session.EndedAt) > closingDelay)
 }
 
+// Timeline maps a time during a class to a position in its replay, or to nil if it has none.
+type Timeline interface {
+	FindReplaySeconds(at time.Time) *int
+}
+
 // getOffsetSeconds returns an answered question's moment in the replay: shortly before its tick,
-// or when it was asked if the answer came after class. It returns nil for any other message.
-func getOffsetSeconds(message Message, session course.Session) *int {
-	if message.AnsweredAt == nil || session.StartedAt == nil {
+// or when it was asked if the answer came after class.
+func getOffsetSeconds(question Message, session course.Session, timeline Timeline) *int {
+	if question.AnsweredAt == nil || session.StartedAt == nil {
 		return nil
 	}
-	offset := message.SentAt.Sub(*session.StartedAt)
-	if session.EndedAt == nil || !message.AnsweredAt.After(*session.EndedAt) {
-		offset = max(offset, message.AnsweredAt.Sub(*session.StartedAt)-answerLeadTime)
+	moment := question.SentAt
+	isAnsweredInClass := session.EndedAt == nil || !question.AnsweredAt.After(*session.EndedAt)
+	if answerStart := question.AnsweredAt.Add(-answerLeadTime); isAnsweredInClass && answerStart.After(moment) {
+		moment = answerStart
 	}
-	seconds := max(0, int(offset.Seconds()))
-	if session.ReplaySeconds != nil {
-		seconds = min(seconds, *session.ReplaySeconds)
+	if seconds := timeline.FindReplaySeconds(moment); seconds != nil {
+		return seconds
+	}
+	// An uploaded replay has no timeline, and is taken to start with the class.
+	seconds := max(0, int(moment.Sub(*session.StartedAt).Seconds()))
+	if session.ReplaySeconds != nil && seconds >= *session.ReplaySeconds {
+		return nil
 	}
 	return &seconds
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ashore/internal/account"
 	"ashore/internal/apperror"
 	"ashore/internal/auth"
 	"ashore/internal/course"
@@ -82,38 +83,46 @@ func (s *Service) changeMessage(ctx context.Context, user auth.User, messageID u
 
 // Mute says whether a student may write in one session.
 type Mute struct {
-	UserID  uuid.UUID `json:"userId"`
-	IsMuted bool      `json:"isMuted"`
+	UserID      uuid.UUID `json:"userId"`
+	DisplayName string    `json:"displayName"`
+	IsMuted     bool      `json:"isMuted"`
 }
 
 // SetMute mutes or unmutes a student in a session that user teaches.
-func (s *Service) SetMute(ctx context.Context, user auth.User, sessionID uuid.UUID, mute Mute) error {
+func (s *Service) SetMute(ctx context.Context, user auth.User, sessionID, studentID uuid.UUID, isMuted bool) (Mute, error) {
 	db := s.db.WithContext(ctx)
 	if _, err := course.GetTaughtSession(db, user, sessionID); err != nil {
-		return err
+		return Mute{}, err
+	}
+	var student account.User
+	err := db.Take(&student, "id = ?", studentID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Mute{}, errUserNotFound
+	}
+	if err != nil {
+		return Mute{}, err
 	}
 	statement := "DELETE FROM chat_mutes WHERE session_id = ? AND user_id = ?"
-	if mute.IsMuted {
+	if isMuted {
 		statement = "INSERT INTO chat_mutes VALUES (?, ?) ON CONFLICT DO NOTHING"
 	}
-	err := db.Exec(statement, sessionID, mute.UserID).Error
-	if errors.Is(err, gorm.ErrForeignKeyViolated) {
-		return errUserNotFound
+	if err := db.Exec(statement, sessionID, studentID).Error; err != nil {
+		return Mute{}, err
 	}
-	if err == nil {
-		s.relay.Publish(ctx, Notice{Kind: NoticeMute, SessionID: sessionID, UserID: mute.UserID, IsMuted: mute.IsMuted})
-	}
-	return err
+	mute := Mute{UserID: studentID, DisplayName: student.DisplayName, IsMuted: isMuted}
+	s.relay.Publish(ctx, Notice{Kind: NoticeMute, SessionID: sessionID, Mute: mute})
+	return mute, nil
 }
 
-// ListMutedUserIDs returns a session's muted users as one member may know them: all of them for
-// a host, and at most the member's own id for a student.
-func (s *Service) ListMutedUserIDs(ctx context.Context, sessionID, userID uuid.UUID, isHost bool) ([]uuid.UUID, error) {
-	query := s.db.WithContext(ctx).Table("chat_mutes").Where("session_id = ?", sessionID)
+// ListMutes returns a session's mutes as one member may know them: all of them for a host, and
+// at most the member's own for a student.
+func (s *Service) ListMutes(ctx context.Context, sessionID, userID uuid.UUID, isHost bool) ([]Mute, error) {
+	query := s.db.WithContext(ctx).Table("chat_mutes").Joins("JOIN users ON users.id = user_id").
+		Select("user_id, display_name, true AS is_muted").Where("session_id = ?", sessionID)
 	if !isHost {
 		query = query.Where("user_id = ?", userID)
 	}
-	userIDs := []uuid.UUID{}
-	err := query.Pluck("user_id", &userIDs).Error
-	return userIDs, err
+	mutes := []Mute{}
+	err := query.Order("display_name").Find(&mutes).Error
+	return mutes, err
 }

@@ -28,7 +28,7 @@ const (
 	NoticeSession NoticeKind = "session"
 	// NoticeAccess reports that UserID may have lost a token or a course.
 	NoticeAccess NoticeKind = "access"
-	// NoticeMute reports IsMuted for UserID in SessionID.
+	// NoticeMute reports a Mute in SessionID.
 	NoticeMute NoticeKind = "mute"
 	// NoticeViewers reports the ViewerCount of SessionID on ReplicaID.
 	NoticeViewers NoticeKind = "viewers"
@@ -36,12 +36,12 @@ const (
 	NoticeListening NoticeKind = "listening"
 )
 
-// Notice tells replicas what to read again. It never holds text, so it fits NOTIFY's 7,999 bytes.
+// Notice tells replicas what to read again. It holds no message, so it fits NOTIFY's 7,999 bytes.
 type Notice struct {
 	Kind        NoticeKind `json:"kind"`
 	SessionID   uuid.UUID  `json:"sessionId,omitzero"`
 	UserID      uuid.UUID  `json:"userId,omitzero"`
-	IsMuted     bool       `json:"isMuted,omitzero"`
+	Mute        Mute       `json:"mute,omitzero"`
 	ReplicaID   uuid.UUID  `json:"replicaId,omitzero"`
 	ViewerCount int        `json:"viewerCount,omitzero"`
 }

@@ -1,3 +1,4 @@
+import { isUserMuted } from '@ashore/common/chat/chatState.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -30,7 +31,7 @@ export function ChatPanel({ chat, materials, style }) {
     },
     ...(materials ? [{ value: 'materials', label: t('tabs.materials') }] : []),
   ];
-  const isMuted = chat.mutedUserIds.includes(user.id);
+  const isMuted = isUserMuted(chat, user.id);
 
   function sendMessage(message) {
     if (!message.isQuestion) setTab('all');

@@ -11,6 +11,7 @@ import (
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
 	"ashore/internal/auth"
+	"ashore/internal/chat"
 )
 
 // closeDelay gives the last packets time to leave before the transport closes.
@@ -41,6 +42,15 @@ func (g *Gateway) authenticateSocket(client *socket.Socket, next func(*socket.Ex
 	}
 	client.SetData(user)
 	next(nil)
+
+	// The library confirms a connection before it registers it, and disconnects a client whose
+	// first event arrives in between. This goroutine reads the events, so it waits for that task.
+	registered := make(chan struct{})
+	client.Enqueue(func() { close(registered) })
+	select {
+	case <-registered:
+	case <-ctx.Done():
+	}
 }
 
 func (g *Gateway) acceptSocket(client *socket.Socket) {
@@ -67,9 +77,9 @@ type joinRequest struct {
 
 type joinResponse struct {
 	// Sequence is where live events begin. History that is fetched afterwards covers the rest.
-	Sequence     int64       `json:"sequence"`
-	IsHost       bool        `json:"isHost"`
-	MutedUserIDs []uuid.UUID `json:"mutedUserIds"`
+	Sequence int64       `json:"sequence"`
+	IsHost   bool        `json:"isHost"`
+	Mutes    []chat.Mute `json:"mutes"`
 }
 
 // joinRoom costs three indexed reads and no write, so that a whole class can reconnect at once.
@@ -85,7 +95,7 @@ func (c *connection) joinRoom(ctx context.Context, request joinRequest) (any, er
 	if err != nil {
 		return nil, err
 	}
-	mutedUserIDs, err := service.ListMutedUserIDs(ctx, head.ID, c.user.ID, isHost)
+	mutes, err := service.ListMutes(ctx, head.ID, c.user.ID, isHost)
 	if err != nil {
 		return nil, err
 	}
@@ -95,7 +105,7 @@ func (c *connection) joinRoom(ctx context.Context, request joinRequest) (any, er
 	c.leaveRoom()
 	c.room = c.gateway.acquireRoom(head)
 	sequence := c.room.addMember(c, membership{isHost: isHost, acceptsBatches: request.AcceptsBatches})
-	return joinResponse{Sequence: sequence, IsHost: isHost, MutedUserIDs: mutedUserIDs}, nil
+	return joinResponse{Sequence: sequence, IsHost: isHost, Mutes: mutes}, nil
 }
 
 // leaveRoom requires c.mutex.

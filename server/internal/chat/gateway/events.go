@@ -51,7 +51,7 @@ func (c *connection) registerEvents() {
 		if room == nil {
 			return nil, errNotJoined
 		}
-		return mute, service.SetMute(ctx, c.user, room.sessionID, mute)
+		return service.SetMute(ctx, c.user, room.sessionID, mute.UserID, mute.IsMuted)
 	})
 }
 

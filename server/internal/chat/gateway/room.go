@@ -178,7 +178,7 @@ func (r *room) handleNotice(notice chat.Notice) {
 		r.viewerReports[notice.ReplicaID] = viewerReport{count: notice.ViewerCount, receivedAt: time.Now()}
 	}
 	if notice.Kind == chat.NoticeMute {
-		r.sendMute(chat.Mute{UserID: notice.UserID, IsMuted: notice.IsMuted})
+		r.sendMute(notice.Mute)
 	}
 }
 
