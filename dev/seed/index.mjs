@@ -1,4 +1,5 @@
 import { createAccount } from '../stack/accounts.mjs';
+import { seedChat } from './chat.mjs';
 import { seedCourses } from './courses.mjs';
 import { seedFigures } from './figures.mjs';
 import { seedHistory } from './history.mjs';
@@ -18,6 +19,7 @@ const seedSteps = [
   seedCourses,
   seedHomework,
   seedReplays,
+  seedChat,
   seedReminders,
 ];
 

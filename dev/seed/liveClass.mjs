@@ -1,6 +1,7 @@
 import { signIn } from '../stack/accounts.mjs';
 import { addSessions } from '../stack/courses.mjs';
 import { startDemoBroadcast } from '../stack/live.mjs';
+import { addDemoChat } from './chat.mjs';
 import { getLogin } from './logins.mjs';
 
 const titles = { en: 'Limits: live revision', zh: '极限专题直播复习' };
@@ -21,6 +22,7 @@ export async function startLiveClass(settings, language) {
   const { api } = await signIn(settings, getLogin('teacher'));
   const session = await findOrAddSession(api, language);
   const { finished } = await startDemoBroadcast(api, session.id, { language });
+  await addDemoChat(settings, [session.id], { subject: 'maths', language });
   finished.then((error) =>
     console.log(`The demo class stopped: ${error?.code ?? 'ffmpeg exited'}`),
   );

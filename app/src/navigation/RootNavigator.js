@@ -6,6 +6,7 @@ import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { reconcileNotifications } from '../services/reconcileNotifications';
 import { SignedInNavigator } from './SignedInNavigator';
 import { Stack } from './Stack';
+import { TeacherNavigator } from './TeacherNavigator';
 
 const signedOutRoutes = [{ name: 'SignIn', component: SignInScreen }];
 
@@ -18,5 +19,7 @@ export function RootNavigator() {
     if (!user) reconcileNotifications(notifier, []).catch(showErrorToast);
   }, [notifier, user]);
 
-  return user ? <SignedInNavigator key={user.id} /> : <Stack routes={signedOutRoutes} />;
+  if (!user) return <Stack routes={signedOutRoutes} />;
+  if (user.role === 'teacher') return <TeacherNavigator key={user.id} />;
+  return <SignedInNavigator key={user.id} />;
 }

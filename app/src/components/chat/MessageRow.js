@@ -2,14 +2,13 @@ import { getAuthorTone } from '@ashore/common/chat/getAuthorTone.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, useTheme } from '../../styles';
-import { Badge, Button, showErrorToast, Text } from '../ui';
+import { createThemedStyles, radii, spacing } from '../../styles';
+import { Badge, Button, IconCircle, showErrorToast, Text } from '../ui';
 import { PendingStatus } from './PendingStatus';
 
 /** A stored message, or one of the user's pending messages, which has no sequence number yet. */
 export const MessageRow = memo(function MessageRow({ message, user, isHost, actions }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { t } = useTranslation('chat');
   const isPending = message.sequence === undefined;
   const isOwn = isPending || message.userId === user.id;
@@ -19,11 +18,7 @@ export const MessageRow = memo(function MessageRow({ message, user, isHost, acti
 
   return (
     <View testID="chat-message" style={[styles.row, isOwn && styles.ownRow]}>
-      <View aria-hidden style={[styles.avatar, { backgroundColor: colors[`${tone}Soft`] }]}>
-        <Text variant="label" color={`${tone}Text`} maxFontSizeMultiplier={1.2}>
-          {Array.from(name)[0].toUpperCase()}
-        </Text>
-      </View>
+      <IconCircle name={name} tone={tone} size={32} />
       <View style={[styles.column, isOwn && styles.ownColumn]}>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {name}
@@ -58,8 +53,6 @@ export const MessageRow = memo(function MessageRow({ message, user, isHost, acti
   );
 });
 
-const avatarSize = 32;
-
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
@@ -68,13 +61,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 5,
   },
   ownRow: { flexDirection: 'row-reverse' },
-  avatar: {
-    width: avatarSize,
-    height: avatarSize,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
   column: { flex: 1, maxWidth: '80%', alignItems: 'flex-start', gap: 2 },
   ownColumn: { alignItems: 'flex-end' },
   bubble: {

@@ -2,6 +2,8 @@ import { StopOutlined, WarningOutlined } from '@ant-design/icons';
 import { Alert } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { canTransmit } from '../../capture/startTransmitter';
+import { StudioChat } from '../chat/StudioChat';
+import { WrittenReplies } from '../chat/WrittenReplies';
 import { EmptyState, Panel } from '../ui';
 import { BroadcastPanel } from './BroadcastPanel';
 import { ReplayPanel } from './ReplayPanel';
@@ -25,8 +27,10 @@ export function Studio({ sessionId, status }) {
     );
   }
 
+  const isOver = state === 'ended' || state === 'replay_ready';
+
   function renderVideo() {
-    if (state === 'ended' || state === 'replay_ready') {
+    if (isOver) {
       return <ReplayPanel sessionId={sessionId} status={status} />;
     }
     if (canTransmit()) return <BroadcastPanel sessionId={sessionId} status={status} />;
@@ -49,10 +53,12 @@ export function Studio({ sessionId, status }) {
         {!isEncoderInstalled && <Alert showIcon type="error" title={t('errors:encoder_missing')} />}
         {isProblemTemporary && <Alert showIcon type="warning" title={t(`problems.${problem}`)} />}
         {renderVideo()}
+        {isOver && <WrittenReplies sessionId={sessionId} />}
         {isEncoderInstalled && status.canUploadReplay && (
           <ReplayUploadPanel sessionId={sessionId} state={state} />
         )}
       </div>
+      <StudioChat sessionId={sessionId} />
     </div>
   );
 }
