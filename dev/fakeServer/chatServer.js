@@ -88,9 +88,9 @@ export function createChatServer(state, getIsOnline) {
   };
 
   async function handleEvent(socket, eventName, payload) {
-    const handleNormally = () => handlers[eventName](socket, payload);
+    const override = overrides.get(eventName);
     try {
-      return await (overrides.get(eventName) ?? ((handle) => handle()))(handleNormally);
+      return await (override ? override(payload) : handlers[eventName](socket, payload));
     } catch (error) {
       if (error instanceof HttpError) return { error: error.body };
       throw error;
@@ -124,7 +124,7 @@ export function createChatServer(state, getIsOnline) {
         .forEach((socket) => (isRunning ? socket.connect() : socket.drop()));
     },
 
-    /** Answers an event with `handler(handleNormally)` until the returned function is called. */
+    /** Answers an event with `handler(payload)` until the returned function is called. */
     override(eventName, handler) {
       overrides.set(eventName, handler);
       return () => overrides.delete(eventName);
