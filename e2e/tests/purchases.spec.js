@@ -1,21 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { addSessions } from '@ashore/dev/stack/courses.mjs';
+import { uploadDemoReplay } from '@ashore/dev/stack/live.mjs';
 import { completeOnboarding } from '@ashore/dev/stack/profile.mjs';
-import { addDays } from 'date-fns';
+import { subDays } from 'date-fns';
 import { openCourse } from '../support/courses.js';
 import { test as baseTest, expect } from '../support/fixtures.js';
 import { buyCourse, publishPaidCourse } from '../support/purchases.js';
 import { signIn } from '../support/signIn.js';
+import { expectVideoToPlay } from '../support/video.js';
 
 const verifyUrl = '**/entitlements/verify';
 
 const test = baseTest.extend({
-  /** A paid course with one session, open on `page` as `student`. */
+  /** A paid course with one replay, open on `page` as `student`. */
   course: async ({ page, student, createUser }, provide) => {
     const admin = await createUser({ role: 'admin' });
     const course = await publishPaidCourse(admin);
-    const firstStart = addDays(new Date(), 1);
-    await addSessions(admin.api, course.id, { titles: ['Opening class'], firstStart });
+    const firstStart = subDays(new Date(), 1);
+    const series = { titles: ['Opening class'], firstStart };
+    const [session] = await addSessions(admin.api, course.id, series);
+    await uploadDemoReplay(admin.api, session.id);
     await signIn(page, student);
     await openCourse(page, course);
     await provide(course);
@@ -34,7 +38,7 @@ async function restorePurchases(page) {
   await page.getByRole('button', { name: 'Restore purchases' }).click();
 }
 
-test('acceptance 3: an unowned session shows Buy and no video, then Owned after a purchase', async ({
+test('acceptance 3: an unowned session shows Buy and no video, then Owned and the video after a purchase', async ({
   page,
   student,
   course,
@@ -47,6 +51,7 @@ test('acceptance 3: an unowned session shows Buy and no video, then Owned after 
 
   await expect(page.getByText('The course is yours.')).toBeVisible();
   await expect(getBuyButton(page)).toHaveCount(0);
+  await expectVideoToPlay(page);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(getOwnedBadge(page)).toBeVisible();
   expect(await fetchIsOwned(student, course)).toBe(true);
