@@ -155,7 +155,7 @@ func createPurchase(tx *gorm.DB, userID uuid.UUID, transaction Transaction) (*Pu
 
 // requireNoOtherBuyer refuses an accountToken that names another user who still exists.
 func requireNoOtherBuyer(tx *gorm.DB, userID uuid.UUID, accountToken string) error {
-	if uuid.Validate(accountToken) != nil {
+	if isUserID := uuid.Validate(accountToken) == nil; !isUserID {
 		return nil
 	}
 	return refuseIfAny(tx.Model(&account.User{}).Where("id = ? AND id <> ?", accountToken, userID), errOtherAccount)
