@@ -5,6 +5,7 @@ import { queryDatabase } from '../stack/database.mjs';
 import { setHomework } from '../stack/homework.mjs';
 
 const productId = 'ashore.course.calculus';
+const chapterName = 'Functions, limits and continuity';
 const dueHour = 22;
 const sourceLabels = { en: 'Model-written demo', zh: '模型编写的示例' };
 
@@ -32,12 +33,12 @@ async function backdateSubmission(settings, homework, submittedAt) {
   );
 }
 
-async function seedOneHomework(demo, session, { settings, language, accounts }) {
+async function seedOneHomework(demo, session, chapterId, { settings, language, accounts }) {
   const { teacher, returningStudent: student } = accounts;
   const { homework, questions } = await setHomework(teacher.api, session, {
     title: demo.title[language],
     dueAt: setHours(addDays(startOfToday(), demo.dueInDays), dueHour),
-    contents: demo.questions.map((question) => toContent(question, language)),
+    contents: demo.questions.map((question) => ({ ...toContent(question, language), chapterId })),
   });
   const path = `/homework/${homework.id}`;
   const answers = demo.questions.map((question, index) => ({
@@ -64,8 +65,12 @@ export async function seedHomework(context) {
     (item) => item.productId === productId,
   );
   const { sessions } = (await api.get(`/courses/${course.id}`)).data;
+  const subjects = (await api.get('/subjects')).data.items;
+  const chapter = subjects
+    .flatMap(({ chapters }) => chapters)
+    .find(({ name }) => name.en === chapterName);
   const text = await readFile(new URL('../content/homework.yaml', import.meta.url), 'utf8');
   for (const demo of parseYaml(text)) {
-    await seedOneHomework(demo, sessions[demo.sessionIndex], context);
+    await seedOneHomework(demo, sessions[demo.sessionIndex], chapter.id, context);
   }
 }

@@ -1,20 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { splitHomework } from '../../domain/homework';
 import { sumMinutes } from '../../domain/plan';
+import { useHomeworkList } from '../../hooks/useHomeworkList';
 import { useNotebook } from '../../hooks/useNotebook';
 import { spacing } from '../../styles';
-import { HomeworkTile } from '../homework/HomeworkTile';
 import { StatTile } from './StatTile';
 
 const minutesPerHour = 60;
 const unknownValue = '–';
 
-/** The time left in today's `tasks`, the homework that is due and the wrong questions to review. */
+/** The homework that is due, or with none set the time left in `tasks`, and the questions to review. */
 export function StatTiles({ tasks }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { toReviewCount } = useNotebook();
+  const homeworkList = useHomeworkList().data ?? [];
+  const hasHomework = homeworkList.length > 0;
   const minutes = sumMinutes(tasks.filter((task) => !task.done));
   const timeLeft =
     minutes < minutesPerHour
@@ -23,7 +26,7 @@ export function StatTiles({ tasks }) {
 
   return (
     <View style={styles.row}>
-      {tasks.length > 0 && (
+      {!hasHomework && tasks.length > 0 && (
         <StatTile
           icon="timer-sand"
           tone="warning"
@@ -32,7 +35,15 @@ export function StatTiles({ tasks }) {
           onPress={() => navigation.navigate('Plan')}
         />
       )}
-      <HomeworkTile />
+      {hasHomework && (
+        <StatTile
+          icon="clipboard-edit-outline"
+          tone="warning"
+          value={splitHomework(homeworkList).open.length}
+          label={t('homework:dueTile')}
+          onPress={() => navigation.navigate('HomeworkList')}
+        />
+      )}
       <StatTile
         icon="notebook-outline"
         tone="danger"

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { getAnswerStatus, isAnswered, isSubmitted } from '../../domain/homework';
-import { useChapterName } from '../../hooks/useChapterName';
 import { useHomeworkDraft } from '../../hooks/useHomeworkDraft';
 import { createThemedStyles, spacing } from '../../styles';
 import { AnswerSheet } from '../question/AnswerSheet';
@@ -25,7 +24,6 @@ export function HomeworkRunner({ query, initialIndex }) {
   const styles = useStyles();
   const { t } = useTranslation('homework');
   const navigation = useNavigation();
-  const getChapterName = useChapterName();
   const { answers, setResponse, saveEdits } = useHomeworkDraft(query.data);
   const [index, setIndex] = useState(initialIndex);
   const [openOverlay, setOpenOverlay] = useState(null);
@@ -79,7 +77,7 @@ export function HomeworkRunner({ query, initialIndex }) {
       }
     />
   );
-  const nextAction = { label: t('common:next'), onPress: () => goToQuestion(index + 1) };
+  const nextAction = { label: t('practice:next'), onPress: () => goToQuestion(index + 1) };
   const footer = (
     <View style={styles.footer}>
       <IconButton
@@ -118,7 +116,6 @@ export function HomeworkRunner({ query, initialIndex }) {
       />
       <QuestionView
         question={question}
-        caption={getChapterName(question)}
         response={answer.response}
         onChangeResponse={isLocked ? undefined : (response) => setResponse(question, response)}
         attachments={attachments}

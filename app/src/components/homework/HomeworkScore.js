@@ -31,7 +31,9 @@ export function HomeworkScore({ homework }) {
           <Badge icon="timer-sand" label={t('unmarked', { count: unmarkedCount })} />
         )}
         <Text variant="caption" color="textMuted">
-          {t('submittedAt', { time: formatDate(submittedAt, 'dateTime') })}
+          {t('submittedAt', {
+            time: `${formatDate(submittedAt, 'shortDayMonth')} ${formatDate(submittedAt, 'time')}`,
+          })}
         </Text>
       </View>
     </Card>

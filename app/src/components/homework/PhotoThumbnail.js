@@ -15,7 +15,7 @@ export function PhotoThumbnail({ photo, number, onRemove }) {
   const [isOpen, setIsOpen] = useState(false);
   const label = t('photo.label', { number });
   return (
-    <View style={styles.item}>
+    <View>
       <Touchable aria-label={label} onPress={() => setIsOpen(true)} style={styles.frame}>
         <Icon name="image-outline" color="textMuted" />
         <Image
@@ -28,7 +28,8 @@ export function PhotoThumbnail({ photo, number, onRemove }) {
         <IconButton
           icon="trash-can-outline"
           size={20}
-          color="textMuted"
+          color="onHero"
+          style={styles.remove}
           label={t('photo.remove', { number })}
           onPress={onRemove}
         />
@@ -46,10 +47,17 @@ export function PhotoThumbnail({ photo, number, onRemove }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  item: { alignItems: 'center' },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    borderTopRightRadius: radii.control,
+    borderBottomLeftRadius: radii.control,
+    backgroundColor: colors.scrim,
+  },
   frame: {
-    width: 80,
-    height: 104,
+    width: 104,
+    height: 136,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -7,7 +7,8 @@ import {
 } from '@ashore/dev/fakeServer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
-import { changeAppState, openKeyboard, windowMetrics } from '../../testing/device';
+import { Platform } from 'react-native';
+import { changeAppState, openKeyboard, pressBackButton, windowMetrics } from '../../testing/device';
 import { openTab, press, renderApp } from '../../testing/renderApp';
 
 const questions = [
@@ -101,11 +102,11 @@ describe('a draft', () => {
     await waitFor(() => expect(stored.answers[1].response).toEqual(['By induction']));
   });
 
-  it('saves typed text on leaving the questions', async () => {
+  it('saves typed text on the back button', async () => {
     const { stored } = await openWrittenQuestion();
     fireEvent.changeText(screen.getByLabelText('Your answer'), 'By induction');
 
-    await press('Back');
+    await (Platform.OS === 'android' ? pressBackButton() : press('Back'));
 
     await waitFor(() => expect(stored.answers[1].response).toEqual(['By induction']));
   });
