@@ -1136,6 +1136,40 @@ paths:
                 $ref: "#/components/schemas/Plan"
         default:
           $ref: "#/components/responses/Error"
+  /plans/current/weak-chapters:
+    put:
+      operationId: setWeakChapters
+      summary: Give every other remaining Strengthening day to these chapters. The
+        phases keep their dates.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - chapterIds
+              properties:
+                chapterIds:
+                  type: array
+                  maxItems: 500
+                  items:
+                    type: string
+                    format: uuid
+      responses:
+        "200":
+          description: The updated plan.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Plan"
+        default:
+          $ref: "#/components/responses/Error"
   /plan-tasks/{id}:
     put:
       operationId: setPlanTaskDone
@@ -4567,6 +4601,7 @@ components:
         - examDate
         - phases
         - shares
+        - weakChapterIds
         - weeks
       properties:
         id:
@@ -4590,6 +4625,11 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/PlanShare"
+        weakChapterIds:
+          type: array
+          items:
+            type: string
+            format: uuid
         weeks:
           type: array
           description: Every week that has tasks, including those kept from earlier plans.
@@ -4678,6 +4718,7 @@ components:
             - study
             - drill
             - mixed
+            - paper
             - review
         refId:
           type: string
@@ -4808,18 +4849,31 @@ components:
       required:
         - attemptCount
         - correctCount
-        - studyDates
+        - studyDays
       properties:
         attemptCount:
           type: integer
         correctCount:
           type: integer
-        studyDates:
+        studyDays:
           type: array
           description: The dates with at least one attempt, oldest first.
           items:
-            type: string
-            format: date
+            $ref: "#/components/schemas/StudyDay"
+    StudyDay:
+      type: object
+      required:
+        - date
+        - attemptCount
+        - correctCount
+      properties:
+        date:
+          type: string
+          format: date
+        attemptCount:
+          type: integer
+        correctCount:
+          type: integer
     QuestionResult:
       type: object
       required:

@@ -51,6 +51,30 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Plan' }
         default: { $ref: '#/components/responses/Error' }
+  /plans/current/weak-chapters:
+    put:
+      operationId: setWeakChapters
+      summary: Give every other remaining Strengthening day to these chapters. The phases keep their dates.
+      x-roles: [student, teacher, editor, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [chapterIds]
+              properties:
+                chapterIds:
+                  type: array
+                  maxItems: 500
+                  items: { type: string, format: uuid }
+      responses:
+        '200':
+          description: The updated plan.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Plan' }
+        default: { $ref: '#/components/responses/Error' }
   /plan-tasks/{id}:
     put:
       operationId: setPlanTaskDone
@@ -96,7 +120,7 @@ components:
         timeZone: { type: string, minLength: 1, maxLength: 64, description: An IANA name. }
     Plan:
       type: object
-      required: [id, userId, generatedAt, examDate, phases, shares, weeks]
+      required: [id, userId, generatedAt, examDate, phases, shares, weakChapterIds, weeks]
       properties:
         id: { type: string, format: uuid }
         userId: { type: string, format: uuid }
@@ -109,6 +133,9 @@ components:
         shares:
           type: array
           items: { $ref: '#/components/schemas/PlanShare' }
+        weakChapterIds:
+          type: array
+          items: { type: string, format: uuid }
         weeks:
           type: array
           description: Every week that has tasks, including those kept from earlier plans.
@@ -150,7 +177,7 @@ components:
         id: { type: string, format: uuid }
         date: { type: string, format: date }
         subject: { type: string }
-        kind: { type: string, enum: [session, study, drill, mixed, review] }
+        kind: { type: string, enum: [session, study, drill, mixed, paper, review] }
         refId:
           type: string
           format: uuid

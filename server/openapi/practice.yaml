@@ -192,14 +192,21 @@ components:
           items: { $ref: '#/components/schemas/WrongItem' }
     Progress:
       type: object
-      required: [attemptCount, correctCount, studyDates]
+      required: [attemptCount, correctCount, studyDays]
       properties:
         attemptCount: { type: integer }
         correctCount: { type: integer }
-        studyDates:
+        studyDays:
           type: array
           description: The dates with at least one attempt, oldest first.
-          items: { type: string, format: date }
+          items: { $ref: '#/components/schemas/StudyDay' }
+    StudyDay:
+      type: object
+      required: [date, attemptCount, correctCount]
+      properties:
+        date: { type: string, format: date }
+        attemptCount: { type: integer }
+        correctCount: { type: integer }
     QuestionResult:
       type: object
       required: [questionId, correct, at]

@@ -42,11 +42,12 @@ func toAPIProfile(profile Profile) api.Profile {
 
 func toAPIPlan(plan Plan) api.Plan {
 	result := api.Plan{
-		ID:          plan.ID,
-		UserID:      plan.UserID,
-		GeneratedAt: plan.GeneratedAt.UTC(),
-		ExamDate:    types.Date{Time: plan.ExamDate},
-		Weeks:       toAPIWeeks(decodeRuns(plan.DayRuns), plan.DoneTaskIDs),
+		ID:             plan.ID,
+		UserID:         plan.UserID,
+		GeneratedAt:    plan.GeneratedAt.UTC(),
+		ExamDate:       types.Date{Time: plan.ExamDate},
+		Weeks:          toAPIWeeks(decodeRuns(plan.DayRuns), plan.DoneTaskIDs),
+		WeakChapterIds: plan.WeakChapterIDs,
 	}
 	for _, phase := range plan.Phases {
 		result.Phases = append(result.Phases, api.PlanPhase{

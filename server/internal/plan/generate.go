@@ -8,8 +8,9 @@ import (
 )
 
 const (
-	maxLevel       = 5
-	minutesPerHour = 60
+	maxLevel          = 5
+	minutesPerHour    = 60
+	paperIntervalDays = 7
 )
 
 // Subject is one of the student's papers.
@@ -18,6 +19,7 @@ type Subject struct {
 	Level        int
 	FullMarks    int
 	HasQuestions bool
+	HasPapers    bool
 	// Chapters is the syllabus of the student's variant, in syllabus order.
 	Chapters []Chapter
 }
@@ -40,6 +42,8 @@ type Input struct {
 	Sessions    []Session
 	// StudiedChapterIDs are omitted from Foundation, so a regenerated plan resumes the syllabus.
 	StudiedChapterIDs map[uuid.UUID]bool
+	// WeakChapterIDs get every other day of Strengthening.
+	WeakChapterIDs []uuid.UUID
 }
 
 // Share is a subject's portion of a day without sessions, with the inputs that explain it.
@@ -97,7 +101,7 @@ func schedulePhase(input Input, phase Phase) []Day {
 	weights := computeWeights(input.Subjects)
 	dailyChapters := make([][]Chapter, len(input.Subjects))
 	for index, subject := range input.Subjects {
-		dailyChapters[index] = assignChapters(subject.Chapters, phase, input.StudiedChapterIDs)
+		dailyChapters[index] = assignPhaseChapters(input, subject, phase)
 	}
 
 	days := make([]Day, phase.DayCount)
@@ -107,6 +111,10 @@ func schedulePhase(input Input, phase Phase) []Day {
 		remainingMinutes := max(input.HoursPerDay*minutesPerHour-sessionMinutes, 0)
 		for index, minutes := range apportion(remainingMinutes, weights) {
 			mix := kindMixes[phase.Name]
+			// Each subject has its own weekday, so no day has two papers.
+			if phase.Name == Sprint && input.Subjects[index].HasPapers && dayIndex%paperIntervalDays == index {
+				mix.primary = KindPaper
+			}
 			chapter := dailyChapters[index][dayIndex]
 			tasks = append(tasks, mix.buildTasks(input.Tier, input.Subjects[index], chapter, minutes)...)
 		}

@@ -219,3 +219,37 @@ func TestEncodeRuns_SizeIsIndependentOfPlanLength(t *testing.T) {
 
 	assert.Len(t, encodeRuns(mustGenerate(t, input).Days), expected)
 }
+
+func TestGeneratePlan_GivesEveryOtherStrengtheningDayToWeakChapters(t *testing.T) {
+	chapters := buildChapters(1, 1, 1)
+	input := buildInput(chapters)
+	input.WeakChapterIDs = []uuid.UUID{chapters[1].ID, chapters[2].ID}
+
+	actual := listFirstRefIDs(mustGenerate(t, input).Days[90:95])
+
+	expected := []uuid.UUID{chapters[1].ID, chapters[0].ID, chapters[2].ID, chapters[0].ID, chapters[1].ID}
+	assert.Equal(t, expected, actual)
+}
+
+func TestGeneratePlan_SchedulesAWeeklyPaperInSprint(t *testing.T) {
+	input := buildInput(nil)
+	input.Subjects[0].HasPapers = true
+
+	var actual []int
+	for dayIndex, day := range mustGenerate(t, input).Days {
+		if day.Tasks[0].Kind == KindPaper {
+			actual = append(actual, dayIndex)
+		}
+	}
+
+	assert.Equal(t, []int{160, 167, 174, 181, 188, 195}, actual)
+}
+
+func TestGeneratePlan_KeepsAPaperWholeWithinTheDailyMinutes(t *testing.T) {
+	input := buildInput(nil)
+	input.HoursPerDay = 5
+	input.Subjects[0].HasPapers = true
+
+	expected := []Task{{Subject: "maths", Kind: KindPaper, Minutes: 180}, {Subject: "maths", Kind: KindReview, Minutes: 120}}
+	assert.Equal(t, expected, mustGenerate(t, input).Days[160].Tasks)
+}

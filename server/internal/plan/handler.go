@@ -53,6 +53,15 @@ func (h *Handler) GetCurrentPlan(ctx context.Context, _ api.GetCurrentPlanReques
 	return api.GetCurrentPlan200JSONResponse(toAPIPlan(plan)), nil
 }
 
+// SetWeakChapters handles PUT /plans/current/weak-chapters.
+func (h *Handler) SetWeakChapters(ctx context.Context, request api.SetWeakChaptersRequestObject) (api.SetWeakChaptersResponseObject, error) {
+	plan, err := h.service.SetWeakChapters(ctx, auth.CurrentUser(ctx).ID, request.Body.ChapterIds)
+	if err != nil {
+		return nil, err
+	}
+	return api.SetWeakChapters200JSONResponse(toAPIPlan(plan)), nil
+}
+
 // SetPlanTaskDone handles PUT /plan-tasks/{id}.
 func (h *Handler) SetPlanTaskDone(ctx context.Context, request api.SetPlanTaskDoneRequestObject) (api.SetPlanTaskDoneResponseObject, error) {
 	tick := Tick{UserID: auth.CurrentUser(ctx).ID, TaskID: request.ID, At: request.Body.At, Done: request.Body.Done}

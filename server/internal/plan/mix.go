@@ -51,6 +51,8 @@ func (mix kindMix) buildTasks(tier Tier, subject Subject, chapter Chapter, minut
 // resolveTask returns a task of kind, or self-study where the bank has no questions for it.
 func resolveTask(kind Kind, subject Subject, chapter Chapter) Task {
 	switch {
+	case kind == KindPaper:
+		return Task{Subject: subject.Code, Kind: KindPaper}
 	case !subject.HasQuestions || kind == KindStudy:
 		return Task{Subject: subject.Code, Kind: KindStudy, RefID: chapter.ID}
 	case kind != KindDrill:
@@ -65,8 +67,12 @@ func resolveTask(kind Kind, subject Subject, chapter Chapter) Task {
 }
 
 // splitTask returns task in as few equal parts as maxTaskMinutes allows; none if minutes is 0.
+// A paper is one sitting, so it is never divided.
 func splitTask(task Task, minutes int) []Task {
 	partCount := (minutes + maxTaskMinutes - 1) / maxTaskMinutes
+	if task.Kind == KindPaper {
+		partCount = min(partCount, 1)
+	}
 	parts := slices.Repeat([]Task{task}, partCount)
 	for index, partMinutes := range apportion(minutes, slices.Repeat([]int{1}, partCount)) {
 		parts[index].Minutes = partMinutes

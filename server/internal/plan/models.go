@@ -30,6 +30,8 @@ type Plan struct {
 	Phases      []Phase  `gorm:"serializer:json"`
 	Shares      []Share  `gorm:"serializer:json"`
 	DayRuns     []dayRun `gorm:"serializer:json"`
+	// WeakChapterIDs come from the app, which computes mastery. It is never nil.
+	WeakChapterIDs []uuid.UUID `gorm:"serializer:json"`
 	// DoneTaskIDs is loaded from plan_ticks.
 	DoneTaskIDs map[uuid.UUID]bool `gorm:"-"`
 }

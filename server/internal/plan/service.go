@@ -111,19 +111,21 @@ func buildPlan(profile Profile, subjects []Subject, sessions []Session, previous
 		Subjects:          subjects,
 		Sessions:          sessions,
 		StudiedChapterIDs: findStudiedChapters(previousDays, previous.DoneTaskIDs, today),
+		WeakChapterIDs:    previous.WeakChapterIDs,
 	})
 	if err != nil {
 		return Plan{}, err
 	}
 	return Plan{
-		UserID:      profile.UserID,
-		ID:          uuid.New(),
-		GeneratedAt: now.Truncate(time.Microsecond),
-		ExamDate:    profile.ExamDate,
-		Phases:      schedule.Phases,
-		Shares:      schedule.Shares,
-		DayRuns:     encodeRuns(mergeDays(previousDays, schedule.Days, previous.DoneTaskIDs)),
-		DoneTaskIDs: previous.DoneTaskIDs,
+		UserID:         profile.UserID,
+		ID:             uuid.New(),
+		GeneratedAt:    now.Truncate(time.Microsecond),
+		ExamDate:       profile.ExamDate,
+		Phases:         schedule.Phases,
+		Shares:         schedule.Shares,
+		DayRuns:        encodeRuns(mergeDays(previousDays, schedule.Days, previous.DoneTaskIDs)),
+		DoneTaskIDs:    previous.DoneTaskIDs,
+		WeakChapterIDs: append([]uuid.UUID{}, previous.WeakChapterIDs...),
 	}, nil
 }
 

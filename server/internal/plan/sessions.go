@@ -94,6 +94,7 @@ func regenerateDays(db *gorm.DB, profile Profile, plan Plan, sessions []Session)
 		Subjects:          subjects,
 		Sessions:          sessions,
 		StudiedChapterIDs: findStudiedChapters(decodeRuns(plan.DayRuns), plan.DoneTaskIDs, firstDay),
+		WeakChapterIDs:    plan.WeakChapterIDs,
 	})
 	daysByDate := make(map[time.Time]Day, len(schedule.Days))
 	for _, day := range schedule.Days {

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/bank"
+	"ashore/internal/exam"
 )
 
 // chapterWeightScale converts the bank's percentages to integers with two decimal places.
@@ -28,11 +29,20 @@ func loadSubjects(db *gorm.DB, profile Profile) ([]Subject, error) {
 		return nil, err
 	}
 
+	var papers []exam.Paper
+	if err := db.Distinct("subject_code", "variant").Find(&papers, "published").Error; err != nil {
+		return nil, err
+	}
+
 	var subjects []Subject
 	for _, subject := range bankSubjects {
 		if level, isChosen := profile.Levels[subject.Code]; isChosen {
-			chapters, hasQuestions := buildSyllabus(subject.Chapters, profile.Variants[subject.Code], practisableIDs)
-			subjects = append(subjects, Subject{subject.Code, level, subject.FullMarks, hasQuestions, chapters})
+			variantCode := profile.Variants[subject.Code]
+			chapters, hasQuestions := buildSyllabus(subject.Chapters, variantCode, practisableIDs)
+			hasPapers := slices.ContainsFunc(papers, func(paper exam.Paper) bool {
+				return paper.SubjectCode == subject.Code && (paper.Variant == "" || variantCode == "" || paper.Variant == variantCode)
+			})
+			subjects = append(subjects, Subject{subject.Code, level, subject.FullMarks, hasQuestions, hasPapers, chapters})
 		}
 	}
 	return subjects, nil

@@ -16,6 +16,7 @@ const (
 	KindStudy   Kind = "study"   // Timed self-study; RefID is a chapter, or nil for the whole subject.
 	KindDrill   Kind = "drill"   // Questions from one chapter; RefID is the chapter.
 	KindMixed   Kind = "mixed"   // Questions from the whole subject.
+	KindPaper   Kind = "paper"   // A timed mock paper of the subject.
 	KindReview  Kind = "review"  // The subject's wrong-answer notebook.
 )
 

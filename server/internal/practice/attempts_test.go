@@ -182,7 +182,7 @@ func TestGetProgress_ReportsDatesInTheGivenTimeZone(t *testing.T) {
 
 	response := f.student.Get("/me/progress?timeZone=America/New_York").RequireStatus(http.StatusOK)
 
-	assert.JSONEq(t, `{"attemptCount": 2, "correctCount": 1, "studyDates": ["2026-05-31"]}`, response.Body.String())
+	assert.JSONEq(t, `{"attemptCount": 2, "correctCount": 1, "studyDays": [{"date": "2026-05-31", "attemptCount": 2, "correctCount": 1}]}`, response.Body.String())
 }
 
 func TestGetProgress_RefusesAnUnknownTimeZone(t *testing.T) {

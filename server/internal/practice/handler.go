@@ -91,11 +91,15 @@ func (h *Handler) GetProgress(ctx context.Context, request api.GetProgressReques
 	if err != nil {
 		return nil, err
 	}
-	progress := api.GetProgress200JSONResponse{StudyDates: []types.Date{}}
+	progress := api.GetProgress200JSONResponse{StudyDays: []api.StudyDay{}}
 	for _, day := range days {
 		progress.AttemptCount += day.AttemptCount
 		progress.CorrectCount += day.CorrectCount
-		progress.StudyDates = append(progress.StudyDates, types.Date{Time: day.Date})
+		progress.StudyDays = append(progress.StudyDays, api.StudyDay{
+			Date:         types.Date{Time: day.Date},
+			AttemptCount: day.AttemptCount,
+			CorrectCount: day.CorrectCount,
+		})
 	}
 	return progress, nil
 }
