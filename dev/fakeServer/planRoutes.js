@@ -41,8 +41,7 @@ function buildWeeks(startDate, dayCount) {
 }
 
 /** A single-phase plan from today, with the same tasks every day. The real rules are in Go. */
-function buildPlan({ examDate, timeZone }) {
-  const today = getDateInZone(new Date(), timeZone);
+export function buildPlan({ examDate, timeZone, levels }, today = getDateInZone(new Date(), timeZone)) {
   const dayCount = countDays(today, examDate);
   return {
     id: 'plan-1',
@@ -51,9 +50,10 @@ function buildPlan({ examDate, timeZone }) {
     examDate,
     phases: [{ name: 'foundation', startDate: today, dayCount }],
     shares: [
-      { subject: 'politics', level: 2, fullMarks: 100, minutes: 45, percent: 38 },
-      { subject: 'maths', level: 2, fullMarks: 150, minutes: 75, percent: 62 },
+      { subject: 'politics', level: levels.politics, fullMarks: 100, minutes: 45, percent: 38 },
+      { subject: 'maths', level: levels.maths, fullMarks: 150, minutes: 75, percent: 62 },
     ],
+    weakChapterIds: [],
     weeks: buildWeeks(today, dayCount),
   };
 }
@@ -85,6 +85,10 @@ export const planRoutes = {
     'GET /plans/current': getPlan,
     'POST /plans': ({ state }) => {
       state.plan = buildPlan(getProfile({ state }));
+      return getPlan({ state });
+    },
+    'PUT /plans/current/weak-chapters': ({ state, body }) => {
+      state.plan.weakChapterIds = body.chapterIds;
       return getPlan({ state });
     },
     'PUT /plan-tasks/:id': ({ state, params, body }) => {

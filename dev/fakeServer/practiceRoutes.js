@@ -42,7 +42,7 @@ export const practiceRoutes = {
       appendOnce(state.notebookEvents, { ...params, ...body, kind: 'mark' }),
     'GET /me/progress': ({ state, query }) =>
       applyAttemptsToProgress(
-        { attemptCount: 0, correctCount: 0, studyDates: [] },
+        { attemptCount: 0, correctCount: 0, studyDays: [] },
         state.attempts,
         query.timeZone,
       ),

@@ -32,6 +32,12 @@ export async function createPlan(client) {
   return data;
 }
 
+/** @returns {Promise<Plan>} */
+export async function setWeakChapters(client, chapterIds) {
+  const { data } = await client.put('/plans/current/weak-chapters', { chapterIds });
+  return data;
+}
+
 export async function setPlanTaskDone(client, { taskId, done, at }) {
   await client.put(`/plan-tasks/${taskId}`, { done, at });
 }

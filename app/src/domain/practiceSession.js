@@ -16,6 +16,8 @@ import { isBlankResponse } from './question';
  * @property {number} index Of the question on screen.
  * @property {PracticeAnswer[]} answers One for each question, in order.
  * @property {boolean} isFinished
+ * @property {Record<string, number | null>} [masteryBefore] By chapter id, at the start.
+ * @property {import('./planWork').PlanWork} [planWork] What finishing it ticks in the plan.
  */
 
 /** @returns {PracticeSession} */

@@ -1,4 +1,4 @@
-import { getDateInZone, shiftDate } from './calendarDate';
+import { countDays, daysPerWeek, getDateInZone, shiftDate } from './calendarDate';
 
 /** A ratio from 0 to 1, or null when nothing was answered. */
 export function getAccuracy(correctCount, answeredCount) {
@@ -14,14 +14,41 @@ export function countStreakDays(studyDates, today) {
   return dayCount;
 }
 
-/** Adds `attempts`, which `progress` does not count yet, to its totals and study dates. */
+/** Sums the `{date, attemptCount, correctCount}` items that share a date, oldest first. */
+function mergeStudyDays(studyDays) {
+  const daysByDate = new Map();
+  for (const { date, attemptCount, correctCount } of studyDays) {
+    const day = daysByDate.get(date) ?? { date, attemptCount: 0, correctCount: 0 };
+    day.attemptCount += attemptCount;
+    day.correctCount += correctCount;
+    daysByDate.set(date, day);
+  }
+  return [...daysByDate.keys()].sort().map((date) => daysByDate.get(date));
+}
+
+/** The accuracy of each seven-day period with an attempt, counted back from `today`; oldest first. */
+export function listWeeklyAccuracy(studyDays, today) {
+  const getEndDate = (date) =>
+    shiftDate(today, -daysPerWeek * Math.floor(countDays(date, today) / daysPerWeek));
+  const weeks = mergeStudyDays(studyDays.map((day) => ({ ...day, date: getEndDate(day.date) })));
+  return weeks.map(({ date, attemptCount, correctCount }) => ({
+    endDate: date,
+    accuracy: getAccuracy(correctCount, attemptCount),
+  }));
+}
+
+/** Adds `attempts`, which `progress` does not count yet, to its totals and study days. */
 export function applyAttemptsToProgress(progress, attempts, timeZone) {
-  const dates = attempts.map(({ at }) => getDateInZone(new Date(at), timeZone));
+  const newDays = attempts.map(({ at, correct }) => ({
+    date: getDateInZone(new Date(at), timeZone),
+    attemptCount: 1,
+    correctCount: Number(correct),
+  }));
   return {
     ...progress,
     attemptCount: progress.attemptCount + attempts.length,
     correctCount: progress.correctCount + attempts.filter(({ correct }) => correct).length,
-    studyDates: [...new Set([...progress.studyDates, ...dates])].sort(),
+    studyDays: mergeStudyDays([...progress.studyDays, ...newDays]),
   };
 }
 

@@ -10,13 +10,14 @@ test.each([
 });
 
 test('an attempt counts on its date in the student’s time zone', () => {
-  const progress = { attemptCount: 1, correctCount: 0, studyDates: ['2027-03-01'] };
+  const firstDay = { date: '2027-03-01', attemptCount: 1, correctCount: 0 };
+  const progress = { attemptCount: 1, correctCount: 0, studyDays: [firstDay] };
   const attempt = { correct: true, at: '2027-03-01T16:30:00Z' };
 
   expect(applyAttemptsToProgress(progress, [attempt], 'Asia/Shanghai')).toEqual({
     attemptCount: 2,
     correctCount: 1,
-    studyDates: ['2027-03-01', '2027-03-02'],
+    studyDays: [firstDay, { date: '2027-03-02', attemptCount: 1, correctCount: 1 }],
   });
 });
 

@@ -1,4 +1,4 @@
-import { isFormula, listAcceptedForms } from './grading';
+import { isFormula, listAcceptedForms } from './grading.js';
 
 export const questionTypes = ['single', 'multi', 'fill', 'written'];
 

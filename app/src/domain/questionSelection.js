@@ -1,4 +1,6 @@
-import { questionTypes } from './question';
+import { computeChapterRates } from './chapterRates.js';
+import { collectEvidence } from './mastery.js';
+import { questionTypes } from './question.js';
 
 export const practiceSize = 20;
 
@@ -30,8 +32,28 @@ function rankGroup(group, resultsById, random) {
   };
 }
 
-/** Whether a bank entry is in `chapterIds` and from the past papers that the filter names. */
-export function matchFilter(entry, { chapterIds, examYear, pastPapersOnly }) {
+/**
+ * Merges the chapters' groups, which are in order within each chapter, so that at every priority a
+ * chapter's questions come up at its rate.
+ */
+function interleaveChapters(rankedGroups, ratesByChapterId, random) {
+  const questionCounts = new Map();
+  return rankedGroups
+    .map(({ group, priority }) => {
+      const [{ chapter }] = group;
+      const key = `${priority}/${chapter}`;
+      // The random start gives a chapter with a low rate its chance of a question.
+      const questionCount = questionCounts.get(key) ?? random();
+      questionCounts.set(key, questionCount + group.length);
+      return { group, priority, position: questionCount / ratesByChapterId.get(chapter) };
+    })
+    .sort((a, b) => a.priority - b.priority || a.position - b.position)
+    .map(({ group }) => group);
+}
+
+/** Whether a bank entry is in `chapterIds`, new enough, and from the filter's past papers. */
+export function matchFilter(entry, { chapterIds, examYear, pastPapersOnly, publishedAfterMs = -Infinity }) {
+  if (entry.publishedAtMs <= publishedAfterMs) return false;
   if (chapterIds && !chapterIds.includes(entry.chapter)) return false;
   if (examYear) return entry.examYear === examYear;
   return !pastPapersOnly || Boolean(entry.examYear);
@@ -39,26 +61,30 @@ export function matchFilter(entry, { chapterIds, examYear, pastPapersOnly }) {
 
 /**
  * Picks the questions of one practice: unseen ones at random, then those last answered wrongly,
- * then the rest, the longest unpractised first. A passage group is taken whole or not at all, and
- * only the first may exceed `count`. The result is in a paper's order of question types.
+ * then the rest, the longest unpractised first. Within each of the three, chapters are drawn by
+ * computeChapterRates. A passage group is taken whole or not at all, and only the first may exceed
+ * `count`. The result is in a paper's order of question types.
  *
  * @param {object} options
  * @param {import('../storage/bankIndex').BankEntry[]} options.entries
  * @param {{questionId: string, correct: boolean, at: string}[]} options.results Latest attempts.
- * @param {{chapterIds?: string[], examYear?: number, pastPapersOnly?: boolean}} [options.filter]
+ * @param {object[]} [options.chapters] The subject's, for their weights.
+ * @param {object} [options.filter] See matchFilter.
  * @param {() => number} options.random
  * @returns {string[]} Question ids.
  */
-export function selectQuestionIds({ entries, results, filter = {}, count = practiceSize, random }) {
+export function selectQuestionIds({ entries, results, chapters = [], filter = {}, count = practiceSize, random }) {
   const resultsById = new Map(results.map((result) => [result.questionId, result]));
   const rankedGroups = groupByPassage(entries)
     .filter((group) => group.some((entry) => matchFilter(entry, filter)))
     .map((group) => rankGroup(group, resultsById, random))
     .sort((a, b) => a.priority - b.priority || a.order - b.order);
+  const chapterIds = [...new Set(rankedGroups.map(({ group }) => group[0].chapter))];
+  const rates = computeChapterRates(chapterIds, chapters, collectEvidence(entries, results));
 
   const selectedGroups = [];
   let selectedCount = 0;
-  for (const { group } of rankedGroups) {
+  for (const group of interleaveChapters(rankedGroups, rates, random)) {
     if (selectedCount > 0 && selectedCount + group.length > count) continue;
     selectedGroups.push(group);
     selectedCount += group.length;

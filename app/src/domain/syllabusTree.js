@@ -1,8 +1,6 @@
-import { getAccuracy } from './progress';
-
-// A chapter is weak below this accuracy, once enough of its questions were answered to tell.
-const weakAccuracy = 0.5;
-const minAnsweredCountForWeak = 5;
+import { countPastQuestions, getExamTrend } from './examTrends';
+import { getMastery, groupResultsByChapter, isWeakMastery, weighResults } from './mastery';
+import { matchFilter } from './questionSelection';
 
 /**
  * @typedef {object} SyllabusNode
@@ -11,8 +9,9 @@ const minAnsweredCountForWeak = 5;
  * @property {string[]} chapterIds The chapter's id and its children's.
  * @property {number} totalCount Questions in the chapter and its children.
  * @property {number} doneCount Those that were answered at least once.
- * @property {number | null} accuracy The share of those whose latest answer was correct.
+ * @property {number | null} mastery From 0 to 1; null while there are too few answers.
  * @property {boolean} isWeak
+ * @property {boolean} isRising
  */
 
 /** Returns `{examYear, questionCount}` for each past-paper year in `entries`, newest first. */
@@ -27,13 +26,12 @@ export function listExamYears(entries) {
 }
 
 function countByChapter(entries, results) {
-  const correctByQuestionId = new Map(results.map((result) => [result.questionId, result.correct]));
+  const answeredIds = new Set(results.map((result) => result.questionId));
   const countsByChapterId = new Map();
   for (const { id, chapter } of entries) {
-    const counts = countsByChapterId.get(chapter) ?? { total: 0, done: 0, correct: 0 };
+    const counts = countsByChapterId.get(chapter) ?? { total: 0, done: 0 };
     counts.total += 1;
-    if (correctByQuestionId.has(id)) counts.done += 1;
-    if (correctByQuestionId.get(id)) counts.correct += 1;
+    if (answeredIds.has(id)) counts.done += 1;
     countsByChapterId.set(chapter, counts);
   }
   return countsByChapterId;
@@ -41,23 +39,30 @@ function countByChapter(entries, results) {
 
 /**
  * @param {object[]} chapters In syllabus order.
- * @param {{id: string, chapter: string}[]} entries The questions to count.
- * @param {{questionId: string, correct: boolean}[]} results The latest attempt at each question.
+ * @param {{id: string, chapter: string}[]} entries The subject's questions.
+ * @param {{questionId: string, correct: boolean, at: string}[]} results Latest attempts.
+ * @param {object} [filter] Narrows the counts only. See matchFilter.
  * @returns {SyllabusNode[]}
  */
-export function buildSyllabusTree(chapters, entries, results) {
-  const countsByChapterId = countByChapter(entries, results);
+export function buildSyllabusTree(chapters, entries, results, filter = {}) {
+  const shownEntries = entries.filter((entry) => matchFilter(entry, filter));
+  const countsByChapterId = countByChapter(shownEntries, results);
+  const resultsByChapterId = groupResultsByChapter(entries, results);
+  const pastCounts = countPastQuestions(entries);
 
   function buildNode(chapter) {
     const children = chapters.filter(({ parentId }) => parentId === chapter.id).map(buildNode);
     const chapterIds = [chapter.id, ...children.map((child) => child.chapter.id)];
     const sumCounts = (name) =>
       chapterIds.reduce((sum, id) => sum + (countsByChapterId.get(id)?.[name] ?? 0), 0);
-    const doneCount = sumCounts('done');
-    const accuracy = getAccuracy(sumCounts('correct'), doneCount);
-    const isWeak = doneCount >= minAnsweredCountForWeak && accuracy < weakAccuracy;
-    const totalCount = sumCounts('total');
-    return { chapter, children, chapterIds, totalCount, doneCount, accuracy, isWeak };
+    const mastery = getMastery(weighResults(chapterIds.flatMap((id) => resultsByChapterId.get(id) ?? [])));
+    return {
+      chapter, children, chapterIds, mastery,
+      totalCount: sumCounts('total'),
+      doneCount: sumCounts('done'),
+      isWeak: isWeakMastery(mastery),
+      isRising: getExamTrend(pastCounts, chapterIds).isRising,
+    };
   }
 
   return chapters.filter(({ parentId }) => !parentId).map(buildNode);

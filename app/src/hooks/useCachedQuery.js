@@ -28,7 +28,8 @@ export async function fetchSnapshot(userData, { queryKey, overlay }, fetchData) 
   return { ...result, queryKey, kindNames: getKindNames(overlay), fetchedAtMs: Date.now() };
 }
 
-function applyOverlay(overlay, snapshot, requests, hasFailed) {
+/** The data of `snapshot` with the `requests` that it lacks, or undefined while there is none. */
+export function applyOverlay(overlay, snapshot, requests, hasFailed) {
   const kindNames = getKindNames(overlay);
   const missingRequests = requests.filter(
     (request) => kindNames.includes(request.kind) && !isInSnapshot(request, snapshot),

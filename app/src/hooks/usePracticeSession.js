@@ -4,7 +4,8 @@ import { showErrorToast } from '../components/ui';
 import { useServices } from '../context/ServicesContext';
 import { useUserData } from '../context/UserDataContext';
 import { gradeResponse } from '../domain/grading';
-import { updateAnswer } from '../domain/practiceSession';
+import { summarizeSession, updateAnswer } from '../domain/practiceSession';
+import { useCompletePlanTask } from './useCompletePlanTask';
 import { useRecordAttempt } from './useRecordAttempt';
 
 /** The actions on the current question of `session`. Every change is stored as it is made. */
@@ -12,6 +13,7 @@ export function usePracticeSession(session, questions) {
   const { practice } = useUserData();
   const { haptics } = useServices();
   const recordAttempt = useRecordAttempt();
+  const completePlanTask = useCompletePlanTask();
   const [isSaving, setIsSaving] = useState(false);
   const { index, isRedo } = session;
   const question = questions[index];
@@ -47,6 +49,13 @@ export function usePracticeSession(session, questions) {
     else recordAnswer();
   }
 
+  function finish() {
+    if (session.isFinished) return;
+    updateSession((current) => ({ ...current, isFinished: true }));
+    const { answeredCount, unansweredCount } = summarizeSession(session);
+    if (session.planWork && answeredCount >= unansweredCount) completePlanTask(session.planWork);
+  }
+
   return {
     question,
     answer,
@@ -56,6 +65,6 @@ export function usePracticeSession(session, questions) {
     setResponse: (response) => changeAnswer({ response }),
     setSelfMarkedPoints: (selfMarkedPoints) => changeAnswer({ selfMarkedPoints }),
     goToQuestion: (nextIndex) => updateSession((current) => ({ ...current, index: nextIndex })),
-    finish: () => updateSession((current) => ({ ...current, isFinished: true })),
+    finish,
   };
 }

@@ -9,7 +9,7 @@ import { useToday } from './useToday';
 
 /**
  * The student's totals, unsent attempts included: `data` is `{attemptCount, correctCount,
- * studyDates, accuracy, streakDayCount}`. `accuracy` is 0 to 1, or null before the first attempt.
+ * studyDays, accuracy, streakDayCount}`. `accuracy` is 0 to 1, or null before the first attempt.
  */
 export function useProgress() {
   const today = useToday();
@@ -17,7 +17,7 @@ export function useProgress() {
   const overlay = useMemo(
     () => ({
       kinds: [attemptRequest],
-      emptyData: { attemptCount: 0, correctCount: 0, studyDates: [] },
+      emptyData: { attemptCount: 0, correctCount: 0, studyDays: [] },
       apply: (progress, requests) =>
         applyAttemptsToProgress(
           progress,
@@ -35,8 +35,8 @@ export function useProgress() {
   });
   if (!query.data) return query;
 
-  const { attemptCount, correctCount, studyDates } = query.data;
+  const { attemptCount, correctCount, studyDays } = query.data;
   const accuracy = getAccuracy(correctCount, attemptCount);
-  const streakDayCount = countStreakDays(studyDates, today);
+  const streakDayCount = countStreakDays(studyDays.map(({ date }) => date), today);
   return { ...query, data: { ...query.data, accuracy, streakDayCount } };
 }

@@ -1,3 +1,4 @@
+import { getMasteryByChapter } from '../domain/mastery';
 import {
   expandChapterIds,
   listUnmasteredIds,
@@ -13,6 +14,7 @@ import { useSubjects } from './useSubjects';
 /**
  * Returns `selectQuestions()`, which reads the bodies of the questions that `request` selects and
  * no others. `isReady` is false while the history that the selection uses is first fetched.
+ * `readMastery()` resolves to the mastery by chapter id, or to undefined without a subject's results.
  *
  * @param {import('./useStartPractice').PracticeRequest} [request]
  */
@@ -35,15 +37,21 @@ export function useQuestionSelection(request = {}) {
     return selectQuestionIds({
       entries: wrongOnly ? entries.filter((entry) => wrongIds.has(entry.id)) : entries,
       results: results.data ?? [],
+      chapters,
       filter: { ...request, chapterIds },
       random: Math.random,
     });
+  }
+
+  async function readMastery() {
+    return results.data && getMasteryByChapter(await bank.listEntries(subject), results.data);
   }
 
   const needsNotebook = !questionIds && (wrongOnly || isRedo);
   const needsResults = !questionIds && !isRedo;
   return {
     isReady: !(needsNotebook && notebook.isLoading) && !(needsResults && results.isLoading),
+    readMastery,
     selectQuestions: async () => orderByPassage(await bank.getQuestions(await selectIds())),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { createObservable } from '../utils/createObservable';
+import { useCompletePlanTask } from './useCompletePlanTask';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useResumePosition } from './useResumePosition';
 
@@ -12,6 +13,7 @@ export function useReplay(session) {
   const durationSeconds = session.replaySeconds;
   const { resumeSeconds, recorder } = useResumePosition(session);
   const isVisible = useIsScreenVisible();
+  const completePlanTask = useCompletePlanTask();
   const surfaceRef = useRef(null);
   const [position] = useState(() => createObservable({ seconds: undefined }));
   const [rate, setRate] = useState(1);
@@ -55,6 +57,7 @@ export function useReplay(session) {
   function finish() {
     recordSeconds(durationSeconds);
     setIsPaused(true);
+    completePlanTask({ kind: 'session', refIds: [session.id] });
   }
 
   return {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useUserData } from '../context/UserDataContext';
+import { getPracticeWork } from '../domain/planWork';
 import { createSession } from '../domain/practiceSession';
 import { useObservable } from './useObservable';
 import { useQuestionSelection } from './useQuestionSelection';
@@ -15,17 +16,18 @@ import { useQuestionSelection } from './useQuestionSelection';
  */
 export function useSessionStart(request, onStarted) {
   const { bank, bankSync, practice, refresh } = useUserData();
-  const { isReady, selectQuestions } = useQuestionSelection(request);
+  const { isReady, selectQuestions, readMastery } = useQuestionSelection(request);
   const summary = useObservable(bank, (state) => state.summaries[request.subject]);
   const syncStatus = useObservable(bankSync, (state) => state[request.subject]?.status);
   const [outcome, setOutcome] = useState({});
   const [retryCount, setRetryCount] = useState(0);
 
   const startSession = useEffectEvent(async (isCancelled) => {
-    const questions = await selectQuestions();
+    const [questions, masteryBefore] = await Promise.all([selectQuestions(), readMastery()]);
     if (questions.length === 0 || isCancelled()) return { isEmpty: questions.length === 0 };
     const session = createSession({ questions, isRedo: request.isRedo, createId: randomUUID });
-    await practice.start(session, questions);
+    const planWork = getPracticeWork({ ...request, subject: session.subject });
+    await practice.start({ ...session, masteryBefore, planWork }, questions);
     onStarted();
     return { isEmpty: false };
   });

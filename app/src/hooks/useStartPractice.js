@@ -11,6 +11,8 @@ import { useCallback } from 'react';
  *   `questionIds`, it takes the oldest unmastered questions.
  * @property {number} [examYear]
  * @property {boolean} [pastPapersOnly]
+ * @property {number} [publishedAfterMs] Only questions that were published later.
+ * @property {string} [taskId] The plan task that finishing the practice ticks.
  */
 
 /**

@@ -34,11 +34,16 @@ export function useTaskLabels() {
     return t(`task.${task.kind}`, chapter ? { context: 'chapter', chapter } : {});
   }
 
+  function getDuration(task) {
+    // A paper has its own time limit, which may exceed the subject's share of the day.
+    if (task.kind === 'paper') return t('task.oneSitting');
+    const session = findSession(task);
+    return session ? getTimeRange(session) : t('minutes', { minutes: task.minutes });
+  }
+
   function getTaskSubtitle(task) {
     const part = task.part && t('task.part', { part: task.part });
-    const session = findSession(task);
-    const duration = session ? getTimeRange(session) : t('minutes', { minutes: task.minutes });
-    return [getSubjectName(task.subject), part, duration].filter(Boolean).join(' · ');
+    return [getSubjectName(task.subject), part, getDuration(task)].filter(Boolean).join(' · ');
   }
 
   return { getSubjectName, getTaskTitle, getTaskSubtitle };

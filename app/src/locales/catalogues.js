@@ -10,6 +10,7 @@ export const catalogues = {
   question: { en: require('./en/question.json'), zh: require('./zh/question.json') },
   home: { en: require('./en/home.json'), zh: require('./zh/home.json') },
   homework: { en: require('./en/homework.json'), zh: require('./zh/homework.json') },
+  insights: { en: require('./en/insights.json'), zh: require('./zh/insights.json') },
   plan: { en: require('./en/plan.json'), zh: require('./zh/plan.json') },
   playback: { en: require('./en/playback.json'), zh: require('./zh/playback.json') },
   profile: { en: require('./en/profile.json'), zh: require('./zh/profile.json') },

@@ -11,6 +11,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { HomeworkListScreen } from '../screens/homework/HomeworkListScreen';
 import { HomeworkQuestionsScreen } from '../screens/homework/HomeworkQuestionsScreen';
 import { HomeworkScreen } from '../screens/homework/HomeworkScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { NotebookScreen } from '../screens/notebook/NotebookScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
@@ -53,6 +54,7 @@ export const stackRoutes = [
   { name: 'HomeworkQuestions', component: HomeworkQuestionsScreen },
   { name: 'Homework', component: HomeworkScreen },
   { name: 'Notebook', component: NotebookScreen },
+  { name: 'Insights', component: InsightsScreen },
   { name: 'Practice', component: PracticeScreen },
   { name: 'PracticeSummary', component: PracticeSummaryScreen },
   { name: 'MockPapers', component: MockPapersScreen },

@@ -5,6 +5,7 @@
  * @property {string} id
  * @property {string} chapter
  * @property {'single' | 'multi' | 'fill' | 'written'} type
+ * @property {number} publishedAtMs
  * @property {number} [examYear]
  * @property {string} [passageId]
  * @property {number} [passageIndex]
@@ -13,8 +14,9 @@
  */
 
 /** @returns {BankEntry} */
-export function createBankEntry({ id, chapter, type, examYear, passage, passageIndex }) {
-  return { id, chapter, type, examYear, passageId: passage?.id, passageIndex };
+export function createBankEntry({ id, chapter, type, examYear, passage, passageIndex, publishedAt }) {
+  const publishedAtMs = Date.parse(publishedAt);
+  return { id, chapter, type, examYear, passageId: passage?.id, passageIndex, publishedAtMs };
 }
 
 /** @param {BankIndex} index */

@@ -4,7 +4,7 @@ import { createMutex } from '../utils/createMutex.js';
 export const cachePrefix = 'cache/';
 
 /** Increment when the shape of a cached value changes. Only cached values are discarded. */
-const cacheFormatVersion = 1;
+const cacheFormatVersion = 2;
 const formatVersionKey = 'cacheFormatVersion';
 
 function parseValue(text) {

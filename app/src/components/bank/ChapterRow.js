@@ -2,17 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../styles';
+import { getMasteryTone } from '../insights/getMasteryTone';
 import { Badge, Icon, ProgressBar, Text, Touchable } from '../ui';
 
-function getAccuracyTone(accuracy) {
-  if (accuracy >= 0.75) return 'success';
-  return accuracy >= 0.5 ? 'warning' : 'danger';
-}
-
-/** A SyllabusNode that can be practised, with its accuracy and how much of it is done. */
+/** A SyllabusNode that can be practised, with its mastery and how much of it is done. */
 export function ChapterRow({ node, title, onPractise }) {
   const { t } = useTranslation('bank');
-  const { doneCount, totalCount, accuracy, isWeak } = node;
+  const { doneCount, totalCount, mastery, isWeak, isRising } = node;
   if (totalCount === 0) {
     return (
       <View style={styles.row}>
@@ -28,25 +24,26 @@ export function ChapterRow({ node, title, onPractise }) {
 
   const counts = `${doneCount}/${totalCount}`;
   const caption =
-    accuracy === null ? counts : t('accuracy', { percent: Math.round(accuracy * 100), counts });
+    mastery === null ? counts : t('mastery', { percent: Math.round(mastery * 100), counts });
   return (
     <Touchable
-      aria-label={[t('practiseChapter', { title }), caption, isWeak && t('weak')]
+      aria-label={[t('practiseChapter', { title }), caption, isWeak && t('weak'), isRising && t('rising')]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPractise(node)}
       style={styles.row}
     >
       <View style={styles.body}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.heading]}>
           <Text variant="row" weight="medium" style={styles.text}>
             {title}
           </Text>
           {isWeak && <Badge label={t('weak')} tone="danger" />}
+          {isRising && <Badge label={t('rising')} icon="trending-up" tone="warning" />}
         </View>
         <View style={styles.line}>
           <View aria-hidden style={styles.bar}>
-            <ProgressBar progress={accuracy ?? 0} tone={getAccuracyTone(accuracy)} label={title} />
+            <ProgressBar progress={mastery ?? 0} tone={getMasteryTone(mastery)} label={title} />
           </View>
           <Text variant="caption" color="textMuted" tabular style={styles.text}>
             {caption}
@@ -68,6 +65,7 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { flexWrap: 'wrap', rowGap: spacing.xs },
   text: { flexShrink: 1 },
   bar: { width: '32%' },
 });

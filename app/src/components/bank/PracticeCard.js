@@ -35,6 +35,9 @@ export function PracticeCard({ shortcuts, canPractise, onPractise, wrongOnly, on
           style={styles.wrongOnly}
         />
       </View>
+      <Text variant="caption" color="textMuted" style={styles.explanation}>
+        {t('practiceExplanation')}
+      </Text>
     </Card>
   );
 }
@@ -46,5 +49,6 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   // Takes nearly all spare width while the switch is beside it; on its own line the switch fills.
   practise: { flexGrow: 100 },
+  explanation: { marginTop: -spacing.sm },
   wrongOnly: { flexGrow: 1 },
 });

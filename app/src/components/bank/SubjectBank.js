@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { matchFilter } from '../../domain/questionSelection';
+import { minMasteryAnswerCount } from '../../domain/mastery';
 import { buildSyllabusTree, listExamYears } from '../../domain/syllabusTree';
+import { useNewQuestions } from '../../hooks/useNewQuestions';
 import { useQuestionResults } from '../../hooks/useQuestionResults';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import { useSubjectBank } from '../../hooks/useSubjectBank';
-import { Banner, showToast } from '../ui';
+import { Banner, Text } from '../ui';
 import { BankSyncHeader } from './BankSyncHeader';
 import { EmptyBank } from './EmptyBank';
-import { PaperFilterSheet } from './PaperFilterSheet';
+import { PaperFilter } from './PaperFilter';
 import { PracticeCard } from './PracticeCard';
 import { SyllabusTree } from './SyllabusTree';
 
@@ -22,23 +23,15 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
   const bank = useSubjectBank(subject.code);
   const results = useQuestionResults(subject.code).data;
   const [filter, setFilter] = useState({});
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const newQuestions = useNewQuestions(subject.code, bank);
 
   const { entries } = bank;
   const hasQuestions = entries?.length > 0;
   const years = useMemo(() => listExamYears(entries ?? []), [entries]);
-  const nodes = useMemo(() => {
-    const shownEntries = (entries ?? []).filter((entry) => matchFilter(entry, filter));
-    return buildSyllabusTree(subject.chapters, shownEntries, results ?? []);
-  }, [subject.chapters, entries, filter, results]);
+  const nodes = useMemo(() => buildSyllabusTree(subject.chapters, entries ?? [], results ?? [], filter), [subject.chapters, entries, filter, results]);
 
   function practiseChapters(chapterIds) {
     startPractice({ subject: subject.code, chapterIds, wrongOnly, ...filter });
-  }
-
-  function openPaperFilter() {
-    if (years.length > 0) setIsFilterOpen(true);
-    else showToast({ message: t('papers.none'), icon: 'information-outline' });
   }
 
   const shortcuts = [
@@ -47,12 +40,6 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
       icon: 'timer-outline',
       tone: 'primary',
       onPress: () => navigation.navigate('MockPapers', { subject: subject.code }),
-    },
-    {
-      label: t('papers.title'),
-      icon: 'file-document-multiple-outline',
-      tone: 'maths',
-      onPress: openPaperFilter,
     },
     {
       label: t('shortcuts.notebook'),
@@ -66,6 +53,12 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
       tone: 'warning',
       onPress: () => navigation.navigate('HomeworkList'),
     },
+    {
+      label: t('insights:title'),
+      icon: 'chart-line',
+      tone: 'success',
+      onPress: () => navigation.navigate('Insights', { subject: subject.code }),
+    },
   ];
 
   return (
@@ -77,27 +70,29 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
         wrongOnly={wrongOnly}
         onWrongOnlyChange={onWrongOnlyChange}
       />
-      {Boolean(filter.examYear || filter.pastPapersOnly) && (
+      {newQuestions.count > 0 && (
         <Banner
           tone="primary"
-          icon="filter-outline"
-          message={t(filter.examYear ? 'papers.showingYear' : 'papers.showingAllYears', filter)}
-          action={{ label: t('papers.clear'), onPress: () => setFilter({}) }}
+          icon="new-box"
+          message={t('newQuestions', { count: newQuestions.count })}
+          action={{
+            label: t('practiseNew'),
+            onPress: () => startPractice({ subject: subject.code, ...newQuestions.filter }),
+          }}
         />
       )}
       <BankSyncHeader syllabusYear={subject.syllabusYear} bank={bank} />
+      {years.length > 0 && <PaperFilter years={years} filter={filter} onChange={setFilter} />}
       {hasQuestions ? (
-        <SyllabusTree nodes={nodes} onPractise={(node) => practiseChapters(node.chapterIds)} />
+        <>
+          <SyllabusTree nodes={nodes} onPractise={(node) => practiseChapters(node.chapterIds)} />
+          <Text variant="caption" color="textMuted">
+            {t('legend', { minMasteryAnswerCount })}
+          </Text>
+        </>
       ) : (
         <EmptyBank bank={bank} />
       )}
-      <PaperFilterSheet
-        visible={isFilterOpen}
-        years={years}
-        filter={filter}
-        onChange={setFilter}
-        onClose={() => setIsFilterOpen(false)}
-      />
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUserData } from '../../context/UserDataContext';
 import { gradeExam, listTrendResults } from '../../domain/examScore';
+import { useCompletePlanTask } from '../../hooks/useCompletePlanTask';
 import { useMockResults } from '../../hooks/useMockResults';
 import { useObservable } from '../../hooks/useObservable';
 import { hasUnsentRequest } from '../../storage/examRequests';
@@ -30,6 +32,15 @@ export function ExamResult({ result, questions }) {
   const gradedResult = { ...result, score, selfMarkedScore };
   const trendResults = listTrendResults(useMockResults().results, gradedResult);
   const previous = trendResults.at(-2);
+
+  const completePlanTask = useCompletePlanTask();
+  const tickPaperTask = useEffectEvent(() => {
+    if (result.answers.length === 0) return;
+    completePlanTask({ kind: 'paper', subject: result.subject }, new Date(result.submittedAt));
+  });
+  useEffect(() => {
+    tickPaperTask();
+  }, [result.id]);
 
   const listIndexes = (status) =>
     items.filter((item) => item.status === status).map((item) => item.index);

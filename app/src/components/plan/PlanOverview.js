@@ -3,6 +3,8 @@ import { findWeekIndex, listTasksOn, pickDateInWeek } from '../../domain/plan';
 import { CompletionCard } from './CompletionCard';
 import { ExamOverCard } from './ExamOverCard';
 import { PhaseCard } from './PhaseCard';
+import { PlanUpdateCard } from './PlanUpdateCard';
+import { StrategyCard } from './StrategyCard';
 import { TaskList } from './TaskList';
 import { WeekNavigator } from './WeekNavigator';
 
@@ -15,6 +17,7 @@ export function PlanOverview({ plan, today }) {
 
   return (
     <>
+      {today < plan.examDate && <PlanUpdateCard plan={plan} today={today} />}
       {today < plan.examDate ? (
         <PhaseCard plan={plan} today={today} />
       ) : (
@@ -28,6 +31,7 @@ export function PlanOverview({ plan, today }) {
         onSelect={setChosenDate}
       />
       <TaskList tasks={listTasksOn(plan, selectedDate)} />
+      <StrategyCard plan={plan} today={today} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnqueue } from '../../hooks/useEnqueue';
@@ -11,6 +12,7 @@ import { TaskRow } from './TaskRow';
 /** One day's tasks. A row opens the work that it names, and its checkbox queues a tick. */
 export function TaskList({ tasks }) {
   const { t } = useTranslation('plan');
+  const navigation = useNavigation();
   const enqueue = useEnqueue();
   const openSession = useOpenSession();
   const startPractice = useStartPractice();
@@ -28,9 +30,10 @@ export function TaskList({ tasks }) {
   const openersByKind = {
     session: ({ refId }) => openSession({ id: refId }),
     study: setTimerTask,
-    drill: ({ subject, refId }) => startPractice({ subject, chapterIds: [refId] }),
-    mixed: ({ subject }) => startPractice({ subject }),
-    review: ({ subject }) => startPractice({ subject, wrongOnly: true, isRedo: true }),
+    drill: ({ id, subject, refId }) => startPractice({ taskId: id, subject, chapterIds: [refId] }),
+    mixed: ({ id, subject }) => startPractice({ taskId: id, subject }),
+    paper: ({ subject }) => navigation.navigate('MockPapers', { subject }),
+    review: ({ id, subject }) => startPractice({ taskId: id, subject, wrongOnly: true, isRedo: true }),
   };
 
   return (

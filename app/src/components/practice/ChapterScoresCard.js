@@ -1,45 +1,59 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { getMasteryByChapter } from '../../domain/mastery';
 import { summarizeByChapter } from '../../domain/practiceSession';
 import { useChapterName } from '../../hooks/useChapterName';
-import { spacing } from '../../styles';
-import { Card, ProgressBar, SectionHeader, Text } from '../ui';
+import { useQuestionResults } from '../../hooks/useQuestionResults';
+import { useSubjectBank } from '../../hooks/useSubjectBank';
+import { ExplainedCard } from '../insights/ExplainedCard';
+import { MeterRow } from '../insights/MeterRow';
+import { Badge } from '../ui';
 
 const minGoodAccuracy = 0.6;
+const toPercent = (mastery) => (typeof mastery === 'number' ? Math.round(100 * mastery) : null);
 
+/** Each chapter's score in `session` and, for a practice in one subject, how its mastery moved. */
 export function ChapterScoresCard({ session, questions }) {
   const { t } = useTranslation('practice');
   const getChapterName = useChapterName();
+  const { entries } = useSubjectBank(session.subject);
+  const results = useQuestionResults(session.subject).data;
+  const { masteryBefore } = session;
+  const masteryAfter = useMemo(
+    () => masteryBefore && entries && results && getMasteryByChapter(entries, results),
+    [masteryBefore, entries, results],
+  );
   const scores = summarizeByChapter(session, questions);
   if (scores.length === 0) return null;
+
+  function describeMastery(chapterId) {
+    if (!masteryAfter) return {};
+    const before = toPercent(masteryBefore[chapterId]);
+    const after = toPercent(masteryAfter[chapterId]);
+    if (after === null) return { caption: t('summary.masteryUnknown') };
+    if (before === null || before === after) return { caption: t('summary.mastery', { after }) };
+    const badge =
+      after > before ? (
+        <Badge icon="trending-up" tone="success" label={`+${after - before}`} />
+      ) : (
+        <Badge icon="trending-down" tone="danger" label={`−${before - after}`} />
+      );
+    return { badge, caption: t('summary.masteryMoved', { before, after }) };
+  }
+
   return (
-    <Card style={styles.card}>
-      <SectionHeader title={t('summary.byChapter')} caption={t('summary.weakestFirst')} />
+    <ExplainedCard title={t('summary.byChapter')} explanation={t('summary.weakestFirst')}>
       {scores.map((score) => (
-        <View key={score.chapter} style={styles.score}>
-          <View style={styles.labels}>
-            <Text weight="medium" style={styles.name}>
-              {getChapterName(score)}
-            </Text>
-            <Text color="textMuted" tabular>
-              {score.correctCount} / {score.answeredCount}
-            </Text>
-          </View>
-          <ProgressBar
-            label={getChapterName(score)}
-            progress={score.accuracy}
-            tone={score.accuracy >= minGoodAccuracy ? 'success' : 'warning'}
-          />
-        </View>
+        <MeterRow
+          key={score.chapter}
+          title={getChapterName(score)}
+          value={`${score.correctCount} / ${score.answeredCount}`}
+          progress={score.accuracy}
+          tone={score.accuracy >= minGoodAccuracy ? 'success' : 'warning'}
+          {...describeMastery(score.chapter)}
+        />
       ))}
-    </Card>
+    </ExplainedCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  score: { gap: 6 },
-  labels: { flexDirection: 'row', gap: spacing.md },
-  name: { flex: 1 },
-});

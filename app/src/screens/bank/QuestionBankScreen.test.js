@@ -32,13 +32,13 @@ async function renderMaths(server = createServer(), services = undefined) {
 
 const findButton = (name) => screen.findByRole('button', { name });
 
-test('shows each chapter’s done count and accuracy, and tags a weak one', async () => {
+test('shows each chapter’s done count and mastery, and tags a weak one', async () => {
   const attempts = limits.slice(0, 5).map((q, index) => buildAttempt(q, { correct: index === 0 }));
 
   await renderMaths(createServer({ attempts }));
 
   expect(
-    await findButton('Practise Limits and continuity, 20% correct · 5/6, Weak'),
+    await findButton('Practise Limits and continuity, 28% mastery · 5/6, Weak'),
   ).toBeOnTheScreen();
   expect(await findButton('Calculus, 5/6')).toBeExpanded();
 });

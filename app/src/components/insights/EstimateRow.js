@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { minEstimateAnswerCount } from '../../domain/scoreEstimate';
+import { useLocalizedName } from '../../hooks/useLocalizedName';
+import { getSubjectLook, spacing } from '../../styles';
+import { ScoreRangeBar } from '../charts/ScoreRangeBar';
+import { IconCircle, Text } from '../ui';
+
+/** One subject's estimated score and its range against the target of `targetTier`. */
+export function EstimateRow({ insights: { subject, estimate, answerCount }, targetTier }) {
+  const { t } = useTranslation('insights');
+  const name = useLocalizedName()(subject.label);
+  const look = getSubjectLook(subject.code);
+  const { fullMarks } = subject;
+  const target = subject.targetScores[targetTier];
+  const score = estimate?.score ?? '–';
+  const targetLabel = t('estimate.target', { target });
+  const caption = estimate
+    ? t('estimate.range', { ...estimate, answerCount })
+    : t('estimate.needsAnswers', { count: minEstimateAnswerCount - answerCount });
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[name, estimate && `${score} / ${fullMarks}`, caption, targetLabel]
+        .filter(Boolean)
+        .join(', ')}
+      style={styles.row}
+    >
+      <IconCircle {...look} size={36} />
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <Text variant="row" style={styles.fill}>
+            {name}
+          </Text>
+          <Text color="textMuted" tabular>
+            <Text variant="section">{score}</Text> / {fullMarks}
+          </Text>
+        </View>
+        <ScoreRangeBar estimate={estimate} target={target} fullMarks={fullMarks} tone={look.tone} />
+        <View style={styles.line}>
+          <Text variant="caption" color="textMuted" style={styles.fill}>
+            {caption}
+          </Text>
+          <Text variant="badge" color={estimate?.score >= target ? 'success' : 'text'}>
+            {targetLabel}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  body: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { needsRegeneration } from '../../domain/planUpdate';
+import { usePlanUpdate } from '../../hooks/usePlanUpdate';
+import { useTaskLabels } from '../../hooks/useTaskLabels';
+import { spacing } from '../../styles';
+import { Button, Card, IconCircle, Text } from '../ui';
+
+function listReasons({ levelChanges, missedDayCount, weakChapterIds }, t, getSubjectName) {
+  const reasons = levelChanges.map((change) =>
+    t('update.level', { ...change, subject: getSubjectName(change.subject) }),
+  );
+  if (missedDayCount > 0) reasons.push(t('update.missedDays', { count: missedDayCount }));
+  if (weakChapterIds?.length === 0) reasons.push(t('update.noWeakChapters'));
+  if (weakChapterIds?.length > 0) {
+    reasons.push(t('update.weakChapters', { count: weakChapterIds.length }));
+  }
+  return reasons;
+}
+
+/** Offers an update when the plan no longer fits the student. */
+export function PlanUpdateCard({ plan, today }) {
+  const { t } = useTranslation('plan');
+  const { getSubjectName } = useTaskLabels();
+  const { update, accept, isApplying, postpone } = usePlanUpdate(plan, today);
+  if (!update) return null;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconCircle icon="calendar-sync-outline" tone="warning" size={36} />
+        <Text role="heading" variant="section" style={styles.title}>
+          {t('update.title')}
+        </Text>
+      </View>
+      {listReasons(update, t, getSubjectName).map((reason) => (
+        <Text key={reason}>{reason}</Text>
+      ))}
+      <Text variant="caption" color="textMuted">
+        {t(needsRegeneration(update) ? 'regenerate.message' : 'update.keepsPhases')}
+      </Text>
+      <View style={styles.row}>
+        <Button
+          label={t('update.postpone')}
+          variant="secondary"
+          size="small"
+          disabled={isApplying}
+          onPress={postpone}
+          style={styles.action}
+        />
+        <Button
+          label={t('update.accept')}
+          size="small"
+          loading={isApplying}
+          onPress={accept}
+          style={styles.action}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flex: 1 },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,55 @@
+import { getExamWeight } from './chapterRates.js';
+import { estimateAbility, noEvidence, priorAnswerCount } from './mastery.js';
+
+export const minEstimateAnswerCount = 20;
+/** The z-score of a two-sided 90% interval. */
+const rangeZScore = 1.645;
+
+const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
+
+export function countAnswers(evidenceByChapterId) {
+  return sumBy([...evidenceByChapterId.values()], (evidence) => evidence.answerCount);
+}
+
+export function listLeafChapters(chapters) {
+  return chapters.filter(({ id }) => !chapters.some(({ parentId }) => parentId === id));
+}
+
+/** Every answered chapter counts once, because a practice by gap oversamples the weak ones. */
+function estimateTypicalAbility(evidenceByChapterId) {
+  const evidences = [...evidenceByChapterId.values()];
+  return estimateAbility({
+    totalWeight: evidences.length,
+    correctWeight: sumBy(evidences, (evidence) => evidence.correctWeight / evidence.totalWeight),
+  });
+}
+
+/**
+ * Estimates a paper's score as each chapter's marks times the student's ability in it. A chapter
+ * with few answers leans on their typical ability, which widens the range.
+ *
+ * @param {Map<string, import('./mastery').Evidence>} evidenceByChapterId
+ * @returns {{score: number, low: number, high: number} | null} Null with too few answers.
+ */
+export function estimateScore({ chapters, fullMarks }, evidenceByChapterId) {
+  if (countAnswers(evidenceByChapterId) < minEstimateAnswerCount) return null;
+  const typical = estimateTypicalAbility(evidenceByChapterId);
+  const leaves = listLeafChapters(chapters);
+  const totalExamWeight = sumBy(leaves, ({ id }) => getExamWeight(id, chapters));
+  const parts = leaves.map(({ id }) => {
+    const evidence = evidenceByChapterId.get(id) ?? noEvidence;
+    const marks = (fullMarks * getExamWeight(id, chapters)) / totalExamWeight;
+    const priorMarks = (marks * priorAnswerCount) / (evidence.totalWeight + priorAnswerCount);
+    return { marks, priorMarks, ...estimateAbility(evidence, typical.mean) };
+  });
+
+  const score = sumBy(parts, ({ marks, mean }) => marks * mean);
+  const chapterVariance = sumBy(parts, ({ marks, variance }) => marks ** 2 * variance);
+  const sharedVariance = sumBy(parts, ({ priorMarks }) => priorMarks) ** 2 * typical.variance;
+  const margin = rangeZScore * Math.sqrt(chapterVariance + sharedVariance);
+  return {
+    score: Math.round(score),
+    low: Math.max(Math.round(score - margin), 0),
+    high: Math.min(Math.round(score + margin), fullMarks),
+  };
+}
