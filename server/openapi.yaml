@@ -3800,7 +3800,8 @@ components:
             is newer.
         offsetSeconds:
           type: integer
-          description: An answered question's moment in the replay. Only history has it.
+          description: With the filter `answered`, the question's moment in the replay, if
+            it has one.
     ChatMessagePage:
       type: object
       required:

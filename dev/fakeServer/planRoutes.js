@@ -41,7 +41,10 @@ function buildWeeks(startDate, dayCount) {
 }
 
 /** A single-phase plan from today, with the same tasks every day. The real rules are in Go. */
-export function buildPlan({ examDate, timeZone, levels }, today = getDateInZone(new Date(), timeZone)) {
+export function buildPlan(
+  { examDate, timeZone, levels },
+  today = getDateInZone(new Date(), timeZone),
+) {
   const dayCount = countDays(today, examDate);
   return {
     id: 'plan-1',

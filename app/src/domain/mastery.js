@@ -1,7 +1,7 @@
 /** An answer counts half as much once this many later ones were given in its chapter. */
 const halfLifeAnswerCount = 20;
-/** The prior counts as this many answers, which keeps a small sample away from 0% and 100%. */
-export const priorAnswerCount = 2;
+/** One right and one wrong answer, which keep a small sample away from 0% and 100%. */
+const uniformPrior = { mean: 0.5, weight: 2 };
 export const minMasteryAnswerCount = 5;
 const weakMastery = 0.5;
 const strongMastery = 0.75;
@@ -50,9 +50,9 @@ export function collectEvidence(entries, results) {
 }
 
 /** The mean and variance of the Beta posterior of the chance of a correct answer. */
-export function estimateAbility({ totalWeight, correctWeight }, priorMean = 0.5) {
-  const weight = totalWeight + priorAnswerCount;
-  const mean = (correctWeight + priorMean * priorAnswerCount) / weight;
+export function estimateAbility({ totalWeight, correctWeight }, prior = uniformPrior) {
+  const weight = totalWeight + prior.weight;
+  const mean = (correctWeight + prior.mean * prior.weight) / weight;
   return { mean, variance: (mean * (1 - mean)) / (weight + 1) };
 }
 

@@ -34,7 +34,11 @@ function listLevelChanges(levels, insights) {
 /** Counts the consecutive days before `today`, since the plan was generated, without a tick. */
 function countMissedDays(plan, today) {
   let dayCount = 0;
-  for (let date = shiftDate(today, -1); date >= plan.phases[0].startDate; date = shiftDate(date, -1)) {
+  for (
+    let date = shiftDate(today, -1);
+    date >= plan.phases[0].startDate;
+    date = shiftDate(date, -1)
+  ) {
     if (countDone(listTasksOn(plan, date)) > 0) break;
     dayCount += 1;
   }

@@ -52,7 +52,10 @@ function interleaveChapters(rankedGroups, ratesByChapterId, random) {
 }
 
 /** Whether a bank entry is in `chapterIds`, new enough, and from the filter's past papers. */
-export function matchFilter(entry, { chapterIds, examYear, pastPapersOnly, publishedAfterMs = -Infinity }) {
+export function matchFilter(
+  entry,
+  { chapterIds, examYear, pastPapersOnly, publishedAfterMs = -Infinity },
+) {
   if (entry.publishedAtMs <= publishedAfterMs) return false;
   if (chapterIds && !chapterIds.includes(entry.chapter)) return false;
   if (examYear) return entry.examYear === examYear;
@@ -73,7 +76,14 @@ export function matchFilter(entry, { chapterIds, examYear, pastPapersOnly, publi
  * @param {() => number} options.random
  * @returns {string[]} Question ids.
  */
-export function selectQuestionIds({ entries, results, chapters = [], filter = {}, count = practiceSize, random }) {
+export function selectQuestionIds({
+  entries,
+  results,
+  chapters = [],
+  filter = {},
+  count = practiceSize,
+  random,
+}) {
   const resultsById = new Map(results.map((result) => [result.questionId, result]));
   const rankedGroups = groupByPassage(entries)
     .filter((group) => group.some((entry) => matchFilter(entry, filter)))

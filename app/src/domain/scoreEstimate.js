@@ -1,9 +1,11 @@
 import { getExamWeight } from './chapterRates.js';
-import { estimateAbility, noEvidence, priorAnswerCount } from './mastery.js';
+import { estimateAbility, noEvidence } from './mastery.js';
 
 export const minEstimateAnswerCount = 20;
 /** The z-score of a two-sided 90% interval. */
 const rangeZScore = 1.645;
+/** The typical ability counts as this many answers in each chapter. */
+const priorWeight = 6;
 
 const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 
@@ -15,12 +17,16 @@ export function listLeafChapters(chapters) {
   return chapters.filter(({ id }) => !chapters.some(({ parentId }) => parentId === id));
 }
 
-/** Every answered chapter counts once, because a practice by gap oversamples the weak ones. */
+/**
+ * The ability in an average chapter, as in a random-effects model: a chapter counts for less than
+ * `priorWeight` answers however many it has, because a practice by gap oversamples the weak ones.
+ */
 function estimateTypicalAbility(evidenceByChapterId) {
   const evidences = [...evidenceByChapterId.values()];
+  const getScale = ({ totalWeight }) => priorWeight / (totalWeight + priorWeight);
   return estimateAbility({
-    totalWeight: evidences.length,
-    correctWeight: sumBy(evidences, (evidence) => evidence.correctWeight / evidence.totalWeight),
+    totalWeight: sumBy(evidences, (evidence) => getScale(evidence) * evidence.totalWeight),
+    correctWeight: sumBy(evidences, (evidence) => getScale(evidence) * evidence.correctWeight),
   });
 }
 
@@ -39,8 +45,8 @@ export function estimateScore({ chapters, fullMarks }, evidenceByChapterId) {
   const parts = leaves.map(({ id }) => {
     const evidence = evidenceByChapterId.get(id) ?? noEvidence;
     const marks = (fullMarks * getExamWeight(id, chapters)) / totalExamWeight;
-    const priorMarks = (marks * priorAnswerCount) / (evidence.totalWeight + priorAnswerCount);
-    return { marks, priorMarks, ...estimateAbility(evidence, typical.mean) };
+    const priorMarks = (marks * priorWeight) / (evidence.totalWeight + priorWeight);
+    return { marks, priorMarks, ...estimateAbility(evidence, { mean: typical.mean, weight: priorWeight }) };
   });
 
   const score = sumBy(parts, ({ marks, mean }) => marks * mean);

@@ -55,9 +55,14 @@ export function buildSyllabusTree(chapters, entries, results, filter = {}) {
     const chapterIds = [chapter.id, ...children.map((child) => child.chapter.id)];
     const sumCounts = (name) =>
       chapterIds.reduce((sum, id) => sum + (countsByChapterId.get(id)?.[name] ?? 0), 0);
-    const mastery = getMastery(weighResults(chapterIds.flatMap((id) => resultsByChapterId.get(id) ?? [])));
+    const mastery = getMastery(
+      weighResults(chapterIds.flatMap((id) => resultsByChapterId.get(id) ?? [])),
+    );
     return {
-      chapter, children, chapterIds, mastery,
+      chapter,
+      children,
+      chapterIds,
+      mastery,
       totalCount: sumCounts('total'),
       doneCount: sumCounts('done'),
       isWeak: isWeakMastery(mastery),

@@ -37,6 +37,9 @@ export function useProgress() {
 
   const { attemptCount, correctCount, studyDays } = query.data;
   const accuracy = getAccuracy(correctCount, attemptCount);
-  const streakDayCount = countStreakDays(studyDays.map(({ date }) => date), today);
+  const streakDayCount = countStreakDays(
+    studyDays.map(({ date }) => date),
+    today,
+  );
   return { ...query, data: { ...query.data, accuracy, streakDayCount } };
 }

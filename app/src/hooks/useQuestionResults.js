@@ -31,7 +31,10 @@ export function useQuestionResults(subject) {
 }
 
 const selectStates = (queries) =>
-  queries.map(({ data, errorUpdateCount }) => ({ snapshot: data, hasFailed: errorUpdateCount > 0 }));
+  queries.map(({ data, errorUpdateCount }) => ({
+    snapshot: data,
+    hasFailed: errorUpdateCount > 0,
+  }));
 
 /** The same for several subjects: `data` has one list for each, once all of them are known. */
 export function useResultsOfSubjects(subjects) {

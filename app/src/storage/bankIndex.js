@@ -14,7 +14,15 @@
  */
 
 /** @returns {BankEntry} */
-export function createBankEntry({ id, chapter, type, examYear, passage, passageIndex, publishedAt }) {
+export function createBankEntry({
+  id,
+  chapter,
+  type,
+  examYear,
+  passage,
+  passageIndex,
+  publishedAt,
+}) {
   const publishedAtMs = Date.parse(publishedAt);
   return { id, chapter, type, examYear, passageId: passage?.id, passageIndex, publishedAtMs };
 }

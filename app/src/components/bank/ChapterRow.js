@@ -27,7 +27,12 @@ export function ChapterRow({ node, title, onPractise }) {
     mastery === null ? counts : t('mastery', { percent: Math.round(mastery * 100), counts });
   return (
     <Touchable
-      aria-label={[t('practiseChapter', { title }), caption, isWeak && t('weak'), isRising && t('rising')]
+      aria-label={[
+        t('practiseChapter', { title }),
+        caption,
+        isWeak && t('weak'),
+        isRising && t('rising'),
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPractise(node)}

@@ -11,7 +11,9 @@ export function PaperFilter({ years, filter, onChange }) {
   const { t } = useTranslation('bank');
   const [isOpen, setIsOpen] = useState(false);
   const isActive = Boolean(filter.examYear || filter.pastPapersOnly);
-  const activeLabel = t(filter.examYear ? 'papers.year' : 'papers.allYears', { year: filter.examYear });
+  const activeLabel = t(filter.examYear ? 'papers.year' : 'papers.allYears', {
+    year: filter.examYear,
+  });
   return (
     <View style={styles.row}>
       <Button
@@ -22,7 +24,12 @@ export function PaperFilter({ years, filter, onChange }) {
         onPress={() => setIsOpen(true)}
       />
       {isActive && (
-        <Button size="small" variant="text" label={t('papers.clear')} onPress={() => onChange({})} />
+        <Button
+          size="small"
+          variant="text"
+          label={t('papers.clear')}
+          onPress={() => onChange({})}
+        />
       )}
       <PaperFilterSheet
         visible={isOpen}

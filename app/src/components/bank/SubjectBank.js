@@ -28,7 +28,10 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
   const { entries } = bank;
   const hasQuestions = entries?.length > 0;
   const years = useMemo(() => listExamYears(entries ?? []), [entries]);
-  const nodes = useMemo(() => buildSyllabusTree(subject.chapters, entries ?? [], results ?? [], filter), [subject.chapters, entries, filter, results]);
+  const nodes = useMemo(
+    () => buildSyllabusTree(subject.chapters, entries ?? [], results ?? [], filter),
+    [subject.chapters, entries, filter, results],
+  );
 
   function practiseChapters(chapterIds) {
     startPractice({ subject: subject.code, chapterIds, wrongOnly, ...filter });

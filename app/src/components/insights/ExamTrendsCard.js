@@ -40,8 +40,12 @@ export function ExamTrendsCard({ insights, initialSubjectCode }) {
           key={chapter.id}
           title={localizeName(chapter.name)}
           value={`${toPercent(recentShare)}%`}
-          badge={isRising ? <Badge icon="trending-up" tone="warning" label={t('bank:rising')} /> : null}
-          caption={earlierShare !== null && t('trends.earlier', { percent: toPercent(earlierShare) })}
+          badge={
+            isRising ? <Badge icon="trending-up" tone="warning" label={t('bank:rising')} /> : null
+          }
+          caption={
+            earlierShare !== null && t('trends.earlier', { percent: toPercent(earlierShare) })
+          }
           progress={recentShare}
           tone={getSubjectLook(subject.code).tone}
         />

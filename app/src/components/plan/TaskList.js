@@ -33,7 +33,8 @@ export function TaskList({ tasks }) {
     drill: ({ id, subject, refId }) => startPractice({ taskId: id, subject, chapterIds: [refId] }),
     mixed: ({ id, subject }) => startPractice({ taskId: id, subject }),
     paper: ({ subject }) => navigation.navigate('MockPapers', { subject }),
-    review: ({ id, subject }) => startPractice({ taskId: id, subject, wrongOnly: true, isRedo: true }),
+    review: ({ id, subject }) =>
+      startPractice({ taskId: id, subject, wrongOnly: true, isRedo: true }),
   };
 
   return (

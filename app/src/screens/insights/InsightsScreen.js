@@ -7,7 +7,15 @@ import { ExplainedCard } from '../../components/insights/ExplainedCard';
 import { StudyDaysCard } from '../../components/insights/StudyDaysCard';
 import { WeakestChaptersCard } from '../../components/insights/WeakestChaptersCard';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { Banner, Card, EmptyState, ErrorState, Header, Screen, SkeletonList } from '../../components/ui';
+import {
+  Banner,
+  Card,
+  EmptyState,
+  ErrorState,
+  Header,
+  Screen,
+  SkeletonList,
+} from '../../components/ui';
 import { useInsights } from '../../hooks/useInsights';
 import { useProfile } from '../../hooks/useProfile';
 import { useProgress } from '../../hooks/useProgress';
