@@ -1,20 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { chooseOption, chooseRowAction, desktop, signInToConsole } from '../support/console.js';
 import { test as baseTest, expect } from '../support/fixtures.js';
+import { readMailLink } from '../support/mail.js';
 
 const test = baseTest.extend({
   admin: async ({ createUser }, provide) => provide(await createUser({ role: 'admin' })),
 });
 test.use(desktop);
-
-async function readInvitationLink(inboxUrl, email) {
-  const findMessage = async () => {
-    const messages = await (await fetch(`${inboxUrl}/email`)).json();
-    return messages.find(({ to }) => to[0].address === email);
-  };
-  await expect.poll(findMessage).toBeDefined();
-  return (await findMessage()).text.match(/http\S+/)[0];
-}
 
 async function submitInvitation(page, email) {
   await page.getByRole('button', { name: 'Invite staff' }).click();
@@ -32,7 +24,7 @@ test('an invited editor creates an account and signs in', async ({
   const login = { email: `${randomUUID()}@ashore.test`, password: 'invited-editor-1' };
   await submitInvitation(await openConsole(admin, 'users'), login.email);
 
-  await page.goto(await readInvitationLink(stack.inboxUrl, login.email));
+  await page.goto(await readMailLink(stack.inboxUrl, login.email));
   await page.getByLabel('Name').fill('Wang Lei');
   await page.getByLabel('Password').fill(login.password);
   await page.getByRole('button', { name: 'Create account' }).click();

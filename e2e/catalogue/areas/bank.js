@@ -1,0 +1,76 @@
+import { launchWithHistory, launchWithoutHistory } from '../launch.js';
+import {
+  choose,
+  closeSheet,
+  openTab,
+  press,
+  scrollToEnd,
+  stubResponse,
+  waitForText,
+} from '../steps.js';
+
+const openBank = openTab('QuestionBank');
+const waitForDownload = waitForText('bank:sync.updated');
+const openNotebook = [openBank, press('bank:shortcuts.notebook')];
+
+/** Practice draws questions at random, so the first one may be of any type. */
+async function answerQuestion(session) {
+  const { page } = session;
+  const option = page.getByRole('radio', { name: /^B\. / });
+  await option
+    .or(page.getByRole('checkbox', { name: /^B\. / }))
+    .or(page.getByRole('textbox'))
+    .first()
+    .click();
+  await page.keyboard.type('1');
+  await press(/^(Submit|Model answer|提交|查看参考答案)$/)(session);
+}
+
+export const bankScreens = [
+  {
+    name: 'bank',
+    open: [launchWithHistory, openBank],
+    empty: [
+      stubResponse('/questions', { items: [], hasMore: false, cursor: '', totalCount: 0 }),
+      launchWithoutHistory,
+      openBank,
+      waitForText('bank:empty.title'),
+    ],
+    dataPath: /^\/questions$/,
+    hasOfflineState: true,
+    views: {
+      maths: [choose(/^Math|^数学/), waitForDownload],
+      chapters: [scrollToEnd],
+    },
+  },
+  {
+    name: 'practice',
+    open: [launchWithoutHistory, openBank, waitForDownload, press('bank:practice20')],
+    empty: [
+      launchWithoutHistory,
+      openBank,
+      waitForDownload,
+      press('bank:wrongOnly', 'switch'),
+      press('bank:practice20'),
+    ],
+    hasOfflineState: true,
+    views: {
+      feedback: [answerQuestion],
+      'feedback-end': [scrollToEnd],
+      'answer-sheet': [press('question:sheet.title')],
+      'finish-dialog': [press('practice:finish')],
+      summary: [press('practice:confirmFinish.confirm')],
+    },
+  },
+  {
+    name: 'notebook',
+    open: [launchWithHistory, ...openNotebook],
+    empty: [launchWithoutHistory, ...openNotebook],
+    dataPath: /^\/wrong-items/,
+    hasOfflineState: true,
+    views: {
+      'delete-dialog': [press('common:delete')],
+      mastered: [closeSheet, choose('notebook:mastered')],
+    },
+  },
+];

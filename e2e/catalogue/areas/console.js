@@ -1,0 +1,87 @@
+import { desktop, signInToConsole } from '../../support/console.js';
+import { uploadFile } from '../../support/consoleQuestions.js';
+import { getNamePattern } from '../steps.js';
+
+const { viewport } = desktop;
+const importedCsv = 'stem,A,B,answer\n$1+1$ = ?,2,3,A\n$2+2$ = ?,4,5,C';
+
+function signInAs(loginKey, path) {
+  return async ({ page, getDemoAccount }) =>
+    signInToConsole(page, await getDemoAccount(loginKey), path);
+}
+
+/** `name` is a RegExp or a `namespace:key` of the console's text. */
+function click(role, name) {
+  return async ({ page, language }) => {
+    const pattern = getNamePattern(name, language, 'console');
+    await page.getByRole(role, { name: pattern }).first().click();
+    await page.waitForLoadState('networkidle');
+  };
+}
+
+function openPage(path) {
+  return ({ page }) => page.goto(`/console/${path}`, { waitUntil: 'networkidle' });
+}
+
+async function openFirstRow({ page }) {
+  const listUrl = page.url();
+  await page.getByRole('table').getByRole('link').first().click();
+  await page.waitForURL((url) => url.href !== listUrl);
+}
+
+const pressEscape = ({ page }) => page.keyboard.press('Escape');
+const waitForHeading = ({ page }) => page.getByRole('heading').first().waitFor();
+const openCourseTab = (index) => async (session) =>
+  session.page.getByRole('tab').nth(index).click();
+
+export const consoleScreens = [
+  {
+    name: 'console-sign-in',
+    viewport,
+    open: [openPage('')],
+    views: { student: [signInAs('newStudent'), waitForHeading] },
+  },
+  {
+    name: 'console-content',
+    viewport,
+    open: [signInAs('editor', 'overview'), waitForHeading],
+    views: {
+      questions: [openPage('questions')],
+      question: [openFirstRow],
+      'new-question': [openPage('questions/new')],
+      import: [openPage('import?subject=economics-396')],
+      'import-preview': [({ page }) => uploadFile(page, 'questions.csv', importedCsv)],
+      papers: [openPage('papers')],
+      paper: [openFirstRow],
+      syllabus: [openPage('syllabus')],
+      subject: [openPage('syllabus/maths')],
+      forbidden: [openPage('users')],
+      'not-found': [openPage('unknown')],
+    },
+  },
+  {
+    name: 'console-teaching',
+    viewport,
+    open: [signInAs('teacher', 'courses'), waitForHeading],
+    views: {
+      course: [click('link', /Calculus from|高等数学基础精讲/)],
+      'add-sessions': [click('button', 'courses:series.title')],
+      'course-tab-2': [pressEscape, openCourseTab(1)],
+      'course-tab-3': [openCourseTab(2)],
+      'course-tab-4': [openCourseTab(3)],
+      homework: [click('tab', /Homework|作业/), click('link', /Domains and|定义域与奇偶性/)],
+      submission: [openFirstRow],
+      live: [openPage('live')],
+      studio: [({ page }) => page.locator('a[href*="/live/"]').first().click()],
+    },
+  },
+  {
+    name: 'console-admin',
+    viewport,
+    open: [signInAs('admin', 'users'), waitForHeading],
+    views: {
+      invite: [click('button', 'users:invite.title')],
+      audit: [openPage('audit')],
+    },
+  },
+];

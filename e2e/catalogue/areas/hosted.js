@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { readMailLink } from '../../support/mail.js';
+
+const flowQuery = new URLSearchParams({
+  redirectUri: 'ashore://auth',
+  codeChallenge: 'c'.repeat(43),
+  state: 's'.repeat(32),
+});
+const password = 'browser-test-2';
+const createEmail = () => `${randomUUID().slice(0, 8)}@ashore.test`;
+
+function openPage(path) {
+  return ({ page }) => page.goto(`${path}?${flowQuery}`);
+}
+
+async function submitForm(page, fields) {
+  for (const [name, value] of Object.entries(fields)) {
+    await page.locator(`input[name=${name}]`).fill(value);
+  }
+  await Promise.all([page.waitForEvent('load'), page.locator('[type=submit]').first().click()]);
+}
+
+async function requestReset(session) {
+  session.email = (await session.createUser()).email;
+  await submitForm(session.page, { email: session.email });
+}
+
+async function inviteTeacher(session) {
+  const { api } = await session.getDemoAccount('admin');
+  session.email = createEmail();
+  const invitation = { email: session.email, role: 'teacher', language: session.language };
+  await api.post('/staff/invitations', invitation);
+}
+
+async function openMailLink({ page, stack, email }) {
+  await page.goto(await readMailLink(stack.inboxUrl, email));
+}
+
+export const hostedScreens = [
+  {
+    name: 'hosted',
+    open: [openPage('/auth/sign-in')],
+    views: {
+      'wrong-password': [({ page }) => submitForm(page, { email: createEmail(), password })],
+      register: [openPage('/auth/register')],
+      'confirm-email': [
+        ({ page }) => submitForm(page, { displayName: 'Lin', email: createEmail(), password }),
+      ],
+      'forgot-password': [openPage('/auth/forgot-password')],
+      'reset-sent': [requestReset],
+      'reset-password': [openMailLink],
+      'reset-done': [({ page }) => submitForm(page, { password })],
+      'expired-link': [openMailLink],
+      invitation: [inviteTeacher, openMailLink],
+      'invitation-accepted': [({ page }) => submitForm(page, { displayName: 'Wang', password })],
+      terms: [openPage('/terms')],
+      privacy: [openPage('/privacy')],
+    },
+  },
+];
