@@ -1,8 +1,8 @@
 import { estimateAbility, noEvidence } from './mastery.js';
 
 // Chosen on the tuning cohort of bench/scenarios/drill.js.
-const gapExponent = 8;
-const uncertaintyBonus = 0.5;
+const gapExponent = 12;
+const uncertaintyBonus = 1;
 /** The share of a practice that is spread evenly over the chapters. */
 const explorationShare = 0.1;
 

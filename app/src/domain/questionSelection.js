@@ -4,17 +4,24 @@ import { questionTypes } from './question.js';
 
 export const practiceSize = 20;
 
+/** Enough to fill a practice from one chapter even when some passages do not fit. */
+const maxCandidatesPerChapter = 5 * practiceSize;
+
 const priorities = { unseen: 0, wrong: 1, correct: 2 };
 
 /** Groups `items` by passage, in order of first appearance and then of `passageIndex`. */
 function groupByPassage(items) {
-  const groups = new Map();
+  const groups = [];
+  const groupsByPassageId = new Map();
   for (const item of items) {
-    const key = item.passageId ?? item.passage?.id ?? item.id;
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
+    const passageId = item.passageId ?? item.passage?.id;
+    const group = groupsByPassageId.get(passageId) ?? [];
+    if (group.length === 0) groups.push(group);
+    if (passageId) groupsByPassageId.set(passageId, group);
+    group.push(item);
   }
-  return [...groups.values()].map((group) => group.sort((a, b) => a.passageIndex - b.passageIndex));
+  groupsByPassageId.forEach((group) => group.sort((a, b) => a.passageIndex - b.passageIndex));
+  return groups;
 }
 
 /** Moves the questions of each passage next to each other, in the passage's order. */
@@ -32,23 +39,26 @@ function rankGroup(group, resultsById, random) {
   };
 }
 
-/**
- * Merges the chapters' groups, which are in order within each chapter, so that at every priority a
- * chapter's questions come up at its rate.
- */
+/** Splits ranked groups into one list for each priority, the most urgent first. */
+function splitByPriority(rankedGroups) {
+  return Object.values(priorities).map((priority) =>
+    rankedGroups.filter((rankedGroup) => rankedGroup.priority === priority),
+  );
+}
+
+/** Orders the groups of one priority so that each chapter's questions come up at its rate. */
 function interleaveChapters(rankedGroups, ratesByChapterId, random) {
   const questionCounts = new Map();
-  return rankedGroups
-    .map(({ group, priority }) => {
-      const [{ chapter }] = group;
-      const key = `${priority}/${chapter}`;
-      // The random start gives a chapter with a low rate its chance of a question.
-      const questionCount = questionCounts.get(key) ?? random();
-      questionCounts.set(key, questionCount + group.length);
-      return { group, priority, position: questionCount / ratesByChapterId.get(chapter) };
-    })
-    .sort((a, b) => a.priority - b.priority || a.position - b.position)
-    .map(({ group }) => group);
+  const candidates = [];
+  for (const { group } of rankedGroups.sort((a, b) => a.order - b.order)) {
+    const [{ chapter }] = group;
+    // The random start gives a chapter with a low rate its chance of a question.
+    const questionCount = questionCounts.get(chapter) ?? random();
+    if (questionCount > maxCandidatesPerChapter) continue;
+    questionCounts.set(chapter, questionCount + group.length);
+    candidates.push({ group, position: questionCount / ratesByChapterId.get(chapter) });
+  }
+  return candidates.sort((a, b) => a.position - b.position).map(({ group }) => group);
 }
 
 /** Whether a bank entry is in `chapterIds`, new enough, and from the filter's past papers. */
@@ -87,14 +97,16 @@ export function selectQuestionIds({
   const resultsById = new Map(results.map((result) => [result.questionId, result]));
   const rankedGroups = groupByPassage(entries)
     .filter((group) => group.some((entry) => matchFilter(entry, filter)))
-    .map((group) => rankGroup(group, resultsById, random))
-    .sort((a, b) => a.priority - b.priority || a.order - b.order);
+    .map((group) => rankGroup(group, resultsById, random));
   const chapterIds = [...new Set(rankedGroups.map(({ group }) => group[0].chapter))];
   const rates = computeChapterRates(chapterIds, chapters, collectEvidence(entries, results));
+  const candidates = splitByPriority(rankedGroups).flatMap((groups) =>
+    interleaveChapters(groups, rates, random),
+  );
 
   const selectedGroups = [];
   let selectedCount = 0;
-  for (const group of interleaveChapters(rankedGroups, rates, random)) {
+  for (const group of candidates) {
     if (selectedCount > 0 && selectedCount + group.length > count) continue;
     selectedGroups.push(group);
     selectedCount += group.length;

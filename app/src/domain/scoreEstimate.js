@@ -5,7 +5,7 @@ export const minEstimateAnswerCount = 20;
 /** The z-score of a two-sided 90% interval. */
 const rangeZScore = 1.645;
 /** The typical ability counts as this many answers in each chapter. */
-const priorWeight = 6;
+const priorWeight = 10;
 
 const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 
@@ -46,7 +46,11 @@ export function estimateScore({ chapters, fullMarks }, evidenceByChapterId) {
     const evidence = evidenceByChapterId.get(id) ?? noEvidence;
     const marks = (fullMarks * getExamWeight(id, chapters)) / totalExamWeight;
     const priorMarks = (marks * priorWeight) / (evidence.totalWeight + priorWeight);
-    return { marks, priorMarks, ...estimateAbility(evidence, { mean: typical.mean, weight: priorWeight }) };
+    return {
+      marks,
+      priorMarks,
+      ...estimateAbility(evidence, { mean: typical.mean, weight: priorWeight }),
+    };
   });
 
   const score = sumBy(parts, ({ marks, mean }) => marks * mean);
