@@ -32,7 +32,7 @@ export const MessageRow = memo(function MessageRow({ message, user, isHost, acti
               {t('reply', { reply: message.reply })}
             </Text>
           )}
-          {message.isTeacher && <Badge tone="maths" label={t('teacher')} />}
+          {message.isTeacher && !isOwn && <Badge tone="maths" label={t('teacher')} />}
           {isOpenQuestion && (
             <Badge tone="warning" icon="help-circle-outline" label={t('question')} />
           )}

@@ -4,7 +4,6 @@ import { useOpenSession } from '../../hooks/useOpenSession';
 import { useOwnedSessions } from '../../hooks/useOwnedSessions';
 import { useSessionLabels } from '../../hooks/useSessionLabels';
 import { getSubjectLook } from '../../styles';
-import { SessionBadge } from '../courses/SessionBadge';
 import {
   EmptyState,
   ErrorState,
@@ -58,7 +57,6 @@ export function TaughtSessions() {
             leading={<IconCircle {...getSubjectLook(session.subject)} />}
             title={session.title}
             subtitle={`${getTiming(session)} · ${session.courseTitle}`}
-            trailing={session.state === 'live' && <SessionBadge state="live" />}
             onPress={() => openSession(session)}
           />
         ))}

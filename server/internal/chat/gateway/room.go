@@ -71,7 +71,11 @@ func (r *room) addMember(c *connection, membership membership) int64 {
 	defer r.mutex.Unlock()
 	r.members[c] = membership
 	c.sendFrame(r.stateFrame)
-	c.sendFrame(encodeViewerCount(r.sentViewerCount))
+	viewerCount := r.sentViewerCount
+	if !membership.isHost {
+		viewerCount = max(viewerCount, 1) // The first student is not counted until the next poll.
+	}
+	c.sendFrame(encodeViewerCount(viewerCount))
 	return r.cursor
 }
 
