@@ -37,7 +37,7 @@ export const startScreens = [
   },
   {
     name: 'plan',
-    open: [launchWithHistory, press('home:openPlan')],
+    open: [launchWithHistory, press('home:fullPlan')],
     dataPath: /^\/plans/,
     hasOfflineState: true,
     views: {

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAuth } from '../../context/AuthContext';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../styles';
-import { TimetableButton } from '../timetable/TimetableButton';
 import { IconButton, LargeTitle } from '../ui';
 
 const updateIntervalMs = 60_000;
@@ -27,19 +26,17 @@ export function Greeting({ today }) {
       overline={formatDate(today, 'weekdayDate')}
       title={t(`greeting.${partOfDay}`, { name: user.displayName })}
       trailing={
-        <View style={styles.actions}>
-          <TimetableButton />
-          <IconButton
-            icon="calendar-month-outline"
-            label={t('openPlan')}
-            onPress={() => navigation.navigate('Plan')}
-          />
-        </View>
+        <IconButton
+          icon="calendar-month-outline"
+          label={t('timetable:title')}
+          onPress={() => navigation.navigate('Timetable')}
+          style={styles.action}
+        />
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', marginRight: -spacing.sm },
+  action: { marginRight: -spacing.sm },
 });

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../ui';
+import { Button } from '../ui';
 
-/** Opens the timetable from a tab's title. */
-export function TimetableButton({ style }) {
+export function TimetableButton() {
   const { t } = useTranslation('timetable');
   const navigation = useNavigation();
   return (
-    <IconButton
-      icon="timetable"
+    <Button
+      variant="secondary"
+      size="small"
+      icon="calendar-month-outline"
       label={t('title')}
       onPress={() => navigation.navigate('Timetable')}
-      style={style}
     />
   );
 }

@@ -41,7 +41,7 @@ export function CoursesScreen() {
     <Screen scrollable={false}>
       <View style={styles.header}>
         <OfflineBanner />
-        <LargeTitle title={t('title')} trailing={<TimetableButton style={styles.action} />} />
+        <LargeTitle title={t('title')} trailing={<TimetableButton />} />
         <SegmentedControl
           label={t('categoryLabel')}
           options={categories.map((value) => ({ value, label: t(`category.${value}`) }))}
@@ -60,6 +60,5 @@ export function CoursesScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  action: { marginRight: -spacing.sm },
   fallback: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });
