@@ -8,7 +8,7 @@ import { signIn } from '../support/signIn.js';
 
 /** Answers five questions of one Maths chapter, the first of them correctly. Returns the chapter. */
 async function failChapter(api) {
-  const questions = (await listQuestions(api, 'maths')).filter(({ type }) => type === 'single');
+  const questions = (await listQuestions(api, 'maths')).filter(({ type }) => type !== 'written');
   const listInChapter = ({ chapter }) => questions.filter((other) => other.chapter === chapter);
   const chapterQuestions = questions.map(listInChapter).find((list) => list.length >= 5);
   const attempts = chapterQuestions.slice(0, 5).map((question, index) => ({

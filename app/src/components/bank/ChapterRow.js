@@ -5,10 +5,16 @@ import { sizes, spacing } from '../../styles';
 import { getMasteryTone } from '../insights/getMasteryTone';
 import { Badge, Icon, ProgressBar, Text, Touchable } from '../ui';
 
+function getCaption({ doneCount, totalCount, mastery }, t) {
+  const counts = `${doneCount}/${totalCount}`;
+  if (mastery !== null) return t('mastery', { percent: Math.round(mastery * 100), counts });
+  return doneCount > 0 ? t('masteryUnknown', { counts }) : counts;
+}
+
 /** A SyllabusNode that can be practised, with its mastery and how much of it is done. */
 export function ChapterRow({ node, title, onPractise }) {
   const { t } = useTranslation('bank');
-  const { doneCount, totalCount, mastery, isWeak, isRising } = node;
+  const { totalCount, mastery, isWeak, isRising } = node;
   if (totalCount === 0) {
     return (
       <View style={styles.row}>
@@ -22,9 +28,7 @@ export function ChapterRow({ node, title, onPractise }) {
     );
   }
 
-  const counts = `${doneCount}/${totalCount}`;
-  const caption =
-    mastery === null ? counts : t('mastery', { percent: Math.round(mastery * 100), counts });
+  const caption = getCaption(node, t);
   return (
     <Touchable
       aria-label={[

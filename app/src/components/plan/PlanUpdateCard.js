@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { needsRegeneration } from '../../domain/planUpdate';
 import { usePlanUpdate } from '../../hooks/usePlanUpdate';
 import { useTaskLabels } from '../../hooks/useTaskLabels';
-import { spacing } from '../../styles';
-import { Button, Card, IconCircle, Text } from '../ui';
+import { getSubjectLook, spacing } from '../../styles';
+import { Badge, Button, Card, IconCircle, Text } from '../ui';
 
-function listReasons({ levelChanges, missedDayCount, weakChapterIds }, t, getSubjectName) {
-  const reasons = levelChanges.map((change) =>
-    t('update.level', { ...change, subject: getSubjectName(change.subject) }),
-  );
+function listOtherReasons({ missedDayCount, weakChapterIds }, t) {
+  const reasons = [];
   if (missedDayCount > 0) reasons.push(t('update.missedDays', { count: missedDayCount }));
   if (weakChapterIds?.length === 0) reasons.push(t('update.noWeakChapters'));
   if (weakChapterIds?.length > 0) {
@@ -34,7 +32,21 @@ export function PlanUpdateCard({ plan, today }) {
           {t('update.title')}
         </Text>
       </View>
-      {listReasons(update, t, getSubjectName).map((reason) => (
+      {update.levelChanges.length > 0 && (
+        <>
+          <Text>{t('update.levels')}</Text>
+          <View style={styles.badges}>
+            {update.levelChanges.map((change) => (
+              <Badge
+                key={change.subject}
+                tone={getSubjectLook(change.subject).tone}
+                label={t('update.level', { ...change, subject: getSubjectName(change.subject) })}
+              />
+            ))}
+          </View>
+        </>
+      )}
+      {listOtherReasons(update, t).map((reason) => (
         <Text key={reason}>{reason}</Text>
       ))}
       <Text variant="caption" color="textMuted">
@@ -64,6 +76,7 @@ export function PlanUpdateCard({ plan, today }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   title: { flex: 1 },
   action: { flexGrow: 1 },
 });

@@ -31,7 +31,7 @@ export function ChapterScoresCard({ session, questions }) {
     if (!masteryAfter) return {};
     const before = toPercent(masteryBefore[chapterId]);
     const after = toPercent(masteryAfter[chapterId]);
-    if (after === null) return { caption: t('summary.masteryUnknown') };
+    if (after === null) return {};
     if (before === null || before === after) return { caption: t('summary.mastery', { after }) };
     const badge =
       after > before ? (
