@@ -32,6 +32,7 @@ describe('sync', () => {
         id: 'a',
         chapter: 'limits',
         type: 'single',
+        publishedAtMs: Date.UTC(2026, 0, 1),
         examYear: 2020,
         passageId: 'passage',
         passageIndex: 2,
