@@ -56,7 +56,7 @@ export function TaughtSessions() {
             key={session.id}
             leading={<IconCircle {...getSubjectLook(session.subject)} />}
             title={session.title}
-            subtitle={`${getTiming(session)} · ${session.courseTitle}`}
+            subtitle={`${getTiming(session)}\n${session.courseTitle}`}
             onPress={() => openSession(session)}
           />
         ))}

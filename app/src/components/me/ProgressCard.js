@@ -36,6 +36,7 @@ export function ProgressCard() {
           key={name}
           accessible
           role="group"
+          aria-busy={!figures}
           aria-label={`${t(`progress.${name}`)}, ${figures?.[name] ?? t('loading')}`}
           style={styles.figure}
         >

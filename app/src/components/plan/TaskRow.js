@@ -14,6 +14,7 @@ export function TaskRow({ task, onOpen, onToggle }) {
     <ListRow
       title={title}
       subtitle={subtitle}
+      titleLineCount={2}
       titleStyle={task.done && styles.doneTitle}
       leading={<IconCircle {...getSubjectLook(task.subject)} />}
       onPress={onOpen && (() => onOpen(task))}

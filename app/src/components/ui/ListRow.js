@@ -19,6 +19,7 @@ export function ListRow({
   destructive = false,
   onPress,
   showsChevron = Boolean(onPress) && !trailing && !destructive,
+  titleLineCount,
   titleStyle,
   style,
   ...props
@@ -38,6 +39,7 @@ export function ListRow({
             variant="row"
             weight={subtitle ? 'semibold' : 'medium'}
             color={destructive ? 'danger' : 'text'}
+            numberOfLines={titleLineCount}
             style={titleStyle}
           >
             {title}

@@ -71,6 +71,7 @@ export function MockPapersScreen({ route }) {
         renderItem={({ item }) => <PaperCard {...item} />}
         ListEmptyComponent={renderFallback()}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
+        contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
@@ -79,5 +80,6 @@ export function MockPapersScreen({ route }) {
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { flexGrow: 1 },
   skeleton: { paddingHorizontal: spacing.lg },
 });

@@ -62,5 +62,5 @@ export function HomeworkListScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
 });

@@ -4,8 +4,9 @@ import { DownloadsRow } from '../../components/me/DownloadsRow';
 import { NameRow } from '../../components/me/NameRow';
 import { ProfileHeader } from '../../components/me/ProfileHeader';
 import { ProgressCard } from '../../components/me/ProgressCard';
+import { PurchasesRow } from '../../components/me/PurchasesRow';
 import { RemindersRow } from '../../components/me/RemindersRow';
-import { PurchasesCard } from '../../components/me/PurchasesCard';
+import { RestorePurchasesRow } from '../../components/me/RestorePurchasesRow';
 import { SettingsCard } from '../../components/me/SettingsCard';
 import { SignOutRow } from '../../components/me/SignOutRow';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
@@ -25,14 +26,13 @@ export function MeScreen() {
       <ListCard>
         <RemindersRow />
         <DownloadsRow />
+        <PurchasesRow />
+        <RestorePurchasesRow />
       </ListCard>
-      <ListCard>
-        <NameRow />
-        <ListRow icon="email-outline" title={t('email')} subtitle={user.email} />
-      </ListCard>
-      <PurchasesCard />
       <SettingsCard />
       <ListCard>
+        <NameRow />
+        <ListRow icon="email-outline" title={t('email')} value={user.email} />
         <SignOutRow />
         <DeleteAccountRow />
       </ListCard>
