@@ -33,7 +33,9 @@ func (h *Handler) ListAuditEntries(ctx context.Context, request api.ListAuditEnt
 	err := h.filterEntries(ctx, params).
 		Select(`audit_entries.*, users.display_name AS actor_name,
 			CASE WHEN starts_with(action, 'user.')
-				THEN (SELECT display_name FROM users WHERE id = target_id::uuid) END AS target_name`).
+				THEN (SELECT display_name FROM users WHERE id = target_id::uuid)
+			WHEN action IN ('course.publish', 'course.unpublish', 'course.add_sessions')
+				THEN (SELECT title FROM courses WHERE id = target_id::uuid) END AS target_name`).
 		Joins("LEFT JOIN users ON users.id = actor_id").
 		Order("audit_entries.id DESC").
 		Scopes(database.Page{Number: params.Page, Size: params.PageSize}.Apply).
