@@ -5,14 +5,14 @@ import { getScreenshotPath } from './output.js';
 const language = process.env.DEMO_LANGUAGE;
 const schemes = process.env.SCREENSHOT_SCHEMES.split(',');
 const phoneHeights = { 320: 568, 390: 844 };
-const phoneViewports = process.env.SCREENSHOT_WIDTHS.split(',').map((width) => ({
-  width: Number(width),
-  height: phoneHeights[width] ?? phoneHeights[390],
-}));
+// Steps run at the smallest size, so that a view scrolled to its end is at its end in every size.
+const phoneViewports = process.env.SCREENSHOT_WIDTHS.split(',')
+  .map(Number)
+  .sort((a, b) => a - b)
+  .map((width) => ({ width, height: phoneHeights[width] ?? phoneHeights[390] }));
 
 /** Switches the viewport and the colour scheme in place, which is cheaper than a visit each. */
 async function captureVariants(page, viewName, viewports) {
-  const originalViewport = page.viewportSize();
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     for (const scheme of schemes) {
@@ -22,13 +22,14 @@ async function captureVariants(page, viewName, viewports) {
       await page.screenshot({ path, animations: 'disabled' });
     }
   }
-  await page.setViewportSize(originalViewport);
+  await page.setViewportSize(viewports[0]);
 }
 
 for (const screen of catalogue) {
   for (const { title, visit } of listStateVisits(screen)) {
     test(`${screen.name} ${title}`, async ({ session }) => {
       const viewports = screen.viewport ? [screen.viewport] : phoneViewports;
+      await session.page.setViewportSize(viewports[0]);
       await visit(session, (viewName) => captureVariants(session.page, viewName, viewports));
     });
   }

@@ -31,7 +31,7 @@ const longTitles = {
 };
 
 const openCourse = (title) => [openTab('Courses'), scrollAndPress(title)];
-const openCalculus = openCourse(/^(Calculus from|高等数学基础精讲)/);
+export const openCalculus = openCourse(/^(Calculus from|高等数学基础精讲)/);
 const openTimetable = [openTab('Courses'), press('timetable:title')];
 const waitForVideo = ({ page }) => expectVideoToPlay(page);
 
@@ -93,7 +93,7 @@ export const courseScreens = [
   },
   {
     name: 'class-waiting',
-    open: [launchWithHistory, press(/^(Open|进入)(?! plan)/)],
+    open: [launchWithHistory, press('courses:home.open')],
     hasOfflineState: true,
     views: { cancelled: [goBack, ...openCalculus, press(/Cancelled|已取消/)] },
   },
@@ -102,8 +102,8 @@ export const courseScreens = [
     open: [launchWithLiveClass],
     views: {
       class: [press('courses:home.watch'), waitForVideo],
-      questions: [press('chat:tabs.questions', 'tab')],
-      materials: [press('chat:tabs.materials', 'tab')],
+      questions: [choose('chat:tabs.questions')],
+      materials: [choose('chat:tabs.materials')],
       timetable: [goBack, ...openTimetable],
       courses: [goBack],
       course: [scrollAndPress(/^(Advanced mathematics|考研数学（一）)/)],
@@ -115,6 +115,7 @@ export const courseScreens = [
     empty: [launchWithoutHistory, ...openTimetable],
     dataPath: /^\/me\/sessions/,
     hasOfflineState: true,
+    views: { end: [scrollToEnd] },
   },
   {
     name: 'teacher-home',

@@ -21,8 +21,10 @@ async function submitForm(page, fields) {
 }
 
 async function requestReset(session) {
-  session.email = (await session.createUser()).email;
-  await submitForm(session.page, { email: session.email });
+  const { email, api } = await session.createUser();
+  await api.patch('/me', { language: session.language });
+  session.email = email;
+  await submitForm(session.page, { email });
 }
 
 async function inviteTeacher(session) {

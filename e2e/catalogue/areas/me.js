@@ -1,10 +1,30 @@
+import { randomUUID } from 'node:crypto';
 import { launchWithHistory, launchWithoutHistory } from '../launch.js';
-import { choose, closeSheet, openTab, press, scrollToEnd, stubResponse } from '../steps.js';
+import {
+  choose,
+  closeSheet,
+  fillField,
+  goBack,
+  openTab,
+  press,
+  scrollToEnd,
+  waitForText,
+} from '../steps.js';
+import { openCalculus } from './courses.js';
 
 const openMe = openTab('Me');
 const openReminders = [openMe, press('reminders:title')];
 const openPurchases = [openMe, press('purchases:title')];
 const openDownloads = [openMe, press('playback:downloads.title')];
+
+/** Each purchase uses a new account of the sandbox store, which all visits share. */
+const buyCalculus = [
+  ...openCalculus,
+  press('courses:buy'),
+  (session) => fillField(randomUUID())(session),
+  press(/Confirm purchase|确认购买/),
+  waitForText('purchases:granted'),
+];
 
 export const meScreens = [
   {
@@ -35,7 +55,6 @@ export const meScreens = [
     dataPath: /^\/reminders/,
     hasOfflineState: true,
     views: {
-      end: [scrollToEnd],
       'new-sheet': [press('reminders:add')],
       'invalid-sheet': [press('common:save')],
       'class-sheet': [choose('reminders:type.live')],
@@ -43,20 +62,20 @@ export const meScreens = [
   },
   {
     name: 'purchases',
-    open: [launchWithHistory, ...openPurchases],
-    empty: [stubResponse('/me/purchases', { items: [] }), launchWithHistory, ...openPurchases],
+    open: [launchWithoutHistory, ...buyCalculus, goBack, ...openPurchases],
+    empty: [launchWithoutHistory, ...openPurchases],
     dataPath: /^\/me\/purchases/,
     hasOfflineState: true,
+    views: { 'restore-sheet': [press('purchases:restore.action')] },
   },
   {
     name: 'downloads',
     open: [
       launchWithHistory,
-      openTab('Courses'),
-      press(/^(Calculus from|高等数学基础精讲)/),
+      ...openCalculus,
       choose('courses:section.materials'),
       press('courses:material.save'),
-      press('common:back'),
+      goBack,
       ...openDownloads,
     ],
     empty: [launchWithHistory, ...openDownloads],

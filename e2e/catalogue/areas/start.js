@@ -38,7 +38,6 @@ export const startScreens = [
   {
     name: 'plan',
     open: [launchWithHistory, press('home:fullPlan')],
-    dataPath: /^\/plans/,
     hasOfflineState: true,
     views: {
       week: [scrollBy(500)],
