@@ -104,10 +104,11 @@ func reserveSyncSequences(tx *gorm.DB, subjectCode string, count int) (int64, er
 	return lastSequence - int64(count), err
 }
 
-// versionColumns holds a batch as one array per column.
+// versionColumns holds a batch as one array per column. pgx encodes [16]byte directly, but a
+// uuid.UUID through its text form.
 type versionColumns struct {
-	ids, chapterIDs, matchKeys, contentHashes []uuid.UUID
-	passageIDs                                []uuid.NullUUID
+	ids, chapterIDs, matchKeys, contentHashes [][16]byte
+	passageIDs                                []*[16]byte
 	contents, derivedAnswers                  []json.RawMessage
 	types, searchTexts                        []string
 	examYears                                 []*int
@@ -124,10 +125,6 @@ func (c *versionColumns) appendVersion(subjectCode string, version NewVersion) e
 		return err
 	}
 	summary := version.Content.Summarize(subjectCode)
-	var passageID uuid.NullUUID
-	if summary.PassageID != nil {
-		passageID = uuid.NullUUID{UUID: *summary.PassageID, Valid: true}
-	}
 
 	c.ids = append(c.ids, version.QuestionID)
 	c.contents = append(c.contents, content)
@@ -135,7 +132,7 @@ func (c *versionColumns) appendVersion(subjectCode string, version NewVersion) e
 	c.chapterIDs = append(c.chapterIDs, summary.ChapterID)
 	c.types = append(c.types, string(summary.Type))
 	c.examYears = append(c.examYears, summary.ExamYear)
-	c.passageIDs = append(c.passageIDs, passageID)
+	c.passageIDs = append(c.passageIDs, (*[16]byte)(summary.PassageID))
 	c.hasExplanations = append(c.hasExplanations, summary.HasExplanation)
 	c.searchTexts = append(c.searchTexts, summary.SearchText)
 	c.matchKeys = append(c.matchKeys, summary.MatchKey)

@@ -30,8 +30,10 @@ type archive struct {
 
 // partSummary is the result of one fast pass over a worksheet or the shared strings.
 type partSummary struct {
-	rowCount     int
-	mergedRanges []string
+	// rowCount counts the rows that hold a value. The last of them starts at lastRowOffset.
+	rowCount      int
+	lastRowOffset int64
+	mergedRanges  []string
 	// hasScripts means that some text is formatted as superscript or subscript.
 	hasScripts bool
 }
@@ -132,27 +134,20 @@ func (a archive) summarizePart(name, endTag string) (partSummary, error) {
 		}
 		return 0, nil, nil
 	})
+	var offset int64
 	for scanner.Scan() && summary.rowCount <= maxRawRowCount {
 		chunk := scanner.Bytes()
 		if bytes.Contains(chunk, []byte("</v>")) || bytes.Contains(chunk, []byte("</is>")) {
 			summary.rowCount++
+			summary.lastRowOffset = offset
 		}
+		offset += int64(len(chunk) + len(endTag))
 		summary.hasScripts = summary.hasScripts || bytes.Contains(chunk, []byte(`vertAlign val="su`))
 		for _, match := range mergedRangePattern.FindAllSubmatch(chunk, -1) {
 			summary.mergedRanges = append(summary.mergedRanges, string(match[1]))
 		}
 	}
 	return summary, scanner.Err()
-}
-
-// checkWellFormed returns the first XML syntax error in the named parts.
-func (a archive) checkWellFormed(names []string) error {
-	for _, name := range names {
-		if err := a.decodePart(name, &struct{}{}); err != nil && !errors.Is(err, fs.ErrNotExist) {
-			return err
-		}
-	}
-	return nil
 }
 
 // readMedia returns the content of every embedded image, by part name.

@@ -53,9 +53,8 @@ func readWorkbook(path string) (Workbook, error) {
 	if err := reader.inspectArchive(); err != nil {
 		return Workbook{}, err
 	}
-	// excelize ends a sheet at a syntax error without reporting it, which would drop the later rows.
 	var syntaxCheck errgroup.Group
-	syntaxCheck.Go(func() error { return reader.archive.checkWellFormed(slices.Collect(maps.Keys(reader.summaries))) })
+	syntaxCheck.Go(reader.archive.checkSharedStrings)
 	sheets, err := reader.readSheets(path)
 	return Workbook{Sheets: sheets, Media: slices.Collect(maps.Values(reader.media))}, errors.Join(err, syntaxCheck.Wait())
 }
@@ -86,7 +85,11 @@ func (r *workbookReader) readSheets(path string) (sheets []Sheet, err error) {
 
 func openFile(path string) (*excelize.File, error) {
 	// Without a culture, excelize displays Chinese date formats such as m月d日 as plain numbers.
-	return excelize.OpenFile(path, excelize.Options{UnzipSizeLimit: MaxUnzippedBytes, CultureInfo: excelize.CultureNameZhCN})
+	return excelize.OpenFile(path, excelize.Options{
+		UnzipSizeLimit:    MaxUnzippedBytes,
+		UnzipXMLSizeLimit: maxBufferedPartBytes,
+		CultureInfo:       excelize.CultureNameZhCN,
+	})
 }
 
 // inspectArchive enforces the size limits before any cell is parsed.
@@ -125,6 +128,9 @@ func (r *workbookReader) readSheet(name string) (Sheet, error) {
 		return Sheet{}, err
 	}
 	part := r.sheetParts[name]
+	if err := r.archive.checkSheet(part, r.summaries[part], len(sheet.Rows)); err != nil {
+		return Sheet{}, err
+	}
 	if r.summaries[part].hasScripts || r.summaries[sharedStringsPart].hasScripts {
 		if err := applyScripts(r.file, &sheet); err != nil {
 			return Sheet{}, err
