@@ -7,20 +7,13 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"ashore/internal/api"
 	"ashore/internal/apperror"
 )
 
-const (
-	// statusClientClosedRequest follows nginx. It appears only in the log.
-	statusClientClosedRequest = 499
-
-	// PostgreSQL reports a NUL character or invalid UTF-8 with these, in text and in jsonb.
-	sqlStateCharacterNotInRepertoire = "22021"
-	sqlStateUntranslatableCharacter  = "22P05"
-)
+// statusClientClosedRequest follows nginx. It appears only in the log.
+const statusClientClosedRequest = 499
 
 var statusByKind = map[apperror.Kind]int{
 	apperror.KindInvalid:         http.StatusBadRequest,
@@ -46,7 +39,7 @@ func WriteError(c *gin.Context, err error) {
 // ResolveError returns the status and body for err. The text of an unexpected error goes to the
 // request log and never to the client.
 func ResolveError(c *gin.Context, err error) (int, api.Error) {
-	if known := toAppError(err); known != nil {
+	if known := toAppError(c, err); known != nil {
 		body := api.Error{Code: known.Code, Message: known.Message}
 		if len(known.Fields) > 0 {
 			body.Fields = &known.Fields
@@ -63,17 +56,15 @@ func ResolveError(c *gin.Context, err error) (int, api.Error) {
 	return http.StatusInternalServerError, api.Error{Code: "internal", Message: "internal server error"}
 }
 
-func toAppError(err error) *apperror.Error {
+func toAppError(c *gin.Context, err error) *apperror.Error {
 	if known, ok := errors.AsType[*apperror.Error](err); ok {
 		return known
 	}
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apperror.TooLarge("body_too_large", fmt.Sprintf("the request body exceeds %d bytes", tooLarge.Limit))
 	}
-	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		if pgError.Code == sqlStateCharacterNotInRepertoire || pgError.Code == sqlStateUntranslatableCharacter {
-			return apperror.Invalid(codeInvalidRequest, "text must be valid UTF-8 without NUL characters")
-		}
+	if isUnstorableTextError(err) {
+		return describeUnstorableText(c)
 	}
 	return nil
 }

@@ -178,6 +178,26 @@ func TestWriteError_ReportsTextThatPostgreSQLCannotStoreAsInvalid(t *testing.T) 
 	}
 }
 
+func TestWriteError_NamesTheParameterWithANULCharacter(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).CreateUser(auth.RoleAdmin)
+
+	actual := admin.Get("/staff/users?search=a%00").RequireError(http.StatusBadRequest, "invalid_request")
+
+	assert.Equal(t, "search: must be valid UTF-8 without NUL characters", actual.Message)
+}
+
+func TestWriteError_NamesTheBodyFieldWithANULCharacter(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).CreateUser(auth.RoleAdmin)
+	body := apitest.JSON{"name": apitest.JSON{"en": "Limits\x00", "zh": "极限"}, "weight": 1, "variants": []string{}}
+
+	actual := admin.Post("/staff/subjects/maths/chapters", body).RequireError(http.StatusBadRequest, "invalid_request")
+
+	require.NotNil(t, actual.Fields)
+	assert.Contains(t, *actual.Fields, "name.en")
+}
+
 func TestLimitRequest_CancelsASlowQuery(t *testing.T) {
 	t.Parallel()
 	server, _ := newLoggingServer(t)
