@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/account"
+	"ashore/internal/chat"
 )
 
 func newSetPasswordCommand() *cobra.Command {
@@ -28,10 +29,14 @@ func runSetPassword(command *cobra.Command, email string) error {
 		return err
 	}
 	return withDatabase(command.Context(), func(db *gorm.DB) error {
-		if err := account.SetPassword(command.Context(), db, email, password); err != nil {
+		userID, err := account.SetPassword(command.Context(), db, email, password)
+		if err != nil {
 			return err
 		}
-		_, err := fmt.Fprintf(command.OutOrStdout(), "Set the password of %s\n", email)
+		if err := chat.PublishNotice(command.Context(), db, chat.Notice{Kind: chat.NoticeAccess, UserID: userID}); err != nil {
+			return fmt.Errorf("the password is set, but the notice that closes its sockets failed: %w", err)
+		}
+		_, err = fmt.Fprintf(command.OutOrStdout(), "Set the password of %s\n", email)
 		return err
 	})
 }

@@ -91,20 +91,21 @@ func (s *Service) ResetPassword(ctx context.Context, token, password string) err
 		return err
 	}
 	s.notifyRevocation(ctx, Revocation{UserID: user.ID})
-	return s.clearAttempts(ctx, signInsByEmail, user.Email)
+	return nil
 }
 
 // SetPassword is the operator's reset: it sets the password and revokes every token of the user.
-func SetPassword(ctx context.Context, db *gorm.DB, emailInput, password string) error {
+// No Service exists to run the OnRevocation callbacks, so the caller gets the user's id.
+func SetPassword(ctx context.Context, db *gorm.DB, emailInput, password string) (userID uuid.UUID, err error) {
 	email, err := parseEmail(emailInput)
 	if err != nil {
-		return err
+		return uuid.Nil, err
 	}
 	passwordHash, err := hashNewPassword(password, DefaultPasswordCost)
 	if err != nil {
-		return err
+		return uuid.Nil, err
 	}
-	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		user, isFound, err := findUserByEmail(tx, email)
 		if err != nil {
 			return err
@@ -112,8 +113,10 @@ func SetPassword(ctx context.Context, db *gorm.DB, emailInput, password string) 
 		if !isFound {
 			return fmt.Errorf("no user has the email %q", email)
 		}
+		userID = user.ID
 		return replacePassword(tx, user, passwordHash)
 	})
+	return userID, err
 }
 
 func hashNewPassword(password string, cost int) (string, error) {

@@ -43,21 +43,31 @@ func (s *Service) CheckCredentials(ctx context.Context, emailInput, password, cl
 	if err := s.countAttempt(ctx, signInsByAddress, network); err != nil {
 		return User{}, err
 	}
-	if err := s.countAttempt(ctx, signInsByEmail, email); err != nil {
-		return User{}, err
-	}
-
 	user, _, err := findUserByEmail(s.db(ctx), email)
 	if err != nil {
 		return User{}, err
 	}
+	// The keys include the password hash, so a new password starts every counter again.
+	accountKey := email + " " + user.PasswordHash
+	accountAndNetworkKey := accountKey + " " + network
+	if err := s.countAttempt(ctx, signInsByEmailAndAddress, accountAndNetworkKey); err != nil {
+		return User{}, err
+	}
+	if err := s.countAttempt(ctx, signInsByEmail, accountKey); err != nil {
+		return User{}, err
+	}
+
 	if !matchesPassword(user.PasswordHash, password, s.options.PasswordCost) {
 		return User{}, errInvalidCredentials
 	}
 	if user.SuspendedAt != nil {
 		return User{}, errAccountSuspended
 	}
-	return user, errors.Join(s.uncountAttempt(ctx, signInsByAddress, network), s.clearAttempts(ctx, signInsByEmail, email))
+	return user, errors.Join(
+		s.uncountAttempt(ctx, signInsByAddress, network),
+		s.uncountAttempt(ctx, signInsByEmail, accountKey),
+		s.clearAttempts(ctx, signInsByEmailAndAddress, accountAndNetworkKey),
+	)
 }
 
 // IssueCode returns a one-time code that the holder of codeChallenge's verifier can exchange for

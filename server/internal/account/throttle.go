@@ -22,10 +22,13 @@ const throttleWindow = 15 * time.Minute
 
 // A whole campus can share one IP address, so the limits by address only stop floods.
 var (
-	signInsByEmail       = rateLimit{name: "sign-in-email", maxAttempts: 10, window: throttleWindow}
-	signInsByAddress     = rateLimit{name: "sign-in-address", maxAttempts: 500, window: throttleWindow}
-	confirmationsByEmail = rateLimit{name: "confirmation-email", maxAttempts: 10, window: throttleWindow}
-	mailsByEmail         = rateLimit{name: "mail-email", maxAttempts: 3, window: throttleWindow}
+	// An attempt over signInsByEmailAndAddress is not counted in signInsByEmail, so one address
+	// cannot lock an account for the others.
+	signInsByEmailAndAddress = rateLimit{name: "sign-in-email-address", maxAttempts: 10, window: throttleWindow}
+	signInsByEmail           = rateLimit{name: "sign-in-email", maxAttempts: 50, window: throttleWindow}
+	signInsByAddress         = rateLimit{name: "sign-in-address", maxAttempts: 500, window: throttleWindow}
+	confirmationsByEmail     = rateLimit{name: "confirmation-email", maxAttempts: 10, window: throttleWindow}
+	mailsByEmail             = rateLimit{name: "mail-email", maxAttempts: 3, window: throttleWindow}
 	// requestsByAddress counts registrations and requests for mail.
 	requestsByAddress = rateLimit{name: "request-address", maxAttempts: 300, window: throttleWindow}
 

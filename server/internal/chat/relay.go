@@ -63,13 +63,18 @@ func NewRelay(db *gorm.DB, databaseURL string, logger *slog.Logger) *Relay {
 func (r *Relay) Publish(ctx context.Context, notice Notice) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
 	defer cancel()
-	payload, err := json.Marshal(notice)
-	if err == nil {
-		err = r.db.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", relayChannel, string(payload)).Error
-	}
-	if err != nil {
+	if err := PublishNotice(ctx, r.db, notice); err != nil {
 		r.logger.Error("publish a chat notice", "kind", notice.Kind, "error", err)
 	}
+}
+
+// PublishNotice sends a notice to every replica. A command calls it, since it has no Relay.
+func PublishNotice(ctx context.Context, db *gorm.DB, notice Notice) error {
+	payload, err := json.Marshal(notice)
+	if err != nil {
+		return err
+	}
+	return db.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", relayChannel, string(payload)).Error
 }
 
 // Listen passes each notice to handleNotice, which must not block, until ctx is done.

@@ -93,13 +93,30 @@ func TestSignIn_RequiresCodeChallenge(t *testing.T) {
 	newBrowser(t).get(strings.Replace(signInURL, codeChallenge, "", 1)).RequireStatus(http.StatusBadRequest)
 }
 
-func TestSignIn_ThrottlesAnAccountAcrossAddresses(t *testing.T) {
+func TestSignIn_GuessesFromOneAddressDoNotBlockAnother(t *testing.T) {
 	t.Parallel()
 	b := newBrowser(t)
 	b.createStudent(password)
 	b.failSignIns(10)
+	for range 50 {
+		b.submitSignIn(email, "wrong").RequireStatus(http.StatusTooManyRequests)
+	}
 
 	b.clientIP = "192.0.2.2"
+
+	b.submitSignIn(email, password).RequireStatus(http.StatusSeeOther)
+}
+
+func TestSignIn_ThrottlesAnAccountAfterFiftyFailuresAcrossAddresses(t *testing.T) {
+	t.Parallel()
+	b := newBrowser(t)
+	b.createStudent(password)
+	for index := range 5 {
+		b.clientIP = fmt.Sprintf("192.0.2.%d", index+1)
+		b.failSignIns(10)
+	}
+
+	b.clientIP = "192.0.2.6"
 
 	b.submitSignIn(email, password).RequireStatus(http.StatusTooManyRequests)
 }
