@@ -24,6 +24,14 @@ async function openQuestion(page, stem) {
   await page.getByRole('link', { name: stem }).click();
 }
 
+/** Uploads one row whose answer names no option, and fixes it with the answer B. */
+async function fixRejectedRow(page, stem) {
+  await uploadFile(page, 'keys.csv', `stem,A,B,answer\n${stem},Yes,No,C`);
+  await pressButton(page, 'Fix row 2');
+  await page.getByRole('radio', { name: 'B is correct' }).check();
+  await pressButton(page, 'Use this fix');
+}
+
 test('an import with a fixed row, a correction and a retirement each reach the app', async ({
   page: app,
   editor,
@@ -137,10 +145,7 @@ test('a fixed row does not replace the pending draft of its question', async ({
 }) => {
   await createQuestion({ stem: tag, explanation: 'Work in progress' }, { isDraft: true });
   const page = await openConsole(editor, importPath);
-  await uploadFile(page, 'keys.csv', `stem,A,B,answer\n${tag},Yes,No,C`);
-  await pressButton(page, 'Fix row 2');
-  await page.getByRole('radio', { name: 'B is correct' }).check();
-  await pressButton(page, 'Use this fix');
+  await fixRejectedRow(page, tag);
 
   await pressButton(page, 'Publish 1 question');
 
@@ -148,6 +153,43 @@ test('a fixed row does not replace the pending draft of its question', async ({
   expect(await searchQuestions(editor, tag)).toMatchObject([
     { state: 'draft', content: { answer: ['A'] } },
   ]);
+});
+
+test('a fixed row does not reinstate its retired question', async ({
+  editor,
+  tag,
+  createQuestion,
+  openConsole,
+}) => {
+  const { id } = await createQuestion({ stem: tag });
+  await editor.api.post(`/staff/questions/${id}/retire`);
+  const page = await openConsole(editor, importPath);
+  await fixRejectedRow(page, tag);
+
+  await pressButton(page, 'Publish 1 question');
+
+  await expect(page.getByText('is retired, so the fix was not published')).toBeVisible();
+  expect(await searchQuestions(editor, tag)).toMatchObject([{ state: 'retired' }]);
+});
+
+test('retrying a fixed row whose publication failed leaves one question', async ({
+  editor,
+  tag,
+  openConsole,
+}) => {
+  const page = await openConsole(editor, importPath);
+  await fixRejectedRow(page, tag);
+  await page.route('**/staff/questions/*/publish', (route) => route.abort(), { times: 1 });
+  const failure = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/publish'),
+  );
+  await pressButton(page, 'Publish 1 question');
+  await failure;
+
+  await pressButton(page, 'Publish 1 question');
+
+  await expect(page.getByText('1 question published.')).toBeVisible();
+  expect(await searchQuestions(editor, tag)).toMatchObject([{ state: 'published' }]);
 });
 
 test('the export of a filtered list imports back unchanged', async ({

@@ -1,8 +1,7 @@
 import { ApiError } from '@ashore/common/api/ApiError.js';
 import { toRequestContent } from '../domain/question';
 import { downloadWorkbook } from './downloadWorkbook';
-import { publishCourseQuestion } from './homeworkApi';
-import { createQuestion, fetchQuestion, publishQuestion, saveDraft } from './questionApi';
+import { createQuestion, fetchQuestion, saveDraft } from './questionApi';
 
 /** @typedef {import('@ashore/common/apiTypes').components['schemas']} Schemas */
 
@@ -37,26 +36,29 @@ export async function confirmImport(client, { uploadId, ...body }) {
   return data;
 }
 
-/** Refuses to replace a pending draft, which may be someone else's work. */
-async function saveFirstDraft(client, questionId, content) {
+/**
+ * Stores the corrected content of a rejected row as a draft, of `questionId` if there is one. It
+ * refuses to replace a pending draft, which may be someone else's work, unless that is still the
+ * `draftRevision` that an earlier call stored.
+ */
+export async function saveRowFix(client, subject, { questionId, draftRevision, content }) {
+  const requestContent = toRequestContent(content);
+  if (!questionId) return createQuestion(client, { subject, content: requestContent });
   const question = await fetchQuestion(client, questionId);
-  if (question.hasDraft) {
+  // Publishing would reinstate it, which an import never does.
+  if (question.state === 'retired') {
+    throw new ApiError({
+      code: 'fixed_question_retired',
+      message: `question ${questionId} is retired`,
+    });
+  }
+  if (question.hasDraft && question.revision !== draftRevision) {
     throw new ApiError({
       code: 'question_has_draft',
       message: `question ${questionId} has a draft`,
     });
   }
-  return saveDraft(client, question, content);
-}
-
-/** Publishes the corrected content of a rejected row, as `questionId` if the row matched one. */
-export async function publishRowFix(client, { subject, courseId }, { questionId, content }) {
-  if (courseId) return publishCourseQuestion(client, courseId, { questionId, content });
-  const requestContent = toRequestContent(content);
-  const draft = questionId
-    ? await saveFirstDraft(client, questionId, requestContent)
-    : await createQuestion(client, { subject, content: requestContent });
-  return publishQuestion(client, draft);
+  return saveDraft(client, question, requestContent);
 }
 
 export function downloadImportTemplate(client, params, fileName) {

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { confirmImport, publishRowFix } from '../api/importApi';
+import { confirmImport, saveRowFix } from '../api/importApi';
+import { publishCourseQuestion } from '../api/homeworkApi';
+import { publishQuestion } from '../api/questionApi';
 import { useApiClient } from './useApiClient';
 import { useFeedback } from './useFeedback';
 import { useRegradeOffer } from './useRegradeOffer';
@@ -23,10 +25,27 @@ export function useImport(source) {
   const [result, setResult] = useState(null);
   const pendingFixes = Object.entries(fixes).filter(([, fix]) => !fix.isPublished);
 
+  function updateFix(key, changes) {
+    setFixes((current) => ({ ...current, [key]: { ...current[key], ...changes } }));
+  }
+
   function setFix(row, content) {
     // A conflicting row matches the question of an earlier row, which the fix must not replace.
     const questionId = row.error.code === 'row_conflict' ? undefined : row.questionId;
-    setFixes({ ...fixes, [getRowKey(row)]: { questionId, content, isPublished: false } });
+    const key = getRowKey(row);
+    updateFix(key, {
+      questionId: fixes[key]?.questionId ?? questionId,
+      content,
+      isPublished: false,
+    });
+  }
+
+  async function publishFix(key, fix) {
+    if (source.courseId) return publishCourseQuestion(client, source.courseId, fix);
+    const draft = await saveRowFix(client, source.subject, fix);
+    // The draft is stored even if publishing fails, so a retry must continue from it.
+    updateFix(key, { questionId: draft.id, draftRevision: draft.revision });
+    return publishQuestion(client, draft);
   }
 
   async function publishRows() {
@@ -38,8 +57,8 @@ export function useImport(source) {
     }
     for (const [key, fix] of pendingFixes) {
       try {
-        const question = await publishRowFix(client, source, fix);
-        setFixes((current) => ({ ...current, [key]: { ...fix, isPublished: true } }));
+        const question = await publishFix(key, fix);
+        updateFix(key, { isPublished: true });
         if (question.canRegrade) regradableIds.push(question.id);
       } catch (error) {
         showError(error);
