@@ -1,5 +1,10 @@
 import { del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
+/** Reports an exceeded quota as a phone reports full storage. */
+function throwAsPhoneError(error) {
+  throw error?.name === 'QuotaExceededError' ? new Error('database or disk is full') : error;
+}
+
 /** AsyncStorage's interface over IndexedDB, because localStorage's 5 MB cannot hold a bank. */
 export const indexedDbStore = {
   getItem: async (key) => (await get(key)) ?? null,
@@ -9,7 +14,7 @@ export const indexedDbStore = {
     const values = await getMany(requestedKeys);
     return requestedKeys.map((key, index) => [key, values[index] ?? null]);
   },
-  multiSet: (entries) => setMany(entries),
+  multiSet: (entries) => setMany(entries).catch(throwAsPhoneError),
   multiRemove: (removedKeys) => delMany(removedKeys),
   getAllKeys: () => keys(),
 };

@@ -1,6 +1,7 @@
 import { fetchQuestionPage } from '../api/bankApi.js';
 import { createMutex } from '../utils/createMutex.js';
 import { createObservable } from '../utils/createObservable.js';
+import { isStorageFullError } from './userStore.js';
 
 /**
  * @typedef {object} SyncTarget
@@ -48,6 +49,7 @@ export function createBankSync({ bank, client, clock, figures }) {
       try {
         return await storePage(target, page);
       } catch (error) {
+        if (!isStorageFullError(error)) throw error;
         // Eviction trims the largest subject, so the subjects end up sharing the space.
         if (await bank.evict()) continue;
         if (bank.getSummary(target.code).isTrimmed) throw error;

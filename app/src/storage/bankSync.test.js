@@ -188,6 +188,36 @@ describe('full storage', () => {
     });
   });
 
+  test('iOS’s out-of-space error evicts questions', async () => {
+    const device = await openSyncedDevice(buildQuestions(1));
+    const error = new Error('Failed to write value.Error Domain=NSCocoaErrorDomain Code=640');
+    jest.spyOn(device.keyValueStore, 'multiSet').mockRejectedValueOnce([error]);
+
+    await device.enqueueAttempt(buildQuestion());
+
+    expect(await listIds(device)).toEqual([]);
+  });
+
+  test('another failure to store a request evicts nothing', async () => {
+    const device = await openSyncedDevice(buildQuestions(1));
+    jest.spyOn(device.keyValueStore, 'multiSet').mockRejectedValueOnce([new Error('locked')]);
+
+    await expect(device.enqueueAttempt(buildQuestion())).rejects.toThrow('locked');
+
+    expect(await listIds(device)).toHaveLength(1);
+  });
+
+  test('another failure to store a page does not trim the subject', async () => {
+    const device = await openSyncedDevice(buildQuestions(1));
+    device.server.state.questions.push(buildQuestion({ id: 'added' }));
+    jest.spyOn(device.bank, 'applyChanges').mockRejectedValueOnce(new Error('locked'));
+    await device.bankSync.sync([maths]);
+
+    await device.bankSync.sync([maths]);
+
+    expect(await listIds(device)).toHaveLength(2);
+  });
+
   test('eviction does not split a passage', async () => {
     const passage = { id: 'passage', text: 'Text' };
     const device = await openSyncedDevice([

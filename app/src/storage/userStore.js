@@ -7,6 +7,17 @@ export const cachePrefix = 'cache/';
 const cacheFormatVersion = 2;
 const formatVersionKey = 'cacheFormatVersion';
 
+// AsyncStorage passes on only the native error's text: SQLite's on Android, and on iOS that of
+// NSFileWriteOutOfSpaceError (640) or ENOSPC.
+const storageFullPattern = /disk is full|NSCocoaErrorDomain Code=640|No space left on device/;
+
+export const isStorageFullError = (error) => storageFullPattern.test(error.message);
+
+/** AsyncStorage's multiSet rejects with an array of errors. */
+function throwFirstError(errors) {
+  throw [errors].flat()[0];
+}
+
 function parseValue(text) {
   try {
     return JSON.parse(text) ?? undefined;
@@ -43,7 +54,7 @@ export function createUserStore(keyValueStore, userId) {
   function setMany(entries) {
     const pairs = entries.map(([key, value]) => [namespace + key, JSON.stringify(value)]);
     return runWrite(async () => {
-      if (pairs.length > 0) await keyValueStore.multiSet(pairs);
+      if (pairs.length > 0) await keyValueStore.multiSet(pairs).catch(throwFirstError);
     });
   }
 
@@ -85,8 +96,8 @@ export async function discardIncompatibleCache(store) {
 }
 
 /**
- * Returns a view of `store` whose failed writes are retried after `evict()`, until that resolves
- * to false. The platforms share no error code for full storage, so any write failure counts.
+ * Returns a view of `store` that calls `evict()` and retries a write while storage is full, until
+ * `evict` resolves to false.
  */
 export function withEviction(store, evict) {
   async function setMany(entries) {
@@ -94,7 +105,7 @@ export function withEviction(store, evict) {
       try {
         return await store.setMany(entries);
       } catch (error) {
-        if (!(await evict())) throw error;
+        if (!isStorageFullError(error) || !(await evict())) throw error;
       }
     }
   }

@@ -7,8 +7,8 @@ const measureEntry = (key, value) => (value ? Buffer.byteLength(key + value) : 0
 
 /**
  * AsyncStorage's interface over a Map, with the limits that Android sets: a value over 2 MB can be
- * written but not read, and a write beyond `capacityBytes` fails as a whole. `values`, `readKeys`,
- * `scanCount`, `usedBytes` and `capacityBytes` are open to tests.
+ * written but not read, and a write beyond `capacityBytes` fails as a whole, with an array of
+ * errors. `values`, `readKeys`, `scanCount`, `usedBytes` and `capacityBytes` are open to tests.
  */
 export function createAndroidStore({ capacityBytes = defaultCapacityBytes } = {}) {
   const values = new Map();
@@ -35,7 +35,7 @@ export function createAndroidStore({ capacityBytes = defaultCapacityBytes } = {}
         0,
       );
       if (store.usedBytes + addedBytes > store.capacityBytes) {
-        throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+        throw [new Error('database or disk is full (code 13 SQLITE_FULL)')];
       }
       store.usedBytes += addedBytes;
       pairs.forEach(([key, value]) => values.set(key, value));
