@@ -35,6 +35,7 @@ export function AuthProvider({ children }) {
           sessionStore.clear(),
           keepsData || wipeUserData(services.keyValueStore, userId),
           keepsData || services.files.removeAll(userId),
+          keepsData || services.figureStore.removeAll(),
         ];
         await Promise.all(removals).catch(showErrorToast);
       },

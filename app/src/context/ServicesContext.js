@@ -13,7 +13,7 @@ import { createContext, useContext } from 'react';
  * @property {ReturnType<typeof import('../services/authBrowser').createAuthBrowser>} authBrowser
  * @property {{notifySuccess: () => void, notifyError: () => void, notifySelection: () => void}} haptics
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
- * @property {{load: (name: string) => Promise<string>}} figureStore Resolves to a local URI.
+ * @property {ReturnType<typeof import('../services/figureStore').createFigureStore>} figureStore
  * @property {import('../services/billing').Billing} billing
  * @property {typeof import('../services/files').files} files
  * @property {typeof import('../services/photoPicker').photoPicker} photoPicker

@@ -27,5 +27,9 @@ export function createFigureStore(baseUrl) {
       await downloadsByName.get(name);
       return file.uri;
     },
+
+    async removeAll() {
+      if (directory.exists) directory.delete();
+    },
   };
 }

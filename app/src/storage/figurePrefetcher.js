@@ -22,6 +22,7 @@ function listFigureNames({ stem, options, answer = [], explanation = '', passage
 export function createFigurePrefetcher(store, figureStore) {
   const runUpdate = createMutex();
   const runDownload = createMutex();
+  let isStopped = false;
   const readPendingNames = async () => (await readLargeValue(store, pendingKey)) ?? [];
 
   function updatePendingNames(change) {
@@ -33,13 +34,13 @@ export function createFigurePrefetcher(store, figureStore) {
   async function downloadPending() {
     const names = await runUpdate(readPendingNames);
     const storedNames = new Set();
-    for (let start = 0; start < names.length; start += batchSize) {
+    for (let start = 0; start < names.length && !isStopped; start += batchSize) {
       const batch = names.slice(start, start + batchSize);
       await Promise.allSettled(
         batch.map((name) => figureStore.load(name).then(() => storedNames.add(name))),
       );
     }
-    if (storedNames.size === 0) return;
+    if (storedNames.size === 0 || isStopped) return;
     await updatePendingNames((pending) => pending.filter((name) => !storedNames.has(name)));
   }
 
@@ -53,5 +54,10 @@ export function createFigurePrefetcher(store, figureStore) {
     /** Never rejects: a figure that is still missing is also downloaded when it is shown. */
     downloadPending: () =>
       runDownload(downloadPending).catch((error) => console.warn('Figure prefetch failed', error)),
+
+    /** Starts no more downloads. The names stay pending for the user's next session. */
+    stop() {
+      isStopped = true;
+    },
   };
 }

@@ -41,3 +41,14 @@ test('retries only the failed download after a restart', async () => {
 
   expect(figureStore.load.mock.calls.flat()).toEqual([getName(1)]);
 });
+
+test('starts no further batch after it is stopped', async () => {
+  const { figureStore, prefetcher } = await createPrefetcherWith({
+    stem: [1, 2, 3, 4, 5].map(getMarkup).join(''),
+  });
+  figureStore.load.mockImplementation(async () => prefetcher.stop());
+
+  await prefetcher.downloadPending();
+
+  expect(figureStore.load).not.toHaveBeenCalledWith(getName(5));
+});

@@ -7,7 +7,7 @@ import { startSyncScheduler } from './syncScheduler.js';
  * and refreshes everything on reconnect and on `refresh`.
  */
 export function startSyncSession(userData, connectivity) {
-  const { queue, bankSync } = userData;
+  const { queue, bankSync, figures } = userData;
   const { queryClient, start } = createUserQueryClient(userData);
   const stopQueryClient = start();
   const scheduler = startSyncScheduler(queue);
@@ -31,6 +31,7 @@ export function startSyncSession(userData, connectivity) {
     scheduler.stop();
     stopQueryClient();
     bankSync.stop();
+    figures.stop();
     queue.close();
   }
 

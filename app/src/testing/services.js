@@ -35,7 +35,10 @@ export function createTestServices(server) {
       authorize: jest.fn(async () => ({ code: 'test-code', codeVerifier: 'test-verifier' })),
       openPage: jest.fn(async () => {}),
     },
-    figureStore: { load: jest.fn(async (name) => `file:///figures/${name}`) },
+    figureStore: {
+      load: jest.fn(async (name) => `file:///figures/${name}`),
+      removeAll: jest.fn(async () => {}),
+    },
     billing: createTestBilling(),
     files: createTestFiles(),
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
