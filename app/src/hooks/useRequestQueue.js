@@ -1,6 +1,6 @@
 import { useUserData } from '../context/UserDataContext';
 import { attemptRequest } from '../storage/requestKinds';
-import { isUnsent } from '../storage/requestQueue';
+import { isRefused, isUnsent } from '../storage/requestQueue';
 import { useEnqueue } from './useEnqueue';
 import { useObservable } from './useObservable';
 
@@ -20,10 +20,11 @@ export function useRequestQueue() {
   const { requests, isFlushing, pauseError } = useObservable(queue);
   const unsentRequests = requests.filter(isUnsent);
   const unsentCount = unsentRequests.length;
-  const refusedCount = unsentRequests.filter((request) => request.refusalCode).length;
+  const refusedCount = unsentRequests.filter(isRefused).length;
   return {
     enqueue,
     syncNow: refresh,
+    discardRefused: queue.discardRefused,
     unsentCount,
     refusedCount,
     unsentAttemptCount: unsentRequests.filter(({ kind }) => kind === attemptRequest.name).length,

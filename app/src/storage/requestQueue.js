@@ -4,6 +4,7 @@ import { deliverBatch, selectBatch } from './requestDelivery.js';
 import { openRequestLog } from './requestLog.js';
 
 export const isUnsent = (request) => request.acknowledgementIndex === undefined;
+export const isRefused = (request) => request.refusalCode !== undefined;
 
 /**
  * Whether the server had applied `request` when it produced `snapshot`.
@@ -130,6 +131,13 @@ export async function openRequestQueue({ store, client, kinds, lastAcknowledgeme
         activeReads.delete(started.read);
       }
     },
+
+    /** Removes the refused requests, then sends the requests that they held back. */
+    discardRefused: () =>
+      runExclusive(async () => {
+        await log.remove(log.getRequests().filter(isRefused));
+        await sendAllBatches();
+      }),
 
     /** Removes the accepted requests for which `isNeeded` is false. */
     pruneAcknowledged: (isNeeded) =>

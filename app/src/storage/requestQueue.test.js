@@ -163,6 +163,18 @@ describe('refusal', () => {
     ]);
   });
 
+  test('a discard removes only the refused request and sends its successor', async () => {
+    const device = await openDevice();
+    await device.enqueueAttempt(first, { questionVersion: 9 });
+    const heldBack = await device.enqueueAttempt(first);
+    await device.queue.flush();
+
+    await device.queue.discardRefused();
+
+    expect(listStoredIds(device)).toEqual([heldBack.id]);
+    expect((await device.restart()).listUnsent()).toEqual([]);
+  });
+
   test('delivers the refused request and its successors on a later retry', async () => {
     const device = await openDevice();
     const refused = await device.enqueueAttempt(first, { questionVersion: 2 });

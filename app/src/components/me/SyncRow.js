@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequestQueue } from '../../hooks/useRequestQueue';
 import { BottomSheet, Button, EmptyState, ListRow } from '../ui';
+import { DiscardRefusedButton } from './DiscardRefusedButton';
 
 const statusLooks = {
   synced: { icon: 'cloud-check-outline', tone: 'success' },
@@ -41,7 +42,10 @@ export function SyncRow() {
         title={t('sync.title')}
         onClose={() => setIsOpen(false)}
         footer={
-          <Button label={t('sync.syncNow')} loading={isSyncRequested} onPress={handleSyncNow} />
+          <>
+            <Button label={t('sync.syncNow')} loading={isSyncRequested} onPress={handleSyncNow} />
+            {refusedCount > 0 && <DiscardRefusedButton />}
+          </>
         }
       >
         <EmptyState

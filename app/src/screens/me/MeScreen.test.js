@@ -38,6 +38,15 @@ test('the content clears the status bar', async () => {
   expect(screen.getByTestId('screen')).toHaveStyle({ paddingTop: windowMetrics.insets.top });
 });
 
+test('signing out removes the downloaded question figures', async () => {
+  const { services } = await renderMe();
+  await press('Sign out');
+
+  await press('Yes, sign out');
+
+  await waitFor(() => expect(services.figureStore.removeAll).toHaveBeenCalled());
+});
+
 describe('figures', () => {
   test('come from the server', async () => {
     const question = buildQuestion();
@@ -176,6 +185,19 @@ describe('settings', () => {
 
     expect(screen.queryByRole('radio')).toBeNull();
     expect(screen.getByRole('heading', { name: 'Lin' })).toBeOnTheScreen();
+  });
+
+  test('a refused change can be discarded', async () => {
+    const { server } = await renderAppWithUnsentAttempt();
+    server.fail('POST /attempts', 400);
+    await act(async () => server.setOnline(true));
+    await press('Sync, 1 change not accepted');
+
+    await press('Discard this change');
+    await press('Discard');
+
+    expect(await findHeading('Up to date')).toBeOnTheScreen();
+    expect(server.state.attempts).toEqual([]);
   });
 
   test('Sync now sends the waiting work', async () => {
