@@ -1,15 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
+import { PanGestureHandler } from 'react-native-gesture-handler';
+import { OverlayWindow } from '../components/ui/OverlayWindow';
 import { windowMetrics } from './windowMetrics';
 
 export { windowMetrics };
 
 /**
  * Presses Android's back button, which an open modal receives first. iOS has no such button, so
- * there it does nothing unless a modal is open.
+ * there it only closes a modal, as VoiceOver's escape gesture does.
  */
 export async function pressBackButton() {
-  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  const modal = screen.UNSAFE_queryAllByType(OverlayWindow).at(-1);
   await act(async () => {
     if (modal) {
       modal.props.onRequestClose();
@@ -39,6 +41,16 @@ export async function openKeyboard(testId, keyboardHeight) {
       endCoordinates,
     });
   });
+}
+
+/** Pulls the topmost list down, and waits for its refresh. */
+export async function pullToRefresh() {
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+}
+
+/** Whether a swipe from the edge would close the topmost screen. */
+export function canSwipeBack() {
+  return screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled;
 }
 
 /** Moves the app to `active` or `background`. */

@@ -10,6 +10,12 @@ export function AboutRow() {
   const openHostedPage = useOpenHostedPage();
   const [isOpen, setIsOpen] = useState(false);
   const version = Constants.expoConfig?.version;
+  // On iOS the sheet would cover the in-app browser.
+  function openPage(path) {
+    setIsOpen(false);
+    openHostedPage(path);
+  }
+
   return (
     <>
       <ListRow
@@ -29,14 +35,14 @@ export function AboutRow() {
             role="link"
             icon="file-document-outline"
             title={t('signIn:terms')}
-            onPress={() => openHostedPage('/terms')}
+            onPress={() => openPage('/terms')}
           />
           <Divider />
           <ListRow
             role="link"
             icon="shield-lock-outline"
             title={t('signIn:privacy')}
-            onPress={() => openHostedPage('/privacy')}
+            onPress={() => openPage('/privacy')}
           />
         </View>
       </BottomSheet>

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../../styles';
+import { OverlayWindow } from './OverlayWindow';
 import { ToastHost } from './ToastHost';
 
 /**
  * A modal over a scrim. The scrim and Android's back button call `onClose`.
- * A native modal is a separate window, so it has its own gesture root and toast host.
+ * It is a separate window, so it has its own gesture root and toast host.
  */
 export function Overlay({ visible, onClose, keyboardVerticalOffset, style, children }) {
   const styles = useStyles();
@@ -15,13 +16,7 @@ export function Overlay({ visible, onClose, keyboardVerticalOffset, style, child
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <OverlayWindow onRequestClose={onClose}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView
           testID="overlay"
@@ -39,7 +34,7 @@ export function Overlay({ visible, onClose, keyboardVerticalOffset, style, child
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
       <ToastHost isInModal />
-    </Modal>
+    </OverlayWindow>
   );
 }
 
