@@ -17,6 +17,8 @@ export function Tabs() {
   const screenOptions = {
     headerShown: false,
     tabBarInactiveTintColor: colors.textMuted,
+    // The bar has a fixed height. iOS shows a label enlarged on a long press instead.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: {
       fontFamily: fontFamilies.semibold,

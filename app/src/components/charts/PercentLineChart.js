@@ -1,8 +1,8 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 
 import { fontFamilies, useTheme } from '../../styles';
+import { ChartFrame } from './ChartFrame';
+import { useLabelFontSize } from './useLabelFontSize';
 
 const gridPercents = [0, 50, 100];
 const chartHeight = 140;
@@ -15,59 +15,59 @@ function getY(percent) {
 /** Draws `values: [{id, label, percent}]` at equal intervals, and emphasises the last. */
 export function PercentLineChart({ values }) {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
-  const points = values.map((value, index) => ({
-    ...value,
-    x: (width * (index + 0.5)) / values.length,
-    isLatest: index === values.length - 1,
-  }));
-  const labelProps = { fontSize: 11, fontFamily: fontFamilies.regular, textAnchor: 'middle' };
+  const fontSize = useLabelFontSize();
+  const getX = (index, width) => (width * (index + 0.5)) / values.length;
+  const labelProps = { fontSize, fontFamily: fontFamilies.regular, textAnchor: 'middle' };
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={points.map(({ label, percent }) => `${label} ${percent}%`).join(', ')}
-      style={{ height: chartHeight }}
-      onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
+    <ChartFrame
+      label={values.map(({ label, percent }) => `${label} ${percent}%`).join(', ')}
+      height={chartHeight}
     >
-      {width > 0 && (
-        <Svg width={width} height={chartHeight}>
+      {(width) => (
+        <>
           {gridPercents.map(getY).map((y) => (
             <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
           ))}
           <Polyline
-            points={points.map(({ x, percent }) => `${x},${getY(percent)}`).join(' ')}
+            points={values
+              .map(({ percent }, index) => `${getX(index, width)},${getY(percent)}`)
+              .join(' ')}
             fill="none"
             stroke={colors.primary}
             strokeWidth={2}
           />
-          {points.map(({ id, label, percent, x, isLatest }) => (
+          {values.map(({ id, label, percent }, index) => (
             <G key={id}>
               <Circle
-                cx={x}
+                cx={getX(index, width)}
                 cy={getY(percent)}
                 r={4}
-                fill={isLatest ? colors.primary : colors.card}
+                fill={index === values.length - 1 ? colors.primary : colors.card}
                 stroke={colors.primary}
                 strokeWidth={2}
               />
               <SvgText
                 {...labelProps}
-                x={x}
+                x={getX(index, width)}
                 y={getY(percent) - 10}
                 fontFamily={fontFamilies.semibold}
                 fill={colors.text}
               >
                 {`${percent}%`}
               </SvgText>
-              <SvgText {...labelProps} x={x} y={chartHeight - 4} fill={colors.textMuted}>
+              <SvgText
+                {...labelProps}
+                x={getX(index, width)}
+                y={chartHeight - 4}
+                fill={colors.textMuted}
+              >
                 {label}
               </SvgText>
             </G>
           ))}
-        </Svg>
+        </>
       )}
-    </View>
+    </ChartFrame>
   );
 }

@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { computeDonePercent } from '../../domain/plan';
 import { fontFamilies, useTheme } from '../../styles';
+import { ChartFrame } from './ChartFrame';
+import { useLabelFontSize } from './useLabelFontSize';
 
 const visibleWeekCount = 7;
 const gridPercents = [0, 50, 100];
 const chartHeight = 104;
-const plot = { left: 36, top: 8, height: 74 };
+const plot = { left: 42, top: 10, height: 72 };
 const barWidth = 20;
 const minBarHeight = 3;
 
@@ -31,22 +31,18 @@ function listBars(weeks, selectedIndex) {
 export function WeeklyCompletionChart({ weeks, selectedIndex }) {
   const { t } = useTranslation('plan');
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const fontSize = useLabelFontSize();
 
   const bars = listBars(weeks, selectedIndex);
-  const columnWidth = (width - plot.left) / visibleWeekCount;
-  const labelProps = { fontSize: 11, fontFamily: fontFamilies.regular, fill: colors.textMuted };
+  const labelProps = { fontSize, fontFamily: fontFamilies.regular, fill: colors.textMuted };
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={bars.map((bar) => t('chart.weekSummary', bar)).join(', ')}
-      style={{ height: chartHeight }}
-      onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
+    <ChartFrame
+      label={bars.map((bar) => t('chart.weekSummary', bar)).join(', ')}
+      height={chartHeight}
     >
-      {width > 0 && (
-        <Svg width={width} height={chartHeight}>
+      {(width) => (
+        <>
           {gridPercents.map((percent) => (
             <G key={percent}>
               <SvgText {...labelProps} x={plot.left - 6} y={getY(percent) + 4} textAnchor="end">
@@ -62,6 +58,7 @@ export function WeeklyCompletionChart({ weeks, selectedIndex }) {
             </G>
           ))}
           {bars.map((bar, index) => {
+            const columnWidth = (width - plot.left) / visibleWeekCount;
             const centerX = plot.left + columnWidth * (index + 0.5);
             const barHeight = Math.max(getY(0) - getY(bar.percent), minBarHeight);
             return (
@@ -86,8 +83,8 @@ export function WeeklyCompletionChart({ weeks, selectedIndex }) {
               </G>
             );
           })}
-        </Svg>
+        </>
       )}
-    </View>
+    </ChartFrame>
   );
 }

@@ -1,15 +1,20 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { ConfirmDialog } from '../ui';
 
-/** Asks before the close button, Android's back button or a swipe leaves a running exam. */
+/** Turns swipe back off, and asks before the close or Android's back button leaves the exam. */
 export function LeaveGuard() {
   const { t } = useTranslation('exam');
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: Platform.OS === 'ios' });
+  }, [navigation]);
+
   usePreventRemove(true, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
 import { useEnqueue } from '../../hooks/useEnqueue';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useStartPractice } from '../../hooks/useStartPractice';
@@ -13,6 +14,7 @@ import { TaskRow } from './TaskRow';
 export function TaskList({ tasks }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
+  const { haptics } = useServices();
   const enqueue = useEnqueue();
   const openSession = useOpenSession();
   const startPractice = useStartPractice();
@@ -21,6 +23,7 @@ export function TaskList({ tasks }) {
   async function setDone(task, done) {
     try {
       await enqueue(planTickRequest, { taskId: task.id, done });
+      if (done) haptics.notifySuccess();
       setTimerTask(null);
     } catch {
       showToast({ message: t('task.tickFailed'), icon: 'alert-circle-outline' });

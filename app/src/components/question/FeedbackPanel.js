@@ -1,14 +1,25 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { createThemedStyles, radii, spacing } from '../../styles';
+import { useMotionStyle } from '../../hooks/useMotionStyle';
+import { createThemedStyles, radii, spacing, transitionDurationMs } from '../../styles';
 import { RichText } from '../richText/RichText';
 import { Icon, Text } from '../ui';
 
 const correctLook = { icon: 'check-circle', tone: 'success' };
 const wrongLook = { icon: 'close-circle', tone: 'danger' };
 const ungradedLook = { icon: 'lightbulb-on-outline', tone: 'primary' };
+
+const popAnimation = {
+  animationName: {
+    '0%': { transform: [{ scale: 0.4 }] },
+    '70%': { transform: [{ scale: 1.25 }] },
+    '100%': { transform: [{ scale: 1 }] },
+  },
+  animationDuration: `${transitionDurationMs}ms`,
+};
 
 function getVerdict(t, question, { correct, selfMarkedPoints, isSelfMarking }) {
   const letters = question.options.length > 0 && question.answer.join('');
@@ -41,6 +52,7 @@ function listKeySections(t, { type, answer }) {
 export function FeedbackPanel({ question, footer, ...result }) {
   const styles = useStyles();
   const { t } = useTranslation('question');
+  const popStyle = useMotionStyle(popAnimation);
   const { icon, tone, ...verdict } = getVerdict(t, question, result);
   const title = result.title ?? verdict.title;
   const keySections = listKeySections(t, question);
@@ -56,7 +68,9 @@ export function FeedbackPanel({ question, footer, ...result }) {
   return (
     <View style={styles.panel}>
       <View style={styles.verdict}>
-        <Icon name={icon} size={22} color={tone} />
+        <Animated.View key={icon} style={popStyle}>
+          <Icon name={icon} size={22} color={tone} />
+        </Animated.View>
         <Text role="heading" variant="row" color={`${tone}Text`} style={styles.title}>
           {title}
         </Text>

@@ -1,10 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../styles';
 import { Text } from './Text';
 
 /** Lays out a form control under its `label` and above its `error` or `hint`. */
 export function Field({ label, error, hint, style, children }) {
   const message = error || hint;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && (
@@ -16,7 +22,6 @@ export function Field({ label, error, hint, style, children }) {
       {Boolean(message) && (
         <Text
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={error ? 'danger' : 'textMuted'}
         >

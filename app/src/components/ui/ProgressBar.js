@@ -1,15 +1,25 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, useTheme } from '../../styles';
+import Animated from 'react-native-reanimated';
+import { useMotionStyle } from '../../hooks/useMotionStyle';
+import { createThemedStyles, radii, transitionDurationMs, useTheme } from '../../styles';
 import { clampProgress, getProgressProps } from './progress';
+
+const widthTransition = {
+  transitionProperty: 'width',
+  transitionDuration: `${transitionDurationMs}ms`,
+};
 
 /** `progress` runs from 0 to 1; `label` is the accessible name. */
 export function ProgressBar({ progress, label, tone = 'primary', height = 6, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const transitionStyle = useMotionStyle(widthTransition);
   const width = `${clampProgress(progress) * 100}%`;
   return (
     <View {...getProgressProps(progress, label)} style={[styles.track, { height }, style]}>
-      <View style={[styles.fill, { width, backgroundColor: colors[tone] }]} />
+      <Animated.View
+        style={[styles.fill, { width, backgroundColor: colors[tone] }, transitionStyle]}
+      />
     </View>
   );
 }

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { useTheme } from '../../styles';
+import { transitionDurationMs, useTheme } from '../../styles';
 import { clampProgress, getProgressProps } from './progress';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /**
  * `progress` runs from 0 to 1 and `children` sit in the centre.
@@ -22,6 +25,9 @@ export function ProgressRing({
   const circumference = 2 * Math.PI * radius;
   const arcLength = circumference * clampProgress(progress);
   const circle = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: withTiming(circumference - arcLength, { duration: transitionDurationMs }),
+  }));
   return (
     <View
       {...getProgressProps(progress, label)}
@@ -30,11 +36,12 @@ export function ProgressRing({
       <Svg width={size} height={size} style={styles.drawing}>
         <Circle {...circle} stroke={colors[trackColor]} />
         {arcLength > 0 && (
-          <Circle
+          <AnimatedCircle
             {...circle}
             stroke={colors[color]}
             strokeLinecap="round"
-            strokeDasharray={[arcLength, circumference]}
+            strokeDasharray={[circumference, circumference]}
+            animatedProps={arcProps}
           />
         )}
       </Svg>

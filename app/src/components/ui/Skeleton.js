@@ -1,4 +1,5 @@
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
+import { useMotionStyle } from '../../hooks/useMotionStyle';
 import { useTheme } from '../../styles';
 
 const pulseAnimation = {
@@ -11,13 +12,13 @@ const pulseAnimation = {
 /** One pulsing block of a loading layout. */
 export function Skeleton({ width = '100%', height = 14, radius = 7, style }) {
   const { colors } = useTheme();
-  const prefersReducedMotion = useReducedMotion();
+  const pulseStyle = useMotionStyle(pulseAnimation);
   return (
     <Animated.View
       aria-hidden
       style={[
         { width, height, borderRadius: radius, backgroundColor: colors.track },
-        !prefersReducedMotion && pulseAnimation,
+        pulseStyle,
         style,
       ]}
     />

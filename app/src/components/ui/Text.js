@@ -1,6 +1,13 @@
 import { Children } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { PixelRatio, Text as NativeText, StyleSheet } from 'react-native';
 import { fontFamilies, getFontStyle, maxFontScale, typography, useTheme } from '../../styles';
+
+/** Larger text gets more lines, so that it is truncated at about the same word. */
+function scaleLineLimit({ numberOfLines, adjustsFontSizeToFit, maxFontSizeMultiplier }) {
+  if (!numberOfLines || adjustsFontSizeToFit) return numberOfLines;
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier ?? maxFontScale);
+  return Math.max(numberOfLines, Math.round(numberOfLines * fontScale));
+}
 
 /**
  * `variant` is a key of `typography`, `color` a colour token and `weight` a key of `fontFamilies`.
@@ -21,6 +28,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
+      // Unlike View, the native Text does not read `aria-live`.
+      accessibilityLiveRegion={props['aria-live']}
       style={[
         typography[variant],
         { color: colors[color] },
@@ -30,6 +39,7 @@ export function Text({
         style,
       ]}
       {...props}
+      numberOfLines={scaleLineLimit(props)}
     />
   );
 }

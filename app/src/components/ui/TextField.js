@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
-import { createThemedStyles, typography, useTheme } from '../../styles';
+import { createThemedStyles, maxFontScale, typography, useTheme } from '../../styles';
 import { Field, useFieldBoxStyles } from './Field';
 
 /** A labelled text input. Other props, `ref` included, go to the TextInput. */
@@ -26,6 +26,7 @@ export function TextField({ label, error, hint, style, inputStyle, onFocus, onBl
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={themeName}
+        maxFontSizeMultiplier={maxFontScale}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[

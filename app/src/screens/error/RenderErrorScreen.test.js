@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../testing/renderApp';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as profileHeader from '../../components/me/ProfileHeader';
+import { renderAppWithUnsentAttempt } from '../../testing/offlineWork';
+import { openTab, press, renderApp } from '../../testing/renderApp';
 
 test('an error while rendering shows a screen from which Try again recovers', async () => {
   const { services, restartApp } = await renderApp();
@@ -12,4 +14,22 @@ test('an error while rendering shows a screen from which Try again recovers', as
   await press('Try again');
 
   expect(await screen.findByLabelText('Me')).toBeOnTheScreen();
+});
+
+test('an answer that was queued before a render error is sent after it', async () => {
+  const { server, restartApp } = await renderAppWithUnsentAttempt();
+  await restartApp();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const header = jest.spyOn(profileHeader, 'ProfileHeader').mockImplementation(() => {
+    throw new Error('Cannot render');
+  });
+  await openTab('Me');
+  await screen.findByRole('heading', { name: 'Something went wrong' });
+  header.mockRestore();
+  consoleError.mockRestore();
+
+  await act(async () => server.setOnline(true));
+  await press('Try again');
+
+  await waitFor(() => expect(server.state.attempts).toHaveLength(1));
 });

@@ -19,6 +19,7 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStartMockExam } from '../../hooks/useMockResult';
 import { useMockResults } from '../../hooks/useMockResults';
+import { useRefresh } from '../../hooks/useRefresh';
 import { spacing } from '../../styles';
 
 const ruleIcons = {
@@ -32,6 +33,7 @@ export function MockBriefingScreen({ route, navigation }) {
   const { t } = useTranslation(['exam', 'question']);
   const isOnline = useIsOnline();
   const { results, openExams } = useMockResults();
+  const refresh = useRefresh();
   const start = useStartMockExam();
   const isOfPaper = ({ paperId }) => paperId === paper.id;
   const openExam = openExams.find(isOfPaper);
@@ -60,7 +62,7 @@ export function MockBriefingScreen({ route, navigation }) {
   );
 
   return (
-    <Screen header={<Header title={t('briefing.title')} />} footer={footer}>
+    <Screen header={<Header title={t('briefing.title')} />} footer={footer} onRefresh={refresh}>
       <PaperHero paper={paper} />
       <ListCard>
         {paper.sections.map((section, index) => (

@@ -9,7 +9,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import * as questionView from '../../components/question/QuestionView';
-import { changeAppState, openKeyboard, pressBackButton, windowMetrics } from '../../testing/device';
+import {
+  canSwipeBack,
+  changeAppState,
+  openKeyboard,
+  pressBackButton,
+  windowMetrics,
+} from '../../testing/device';
 import { mockExamClocks } from '../../testing/examClock';
 import { openTab, press, renderApp } from '../../testing/renderApp';
 
@@ -233,6 +239,21 @@ describe('on the phone', () => {
     await press('Keep answering');
 
     expect(screen.getByText(/Question 1 of 2/)).toBeOnTheScreen();
+  });
+
+  test('swipe back is off during the exam', async () => {
+    await startExam();
+
+    expect(canSwipeBack()).toBe(false);
+  });
+
+  test('swipe back returns with the result, on iOS', async () => {
+    await startExam();
+
+    await submitPaper();
+    await findScore('0 of 10');
+
+    expect(canSwipeBack()).toBe(Platform.OS === 'ios');
   });
 
   test('the header clears the status bar and the footer rides above the keyboard', async () => {
