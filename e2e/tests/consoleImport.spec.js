@@ -56,13 +56,20 @@ test('an import with a fixed row, a correction and a retirement each reach the a
   const student = await createUser();
   await signInToSubject(app, student);
   await startPaper(app, 1991);
-  await expect(app.getByText('Does demand slope up?')).toBeVisible();
-  await submitOption(app, 'B');
-  await expect(app.getByText('Not quite. The answer is A')).toBeVisible();
-  await pressButton(app, 'Next');
-  await expect(app.getByText('Is rent a fixed cost?')).toBeVisible();
-  await submitOption(app, 'A');
-  await pressButton(app, 'Finish');
+  // Practice draws unseen questions in random order.
+  const optionByStem = { 'Does demand slope up?': 'B', 'Is rent a fixed cost?': 'A' };
+  const shownStems = [];
+  for (const [index, buttonName] of ['Next', 'Finish'].entries()) {
+    await expect(app.getByText(`${index + 1} / 2`)).toBeVisible();
+    const stem = await app.getByText(/Does demand slope up|Is rent a fixed cost/).innerText();
+    shownStems.push(stem);
+    await submitOption(app, optionByStem[stem]);
+    await expect(app.getByText('Not quite. The answer is A')).toHaveCount(
+      optionByStem[stem] === 'A' ? 0 : 1,
+    );
+    await pressButton(app, buttonName);
+  }
+  expect(shownStems.sort()).toEqual(Object.keys(optionByStem));
   const listWrongItems = async () => (await student.api.get('/wrong-items')).data.items;
   await expect.poll(listWrongItems).toHaveLength(1);
 
