@@ -1058,6 +1058,66 @@ paths:
                 $ref: "#/components/schemas/Figure"
         default:
           $ref: "#/components/responses/Error"
+  /me/notes:
+    get:
+      operationId: listQuestionNotes
+      summary: List the questions that the user has a note on or has made a favourite,
+        latest change first.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      responses:
+        "200":
+          description: The notes, without their questions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuestionNoteList"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/notes/{questionId}:
+    patch:
+      operationId: saveQuestionNote
+      summary: Set a note's text, its favourite flag or both. For each, the latest
+        `at` wins.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - name: questionId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - at
+              properties:
+                text:
+                  type: string
+                  maxLength: 2000
+                  description: Empty text removes the note.
+                isFavourite:
+                  type: boolean
+                at:
+                  type: string
+                  format: date-time
+                  maxLength: 40
+      responses:
+        "204":
+          description: The change is stored, or a later one was already.
+        default:
+          $ref: "#/components/responses/Error"
   /me/profile:
     get:
       operationId: getProfile
@@ -1399,6 +1459,188 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/RegradeResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /questions/{questionId}/statistics:
+    get:
+      operationId: getQuestionStatistics
+      summary: Get how students did on their first answer to a practice question.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      parameters:
+        - name: questionId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: "`statistics` is absent below 20 students, and outside the practice
+            bank."
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuestionStatisticsResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /question-reports:
+    post:
+      operationId: createQuestionReport
+      summary: Report a problem with a question. Sending an id again changes nothing.
+      description: A user with 50 unresolved reports gets 409 `too_many_reports`.
+      x-roles:
+        - student
+        - teacher
+        - editor
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - id
+                - questionId
+                - questionVersion
+                - reason
+                - comment
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                questionId:
+                  type: string
+                  format: uuid
+                questionVersion:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+                reason:
+                  $ref: "#/components/schemas/ReportReason"
+                comment:
+                  type: string
+                  maxLength: 500
+      responses:
+        "204":
+          description: The report is in the editors' queue.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/question-reports:
+    get:
+      operationId: listQuestionReports
+      summary: List open reports, oldest first, or resolved ones, latest first.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - name: isResolved
+          in: query
+          schema:
+            type: boolean
+        - name: subject
+          in: query
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+        - $ref: "#/components/parameters/PageNumber"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of reports.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuestionReportPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/question-reports/{id}/resolved:
+    put:
+      operationId: setQuestionReportResolved
+      summary: Resolve or reopen a report.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - isResolved
+              properties:
+                isResolved:
+                  type: boolean
+      responses:
+        "204":
+          description: The report has that state.
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/suspect-keys:
+    get:
+      operationId: listSuspectKeys
+      summary: List published questions where more students chose one wrong answer
+        than the key, widest gap first.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - name: subject
+          in: query
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+        - $ref: "#/components/parameters/PageNumber"
+        - $ref: "#/components/parameters/PageSize"
+      responses:
+        "200":
+          description: One page of questions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SuspectKeyPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/suspect-keys/{questionId}/confirm:
+    post:
+      operationId: confirmAnswerKey
+      summary: Take a question off the list until its next version.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - name: questionId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - version
+              properties:
+                version:
+                  type: integer
+                  minimum: 1
+                  maximum: 2147483647
+      responses:
+        "204":
+          description: The key of that version is confirmed.
         default:
           $ref: "#/components/responses/Error"
   /reminders:
@@ -4536,6 +4778,29 @@ components:
           type: integer
         height:
           type: integer
+    QuestionNote:
+      type: object
+      required:
+        - questionId
+        - text
+        - isFavourite
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        isFavourite:
+          type: boolean
+    QuestionNoteList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/QuestionNote"
     Profile:
       type: object
       required:
@@ -4829,6 +5094,10 @@ components:
         lastWrongAt:
           type: string
           format: date-time
+        lastRedoAt:
+          type: string
+          format: date-time
+          description: The latest correct redo since `lastWrongAt`.
         mastered:
           type: boolean
         correctRedoCount:
@@ -4915,6 +5184,116 @@ components:
         studentCount:
           type: integer
           description: Students with a changed result.
+    QuestionStatistics:
+      type: object
+      required:
+        - version
+        - studentCount
+        - correctCount
+        - commonWrongChoice
+        - commonWrongCount
+      properties:
+        version:
+          type: integer
+          description: The version that the figures describe.
+        studentCount:
+          type: integer
+        correctCount:
+          type: integer
+        commonWrongChoice:
+          type: string
+          description: Letters, such as `B` or `AC`. Empty when no student chose wrongly,
+            and for other types.
+        commonWrongCount:
+          type: integer
+    QuestionStatisticsResult:
+      type: object
+      properties:
+        statistics:
+          $ref: "#/components/schemas/QuestionStatistics"
+    ReportReason:
+      type: string
+      enum:
+        - answer
+        - question
+        - explanation
+        - other
+    QuestionReport:
+      type: object
+      required:
+        - id
+        - questionId
+        - subject
+        - content
+        - reason
+        - comment
+        - reporterName
+        - createdAt
+        - isEditedSince
+      properties:
+        id:
+          type: string
+          format: uuid
+        questionId:
+          type: string
+          format: uuid
+        subject:
+          type: string
+        content:
+          $ref: "#/components/schemas/QuestionContent"
+        reason:
+          $ref: "#/components/schemas/ReportReason"
+        comment:
+          type: string
+        reporterName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        isEditedSince:
+          type: boolean
+          description: The student saw an earlier version.
+    QuestionReportPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/QuestionReport"
+        totalCount:
+          type: integer
+    SuspectKey:
+      type: object
+      required:
+        - questionId
+        - subject
+        - content
+        - statistics
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        subject:
+          type: string
+        content:
+          $ref: "#/components/schemas/QuestionContent"
+        statistics:
+          $ref: "#/components/schemas/QuestionStatistics"
+    SuspectKeyPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SuspectKey"
+        totalCount:
+          type: integer
     ReminderType:
       type: string
       enum:

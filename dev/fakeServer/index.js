@@ -14,6 +14,7 @@ import { playbackRoutes } from './playbackRoutes';
 import { practiceRoutes } from './practiceRoutes';
 import { purchaseRoutes } from './purchaseRoutes';
 import { reminderRoutes } from './reminderRoutes';
+import { studyToolsRoutes } from './studyToolsRoutes';
 
 export { buildMessage } from './chatRoutes';
 export { buildCourse, buildMaterial, buildSession } from './courseRoutes';
@@ -40,6 +41,7 @@ const features = [
   homeworkRoutes,
   planRoutes,
   reminderRoutes,
+  studyToolsRoutes,
 ];
 
 const cloneJson = (value) => (value === undefined ? '' : JSON.parse(JSON.stringify(value)));

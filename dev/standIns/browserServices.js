@@ -7,6 +7,7 @@ import { createFigureStore } from './figureStore';
 import { files } from './files';
 import { indexedDbStore } from './indexedDbStore';
 import { photoPicker } from './photoPicker';
+import { printer } from './printer';
 import { createTokenStore } from './tokenStore';
 
 const silentHaptics = { notifySuccess() {}, notifyError() {}, notifySelection() {} };
@@ -28,6 +29,7 @@ export function createBrowserServices() {
     figureStore: createFigureStore(baseUrl),
     files,
     photoPicker,
+    printer,
     haptics: silentHaptics,
     orientation: fixedOrientation,
     notifier: createBrowserNotifier(),

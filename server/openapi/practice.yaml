@@ -180,6 +180,10 @@ components:
         questionId: { type: string, format: uuid }
         timesWrong: { type: integer }
         lastWrongAt: { type: string, format: date-time }
+        lastRedoAt:
+          type: string
+          format: date-time
+          description: The latest correct redo since `lastWrongAt`.
         mastered: { type: boolean }
         correctRedoCount: { type: integer, description: 'Correct redos in a row, up to 2.' }
         question: { $ref: '#/components/schemas/Question' }

@@ -117,7 +117,7 @@ components:
         correctCount: { type: integer }
         commonWrongChoice:
           type: string
-          description: "Letters, such as `B` or `AC`. Empty when no student chose wrongly, and for other types."
+          description: 'Letters, such as `B` or `AC`. Empty when no student chose wrongly, and for other types.'
         commonWrongCount: { type: integer }
     QuestionStatisticsResult:
       type: object

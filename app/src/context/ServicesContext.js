@@ -17,6 +17,7 @@ import { createContext, useContext } from 'react';
  * @property {import('../services/billing').Billing} billing
  * @property {typeof import('../services/files').files} files
  * @property {typeof import('../services/photoPicker').photoPicker} photoPicker
+ * @property {typeof import('../services/printer').printer} printer
  * @property {typeof import('../services/orientation').orientation} orientation
  * @property {import('../services/notifier').Notifier} notifier
  * @property {import('react').ComponentType} DateTimePicker

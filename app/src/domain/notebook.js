@@ -1,3 +1,5 @@
+import { compareByDueTime } from './reviewSchedule.js';
+
 export const redoCountForMastery = 2;
 
 /**
@@ -5,6 +7,7 @@ export const redoCountForMastery = 2;
  * @property {string} questionId
  * @property {number} timesWrong
  * @property {string} lastWrongAt
+ * @property {string} [lastRedoAt] The latest correct redo since `lastWrongAt`.
  * @property {boolean} mastered
  * @property {number} correctRedoCount Consecutive correct redos since the last wrong attempt.
  *
@@ -14,6 +17,7 @@ export const redoCountForMastery = 2;
  * @property {string} at
  * @property {string} questionId
  * @property {string} [subject] Of an attempt; copied to the item that it creates.
+ * @property {string} [chapter] As `subject`.
  * @property {boolean} [correct] Of an attempt.
  * @property {boolean} [isRedo] Of an attempt.
  * @property {boolean} [mastered] Of a mark.
@@ -23,16 +27,16 @@ function compareEvents(first, second) {
   return Date.parse(first.at) - Date.parse(second.at) || (first.id < second.id ? -1 : 1);
 }
 
-function applyAttempt(item, { questionId, subject, correct, isRedo, at }) {
+function applyAttempt(item, { questionId, subject, chapter, correct, isRedo, at }) {
   if (!correct) {
     const timesWrong = (item?.timesWrong ?? 0) + 1;
-    const existingItem = item ?? { questionId, subject };
+    const { lastRedoAt, ...existingItem } = item ?? { questionId, subject, chapter };
     return { ...existingItem, timesWrong, lastWrongAt: at, mastered: false, correctRedoCount: 0 };
   }
   if (!item || !isRedo) return item;
   const correctRedoCount = Math.min(item.correctRedoCount + 1, redoCountForMastery);
   const mastered = item.mastered || correctRedoCount >= redoCountForMastery;
-  return { ...item, correctRedoCount, mastered };
+  return { ...item, correctRedoCount, mastered, lastRedoAt: at };
 }
 
 function applyEvent(item, event) {
@@ -60,16 +64,27 @@ export function applyNotebookEvents(items, events) {
 }
 
 /**
- * Groups items by subject, most recently wrong first. Subjects follow `subjectOrder`, and those
+ * Groups items by subject, the most overdue first. Subjects follow `subjectOrder`, and those
  * that it does not list come last.
  *
  * @returns {{subject: string, items: NotebookItem[]}[]}
  */
 export function groupBySubject(items, subjectOrder) {
-  const sortedItems = [...items].sort(
-    (first, second) => Date.parse(second.lastWrongAt) - Date.parse(first.lastWrongAt),
-  );
+  const sortedItems = [...items].sort(compareByDueTime);
   return [...new Set([...subjectOrder, ...sortedItems.map((item) => item.subject)])]
     .map((subject) => ({ subject, items: sortedItems.filter((item) => item.subject === subject) }))
     .filter((group) => group.items.length > 0);
+}
+
+/**
+ * Counts `items` in each chapter, the largest count first.
+ *
+ * @returns {{subject: string, chapter: string, count: number}[]}
+ */
+export function countByChapter(items) {
+  const rows = new Map();
+  for (const { subject, chapter } of items.filter((item) => item.chapter)) {
+    rows.set(chapter, { subject, chapter, count: (rows.get(chapter)?.count ?? 0) + 1 });
+  }
+  return [...rows.values()].sort((first, second) => second.count - first.count);
 }

@@ -15,6 +15,8 @@ export const catalogues = {
   playback: { en: require('./en/playback.json'), zh: require('./zh/playback.json') },
   profile: { en: require('./en/profile.json'), zh: require('./zh/profile.json') },
   notebook: { en: require('./en/notebook.json'), zh: require('./zh/notebook.json') },
+  notes: { en: require('./en/notes.json'), zh: require('./zh/notes.json') },
+  search: { en: require('./en/search.json'), zh: require('./zh/search.json') },
   reminders: { en: require('./en/reminders.json'), zh: require('./zh/reminders.json') },
   timetable: { en: require('./en/timetable.json'), zh: require('./zh/timetable.json') },
   sync: { en: require('./en/sync.json'), zh: require('./zh/sync.json') },

@@ -14,12 +14,14 @@ import { HomeworkScreen } from '../screens/homework/HomeworkScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { NotebookScreen } from '../screens/notebook/NotebookScreen';
+import { SavedQuestionsScreen } from '../screens/notes/SavedQuestionsScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { PracticeSummaryScreen } from '../screens/practice/PracticeSummaryScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { PurchasesScreen } from '../screens/purchases/PurchasesScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { TimetableScreen } from '../screens/timetable/TimetableScreen';
 
 /** The tabs, in order. A tab's label is `tabs.<name>` in the common namespace. */
@@ -55,6 +57,8 @@ export const stackRoutes = [
   { name: 'Homework', component: HomeworkScreen },
   { name: 'Notebook', component: NotebookScreen },
   { name: 'Insights', component: InsightsScreen },
+  { name: 'SavedQuestions', component: SavedQuestionsScreen },
+  { name: 'Search', component: SearchScreen },
   { name: 'Practice', component: PracticeScreen },
   { name: 'PracticeSummary', component: PracticeSummaryScreen },
   { name: 'MockPapers', component: MockPapersScreen },

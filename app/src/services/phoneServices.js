@@ -10,6 +10,7 @@ import { haptics } from './haptics';
 import { createNotifier } from './notifier';
 import { orientation } from './orientation';
 import { photoPicker } from './photoPicker';
+import { printer } from './printer';
 import { tokenStore } from './tokenStore';
 
 /** @returns {import('../context/ServicesContext').Services} */
@@ -29,6 +30,7 @@ export function createPhoneServices() {
     files,
     haptics,
     photoPicker,
+    printer,
     orientation,
     notifier: createNotifier(),
     DateTimePicker,

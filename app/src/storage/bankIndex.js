@@ -3,6 +3,7 @@
  *
  * @typedef {object} BankEntry
  * @property {string} id
+ * @property {number} version
  * @property {string} chapter
  * @property {'single' | 'multi' | 'fill' | 'written'} type
  * @property {number} publishedAtMs
@@ -24,7 +25,16 @@ export function createBankEntry({
   publishedAt,
 }) {
   const publishedAtMs = Date.parse(publishedAt);
-  return { id, chapter, type, examYear, passageId: passage?.id, passageIndex, publishedAtMs };
+  return {
+    id,
+    version,
+    chapter,
+    type,
+    examYear,
+    passageId: passage?.id,
+    passageIndex,
+    publishedAtMs,
+  };
 }
 
 /** @param {BankIndex} index */

@@ -31,6 +31,7 @@ export async function fetchNotebook(client, { notebookQuestions, queue }) {
   return items.map(({ question, ...item }) => ({
     ...item,
     subject: question.subject,
+    chapter: question.chapter,
     version: question.version,
     retired: question.retired,
   }));

@@ -11,6 +11,7 @@ import {
   setCourseReminder,
   setReminderMail,
 } from '../api/reminderApi.js';
+import { createQuestionReport, saveQuestionNote } from '../api/studyToolsApi.js';
 
 /**
  * How the queue delivers one kind of request. Delivery is at least once, so the operation must be
@@ -128,6 +129,20 @@ export const homeworkAnswerRequest = {
   send: saveHomeworkAnswer,
 };
 
+/** @type {RequestKind} */
+export const questionNoteRequest = {
+  name: 'questionNote',
+  getEntityKey: ({ questionId }) => `questionNote/${questionId}`,
+  send: saveQuestionNote,
+};
+
+/** @type {RequestKind} */
+export const questionReportRequest = {
+  name: 'questionReport',
+  getEntityKey: ({ id }) => `questionReport/${id}`,
+  send: createQuestionReport,
+};
+
 /** Every kind that the queue can deliver. */
 export const requestKinds = [
   attemptRequest,
@@ -143,4 +158,6 @@ export const requestKinds = [
   reminderDeletionRequest,
   courseReminderRequest,
   reminderMailRequest,
+  questionNoteRequest,
+  questionReportRequest,
 ];

@@ -1,4 +1,5 @@
 import { createApiClient } from '@ashore/common/api/client.js';
+import { createBankSearch } from './bankSearch.js';
 import { openBankStore } from './bankStore.js';
 import { createBankSync } from './bankSync.js';
 import { openExamStore } from './examStore.js';
@@ -110,5 +111,6 @@ export async function openUserData({
     exams,
     figures,
     getQuestions,
+    searchBank: createBankSearch(baseStore, bank),
   };
 }

@@ -48,6 +48,7 @@ export function createTestServices(server) {
       takePhoto: jest.fn(async () => 'photo'),
       choosePhoto: jest.fn(async () => 'photo'),
     },
+    printer: { embedImage: jest.fn(async (uri) => uri), sharePdf: jest.fn(async () => {}) },
     DateTimePicker: TestDateTimePicker,
   };
 }

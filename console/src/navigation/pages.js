@@ -20,6 +20,8 @@ export const pages = [
   { path: 'questions/new', screen: 'questions/NewQuestionScreen', roles: editors },
   { path: 'questions/:id', screen: 'questions/QuestionScreen', roles: staff },
   { path: 'import', screen: 'import/ImportScreen', roles: editors, icon: icons.ImportOutlined, group: 'content' },
+  { path: 'reports', screen: 'quality/ReportsScreen', roles: editors, icon: icons.FlagOutlined, group: 'content' },
+  { path: 'keys', screen: 'quality/SuspectKeysScreen', roles: editors, icon: icons.FileSearchOutlined, group: 'content' },
   { path: 'papers', screen: 'papers/PapersScreen', roles: editors, icon: icons.FieldTimeOutlined, group: 'content' },
   { path: 'papers/:paperId', screen: 'papers/PaperScreen', roles: editors },
   { path: 'syllabus', screen: 'syllabus/SyllabusScreen', roles: editors, icon: icons.ApartmentOutlined, group: 'content' },

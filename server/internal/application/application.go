@@ -72,6 +72,8 @@ type handlers struct {
 	*syllabusEditorHandler
 	*importerHandler
 	*practiceHandler
+	*noteHandler
+	*qualityHandler
 	*courseHandler
 	*chatHandler
 	*billingHandler
@@ -93,6 +95,8 @@ func New(dependencies Dependencies) (*Application, error) {
 	app.wireBank()
 	app.wireImporter()
 	app.wirePractice()
+	app.wireNote()
+	app.wireQuality()
 	app.wireCourse()
 	app.wireChat()
 	if err := app.wireBilling(); err != nil {

@@ -153,6 +153,7 @@ func toAPIWrongItem(entry NotebookEntry) api.WrongItem {
 		QuestionID:       entry.QuestionID,
 		TimesWrong:       entry.TimesWrong,
 		LastWrongAt:      entry.LastWrongAt.UTC(),
+		LastRedoAt:       entry.LastRedoAt,
 		Mastered:         entry.Mastered,
 		CorrectRedoCount: entry.CorrectRedoCount,
 		Question:         bank.ToAPIQuestion(entry.PublishedQuestion),

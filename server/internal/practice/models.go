@@ -80,6 +80,7 @@ type WrongItem struct {
 	QuestionID       uuid.UUID `gorm:"primaryKey"`
 	TimesWrong       int
 	LastWrongAt      time.Time
+	LastRedoAt       *time.Time
 	CorrectRedoCount int
 	Mastered         bool
 }

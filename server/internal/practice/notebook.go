@@ -17,6 +17,7 @@ type NotebookEntry struct {
 	bank.PublishedQuestion
 	TimesWrong       int
 	LastWrongAt      time.Time
+	LastRedoAt       *time.Time
 	CorrectRedoCount int
 	Mastered         bool
 }
@@ -27,7 +28,7 @@ func (s *Service) ListNotebook(ctx context.Context, userID uuid.UUID) ([]Noteboo
 	err := s.db.WithContext(ctx).
 		Table("(?) AS latest", bank.QueryLatestVersions(s.db)).
 		Joins("JOIN wrong_items USING (question_id)").
-		Select("latest.*, times_wrong, last_wrong_at, correct_redo_count, mastered").
+		Select("latest.*, times_wrong, last_wrong_at, last_redo_at, correct_redo_count, mastered").
 		Where("user_id = ?", userID).
 		Order("last_wrong_at DESC, question_id").
 		Find(&entries).Error

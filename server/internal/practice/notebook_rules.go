@@ -42,6 +42,7 @@ func applyEvent(item *WrongItem, event NotebookEvent) *WrongItem {
 			next.CorrectRedoCount = 0
 		}
 	} else if event.IsRedo {
+		next.LastRedoAt = &event.At
 		next.CorrectRedoCount = min(item.CorrectRedoCount+1, redoCountToMaster)
 		next.Mastered = item.Mastered || next.CorrectRedoCount == redoCountToMaster
 	}

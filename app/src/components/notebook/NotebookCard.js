@@ -6,6 +6,7 @@ import { useClock } from '../../hooks/useClock';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { spacing } from '../../styles';
 import { Badge, Button, Card, Divider, Text } from '../ui';
+import { DueBadge } from './DueBadge';
 import { QuestionPreview } from './QuestionPreview';
 
 const minWidthForFullLabels = 360;
@@ -30,6 +31,7 @@ export function NotebookCard({ item, onRedo, onToggleMastered, onDelete }) {
         <QuestionPreview item={item} />
         <View style={styles.tags}>
           <Badge tone="danger" label={t(timesWrongKeys[timesWrong] ?? 'wrongTimes', item)} />
+          {!mastered && <DueBadge item={item} />}
           {item.retired && <Badge tone="neutral" label={t('retired')} />}
           <Text variant="caption" color="textMuted">
             {caption}

@@ -6,11 +6,12 @@ import { RichText } from '../richText/RichText';
 import { Skeleton, Text } from '../ui';
 
 /** The stem of a notebook item, under the opening lines of its passage if it has one. */
-export function QuestionPreview({ item }) {
+export function QuestionPreview({ item, missingText }) {
   const { t } = useTranslation('notebook');
   const question = useNotebookQuestion(item);
   if (question === undefined) return <Skeleton width="80%" height={24} />;
-  if (question === null) return <Text color="textMuted">{t('questionMissing')}</Text>;
+  if (question === null)
+    return <Text color="textMuted">{missingText ?? t('questionMissing')}</Text>;
   return (
     <>
       {question.passage && (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isBlankResponse } from '../../domain/question';
 import { spacing } from '../../styles';
+import { NoteButton } from '../notes/NoteButton';
 import { Button, IconButton } from '../ui';
 import { SelfMarkFooter } from './SelfMarkFooter';
 
@@ -34,6 +35,7 @@ export function PracticeFooter({ session, actions, endAction }) {
         disabled={index === 0}
         onPress={() => goToQuestion(index - 1)}
       />
+      {!isAnswering && <NoteButton questionId={question.id} variant="secondary" />}
       <Button {...(isAnswering ? submitAction : nextAction)} style={styles.main} />
       {isAnswering && (
         <IconButton

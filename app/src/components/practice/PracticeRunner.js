@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { getAnswerStatus, summarizeSession } from '../../domain/practiceSession';
 import { useChapterName } from '../../hooks/useChapterName';
 import { usePracticeSession } from '../../hooks/usePracticeSession';
+import { useQuestionStatistics } from '../../hooks/useQuestionStatistics';
 import { createThemedStyles } from '../../styles';
+import { FavouriteButton } from '../notes/FavouriteButton';
 import { AnswerSheet } from '../question/AnswerSheet';
 import { QuestionView } from '../question/QuestionView';
 import { ConfirmDialog, Header, IconButton, ProgressBar, Screen } from '../ui';
-import { NotebookStatus } from './NotebookStatus';
+import { AnswerExtras } from './AnswerExtras';
 import { PracticeFooter } from './PracticeFooter';
 
-function getFeedback(session, question, { stage, correct, selfMarkedPoints }) {
+function getFeedback(session, { stage, correct, selfMarkedPoints }, footer) {
   if (stage === 'selfMarking' && !session.isFinished) return { isSelfMarking: true };
-  if (stage !== 'graded') return session.isFinished ? {} : undefined;
-  const footer = <NotebookStatus questionId={question.id} isRedo={session.isRedo} />;
+  if (stage !== 'graded') return session.isFinished ? { footer } : undefined;
   return { correct, selfMarkedPoints, footer };
 }
 
@@ -32,6 +33,11 @@ export function PracticeRunner({ session, questions }) {
   const actions = usePracticeSession(session, questions);
   const [openOverlay, setOpenOverlay] = useState(null);
   const { question, answer } = actions;
+  // Fetched while the student answers, so that the figures appear with the verdict.
+  const statistics = useQuestionStatistics(question);
+  const extras = (
+    <AnswerExtras question={question} statistics={statistics} isRedo={session.isRedo} />
+  );
   const { questionCount, answeredCount, unansweredCount } = summarizeSession(session);
   const isEditable = answer.stage === 'answering' && !session.isFinished && !actions.isSaving;
   const endLabel = t(session.isFinished ? 'backToSummary' : 'finish');
@@ -61,11 +67,14 @@ export function PracticeRunner({ session, questions }) {
           leading={session.isFinished ? 'back' : 'close'}
           title={t('position', { number: session.index + 1, total: questionCount })}
           trailing={
-            <IconButton
-              icon="view-grid-outline"
-              label={t('question:sheet.title')}
-              onPress={openAnswerSheet}
-            />
+            <View style={styles.actions}>
+              <FavouriteButton questionId={question.id} />
+              <IconButton
+                icon="view-grid-outline"
+                label={t('question:sheet.title')}
+                onPress={openAnswerSheet}
+              />
+            </View>
           }
         />
       }
@@ -88,7 +97,7 @@ export function PracticeRunner({ session, questions }) {
         caption={getChapterName(question)}
         response={answer.response}
         onChangeResponse={isEditable ? actions.setResponse : undefined}
-        feedback={getFeedback(session, question, answer)}
+        feedback={getFeedback(session, answer, extras)}
       />
       <AnswerSheet
         visible={openOverlay === 'answerSheet'}
@@ -118,5 +127,6 @@ export function PracticeRunner({ session, questions }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  actions: { flexDirection: 'row' },
   progress: { borderRadius: 0, backgroundColor: colors.card },
 }));

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BankActions } from '../../components/bank/BankActions';
 import { SubjectBank } from '../../components/bank/SubjectBank';
 import { SubjectChips } from '../../components/bank/SubjectChips';
 import { ContinuePracticeCard } from '../../components/practice/ContinuePracticeCard';
@@ -20,7 +21,7 @@ export function QuestionBankScreen({ navigation, route }) {
   return (
     <Screen onRefresh={refresh}>
       <OfflineBanner />
-      <LargeTitle title={t('title')} />
+      <LargeTitle title={t('title')} trailing={<BankActions subjectCode={subject?.code} />} />
       <ContinuePracticeCard />
       {isLoading && <SkeletonList />}
       {isError && (

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { allChapters, ChapterFilter } from '../../components/notebook/ChapterFilter';
+import { ExportButton } from '../../components/notebook/ExportButton';
 import { NotebookList } from '../../components/notebook/NotebookList';
 import { NotebookSummary } from '../../components/notebook/NotebookSummary';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
@@ -15,7 +17,10 @@ import {
   showErrorToast,
   showUndoToast,
   SkeletonList,
+  Text,
 } from '../../components/ui';
+import { practiceSize } from '../../domain/questionSelection';
+import { compareByDueTime } from '../../domain/reviewSchedule';
 import { useNotebook } from '../../hooks/useNotebook';
 import { useNotebookActions } from '../../hooks/useNotebookActions';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -30,7 +35,7 @@ export function NotebookScreen({ navigation }) {
   const refresh = useRefresh();
   const [section, setSection] = useState('toReview');
   const [itemToDelete, setItemToDelete] = useState(null);
-  const header = <Header title={t('title')} />;
+  const [chosenChapter, setChosenChapter] = useState(allChapters);
 
   function redoItems(items) {
     startPractice({ questionIds: items.map((item) => item.questionId), isRedo: true });
@@ -57,7 +62,7 @@ export function NotebookScreen({ navigation }) {
 
   if (!notebook.data?.length) {
     return (
-      <Screen header={header} onRefresh={refresh}>
+      <Screen header={<Header title={t('title')} />} onRefresh={refresh}>
         <OfflineBanner />
         {notebook.isLoading && <SkeletonList />}
         {notebook.isError && (
@@ -76,17 +81,29 @@ export function NotebookScreen({ navigation }) {
   }
 
   const showsMastered = section === 'mastered';
+  const sectionItems = notebook.data.filter((item) => item.mastered === showsMastered);
+  // The filter lapses when its chapter has no item left in this section.
+  const chapter = sectionItems.some((item) => item.chapter === chosenChapter)
+    ? chosenChapter
+    : allChapters;
+  const filteredItems = notebook.data
+    .filter((item) => chapter === allChapters || item.chapter === chapter)
+    .sort(compareByDueTime);
+  const toReviewItems = filteredItems.filter((item) => !item.mastered);
+  const masteredItems = filteredItems.filter((item) => item.mastered);
+  const shownItems = showsMastered ? masteredItems : toReviewItems;
+  const header = <Header title={t('title')} trailing={<ExportButton items={shownItems} />} />;
   return (
     <Screen header={header} scrollable={false}>
       <NotebookList
-        items={notebook.data.filter((item) => item.mastered === showsMastered)}
+        items={shownItems}
         header={
           <View style={styles.listHeader}>
             <OfflineBanner />
             <NotebookSummary
-              toReviewCount={notebook.toReviewCount}
-              masteredCount={notebook.masteredCount}
-              onReview={() => startPractice({ isRedo: true })}
+              toReviewCount={toReviewItems.length}
+              masteredCount={masteredItems.length}
+              onReview={() => redoItems(toReviewItems.slice(0, practiceSize))}
             />
             <SegmentedControl
               label={t('sections')}
@@ -94,6 +111,16 @@ export function NotebookScreen({ navigation }) {
               value={section}
               onChange={setSection}
             />
+            {sectionItems.length > 0 && (
+              <View>
+                <ChapterFilter items={sectionItems} value={chapter} onChange={setChosenChapter} />
+                {!showsMastered && (
+                  <Text variant="caption" color="textMuted">
+                    {t('dueRule')}
+                  </Text>
+                )}
+              </View>
+            )}
           </View>
         }
         emptyState={

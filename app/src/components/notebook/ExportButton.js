@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNotebookExport } from '../../hooks/useNotebookExport';
+import { ConfirmDialog, IconButton, showToast } from '../ui';
+
+const maxExportCount = 200;
+
+/** Exports the first `maxExportCount` of `items` as a PDF. */
+export function ExportButton({ items }) {
+  const { t } = useTranslation('notebook');
+  const exportQuestions = useNotebookExport();
+  const [stage, setStage] = useState('closed');
+  const questionIds = items.slice(0, maxExportCount).map((item) => item.questionId);
+  const isTruncated = items.length > maxExportCount;
+
+  async function createPdf() {
+    setStage('exporting');
+    try {
+      await exportQuestions(questionIds);
+    } catch (error) {
+      console.warn('Notebook not exported', error);
+      showToast({ message: t('export.failed'), icon: 'alert-circle-outline' });
+    }
+    setStage('closed');
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="printer-outline"
+        label={t('export.open')}
+        disabled={items.length === 0}
+        onPress={() => setStage('confirming')}
+      />
+      <ConfirmDialog
+        visible={stage !== 'closed'}
+        loading={stage === 'exporting'}
+        title={t(isTruncated ? 'export.truncatedTitle' : 'export.title', {
+          count: questionIds.length,
+        })}
+        message={t(isTruncated ? 'export.truncatedMessage' : 'export.message')}
+        confirmLabel={t('export.confirm')}
+        onConfirm={createPdf}
+        onCancel={() => setStage('closed')}
+      />
+    </>
+  );
+}
