@@ -1,6 +1,7 @@
 import { computeChapterRates } from './chapterRates.js';
 import { collectEvidence } from './mastery.js';
 import { questionTypes } from './question.js';
+import { compareByDueTime } from './reviewSchedule.js';
 
 export const practiceSize = 20;
 
@@ -117,11 +118,11 @@ export function selectQuestionIds({
     .flatMap((group) => group.map((entry) => entry.id));
 }
 
-/** Lists the unmastered notebook questions, of `subject` if given, the oldest mistake first. */
+/** Lists the unmastered notebook questions, of `subject` if given, the most overdue first. */
 export function listUnmasteredIds(notebookItems, subject) {
   return notebookItems
     .filter((item) => !item.mastered && (!subject || item.subject === subject))
-    .sort((a, b) => Date.parse(a.lastWrongAt) - Date.parse(b.lastWrongAt))
+    .sort(compareByDueTime)
     .map((item) => item.questionId);
 }
 

@@ -21,6 +21,7 @@ export function useRecordAttempt() {
         questionId: question.id,
         questionVersion: question.version,
         subject: question.subject,
+        chapter: question.chapter,
       });
       if (fields.correct) return;
       // The attempt is safe by now, and the next notebook fetch stores the question again.

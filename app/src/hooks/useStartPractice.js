@@ -8,7 +8,7 @@ import { useCallback } from 'react';
  * @property {boolean} [wrongOnly] Only unmastered notebook questions.
  * @property {string[]} [questionIds] Exactly these questions.
  * @property {boolean} [isRedo] A notebook redo, whose attempts count towards mastery. Without
- *   `questionIds`, it takes the oldest unmastered questions.
+ *   `questionIds`, it takes the most overdue unmastered questions.
  * @property {number} [examYear]
  * @property {boolean} [pastPapersOnly]
  * @property {number} [publishedAfterMs] Only questions that were published later.

@@ -17,6 +17,7 @@
 /** @returns {BankEntry} */
 export function createBankEntry({
   id,
+  version,
   chapter,
   type,
   examYear,

@@ -29,7 +29,7 @@ import { createQuestionReport, saveQuestionNote } from '../api/studyToolsApi.js'
 
 const getQuestionKey = ({ questionId }) => `question/${questionId}`;
 
-/** @type {RequestKind} The payload is an API attempt plus `correct` and `subject`, for overlays. */
+/** @type {RequestKind} The payload is an API attempt plus `correct`, `subject` and `chapter`. */
 export const attemptRequest = {
   name: 'attempt',
   getEntityKey: getQuestionKey,
@@ -37,7 +37,7 @@ export const attemptRequest = {
   sendBatch: (client, payloads) =>
     createAttempts(
       client,
-      payloads.map(({ correct, subject, ...attempt }) => attempt),
+      payloads.map(({ correct, subject, chapter, ...attempt }) => attempt),
     ),
 };
 

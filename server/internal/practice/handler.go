@@ -149,6 +149,9 @@ func toAPIResult(result Result) api.AttemptResult {
 }
 
 func toAPIWrongItem(entry NotebookEntry) api.WrongItem {
+	if entry.LastRedoAt != nil {
+		entry.LastRedoAt = new(entry.LastRedoAt.UTC())
+	}
 	return api.WrongItem{
 		QuestionID:       entry.QuestionID,
 		TimesWrong:       entry.TimesWrong,

@@ -110,7 +110,7 @@ func TestNotebook_DoesNotDependOnDeliveryOrder(t *testing.T) {
 		for _, item := range listWrongItems(student) {
 			actual = &practice.WrongItem{
 				QuestionID: item.QuestionID, TimesWrong: item.TimesWrong, LastWrongAt: item.LastWrongAt,
-				CorrectRedoCount: item.CorrectRedoCount, Mastered: item.Mastered,
+				LastRedoAt: item.LastRedoAt, CorrectRedoCount: item.CorrectRedoCount, Mastered: item.Mastered,
 			}
 		}
 		require.Equal(t, expected, actual)
