@@ -9,6 +9,7 @@ import { seedPapers } from './papers.mjs';
 import { seedQuestions } from './questions.mjs';
 import { seedReminders } from './reminders.mjs';
 import { seedReplays } from './replays.mjs';
+import { seedStudyTools } from './studyTools.mjs';
 
 /** Each step receives `{settings, language, accounts}`, with one account per key of `logins`. */
 const seedSteps = [
@@ -21,6 +22,7 @@ const seedSteps = [
   seedReplays,
   seedChat,
   seedReminders,
+  seedStudyTools,
 ];
 
 /** Fills a running server's empty database with the test logins and model-written demo content. */

@@ -14,6 +14,10 @@ const openBank = openTab('QuestionBank');
 const waitForDownload = waitForText('bank:sync.updated');
 const openInsights = [openBank, press('insights:title')];
 const openNotebook = [openBank, press('bank:shortcuts.notebook')];
+const searchFor =
+  (text) =>
+  ({ page }) =>
+    page.getByRole('searchbox').fill(text);
 
 /** Practice draws questions at random, so the first one may be of any type. */
 async function answerQuestion(session) {
@@ -79,13 +83,28 @@ export const bankScreens = [
     views: { middle: [scrollBy(600)], end: [scrollToEnd] },
   },
   {
+    name: 'search',
+    open: [launchWithHistory, openBank, waitForDownload, press('search:title')],
+    views: { matches: [searchFor('lim'), waitForText('notes:practise')] },
+  },
+  {
+    name: 'saved-questions',
+    open: [launchWithHistory, openBank, waitForDownload, press('notes:title')],
+    empty: [launchWithoutHistory, openBank, press('notes:title')],
+    dataPath: /^\/me\/notes/,
+    hasOfflineState: true,
+    views: { note: [press('notes:editNote')] },
+  },
+  {
     name: 'notebook',
     open: [launchWithHistory, ...openNotebook],
     empty: [launchWithoutHistory, ...openNotebook],
     dataPath: /^\/wrong-items/,
     hasOfflineState: true,
     views: {
-      'delete-dialog': [press('common:delete')],
+      'chapter-filter': [press('notebook:chapterFilter')],
+      'export-dialog': [closeSheet, press('notebook:export.open')],
+      'delete-dialog': [closeSheet, press('common:delete')],
       mastered: [closeSheet, choose('notebook:mastered')],
     },
   },

@@ -49,6 +49,8 @@ export const consoleScreens = [
       'new-question': [openPage('questions/new')],
       import: [openPage('import?subject=economics-396')],
       'import-preview': [({ page }) => uploadFile(page, 'questions.csv', importedCsv)],
+      reports: [openPage('reports')],
+      keys: [openPage('keys')],
       papers: [openPage('papers')],
       paper: [openFirstRow],
       syllabus: [openPage('syllabus')],
