@@ -38,6 +38,7 @@ export function useNotebookExport() {
 
   return async function exportQuestions(questionIds) {
     const questions = orderByPassage(await getQuestions(questionIds));
+    if (questions.length === 0) throw new Error('The device holds none of questionIds');
     const figureUris = new Map(await Promise.all(listFigureNames(questions).map(loadFigure)));
     const date = formatDate(clock.now(), 'fullDate');
     const labels = {
