@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createStudents } from '../../bench/support/createStudents.js';
-import { expect, test } from '../support/consoleQuestions.js';
+import { test } from '../support/consoleQuestions.js';
+import { expect } from '../support/fixtures.js';
 import { pressButton, signInToSubject, submitOption } from '../support/practice.js';
 
 // The statistics job runs once a minute.

@@ -30,6 +30,7 @@ describe('sync', () => {
     expect(await bank.listEntries('maths')).toEqual([
       {
         id: 'a',
+        version: 1,
         chapter: 'limits',
         type: 'single',
         publishedAtMs: Date.UTC(2026, 0, 1),
