@@ -1,6 +1,7 @@
 import { createAuthBrowser } from '@ashore/app/src/services/authBrowser';
 import { createConnectivity } from '@ashore/app/src/services/connectivity';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { enableScreens } from 'react-native-screens';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserNotifier } from './browserNotifier';
 import { createFigureStore } from './figureStore';
@@ -17,6 +18,8 @@ const fixedOrientation = { lockLandscape() {}, lockPortrait() {} };
 export function createBrowserServices() {
   // Sign-in redirects its popup to this app, which hands the URL back to the opener.
   maybeCompleteAuthSession();
+  // Takes inactive tabs out of the focus order, as a phone does by default.
+  enableScreens();
 
   const { origin } = window.location;
   const baseUrl = process.env.EXPO_PUBLIC_API_URL ?? origin;

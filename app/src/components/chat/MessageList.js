@@ -46,6 +46,7 @@ export function MessageList({ messages, isHost, actions, onLoadEarlier }) {
     <View style={styles.frame} onLayout={keepAtEnd}>
       <FlashList
         ref={listRef}
+        tabIndex={0}
         testID="chat-messages"
         data={messages}
         keyExtractor={getMessageId}

@@ -50,7 +50,7 @@ export function AnswerGrid({ cells, currentIndex, onSelect }) {
                 number: index + 1,
                 status: t(`sheet.${status}`),
               })}
-              aria-selected={isCurrent}
+              accessibilityState={{ selected: isCurrent }}
               onPress={() => onSelect(index)}
               style={[
                 styles.circle,

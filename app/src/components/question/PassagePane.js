@@ -38,7 +38,7 @@ export function PassagePane({ text, passageIndex }) {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </View>
-      <ScrollView {...scrollProps} persistentScrollbar testID="passage-scroll">
+      <ScrollView {...scrollProps} persistentScrollbar tabIndex={0} testID="passage-scroll">
         <View {...contentProps} style={styles.content}>
           <ClozeContext.Provider value={cloze}>
             <RichText text={text} variant="passage" />

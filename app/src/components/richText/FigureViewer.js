@@ -17,7 +17,7 @@ export function FigureViewer({ uri, description, cachePolicy, onClose }) {
   const insets = useSafeAreaInsets();
   const { gesture, animatedStyle, onLayout, zoomIn, zoomOut } = useZoom();
   return (
-    <Overlay visible onClose={onClose}>
+    <Overlay label={t('figure.label')} visible onClose={onClose}>
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView
         style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}

@@ -14,6 +14,7 @@ export function BottomSheet({ visible, title, caption, footer, onClose, children
   const { dragGesture, dragStyle } = useDragToDismiss(onClose);
   return (
     <Overlay
+      label={title}
       visible={visible}
       onClose={onClose}
       keyboardVerticalOffset={-insets.bottom}

@@ -27,7 +27,7 @@ export function ConfirmDialog({
   }
 
   return (
-    <Overlay visible={visible} onClose={handleCancel} style={styles.overlay}>
+    <Overlay label={title} visible={visible} onClose={handleCancel} style={styles.overlay}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <Text role="heading" variant="section">

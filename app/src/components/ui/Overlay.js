@@ -9,14 +9,14 @@ import { ToastHost } from './ToastHost';
  * A modal over a scrim. The scrim and Android's back button call `onClose`.
  * It is a separate window, so it has its own gesture root and toast host.
  */
-export function Overlay({ visible, onClose, keyboardVerticalOffset, style, children }) {
+export function Overlay({ visible, label, onClose, keyboardVerticalOffset, style, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   if (!visible) {
     return null;
   }
   return (
-    <OverlayWindow onRequestClose={onClose}>
+    <OverlayWindow label={label} onRequestClose={onClose}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView
           testID="overlay"

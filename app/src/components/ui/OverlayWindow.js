@@ -1,9 +1,10 @@
 import { Modal } from 'react-native';
 
 /** A window over the whole app. Android's back button calls `onRequestClose`. */
-export function OverlayWindow({ onRequestClose, children }) {
+export function OverlayWindow({ label, onRequestClose, children }) {
   return (
     <Modal
+      aria-label={label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
