@@ -3589,8 +3589,8 @@ components:
           type: string
         targetName:
           type: string
-          description: The name of the account that a `user.` action changed, until it is
-            deleted.
+          description: The current name of the changed account or course, if `details` has
+            none.
         details:
           type: object
           additionalProperties: true
