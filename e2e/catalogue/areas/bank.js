@@ -69,7 +69,9 @@ export const bankScreens = [
     hasOfflineState: true,
     views: {
       feedback: [answerQuestion],
-      'answer-sheet': [press('question:sheet.title')],
+      'note-sheet': [press('notes:addNote')],
+      'report-sheet': [closeSheet, press('notes:report.title')],
+      'answer-sheet': [closeSheet, press('question:sheet.title')],
       'finish-dialog': [press('practice:finish')],
       summary: [press('practice:confirmFinish.confirm')],
     },
