@@ -77,7 +77,7 @@ export function groupBySubject(items, subjectOrder) {
 }
 
 /**
- * Counts `items` in each chapter, the largest count first.
+ * Counts `items` in each chapter, by subject and then with the largest count first.
  *
  * @returns {{subject: string, chapter: string, count: number}[]}
  */
@@ -86,5 +86,7 @@ export function countByChapter(items) {
   for (const { subject, chapter } of items.filter((item) => item.chapter)) {
     rows.set(chapter, { subject, chapter, count: (rows.get(chapter)?.count ?? 0) + 1 });
   }
-  return [...rows.values()].sort((first, second) => second.count - first.count);
+  return [...rows.values()].sort(
+    (first, second) => first.subject.localeCompare(second.subject) || second.count - first.count,
+  );
 }

@@ -1,9 +1,14 @@
 const figureAddress = /\]\(\/figures\/[^)]*\)/g;
+const texLayoutCommands = /\\(limits|left|right|displaystyle|mathrm|text)(?![a-z])/g;
 const texDelimiters = /\\[()[\]]|[$\\{}]/g;
 
-/** Folds case and width, and drops TeX's delimiters, so that `x^2` finds `$x^{2}$`. */
+/** Folds case and width, and drops TeX's layout, so that `x^2` finds `$x^{2}$`. */
 function foldText(text) {
-  return text.normalize('NFKC').toLowerCase().replace(texDelimiters, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(texLayoutCommands, '')
+    .replace(texDelimiters, '');
 }
 
 /** The searchable text of a question. A passage is searched under its first question only. */

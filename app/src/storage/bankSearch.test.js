@@ -28,12 +28,17 @@ test.each([
   ['sin x', ['limit']],
   ['diverges', ['limit']],
   ['limit 二叉树', []],
+  ['display', []],
   ['.*', []],
   ['explanation', []],
 ])('"%s" finds %j', async (typedText, expected) => {
   const device = await openDevice([
     buildQuestion({ id: 'tree', stem: '一棵完全二叉树有 768 个结点' }),
-    buildQuestion({ id: 'limit', stem: 'The limit of $x^{2}\\sin x$', options: ['It diverges'] }),
+    buildQuestion({
+      id: 'limit',
+      stem: 'The limit of $\\displaystyle x^{2}\\sin x$',
+      options: ['It diverges'],
+    }),
   ]);
 
   expect(await findIds(device, typedText)).toEqual(expected);

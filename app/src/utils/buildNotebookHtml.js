@@ -12,6 +12,7 @@ const styleSheet = `
   header, h2 { padding-bottom: 6pt; border-bottom: 1.5pt solid; }
   p { margin: 0 0 4pt; overflow-wrap: anywhere; }
   svg, img { max-width: 100%; }
+  svg { font-size: 1.12em; }
   img { max-height: 60mm; }
   pre { margin: 4pt 0; font-size: 9.5pt; white-space: pre-wrap; }
   table { margin: 4pt 0; border-collapse: collapse; }
@@ -24,6 +25,7 @@ const styleSheet = `
   .row > div { flex: 1; min-width: 0; }
   .options { display: flex; flex-wrap: wrap; column-gap: 28pt; }
   .options b { min-width: 16pt; font-weight: normal; }
+  .run { display: inline-block; max-width: 100%; white-space: pre; }
   .centered { text-align: center; }
   .written { padding-bottom: 50mm; }
   .note { padding-left: 8pt; border-left: 2pt solid silver; white-space: pre-wrap; }`;

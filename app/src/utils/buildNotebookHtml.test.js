@@ -16,10 +16,10 @@ function buildHtml(questions, { noteText, figureUris = new Map() } = {}) {
   return buildNotebookHtml(entries, labels, { typeset: ({ tex }) => typesetTex(tex), figureUris });
 }
 
-test('typesets a formula as SVG', async () => {
-  const actual = await buildHtml([{ stem: 'Find $\\frac{1}{2}$' }]);
+test('typesets a formula as SVG, on one line with its punctuation', async () => {
+  const actual = await buildHtml([{ stem: 'Find $\\frac{1}{2}$.' }]);
 
-  expect(actual).toMatch(/Find <svg viewBox=.*<path d=/);
+  expect(actual).toMatch(/Find <span class="run"><svg viewBox=.*<path d=.*<\/svg>\.<\/span>/);
   expect(actual).not.toContain('frac');
 });
 

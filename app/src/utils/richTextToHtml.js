@@ -1,4 +1,5 @@
 import { parseRichText } from '@ashore/common/richText/parseRichText';
+import { splitAtLineBreaks } from '@ashore/common/richText/splitAtLineBreaks';
 import escapeHtml from 'escape-html';
 
 const toKebabCase = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
@@ -34,7 +35,13 @@ export function richTextToHtml(text, { typeset, figureUris }) {
     return formula ? renderFormula(formula) : escapeHtml(node.text ?? node.source);
   }
 
-  const renderInlines = (inlines) => inlines.map(renderInline).join('');
+  // A browser would break the line between a formula and its punctuation.
+  function renderRun(nodes) {
+    const html = nodes.map(renderInline).join('');
+    return nodes.every((node) => node.type === 'text') ? html : `<span class="run">${html}</span>`;
+  }
+
+  const renderInlines = (inlines) => splitAtLineBreaks(inlines).map(renderRun).join('');
   const renderRow = (cells) =>
     `<tr>${cells.map((cell) => `<td>${renderInlines(cell)}</td>`).join('')}</tr>`;
 

@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { groupBySubject } from '../../domain/notebook';
 import { useNotebookExport } from '../../hooks/useNotebookExport';
 import { ConfirmDialog, IconButton, showToast } from '../ui';
 
 const maxExportCount = 200;
 
-/** Exports the first `maxExportCount` of `items` as a PDF. */
+/** Exports the first `maxExportCount` of `items` as a PDF, one subject after another. */
 export function ExportButton({ items }) {
   const { t } = useTranslation('notebook');
   const exportQuestions = useNotebookExport();
   const [stage, setStage] = useState('closed');
-  const questionIds = items.slice(0, maxExportCount).map((item) => item.questionId);
+  const questionIds = groupBySubject(items, [])
+    .flatMap((group) => group.items)
+    .slice(0, maxExportCount)
+    .map((item) => item.questionId);
   const isTruncated = items.length > maxExportCount;
 
   async function createPdf() {
