@@ -40,12 +40,14 @@ test('the account after a sign-out starts with its own onboarding', async ({
 test('deleting the account signs out a second device', async ({ page, student, openDevice }) => {
   const secondPage = await openDevice();
   await openMe(secondPage, student);
+  // An app that is still syncing would report the deletion before the test relaunches it.
+  await secondPage.goto('about:blank');
   await openMe(page, student);
 
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete everything');
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
-  await secondPage.reload();
+  await secondPage.goto('/');
 
   await expect(secondPage.getByText('This account has been deleted.')).toBeVisible();
   await expect(getSignInButton(secondPage)).toBeVisible();
