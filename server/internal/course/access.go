@@ -1,14 +1,11 @@
 package course
 
 import (
-	"context"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ashore/internal/apperror"
 	"ashore/internal/auth"
-	"ashore/internal/media"
 )
 
 // The refusals that other packages share.
@@ -87,20 +84,4 @@ func GetTaughtSession(db *gorm.DB, user auth.User, sessionID uuid.UUID) (Session
 		return Session{}, err
 	}
 	return session, RequireTeaching(db, user, session.CourseID)
-}
-
-// NewLinkAccessCheck returns the check behind signed links: the holder's token is not revoked,
-// and its user still owns or teaches the course.
-func NewLinkAccessCheck(db *gorm.DB) media.AccessCheck {
-	return func(ctx context.Context, holder media.Holder) (bool, error) {
-		db := db.WithContext(ctx)
-		var user auth.User
-		result := db.Raw("SELECT users.id, users.role FROM auth_sessions JOIN users ON users.id = user_id WHERE auth_sessions.id = ?",
-			holder.AuthSessionID).Scan(&user)
-		if result.Error != nil || result.RowsAffected == 0 {
-			return false, result.Error
-		}
-		access, err := GetAccess(db, user, holder.CourseID)
-		return access.IsOwned || access.IsTeaching, err
-	}
 }

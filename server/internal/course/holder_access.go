@@ -1,6 +1,7 @@
 package course
 
 import (
+	"context"
 	"encoding/json"
 	"time"
 
@@ -40,4 +41,16 @@ func ListHolderAccess(db *gorm.DB, holders []media.Holder, now time.Time) ([]Hol
 		ORDER BY holders.position`,
 		auth.RoleAdmin, auth.RoleTeacher, string(encodedPairs), now).Scan(&accesses).Error
 	return accesses, err
+}
+
+// NewLinkAccessCheck returns the check behind signed links: the holder's token is still valid,
+// and its user still owns or teaches the course.
+func NewLinkAccessCheck(db *gorm.DB, now func() time.Time) media.AccessCheck {
+	return func(ctx context.Context, holder media.Holder) (bool, error) {
+		accesses, err := ListHolderAccess(db.WithContext(ctx), []media.Holder{holder}, now())
+		if err != nil {
+			return false, err
+		}
+		return accesses[0].IsOwned || accesses[0].IsTeaching, nil
+	}
 }

@@ -5,13 +5,13 @@ import (
 	"context"
 	"errors"
 	"io"
-	"net/http"
 	"path"
 	"regexp"
 	"slices"
 	"strings"
 	"time"
 
+	"github.com/gabriel-vasile/mimetype"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -25,7 +25,7 @@ import (
 const (
 	materialLinkLifetime = 15 * time.Minute
 	maxTitleLength       = 100
-	// sniffByteCount is what http.DetectContentType reads.
+	// sniffByteCount covers the signature of every supported type.
 	sniffByteCount = 512
 )
 
@@ -95,9 +95,19 @@ func (s *Service) checkUploadTarget(ctx context.Context, upload Upload) error {
 	return err
 }
 
+// detectExtensions returns nil for an unsupported type. A subtype of ZIP counts as ZIP.
+func detectExtensions(head []byte) []string {
+	for detected := mimetype.Detect(head); detected != nil; detected = detected.Parent() {
+		if extensions, isSupported := extensionsByContentType[detected.String()]; isSupported {
+			return extensions
+		}
+	}
+	return nil
+}
+
 func describeUpload(upload Upload, head []byte) (Material, error) {
-	extensions, isSupported := extensionsByContentType[http.DetectContentType(head)]
-	if !isSupported {
+	extensions := detectExtensions(head)
+	if extensions == nil {
 		return Material{}, errMaterialUnsupported
 	}
 	suffix := fileSuffixPattern.FindString(upload.FileName)

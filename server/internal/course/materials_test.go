@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ashore/internal/api"
 	"ashore/internal/apitest"
@@ -36,6 +37,8 @@ func TestUploadMaterial_TakesTypeFromContent(t *testing.T) {
 		{"slides.PPTX", "PK\x03\x04", "slides", "pptx"},
 		{"Lecture 1.2 limits", pdfContent, "Lecture 1.2 limits", "pdf"},
 		{"../../photo.jpeg", "\xFF\xD8\xFF", "photo", "jpg"},
+		{"tagged.mp3", "ID3\x04\x00\x00\x00\x00\x00\x00", "tagged", "mp3"},
+		{"untagged.mp3", "\xFF\xFB\x90\x64", "untagged", "mp3"},
 	}
 
 	for _, testCase := range cases {
@@ -150,6 +153,15 @@ func TestMaterialLink_EndsWithItsToken(t *testing.T) {
 	url := getLinkURL(owner, f.addMaterial())
 
 	f.admin.Put("/staff/users/"+owner.User.ID.String()+"/suspension", nil).RequireStatus(http.StatusNoContent)
+
+	f.download(url).RequireError(http.StatusForbidden, "link_revoked")
+}
+
+func TestMaterialLink_EndsWhenItsTokenExpires(t *testing.T) {
+	f := createFixture(t)
+	url := getLinkURL(f.AddOwner(), f.addMaterial())
+
+	require.NoError(t, f.server.DB.Exec("UPDATE auth_sessions SET expires_at = ?", f.server.Clock.Now()).Error)
 
 	f.download(url).RequireError(http.StatusForbidden, "link_revoked")
 }
