@@ -144,10 +144,17 @@ func (s *Service) changeSession(ctx context.Context, action string, sessionID uu
 		if err != nil {
 			return err
 		}
-		change, err = apply(tx, previous)
+		if change, err = apply(tx, previous); err != nil {
+			return err
+		}
+		for _, hook := range s.scheduleChangeHooks {
+			if err := hook(tx, change); err != nil {
+				return err
+			}
+		}
 		entry.TargetID = sessionID.String()
 		entry.Details = audit.Details{"title": change.Current.Title, "previousStartAt": previous.StartAt, "startAt": change.Current.StartAt}
-		return err
+		return nil
 	})
 	if err == nil && change.Current.ID != uuid.Nil {
 		s.NotifySessionChange(ctx, change)

@@ -19,6 +19,7 @@ type Service struct {
 
 	sessionCallbacks     []func(context.Context, SessionChange)
 	entitlementCallbacks []func(context.Context, EntitlementChange)
+	scheduleChangeHooks  []func(*gorm.DB, SessionChange) error
 	staffRevocationHooks []func(*gorm.DB, EntitlementChange) error
 }
 
@@ -36,6 +37,12 @@ func (s *Service) OnSessionChange(callback func(context.Context, SessionChange))
 // OnEntitlementChange is like OnSessionChange, for a grant or a revocation.
 func (s *Service) OnEntitlementChange(callback func(context.Context, EntitlementChange)) {
 	s.entitlementCallbacks = append(s.entitlementCallbacks, callback)
+}
+
+// OnScheduleChange registers a hook that runs inside the transaction in which staff edit or cancel
+// a session. Its error rolls the change back.
+func (s *Service) OnScheduleChange(hook func(tx *gorm.DB, change SessionChange) error) {
+	s.scheduleChangeHooks = append(s.scheduleChangeHooks, hook)
 }
 
 // OnStaffRevocation registers a hook that runs inside the transaction in which staff revoke a

@@ -18,14 +18,14 @@ const NoticeJob = "queue-session-notices"
 // noticeLifetime is the same for every notice, so the outbox sends them in the order they arose.
 const noticeLifetime = 3 * day
 
-// RecordSessionChange stores one row for a reschedule or cancellation. NoticeJob mails the owners,
-// so the request's cost does not depend on their number.
-func (s *Service) RecordSessionChange(ctx context.Context, change course.SessionChange) error {
+// RecordSessionChange stores one row for a reschedule or cancellation, in its transaction.
+// NoticeJob mails the owners, so the request's cost does not depend on their number.
+func (s *Service) RecordSessionChange(tx *gorm.DB, change course.SessionChange) error {
 	isCancellation := change.Current.State == course.StateCancelled && change.Previous.State != course.StateCancelled
 	if !s.outbox.IsEnabled() || (!isCancellation && !change.IsRescheduled()) {
 		return nil
 	}
-	return s.db.WithContext(ctx).Exec("INSERT INTO session_notices (session_id, previous_start_at) VALUES (?, ?)",
+	return tx.Exec("INSERT INTO session_notices (session_id, previous_start_at) VALUES (?, ?)",
 		change.Current.ID, change.Previous.StartAt).Error
 }
 

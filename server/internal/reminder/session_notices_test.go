@@ -1,6 +1,7 @@
 package reminder_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -8,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ashore/internal/auth"
+	"ashore/internal/course"
 )
 
 func TestSessionNotice_TellsEveryOwnerOfARescheduleOnce(t *testing.T) {
@@ -64,4 +66,15 @@ func TestSessionNotice_SkipsAnUnconfirmedAddress(t *testing.T) {
 	f.cancelSession()
 
 	assert.Empty(t, f.sendNotices())
+}
+
+func TestSessionNotice_CommitsWithItsChange(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.DB.Exec("ALTER TABLE session_notices ADD CHECK (false)").Error)
+
+	f.course.Teacher.Put("/staff/sessions/"+f.session.ID.String()+"/cancellation", nil).RequireStatus(http.StatusInternalServerError)
+
+	actual, err := course.GetSession(f.DB, f.session.ID)
+	require.NoError(t, err)
+	assert.Equal(t, course.StateScheduled, actual.State)
 }
