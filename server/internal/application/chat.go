@@ -18,6 +18,7 @@ func (a *Application) wireChat() {
 	relay := chat.NewRelay(a.DB, a.Config.Database.URL, a.Logger)
 	a.Chat = chat.NewService(a.DB, a.Now, relay)
 	a.Gateway = gateway.New(gateway.Options{Service: a.Chat, Relay: relay, Logger: a.Logger, Authenticate: a.Accounts.Authenticate})
+	a.Scheduler.AddJob(gateway.AccessJob, gateway.AccessJobInterval, a.Gateway.CheckAllAccess)
 	a.handlers.chatHandler = chat.NewHandler(a.Chat, func(ctx context.Context, sessionID uuid.UUID) (chat.Timeline, error) {
 		return live.GetTimeline(a.DB.WithContext(ctx), sessionID)
 	})

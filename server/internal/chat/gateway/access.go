@@ -11,9 +11,13 @@ import (
 	"ashore/internal/media"
 )
 
-// accessCheckInterval bounds how long access outlives a change that sends no notice, such as an
-// expired token or a teacher's removal from a course.
-const accessCheckInterval = 30 * time.Second
+const (
+	// AccessJob names the job that runs CheckAllAccess.
+	AccessJob = "check-chat-access"
+	// AccessJobInterval bounds how long access outlives a change that sends no notice, such as an
+	// expired token or a teacher's removal from a course.
+	AccessJobInterval = 30 * time.Second
+)
 
 var errTokenRevoked = apperror.Unauthenticated("unauthenticated", "the token has expired or been revoked")
 
@@ -37,20 +41,21 @@ func (c *connection) requireAccess(ctx context.Context, courseID uuid.UUID) (isH
 	return accesses[0].IsTeaching, getRefusal(holder, accesses[0])
 }
 
-// runAccessChecks exists because the library authenticates a socket only once.
+// CheckAllAccess disconnects this replica's sockets that have lost their token or their course.
+// The library authenticates a socket only once.
+func (g *Gateway) CheckAllAccess(ctx context.Context) error {
+	return g.checkAccess(ctx, g.takeUncheckedConnections(true))
+}
+
+// runAccessChecks checks the sockets of the users that notices name.
 func (g *Gateway) runAccessChecks(ctx context.Context) {
-	ticker := time.NewTicker(accessCheckInterval)
-	defer ticker.Stop()
 	for {
-		isPeriodic := false
 		select {
 		case <-ctx.Done():
 			return
 		case <-g.accessSignal:
-		case <-ticker.C:
-			isPeriodic = true
 		}
-		if err := g.checkAccess(ctx, g.takeUncheckedConnections(isPeriodic)); err != nil && ctx.Err() == nil {
+		if err := g.checkAccess(ctx, g.takeUncheckedConnections(false)); err != nil && ctx.Err() == nil {
 			g.options.Logger.Error("check the access of chat connections", "error", err)
 		}
 	}
