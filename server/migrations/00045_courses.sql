@@ -9,7 +9,9 @@ CREATE TABLE courses (
     price_label  text    NOT NULL,
     cover_url    text,
     published    boolean NOT NULL,
-    created_at   timestamptz NOT NULL
+    created_at   timestamptz NOT NULL,
+    -- Receipts name the product id at the time of payment.
+    former_product_ids text[] NOT NULL DEFAULT '{}'
 );
 
 CREATE TABLE course_teachers (
@@ -29,7 +31,9 @@ CREATE TABLE sessions (
     state          text        NOT NULL CHECK (state IN ('scheduled', 'live', 'ended', 'replay_ready', 'cancelled')),
     started_at     timestamptz,
     ended_at       timestamptz,
-    replay_seconds integer
+    replay_seconds integer,
+    -- The class ended without usable video, and no replay has been uploaded since.
+    is_replay_missing boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON sessions (course_id, start_at);
 

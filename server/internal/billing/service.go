@@ -2,6 +2,7 @@ package billing
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"slices"
 	"time"
@@ -139,7 +140,10 @@ func createPurchase(tx *gorm.DB, userID uuid.UUID, transaction Transaction) (*Pu
 		return nil, err
 	}
 	var product course.Course
-	err := tx.Take(&product, "product_id = ?", transaction.ProductID).Error
+	err := tx.Raw(`
+		SELECT id FROM courses WHERE product_id = @productID OR @productID = ANY (former_product_ids)
+		ORDER BY product_id = @productID DESC NULLS LAST, created_at DESC LIMIT 1`,
+		sql.Named("productID", transaction.ProductID)).Take(&product).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, errProductUnknown
 	}

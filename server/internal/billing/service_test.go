@@ -37,6 +37,19 @@ func TestVerifyReceipt_GrantsTheCourse(t *testing.T) {
 	})
 }
 
+func TestVerifyReceipt_GrantsACourseWhoseProductIDChangedAfterPayment(t *testing.T) {
+	f := newFixture(t)
+	receipt := f.buildGoogleReceipt(nil)
+	input := apitest.JSON{
+		"title": "Calculus", "description": "", "subject": "maths", "productId": "course.renamed", "priceLabel": "¥99", "teacherIds": []string{},
+	}
+	f.server.CreateUser(auth.RoleAdmin).Put("/staff/courses/"+f.course.ID.String(), input).RequireStatus(http.StatusOK)
+
+	f.redeemReceipt(receipt)
+
+	assert.True(t, f.isOwner(f.student))
+}
+
 func TestVerifyReceipt_IsIdempotent(t *testing.T) {
 	runForEachStore(t, func(t *testing.T, f *fixture, receipt api.Receipt) {
 		f.redeemReceipt(receipt)

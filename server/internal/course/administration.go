@@ -67,7 +67,12 @@ func (s *Service) UpdateCourse(ctx context.Context, course Course, teacherIDs []
 	}
 	return s.changeCourse(ctx, "course.update", course.ID, func(tx *gorm.DB, entry *audit.Entry) error {
 		entry.Details = describeCourse(course, teacherIDs)
-		err := tx.Select("title", "description", "subject_code", "product_id", "price_label", "cover_url").Updates(&course).Error
+		err := tx.Exec("UPDATE courses SET former_product_ids = former_product_ids || product_id WHERE id = ? AND product_id <> coalesce(?, '')",
+			course.ID, course.ProductID).Error
+		if err != nil {
+			return err
+		}
+		err = tx.Select("title", "description", "subject_code", "product_id", "price_label", "cover_url").Updates(&course).Error
 		if err != nil {
 			return translateWriteError(err)
 		}
