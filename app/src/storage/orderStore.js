@@ -34,7 +34,8 @@ export async function openOrderStore(store) {
     } else if (previous?.status !== 'confirmed') {
       await replaceOrder(productId, status === 'pending' ? { productId, status } : undefined);
     }
-    await finish?.();
+    // The store keeps reporting an unfinished result, so Pending survives a reinstall.
+    if (status !== 'pending') await finish?.();
   }
 
   // After either failure the store reports the result again, and verifying twice is harmless.

@@ -18,6 +18,15 @@ it('stores a receipt before it finishes the purchase', async () => {
   expect(storedOrders).toMatchObject([{ receipt: result.receipt }]);
 });
 
+it('leaves a pending purchase unfinished', async () => {
+  const orderStore = await openOrderStore(createStore());
+  const result = buildPurchaseResult('pending');
+
+  await orderStore.record(result);
+
+  expect(result.finish).not.toHaveBeenCalled();
+});
+
 it('keeps a receipt in memory and unfinished when the write fails', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const store = { ...createStore(), set: () => Promise.reject(new Error('Disk is full')) };
