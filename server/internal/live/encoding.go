@@ -6,7 +6,6 @@ import (
 	"io"
 	"os"
 	"slices"
-	"strings"
 
 	"gorm.io/gorm"
 
@@ -120,5 +119,10 @@ func (p *pipeline) writePlaylist(isEnded bool) error {
 	if err != nil || len(latest) < minPlaylistSegmentCount {
 		return err
 	}
-	return p.Store.WriteFile(getStoredName(p.sessionID, playlistFile), strings.NewReader(formatPlaylist(latest, isEnded)))
+	// Store.WriteFile would delay every viewer by an fsync, and the next segment rewrites the file.
+	path := p.getPath(p.sessionID, playlistFile)
+	if err := os.WriteFile(path+".tmp", []byte(formatPlaylist(latest, isEnded)), fileMode); err != nil {
+		return err
+	}
+	return os.Rename(path+".tmp", path)
 }

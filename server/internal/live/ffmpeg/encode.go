@@ -27,7 +27,7 @@ var encodingArguments = strings.Fields(`
 	-vf fps=25:start_time=0,scale=1280:720:force_original_aspect_ratio=decrease:force_divisible_by=2,pad=1280:720:-1:-1,setsar=1,format=yuv420p
 	-c:v libx264 -preset superfast -tune zerolatency -profile:v main -crf 25 -maxrate 1500k -bufsize 1500k
 	-g 38 -sc_threshold 0
-	-af aresample=48000:async=1:first_pts=0 -c:a aac -ac 1 -b:a 64k
+	-af aresample=48000:async=1:first_pts=0 -c:a aac -aac_coder fast -ac 1 -b:a 64k
 	-f segment -segment_time 0.5 -segment_format mpegts -individual_header_trailer 0
 	-segment_list pipe:1 -segment_list_type csv`)
 
@@ -46,8 +46,9 @@ type Output struct {
 func EncodeStream(ctx context.Context, feed func(context.Context, io.Writer) error, output Output) error {
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
-	// The default analysis would hold back the first 5 seconds.
-	encoder := newEncoder(ctx, output, "-protocol_whitelist", "pipe", "-analyzeduration", "100000", "-fpsprobesize", "0", "-i", "pipe:0")
+	// The default analysis would hold back the first 5 seconds, and each extra decoder thread one frame.
+	encoder := newEncoder(ctx, output,
+		"-protocol_whitelist", "pipe", "-analyzeduration", "100000", "-fpsprobesize", "0", "-threads", "1", "-i", "pipe:0")
 	stdin, err := encoder.StdinPipe()
 	if err != nil {
 		return err
