@@ -193,6 +193,9 @@ components:
         state: { $ref: '#/components/schemas/SessionState' }
         startedAt: { type: string, format: date-time, description: When the teacher went live. }
         replaySeconds: { type: integer }
+        isReplayMissing:
+          type: boolean
+          description: Present when the class ended without usable video, until a replay is uploaded.
         position: { $ref: '#/components/schemas/PlaybackPosition' }
         isCompleted: { type: boolean }
     CourseSessionList:

@@ -68,6 +68,9 @@ func toAPISession(summary SessionSummary) api.CourseSession {
 		ReplaySeconds: summary.ReplaySeconds,
 		IsCompleted:   summary.IsCompleted,
 	}
+	if summary.IsReplayMissing {
+		session.IsReplayMissing = new(true)
+	}
 	if summary.PositionSeconds != nil {
 		session.Position = &api.PlaybackPosition{Seconds: *summary.PositionSeconds, At: summary.PositionAt.UTC()}
 	}

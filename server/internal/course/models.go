@@ -34,6 +34,8 @@ type Session struct {
 	EndedAt   *time.Time
 	// ReplaySeconds is the length of the replay, set by whoever stores it.
 	ReplaySeconds *int
+	// IsReplayMissing means that the session ended without usable video and awaits an upload.
+	IsReplayMissing bool
 }
 
 // Source says how a user came to own a course.

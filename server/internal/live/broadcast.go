@@ -109,7 +109,7 @@ func (s *Service) GetStatus(ctx context.Context, sessionID uuid.UUID) (api.Broad
 		status.Problem = &current.Problem
 	}
 	if session.State == course.StateLive {
-		status.EndsAt = new(current.LastChunkAt.Add(AbandonTimeout))
+		status.EndsAt = new(s.getAbandonTime(current))
 	}
 	err = db.Model(&recording{}).Where("session_id = ?", sessionID).
 		Select("coalesce(sum(encoded_seconds), 0)::integer").Scan(&status.RecordedSeconds).Error

@@ -99,6 +99,37 @@ func TestStop_ReportsThatNothingWasRecorded(t *testing.T) {
 	c.uploadReplay(makeVideo(t, "class.mp4", 1, h264Arguments)).RequireStatus(http.StatusNoContent)
 }
 
+func TestStop_MarksTheReplayMissingUntilOneIsUploaded(t *testing.T) {
+	c := startClass(t)
+
+	c.stop()
+
+	c.waitUntil(func(t assert.TestingT, _ api.BroadcastStatus) {
+		assert.Equal(t, new(true), c.getSession().IsReplayMissing)
+	})
+	c.uploadReplay(makeVideo(t, "class.mp4", 1, h264Arguments)).RequireStatus(http.StatusNoContent)
+	assert.Nil(t, c.getSession().IsReplayMissing)
+}
+
+func TestMaintenance_DoesNotCountTheServersDowntime(t *testing.T) {
+	c := startClass(t)
+	c.server.Clock.Advance(2 * live.AbandonTimeout)
+	c.switchToNewReplica()
+
+	c.server.RunJob(live.MaintenanceJob)
+
+	assert.Equal(t, api.SessionStateLive, c.getStatus().State)
+}
+
+func TestMaintenance_LeavesALivePipelineToTheReplicaThatReceivesChunks(t *testing.T) {
+	c := startClass(t)
+
+	c.server.RunJob(live.MaintenanceJob)
+
+	c.server.Live.Close()
+	assert.NoDirExists(t, c.getMediaPath("work"))
+}
+
 func TestMaintenance_EndsAnAbandonedSessionWithItsReplay(t *testing.T) {
 	c := startClass(t)
 	c.storeChunk(uuid.New(), 0, makeRecording(t, 2))

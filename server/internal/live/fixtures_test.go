@@ -19,6 +19,7 @@ import (
 
 	"ashore/internal/api"
 	"ashore/internal/apitest"
+	"ashore/internal/application"
 	"ashore/internal/course/coursetest"
 )
 
@@ -47,6 +48,18 @@ func startClass(t *testing.T) *class {
 	c := newClass(t)
 	c.Teacher.Put(c.getStaffPath("broadcast"), nil).RequireStatus(http.StatusNoContent)
 	return c
+}
+
+// switchToNewReplica sends later requests and jobs to a new application on the same database.
+func (c *class) switchToNewReplica() {
+	replica, err := application.New(c.server.Dependencies)
+	require.NoError(c.t, err)
+	c.t.Cleanup(replica.Live.Close)
+	c.server.Application = replica
+}
+
+func (c *class) getSession() api.CourseSession {
+	return apitest.Decode[api.CourseSession](c.owner.Get("/sessions/"+c.sessionID.String()), http.StatusOK)
 }
 
 // makeVideo returns a small generated file with video and audio.

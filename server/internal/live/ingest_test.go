@@ -6,10 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"ashore/internal/api"
-	"ashore/internal/application"
 	"ashore/internal/live"
 )
 
@@ -99,10 +97,7 @@ func TestPipeline_ResumesAfterAServerRestart(t *testing.T) {
 	c.waitForRecordedSeconds(3)
 
 	c.server.Live.Close()
-	restarted, err := application.New(c.server.Dependencies)
-	require.NoError(t, err)
-	t.Cleanup(restarted.Live.Close)
-	c.server.Application = restarted
+	c.switchToNewReplica()
 
 	c.waitUntil(func(t assert.TestingT, _ api.BroadcastStatus) {
 		assert.True(t, c.storeChunk(recordingID, 1, content[middle:]).NeedsNewRecording)
@@ -115,11 +110,8 @@ func TestPipeline_RunsOnOneReplicaAtATime(t *testing.T) {
 	c := startClass(t)
 	c.storeChunk(uuid.New(), 0, makeRecording(t, 3))
 	c.waitForRecordedSeconds(1)
-	replica, err := application.New(c.server.Dependencies)
-	require.NoError(t, err)
-	t.Cleanup(replica.Live.Close)
 
-	c.server.Application = replica
+	c.switchToNewReplica()
 	c.stop()
 
 	c.assertReplayPlays(3)

@@ -3,6 +3,7 @@ package live
 import (
 	"context"
 	"errors"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,8 +14,9 @@ import (
 // MaintenanceJob is the name of the job that runs MaintainBroadcasts.
 const MaintenanceJob = "maintain-broadcasts"
 
-// MaintainBroadcasts ends abandoned sessions, resumes pipelines after a failure or a restart, and
-// deletes the working files of sessions that have their replay. It is idempotent.
+// MaintainBroadcasts ends abandoned sessions, resumes the pipelines of stopped ones, and deletes
+// the working files of sessions that have their replay. It is idempotent. Only a chunk starts the
+// pipeline of a live session, so that it runs on the replica that receives the video.
 func (s *Service) MaintainBroadcasts(ctx context.Context) error {
 	var broadcasts []broadcast
 	// Working files stay if they hold video that is missing from the replay.
@@ -40,11 +42,19 @@ func (s *Service) maintainBroadcast(ctx context.Context, current broadcast) erro
 		}
 		return s.DB.WithContext(ctx).Delete(&current).Error
 	}
-	defer s.wakePipeline(current.SessionID)
-	if current.IsStopped || s.Now().Sub(current.LastChunkAt) < AbandonTimeout {
+	if !current.IsStopped && s.Now().Before(s.getAbandonTime(current)) {
 		return nil
 	}
+	defer s.wakePipeline(current.SessionID)
 	return s.endAbandonedSession(ctx, current.SessionID)
+}
+
+// getAbandonTime does not count the server's own downtime, during which the studio keeps recording.
+func (s *Service) getAbandonTime(current broadcast) time.Time {
+	if s.startedAt.After(current.LastChunkAt) {
+		return s.startedAt.Add(AbandonTimeout)
+	}
+	return current.LastChunkAt.Add(AbandonTimeout)
 }
 
 func (s *Service) endAbandonedSession(ctx context.Context, sessionID uuid.UUID) error {

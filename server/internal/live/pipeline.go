@@ -18,8 +18,8 @@ import (
 const pollInterval = time.Second
 
 // pipeline encodes the recordings of one session in order and then builds its replay. It keeps its
-// progress in the database, so after an error it simply exits: the next chunk or the maintenance
-// job starts another.
+// progress in the database, so after an error it simply exits: the next chunk or, after Stop, the
+// maintenance job starts another.
 type pipeline struct {
 	*Service
 	sessionID uuid.UUID

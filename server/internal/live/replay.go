@@ -24,7 +24,7 @@ func (p *pipeline) buildReplay(ctx context.Context) error {
 		return err
 	}
 	if len(latest) == 0 {
-		return p.finishBroadcast(p.db, p.sessionID, api.BroadcastStatusProblemNothingRecorded)
+		return p.finishWithoutReplay(ctx, api.BroadcastStatusProblemNothingRecorded)
 	}
 	if err := p.writePlaylist(true); err != nil {
 		return err
@@ -38,13 +38,34 @@ func (p *pipeline) buildReplay(ctx context.Context) error {
 		return err
 	}
 	if err != nil {
-		return errors.Join(err, p.finishBroadcast(p.db, p.sessionID, api.BroadcastStatusProblemReplayFailed))
+		return errors.Join(err, p.finishWithoutReplay(ctx, api.BroadcastStatusProblemReplayFailed))
 	}
 
 	var change course.SessionChange
 	err = p.db.Transaction(func(tx *gorm.DB) (err error) {
 		change, err = p.publishReplay(tx, p.sessionID, temporaryPath, end.StartSeconds)
 		return err
+	})
+	if err == nil {
+		p.Courses.NotifySessionChange(ctx, change)
+	}
+	return err
+}
+
+// finishWithoutReplay records problem for the studio, and tells students that no replay is being built.
+func (p *pipeline) finishWithoutReplay(ctx context.Context, problem api.BroadcastStatusProblem) error {
+	var change course.SessionChange
+	err := p.db.Transaction(func(tx *gorm.DB) error {
+		session, err := course.LockSession(tx, p.sessionID)
+		if err != nil {
+			return err
+		}
+		change = course.SessionChange{Previous: session, Current: session}
+		change.Current.IsReplayMissing = true
+		if err := tx.Select("is_replay_missing").Updates(&change.Current).Error; err != nil {
+			return err
+		}
+		return p.finishBroadcast(tx, p.sessionID, problem)
 	})
 	if err == nil {
 		p.Courses.NotifySessionChange(ctx, change)
@@ -86,7 +107,8 @@ func (s *Service) publishReplay(tx *gorm.DB, sessionID uuid.UUID, sourcePath str
 		return change, err
 	}
 	change.Current.ReplaySeconds = new(max(1, int(math.Round(durationSeconds))))
-	if err := tx.Select("replay_seconds").Updates(&change.Current).Error; err != nil {
+	change.Current.IsReplayMissing = false
+	if err := tx.Select("replay_seconds", "is_replay_missing").Updates(&change.Current).Error; err != nil {
 		return change, err
 	}
 	if err := s.finishBroadcast(tx, sessionID, ""); err != nil {

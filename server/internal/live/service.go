@@ -43,6 +43,7 @@ type Dependencies struct {
 // Service holds the use cases of live video. Its methods act as the context's user.
 type Service struct {
 	Dependencies
+	startedAt time.Time
 
 	// pipelineContext ends at Close.
 	pipelineContext context.Context
@@ -57,7 +58,7 @@ type Service struct {
 
 // NewService returns a Service. Close it to stop its encoders.
 func NewService(dependencies Dependencies) *Service {
-	service := &Service{Dependencies: dependencies, pipelines: map[uuid.UUID]*pipeline{}}
+	service := &Service{Dependencies: dependencies, startedAt: dependencies.Now(), pipelines: map[uuid.UUID]*pipeline{}}
 	service.pipelineContext, service.stopPipelines = context.WithCancel(context.Background())
 	return service
 }

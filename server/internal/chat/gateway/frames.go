@@ -16,9 +16,10 @@ import (
 const maxBatchLength = 100
 
 type sessionStatePayload struct {
-	SessionID uuid.UUID    `json:"sessionId"`
-	State     course.State `json:"state"`
-	StartAt   time.Time    `json:"startAt"`
+	SessionID       uuid.UUID    `json:"sessionId"`
+	State           course.State `json:"state"`
+	StartAt         time.Time    `json:"startAt"`
+	IsReplayMissing bool         `json:"isReplayMissing,omitzero"`
 }
 
 type changePayload struct {
@@ -27,7 +28,9 @@ type changePayload struct {
 }
 
 func encodeSessionState(session course.Session) frame {
-	return encodeFrame("session_state", sessionStatePayload{SessionID: session.ID, State: session.State, StartAt: session.StartAt.UTC()})
+	return encodeFrame("session_state", sessionStatePayload{
+		SessionID: session.ID, State: session.State, StartAt: session.StartAt.UTC(), IsReplayMissing: session.IsReplayMissing,
+	})
 }
 
 func encodeViewerCount(count int) frame {
