@@ -16,9 +16,10 @@ export const initialChatState = {
   /** Why the last attempt to join failed. */
   error: null,
   hasLoaded: false,
-  /** The session's state and start time, from the latest `session_state`. */
+  /** The session's fields from the latest `session_state`. */
   sessionState: undefined,
   startAt: undefined,
+  isReplayMissing: undefined,
   viewerCount: 0,
   isHost: false,
   /** `{userId, displayName}` of each muted student. A student is told only their own. */

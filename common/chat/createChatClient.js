@@ -118,8 +118,8 @@ export function createChatClient({ sessionId, client, createId, ...socketOptions
   socket.on('message_deleted', ({ message }) => receiveMessages([message], message.changeSequence));
   socket.on('muted', (mute) => setState(applyMute(state, mute)));
   socket.on('viewer_count', ({ count }) => assignState({ viewerCount: count }));
-  socket.on('session_state', (change) =>
-    assignState({ sessionState: change.state, startAt: change.startAt }),
+  socket.on('session_state', ({ state: sessionState, startAt, isReplayMissing }) =>
+    assignState({ sessionState, startAt, isReplayMissing }),
   );
 
   return {
@@ -130,6 +130,7 @@ export function createChatClient({ sessionId, client, createId, ...socketOptions
     },
     connect,
     disconnect,
+    restorePendingMessage: (message) => setState(setPendingMessage(state, message)),
 
     /** The first three never reject: a failure shows on the pending message. */
     actions: {

@@ -110,10 +110,15 @@ export function createChatServer(state, getIsOnline) {
     deleteMessage: (id) => changeMessage('message_deleted', id, { deleted: true, text: '' }),
     getConnectionCount: () => sockets.filter((socket) => socket.connected).length,
 
-    setSessionState(sessionId, sessionState) {
+    setSessionState(sessionId, sessionState, fields) {
       const session = state.sessions.find(({ id }) => id === sessionId);
-      session.state = sessionState;
-      emit('session_state', { sessionId, state: sessionState, startAt: session.startAt });
+      Object.assign(session, { state: sessionState, ...fields });
+      emit('session_state', {
+        sessionId,
+        state: sessionState,
+        startAt: session.startAt,
+        ...fields,
+      });
     },
 
     /** Stopping drops every connection; starting lets the clients reconnect. */

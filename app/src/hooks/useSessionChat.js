@@ -4,9 +4,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
+import { persistUnsentMessages } from '../storage/unsentMessages';
 import { useApiClient } from './useApiClient';
 import { useIsInBackground } from './useIsInBackground';
 import { useIsOnline } from './useIsOnline';
+import { useUserStore } from './useUserStore';
 
 /**
  * A session's chat, for ChatPanel: `messages`, `connectionState`, `sessionState` (undefined until
@@ -16,6 +18,7 @@ import { useIsOnline } from './useIsOnline';
 export function useSessionChat(sessionId, { enabled = true } = {}) {
   const { http, tokenStore } = useServices();
   const client = useApiClient();
+  const store = useUserStore();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isInBackground = useIsInBackground();
@@ -31,13 +34,18 @@ export function useSessionChat(sessionId, { enabled = true } = {}) {
     [http, sessionId, client, tokenStore],
   );
   const chat = useChat(chatClient, enabled && isOnline && !isInBackground);
-  const { sessionState, startAt } = chat;
+  const { sessionState, startAt, isReplayMissing } = chat;
   const isRefused = chat.connectionState === 'refused';
+
+  useEffect(
+    () => persistUnsentMessages(chatClient, store, sessionId),
+    [chatClient, store, sessionId],
+  );
 
   // The cached courses follow the session. After a refusal this shows Buy, or signs the user out.
   useEffect(() => {
     if (sessionState || isRefused) queryClient.invalidateQueries({ queryKey: ['courses'] });
-  }, [queryClient, sessionState, startAt, isRefused]);
+  }, [queryClient, sessionState, startAt, isReplayMissing, isRefused]);
 
   return chat;
 }

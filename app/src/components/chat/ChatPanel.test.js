@@ -8,6 +8,7 @@ import {
 } from '@ashore/dev/fakeServer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { changeAppState } from '../../testing/device';
+import { goBack } from '../../testing/openSession';
 import { press, renderApp } from '../../testing/renderApp';
 
 const buildMessages = (count) =>
@@ -21,11 +22,15 @@ function createServer(courseFields, messages) {
   });
 }
 
-async function openClass(server) {
-  await renderApp({ server });
+async function pressSession() {
   const [button] = await screen.findAllByRole('button', { name: /Limits and continuity/ });
   fireEvent.press(button);
   await screen.findByLabelText('Message');
+}
+
+async function openClass(server) {
+  await renderApp({ server });
+  await pressSession();
   return server;
 }
 
@@ -84,6 +89,25 @@ test('keeps a refused message with its reason, and retries it', async () => {
 
   await waitFor(() => expect(screen.queryByText(/Not sent/)).toBeNull());
   expect(server.state.messages).toMatchObject([{ text: 'Hello' }]);
+});
+
+async function leaveClassWithUnsentMessage() {
+  const server = await openAsStudent();
+  await runOnServer(() => server.chat.setRunning(false));
+  await sendMessage('Hello');
+  await screen.findByText(/Not sent/);
+  await goBack();
+  await waitFor(() => expect(screen.queryByLabelText('Message')).toBeNull());
+  return server;
+}
+
+test('sends an unsent message when the student returns to the class', async () => {
+  const server = await leaveClassWithUnsentMessage();
+  await runOnServer(() => server.chat.setRunning(true));
+
+  await pressSession();
+
+  await waitFor(() => expect(server.state.messages).toMatchObject([{ text: 'Hello' }]));
 });
 
 test('a message whose acknowledgement was lost shows once after reconnecting', async () => {

@@ -21,7 +21,15 @@ export function LiveClass({ session, materials, chat, onWatchReplay }) {
 
   const noticesByState = {
     scheduled: <ClassCountdown session={session} />,
-    ended: <PlayerMessage isBusy title={t('ended.title')} message={t('ended.preparing')} />,
+    ended: session.isReplayMissing ? (
+      <PlayerMessage
+        icon="video-off-outline"
+        title={t('ended.title')}
+        message={t('ended.noReplay')}
+      />
+    ) : (
+      <PlayerMessage isBusy title={t('ended.title')} message={t('ended.preparing')} />
+    ),
     replay_ready: (
       <PlayerMessage
         title={t('ended.title')}

@@ -25,7 +25,7 @@ export function UnavailableSession({ session, course, materials, isLocked }) {
         <PlayerMessage
           icon="lock-outline"
           title={t('locked.title')}
-          message={t(`locked.${session.state}`)}
+          message={t(session.isReplayMissing ? 'ended.noReplay' : `locked.${session.state}`)}
         />
       )}
     </>

@@ -20,8 +20,8 @@ async function openLiveClass(state) {
   return { ...app, player: await loadVideo() };
 }
 
-function setSessionState(server, state) {
-  return act(async () => server.chat.setSessionState('session-1', state));
+function setSessionState(server, state, fields) {
+  return act(async () => server.chat.setSessionState('session-1', state, fields));
 }
 
 afterEach(() => changeAppState('active'));
@@ -172,6 +172,15 @@ describe('after the class', () => {
 
     expect(screen.getByText('The replay is being prepared.')).toBeOnTheScreen();
     expect(queryVideo()).toBeNull();
+  });
+
+  it('says when the class left no video', async () => {
+    const { server } = await openClass({ state: 'ended' });
+
+    await setSessionState(server, 'ended', { isReplayMissing: true });
+
+    expect(await screen.findByText(/There is no replay/)).toBeOnTheScreen();
+    expect(screen.queryByText('The replay is being prepared.')).toBeNull();
   });
 
   it('offers the replay once it is ready', async () => {
