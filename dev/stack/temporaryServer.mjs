@@ -11,12 +11,8 @@ export function getFreePort() {
   return getPort({ host: '127.0.0.1' });
 }
 
-/**
- * Builds and starts the server on loopback with a new database and media directory, for browser
- * tests and benchmarks. `stop` deletes both. The log is kept in .data/temporary-server.log.
- */
-export async function startTemporaryServer(extraSettings = {}) {
-  await buildServer();
+/** Creates a migrated database and a media directory. Returns their `settings` and `remove`. */
+export async function createTemporaryDeployment(extraSettings) {
   const address = `127.0.0.1:${await getFreePort()}`;
   const settings = {
     DATABASE_URL: await createTemporaryDatabase(),
@@ -26,9 +22,25 @@ export async function startTemporaryServer(extraSettings = {}) {
     MEDIA_DIR: await mkdtemp(join(tmpdir(), 'ashore-media-')),
     ...extraSettings,
   };
+  await runServerCommand(settings, ['migrate']);
+  return {
+    settings,
+    async remove() {
+      await dropDatabase(settings.DATABASE_URL);
+      await rm(settings.MEDIA_DIR, { recursive: true });
+    },
+  };
+}
+
+/**
+ * Builds and starts the server on loopback with a new database and media directory, for browser
+ * tests and benchmarks. `stop` deletes both. The log is kept in .data/temporary-server.log.
+ */
+export async function startTemporaryServer(extraSettings = {}) {
+  await buildServer();
+  const { settings, remove } = await createTemporaryDeployment(extraSettings);
   const logFile = join(dataDirectory, 'temporary-server.log');
   await rm(logFile, { force: true });
-  await runServerCommand(settings, ['migrate']);
   const server = await startServer(settings, logFile);
   return {
     settings,
@@ -36,8 +48,7 @@ export async function startTemporaryServer(extraSettings = {}) {
     pid: server.pid,
     async stop() {
       await server.stop();
-      await dropDatabase(settings.DATABASE_URL);
-      await rm(settings.MEDIA_DIR, { recursive: true });
+      await remove();
     },
   };
 }
