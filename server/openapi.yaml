@@ -4210,6 +4210,10 @@ components:
           description: When the teacher went live.
         replaySeconds:
           type: integer
+        isReplayMissing:
+          type: boolean
+          description: Present when the class ended without usable video, until a replay
+            is uploaded.
         position:
           $ref: "#/components/schemas/PlaybackPosition"
         isCompleted:
