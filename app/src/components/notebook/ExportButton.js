@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { groupBySubject } from '../../domain/notebook';
 import { useNotebookExport } from '../../hooks/useNotebookExport';
+import { sizes, useTheme } from '../../styles';
 import { ConfirmDialog, IconButton, showToast } from '../ui';
 
 const maxExportCount = 200;
@@ -10,6 +12,7 @@ const maxExportCount = 200;
 /** Exports the first `maxExportCount` of `items` as a PDF, one subject after another. */
 export function ExportButton({ items }) {
   const { t } = useTranslation('notebook');
+  const { colors } = useTheme();
   const exportQuestions = useNotebookExport();
   const [stage, setStage] = useState('closed');
   const questionIds = groupBySubject(items, [])
@@ -18,6 +21,7 @@ export function ExportButton({ items }) {
     .map((item) => item.questionId);
   const isTruncated = items.length > maxExportCount;
 
+  // The dialog closes first, because on iOS it would cover the share sheet.
   async function createPdf() {
     setStage('exporting');
     try {
@@ -31,15 +35,22 @@ export function ExportButton({ items }) {
 
   return (
     <>
-      <IconButton
-        icon="printer-outline"
-        label={t('export.open')}
-        disabled={items.length === 0}
-        onPress={() => setStage('confirming')}
-      />
+      {stage === 'exporting' ? (
+        <ActivityIndicator
+          aria-label={t('common:loading')}
+          color={colors.primary}
+          style={styles.spinner}
+        />
+      ) : (
+        <IconButton
+          icon="printer-outline"
+          label={t('export.open')}
+          disabled={items.length === 0}
+          onPress={() => setStage('confirming')}
+        />
+      )}
       <ConfirmDialog
-        visible={stage !== 'closed'}
-        loading={stage === 'exporting'}
+        visible={stage === 'confirming'}
         title={t(isTruncated ? 'export.truncatedTitle' : 'export.title', {
           count: questionIds.length,
         })}
@@ -51,3 +62,7 @@ export function ExportButton({ items }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  spinner: { width: sizes.touchTarget },
+});

@@ -77,6 +77,17 @@ test('exports the questions that the filter shows', async () => {
   expect(html).not.toContain('Stem of matrix');
 });
 
+test('closes the dialog while the share sheet is open', async () => {
+  const { printer } = (await renderNotebook()).services;
+  printer.sharePdf.mockReturnValue(new Promise(() => {}));
+
+  await press('Export as PDF');
+  await press('Create PDF');
+
+  await waitFor(() => expect(printer.sharePdf).toHaveBeenCalled());
+  expect(screen.queryByTestId('overlay')).toBeNull();
+});
+
 test('says when the export fails', async () => {
   const { printer } = (await renderNotebook()).services;
   printer.sharePdf.mockRejectedValue(new Error('No space left on device'));
