@@ -304,3 +304,19 @@ test('the list shows a stem that has an empty code listing', async ({
 
   await expect(page.getByRole('link', { name: tag })).toBeVisible();
 });
+
+test('leaving the search field applies it without the debounce', async ({
+  editor,
+  tag,
+  openConsole,
+}) => {
+  const page = await openConsole(editor, 'questions');
+  await page.getByRole('searchbox').waitFor();
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(60_000);
+
+  await page.getByRole('searchbox').fill(tag);
+  await page.getByRole('searchbox').blur();
+
+  await expect(page).toHaveURL(new RegExp(`search=${tag}`));
+});
