@@ -44,7 +44,7 @@ export function PracticeCard({ shortcuts, canPractise, onPractise, wrongOnly, on
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  shortcuts: { flexDirection: 'row' },
+  shortcuts: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   shortcut: { flex: 1, alignItems: 'center', gap: 6 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   // Takes nearly all spare width while the switch is beside it; on its own line the switch fills.

@@ -6,12 +6,12 @@ import { Text } from './Text';
 /** A heading that ends with a `caption` or an `action: {label, onPress}`. */
 export function SectionHeader({ title, caption, action, style }) {
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, Boolean(caption) && styles.wrapping, style]}>
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
       {Boolean(caption) && (
-        <Text variant="caption" color="textMuted" align="right" style={styles.caption}>
+        <Text variant="caption" color="textMuted" style={styles.caption}>
           {caption}
         </Text>
       )}
@@ -21,7 +21,8 @@ export function SectionHeader({ title, caption, action, style }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  wrapping: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1 },
   caption: { flexShrink: 1 },
   action: { marginVertical: -spacing.sm },

@@ -29,7 +29,7 @@ export function InsightsScreen({ route }) {
   const startPractice = useStartPractice();
   const targetTier = useProfile().data?.targetTier;
   const { data: insights, isError, isComplete } = useInsights();
-  const { data: progress, isError: isProgressError } = useProgress();
+  const { data: progress, isError: isProgressError, error: progressError } = useProgress();
   const { subject } = route.params;
 
   function renderResults() {
@@ -61,7 +61,7 @@ export function InsightsScreen({ route }) {
 
   function renderContent() {
     if (isError || isProgressError) {
-      return <ErrorState title={t('loadFailed')} message={t('errors:network')} onRetry={refresh} />;
+      return <ErrorState title={t('loadFailed')} error={progressError} onRetry={refresh} />;
     }
     if (!insights || !progress) return <SkeletonList />;
     return (

@@ -1,5 +1,5 @@
 import { buildQuestions, createFakeServer } from '@ashore/dev/fakeServer';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openTab, press, renderApp } from '../../testing/renderApp';
 
@@ -51,6 +51,21 @@ test('keeps the note of a question that left the bank', async () => {
 
   expect(await screen.findByText(/was retired/)).toBeOnTheScreen();
   expect(screen.getByText('Mind the sign')).toBeOnTheScreen();
+});
+
+test('shows a favourite whose question downloads after the list opens', async () => {
+  const server = createServer([favourite]);
+  const restoreRoute = server.fail('GET /questions');
+  await renderApp({ server });
+  await openTab('Question Bank');
+  await press('Favourites and notes');
+  await screen.findByText(/isn’t on this phone/);
+  restoreRoute();
+
+  await act(async () => server.setOnline(false));
+  await act(async () => server.setOnline(true));
+
+  expect(await screen.findByText('Stem of question-1')).toBeOnTheScreen();
 });
 
 test('offers a retry when the list fails to load', async () => {
