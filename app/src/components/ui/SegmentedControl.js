@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../styles';
+import { createThemedStyles, radii, sizes, useTheme } from '../../styles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -51,7 +51,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: 8,
   },
   selected: { boxShadow: `0 1px 3px ${colors.shadow}` },

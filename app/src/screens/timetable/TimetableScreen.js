@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { TimetableWeek } from '../../components/timetable/TimetableWeek';
 import { Button, EmptyState, ErrorState, Header, Screen, SkeletonList } from '../../components/ui';
@@ -8,6 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { useOwnedSessions } from '../../hooks/useOwnedSessions';
 import { useRefresh } from '../../hooks/useRefresh';
 import { emptyReminderList, useReminders } from '../../hooks/useReminders';
+import { spacing } from '../../styles';
 
 const updateIntervalMs = 60_000;
 
@@ -48,7 +50,13 @@ export function TimetableScreen({ navigation }) {
   }
 
   const todayButton = sessions?.length > 0 && (
-    <Button variant="text" size="small" label={t('today')} onPress={() => setPickedDate(null)} />
+    <Button
+      variant="text"
+      size="small"
+      label={t('today')}
+      onPress={() => setPickedDate(null)}
+      style={styles.today}
+    />
   );
   return (
     <Screen header={<Header title={t('title')} trailing={todayButton} />} onRefresh={refresh}>
@@ -57,3 +65,7 @@ export function TimetableScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  today: { marginRight: spacing.md },
+});
