@@ -38,6 +38,16 @@ func TestOperations_RefuseMissingToken(t *testing.T) {
 	})
 }
 
+func TestOperations_RefuseRevokedToken(t *testing.T) {
+	t.Parallel()
+	admin := apitest.NewServer(t).CreateUser(auth.RoleAdmin)
+	admin.Delete("/auth/session").RequireStatus(http.StatusNoContent)
+
+	forEachProtectedOperation(t, func(request *http.Request, _ []any) {
+		admin.Do(request).RequireError(http.StatusUnauthorized, "unauthenticated")
+	})
+}
+
 func TestOperations_RefuseUnlistedRoles(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
