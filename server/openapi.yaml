@@ -5653,6 +5653,8 @@ components:
       properties:
         revision:
           type: integer
+          minimum: 0
+          maximum: 2147483647
           description: The revision that the edit is based on.
         content:
           $ref: "#/components/schemas/MockPaperInput"
@@ -6260,6 +6262,7 @@ components:
         - retired
     QuestionRevision:
       type: integer
+      maximum: 2147483647
       description: Increases with every change. A request with an older one gets 409
         `stale_revision`.
     QuestionContent:

@@ -359,6 +359,7 @@ components:
       enum: [draft, published, retired]
     QuestionRevision:
       type: integer
+      maximum: 2147483647
       description: Increases with every change. A request with an older one gets 409 `stale_revision`.
     QuestionContent:
       type: object

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ashore/internal/audit"
 	"ashore/internal/mail"
 )
 
@@ -80,7 +81,18 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 		if isOnlyAdmin {
 			return errLastAdmin
 		}
-		return tx.Delete(&User{}, "id = ?", userID).Error
+		user, err := lockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		// These rows name the user without a foreign key, so the deletion does not cascade to them.
+		if err := audit.AnonymizeUser(tx, user.ID, user.Email); err != nil {
+			return err
+		}
+		if err := tx.Delete(&registration{}, "email = ?", user.Email).Error; err != nil {
+			return err
+		}
+		return tx.Delete(&user).Error
 	})
 	if err != nil {
 		return err

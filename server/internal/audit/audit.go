@@ -50,3 +50,12 @@ func RunChange(ctx context.Context, db *gorm.DB, action string, at time.Time, ch
 		return Record(tx, entry)
 	})
 }
+
+// AnonymizeUser removes a deleted user's id and email from the entries about that user. The
+// entries stay, and a target that was the user becomes the nil UUID.
+func AnonymizeUser(tx *gorm.DB, userID uuid.UUID, email string) error {
+	return tx.Exec(`
+		UPDATE audit_entries SET target_id = replace(target_id, @userID, @nilID), details = details - 'userId' - 'email'
+		WHERE target_id = @userID OR details ->> 'userId' = @userID OR details ->> 'email' = @email`,
+		map[string]any{"userID": userID.String(), "nilID": uuid.Nil.String(), "email": email}).Error
+}
