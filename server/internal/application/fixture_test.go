@@ -27,11 +27,11 @@ type fixture struct {
 	course         coursetest.Fixture
 	student, admin *apitest.Client
 
-	sessionID, liveSessionID, materialID, messageID        uuid.UUID
-	chapterID, singleID, writtenID, courseQuestionID       uuid.UUID
-	openHomeworkID, submittedHomeworkID, photoID           uuid.UUID
-	paperID, draftPaperID, openResultID, submittedResultID uuid.UUID
-	taskID, reminderID, reportID, importID, invitationID   uuid.UUID
+	sessionID, liveSessionID, materialID, messageID             uuid.UUID
+	chapterID, singleID, writtenID, courseQuestionID, passageID uuid.UUID
+	openHomeworkID, submittedHomeworkID, photoID                uuid.UUID
+	paperID, draftPaperID, openResultID, submittedResultID      uuid.UUID
+	taskID, reminderID, reportID, importID, invitationID        uuid.UUID
 
 	t *testing.T
 }
@@ -68,6 +68,10 @@ func (f *fixture) addQuestions() {
 	f.chapterID = banktest.FindChapter(f.t, f.DB, "Matrices").ID
 	f.singleID = banktest.Publish(f.t, f.DB, banktest.NewSingle("Pick one", "B"))
 	f.writtenID = banktest.Publish(f.t, f.DB, banktest.NewWritten("Prove it"))
+	reading := banktest.NewSingle("What follows?", "A")
+	reading.Passage, reading.PassageIndex = "A passage about matrices", 1
+	banktest.Publish(f.t, f.DB, reading)
+	f.passageID = *reading.ComputePassageID(banktest.SubjectCode)
 	f.courseQuestionID = f.createResource("createCourseQuestion")
 	f.importID = f.createResource("uploadImportFile")
 }

@@ -229,9 +229,10 @@ func TestUploads_HandleUnusualFileNames(t *testing.T) {
 // The other tests reach a handler only through a sample that the handler accepts.
 func TestSamples_AreAccepted(t *testing.T) {
 	f := newTransactionFixture(t)
-	// These need a sign-in code, a store's signature, a video or data that the fixture lacks.
+	// These need a sign-in code, a store's signature, a video, statistics or the ids of all sibling chapters.
 	refusedIDs := []string{
 		"createAuthSession", "verifyReceipt", "receiveAppStoreNotification", "storeRecordingChunk", "uploadReplay",
+		"confirmAnswerKey", "reorderChapters",
 	}
 
 	for _, sample := range f.listSamples() {

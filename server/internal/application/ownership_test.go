@@ -19,8 +19,8 @@ var (
 	refusalStatuses = []int{http.StatusForbidden, http.StatusNotFound}
 
 	courseParameterPattern = regexp.MustCompile(`\{(course|session|material|message|homework)Id\}`)
-	// catalogueOperations show a course to students who do not own it.
-	catalogueOperations = []string{"getCourse"}
+	// openOperationIDs read the catalogue, or write only a row of the caller.
+	openOperationIDs = []string{"getCourse", "getCourseSession", "joinCourse", "setCourseReminder"}
 )
 
 // assertAdmitsOnly checks that input names real resources, and that outsider is refused them.
@@ -38,7 +38,7 @@ func TestCourseOperations_RefuseStudentWhoDoesNotOwnTheCourse(t *testing.T) {
 	outsider := coursetest.CreateCourse(t, f.Server).AddOwner()
 
 	for _, sample := range f.listSamples() {
-		if sample.admitsRole(auth.RoleStudent) && courseParameterPattern.MatchString(sample.path) && !slices.Contains(catalogueOperations, sample.id) {
+		if sample.admitsRole(auth.RoleStudent) && courseParameterPattern.MatchString(sample.path) && !slices.Contains(openOperationIDs, sample.id) {
 			f.assertAdmitsOnly(f.student, outsider, sample)
 		}
 	}
@@ -50,7 +50,7 @@ func TestCourseOperations_RefuseTeacherOfAnotherCourse(t *testing.T) {
 
 	for _, sample := range f.listSamples() {
 		takesCourse := courseParameterPattern.MatchString(sample.path) || sample.id == "createHomework" || sample.id == "confirmImport"
-		if sample.admitsRole(auth.RoleTeacher) && takesCourse && !slices.Contains(catalogueOperations, sample.id) {
+		if sample.admitsRole(auth.RoleTeacher) && takesCourse && !slices.Contains(openOperationIDs, sample.id) {
 			f.assertAdmitsOnly(f.getCaller(sample.operation), outsider, sample)
 		}
 	}

@@ -39,9 +39,10 @@ func (f *fixture) getParameterValue(target operation, name string) any {
 		"paperId": f.draftPaperID, "resultId": f.openResultID, "invitationId": f.invitationID,
 
 		"plan-tasks/{id}": f.taskID, "reminders/{id}": f.reminderID, "imports/{id}": f.importID, "chapters/{id}": f.chapterID,
-		"questions/{id}": f.singleID, "passages/{id}": uuid.New(), "question-reports/{id}": f.reportID,
+		"questions/{id}": f.singleID, "passages/{id}": f.passageID, "question-reports/{id}": f.reportID,
 		"wrong-items/{questionId}": f.singleID, "questions/{questionId}": f.courseQuestionID,
 
+		"updateSubject.code": "cs-408", "replacePresets.code": "cs-408",
 		"startMockExam.paperId": f.paperID, "saveMockSelfMark.resultId": f.submittedResultID,
 		"getHomeworkSubmission.homeworkId": f.submittedHomeworkID, "markHomeworkAnswer.homeworkId": f.submittedHomeworkID,
 	}
@@ -151,7 +152,7 @@ func (f *fixture) buildBodies() object {
 
 		"createSubject":     object{"code": "law", "syllabusYear": 2027, "settings": subject},
 		"updateSubject":     subject,
-		"replacePresets":    object{"items": []any{object{"name": name, "track": "academic", "papers": []any{object{"subject": "politics"}}}}},
+		"replacePresets":    object{"items": []any{object{"name": name, "track": "academic", "papers": []any{object{"subject": "cs-408"}}}}},
 		"startSyllabusYear": object{"syllabusYear": 2030, "retiredChapterIds": []any{f.chapterID}},
 		"createChapter":     chapter,
 		"updateChapter":     chapter,

@@ -4,6 +4,7 @@ import (
 	"errors"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -17,6 +18,22 @@ const codeInvalidRequest = "invalid_request"
 
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	openapi3.DefineStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateDateTime))
+}
+
+var dateTimePatternValidator = openapi3.NewRegexpFormatValidator(openapi3.FormatOfStringDateTime)
+
+// validateDateTime refuses a time whose year has no four-digit form in some time zone. It could
+// be stored, and then no response that holds it could be encoded.
+func validateDateTime(value string) error {
+	parsed, err := time.Parse(time.RFC3339, value)
+	if err != nil {
+		return err
+	}
+	if year := parsed.UTC().Year(); year < 1 || year > 9998 {
+		return errors.New("the year must be from 1 to 9998")
+	}
+	return dateTimePatternValidator.Validate(value)
 }
 
 // validateRequest checks the parameters and a JSON body against the OpenAPI document. Any other
