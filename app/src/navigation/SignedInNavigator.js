@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StudyDataPrefetcher } from '../components/sync/StudyDataPrefetcher';
 import { useAccountSync } from '../hooks/useAccountSync';
 import { useOrderDelivery } from '../hooks/useOrderDelivery';
 import { useProfile } from '../hooks/useProfile';
@@ -24,10 +25,13 @@ export function SignedInNavigator() {
   if (profile === undefined) return <Stack key="loading" routes={loadingRoutes} />;
   if (profile === null) return <Stack key="onboarding" routes={onboardingRoutes} />;
   return (
-    <Stack
-      key="ready"
-      routes={readyRoutes}
-      initialRouteNames={hasShownOnboarding ? historyAfterOnboarding : undefined}
-    />
+    <>
+      <StudyDataPrefetcher />
+      <Stack
+        key="ready"
+        routes={readyRoutes}
+        initialRouteNames={hasShownOnboarding ? historyAfterOnboarding : undefined}
+      />
+    </>
   );
 }

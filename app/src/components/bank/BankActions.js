@@ -2,15 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useQuestionNotes } from '../../hooks/useQuestionNotes';
 import { IconButton } from '../ui';
 
 /** The buttons beside the Question Bank's title. */
 export function BankActions({ subjectCode }) {
   const { t } = useTranslation('notes');
   const navigation = useNavigation();
-  // Stores the notes before they are needed, which may be offline.
-  useQuestionNotes();
   return (
     <View style={styles.actions}>
       <IconButton

@@ -141,6 +141,17 @@ describe('Insights', () => {
     expect(await findFigure(mathsEstimate)).toBeOnTheScreen();
   });
 
+  test('shows the figures offline on its first visit', async () => {
+    const { server, restartApp } = await renderMaths();
+    act(() => server.setOnline(false));
+
+    await restartApp();
+    await openMaths();
+    await press('Insights');
+
+    expect(await findFigure(mathsEstimate)).toBeOnTheScreen();
+  });
+
   test('asks a student without attempts to practise', async () => {
     await renderInsights(createServer([]));
 

@@ -68,6 +68,19 @@ test('shows a favourite whose question downloads after the list opens', async ()
   expect(await screen.findByText('Stem of question-1')).toBeOnTheScreen();
 });
 
+test('shows a note from another device offline on its first visit', async () => {
+  const { server } = await renderApp({ server: createServer([note]) });
+  await openTab('Question Bank');
+  await press('Maths I', 'radio');
+  await screen.findByText(/saved offline/);
+  act(() => server.setOnline(false));
+
+  await press('Favourites and notes');
+  await press('Notes', 'radio');
+
+  expect(await screen.findByText('Mind the sign')).toBeOnTheScreen();
+});
+
 test('offers a retry when the list fails to load', async () => {
   const server = createServer([favourite]);
   const restoreRoute = server.fail('GET /me/notes');
