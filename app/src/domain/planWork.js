@@ -12,6 +12,8 @@ import { listTasksOn } from './plan';
 
 /** @returns {PlanWork | undefined} What a PracticeRequest amounts to. */
 export function getPracticeWork({ subject, chapterIds, isRedo, wrongOnly, questionIds, taskId }) {
+  // Redoing one question from its notebook row does not complete a day's review.
+  if (questionIds?.length === 1) return undefined;
   if (isRedo || wrongOnly) return { kind: 'review', subject, taskId };
   if (questionIds) return undefined;
   return { kind: chapterIds ? 'drill' : 'mixed', subject, refIds: chapterIds, taskId };

@@ -13,10 +13,15 @@ test.each([
   [{ chapterIds: ['limits'] }, 'part-2'],
   [{ chapterIds: ['limits'], taskId: 'yesterday' }, 'yesterday'],
   [{ isRedo: true }, 'review'],
+  [{ isRedo: true, questionIds: ['a', 'b'] }, 'review'],
   [{ chapterIds: ['series'] }, undefined],
   [{ isRedo: true, subject: 'english' }, undefined],
 ])('the practice %j completes the task %s', (request, expected) => {
   const work = getPracticeWork({ subject: 'maths', ...request });
 
   expect(findCompletedTask(plan, work, today)?.id).toBe(expected);
+});
+
+test('a redo of one chosen question is not plan work', () => {
+  expect(getPracticeWork({ subject: 'maths', isRedo: true, questionIds: ['a'] })).toBeUndefined();
 });
