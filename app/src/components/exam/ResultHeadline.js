@@ -7,7 +7,8 @@ import { getTotalScore } from '../../domain/examScore';
 import { useProfile } from '../../hooks/useProfile';
 import { useSubjects } from '../../hooks/useSubjects';
 import { spacing } from '../../styles';
-import { Badge, Card, ProgressRing, Text } from '../ui';
+import { ScoreRing } from '../charts/ScoreRing';
+import { Badge, Card, Text } from '../ui';
 
 function describeRank(t, rank) {
   const percent = Math.floor((100 * rank.lowerCount) / rank.studentCount);
@@ -38,19 +39,12 @@ export function ResultHeadline({ result, previous }) {
   ];
   return (
     <Card style={styles.card}>
-      <ProgressRing
-        size={104}
-        strokeWidth={9}
+      <ScoreRing
+        score={total}
+        caption={t('result.outOf', { fullMarks })}
         progress={total / fullMarks}
         label={t('result.score', { total, fullMarks })}
-      >
-        <Text variant="title" maxFontSizeMultiplier={1.2} tabular>
-          {total}
-        </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
-          {t('result.outOf', { fullMarks })}
-        </Text>
-      </ProgressRing>
+      />
       <View style={styles.details}>
         <Text role="heading" variant="section">
           {result.title}

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { summarizeSession } from '../../domain/practiceSession';
 import { useNotebook } from '../../hooks/useNotebook';
 import { spacing } from '../../styles';
-import { Badge, Card, ProgressRing, Text } from '../ui';
+import { ScoreRing } from '../charts/ScoreRing';
+import { Badge, Card, Text } from '../ui';
 
 function getHeadlineKey({ answeredCount, wrongCount }) {
   if (answeredCount === 0) return 'summary.noneAnswered';
@@ -22,19 +23,12 @@ export function ScoreCard({ session, questions }) {
   ).length;
   return (
     <Card style={styles.card}>
-      <ProgressRing
-        size={104}
-        strokeWidth={9}
+      <ScoreRing
+        score={correctCount}
+        caption={t('summary.outOf', { answeredCount })}
         progress={accuracy}
         label={t('summary.correctOf', { correctCount, answeredCount })}
-      >
-        <Text variant="title" maxFontSizeMultiplier={1.3} tabular>
-          {correctCount}
-        </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {t('summary.outOf', { answeredCount })}
-        </Text>
-      </ProgressRing>
+      />
       <View style={styles.details}>
         <Text role="heading" variant="section">
           {t(getHeadlineKey(summary), { percent: Math.round(accuracy * 100) })}
