@@ -32,7 +32,7 @@ function estimateTypicalAbility(evidenceByChapterId) {
 
 /**
  * Estimates a paper's score as each chapter's marks times the student's ability in it. A chapter
- * with few answers leans on their typical ability, which widens the range.
+ * with few answers is shrunk towards their typical ability, which widens the range.
  *
  * @param {Map<string, import('./mastery').Evidence>} evidenceByChapterId
  * @returns {{score: number, low: number, high: number} | null} Null with too few answers.

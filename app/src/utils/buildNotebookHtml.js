@@ -30,7 +30,7 @@ const styleSheet = `
   .written { padding-bottom: 50mm; }
   .note { padding-left: 8pt; border-left: 2pt solid silver; white-space: pre-wrap; }`;
 
-// Typesetting is synchronous, so the screen gets a turn between questions.
+// Typesetting is synchronous, so this lets the UI render between questions.
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 const renderRow = (label, html) => `<div class="row"><b>${label}.</b><div>${html}</div></div>`;

@@ -28,7 +28,7 @@ func (s *Service) RefreshStatistics(ctx context.Context) error {
 	for {
 		var questionIDs []uuid.UUID
 		err := db.Transaction(func(tx *gorm.DB) error {
-			// Replicas take turns, so an older result cannot overwrite a newer one.
+			// The lock serializes replicas, so an older result cannot overwrite a newer one.
 			if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext(?))", RefreshJob).Error; err != nil {
 				return err
 			}
