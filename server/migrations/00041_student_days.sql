@@ -15,8 +15,9 @@ BEGIN
     INSERT INTO student_days (day, user_id, attempt_count)
     SELECT (at AT TIME ZONE 'Asia/Shanghai')::date, user_id, count(*)
     FROM inserted_attempts
-    JOIN users ON users.id = user_id AND role = 'student'
     GROUP BY 1, 2
+    -- A join would scan all users for each batch.
+    HAVING (SELECT role FROM users WHERE users.id = user_id) = 'student'
     ORDER BY 1, 2
     ON CONFLICT (day, user_id)
         DO UPDATE SET attempt_count = student_days.attempt_count + excluded.attempt_count;
