@@ -7,8 +7,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"ashore/internal/sliceutil"
 )
 
 // GetGradingKey returns the key that attempts at this version are graded against.
@@ -22,15 +20,8 @@ func (v QuestionVersion) GetGradingKey() AnswerKey {
 // LoadVersionsForGrading returns those of the given versions that exist. It holds off CorrectKeys
 // until tx ends, so a regrade cannot miss an attempt that is being stored.
 func LoadVersionsForGrading(tx *gorm.DB, ids []VersionID) (map[VersionID]PublishedQuestion, error) {
-	questionIDs := sliceutil.Map(ids, func(id VersionID) uuid.UUID { return id.QuestionID })
-	versionNumbers := sliceutil.Map(ids, func(id VersionID) int { return id.Version })
 	var questions []PublishedQuestion
-	err := queryVersions(tx).
-		Where("question_id IN ? AND question_versions.version IN ?", questionIDs, versionNumbers).
-		Clauses(clause.Locking{Strength: "KEY SHARE", Table: clause.Table{Name: "question_versions"}}).
-		Order("question_id, question_versions.version").
-		Find(&questions).Error
-
+	err := queryVersions(tx).Scopes(lockVersions(ids)).Find(&questions).Error
 	questionByID := make(map[VersionID]PublishedQuestion, len(questions))
 	for _, question := range questions {
 		questionByID[VersionID{QuestionID: question.QuestionID, Version: question.Version}] = question

@@ -10,8 +10,11 @@ import (
 	"ashore/internal/sliceutil"
 )
 
+// fromAPIAnswer drops NUL, which PostgreSQL cannot store. Refusing it would lose the whole
+// submission, because the student can no longer edit it.
 func fromAPIAnswer(answer api.MockAnswer) Answer {
-	return Answer{QuestionID: answer.QuestionID, Response: answer.Response, AnsweredAt: answer.AnsweredAt.UTC()}
+	response := sliceutil.Map(answer.Response, func(value string) string { return strings.ReplaceAll(value, "\x00", "") })
+	return Answer{QuestionID: answer.QuestionID, Response: response, AnsweredAt: answer.AnsweredAt.UTC()}
 }
 
 // fromAPIPaper refuses marks with more than two decimal places instead of rounding them.
@@ -138,10 +141,7 @@ func toAPIResult(detail ResultDetail) api.MockResult {
 
 // toAPIQuestion sends the key that the server grades by, so the app's score agrees after a regrade.
 func toAPIQuestion(question bank.PublishedQuestion, points Points) api.Question {
-	converted := bank.ToAPIQuestion(question)
-	if key := question.CorrectedKey; key != nil {
-		converted.Answer, converted.AcceptedAnswers = key.Answer, key.AcceptedAnswers
-	}
+	converted := bank.ToAPIQuestionWithGradingKey(question)
 	converted.Points = points.toMarks()
 	return converted
 }

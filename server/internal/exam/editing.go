@@ -12,6 +12,7 @@ import (
 	"ashore/internal/apperror"
 	"ashore/internal/audit"
 	"ashore/internal/bank"
+	"ashore/internal/database"
 )
 
 const maxQuestionCount = 200
@@ -28,7 +29,7 @@ func (s *Service) GetPaper(ctx context.Context, paperID uuid.UUID) (PaperDetail,
 	db := s.db.WithContext(ctx)
 	var paper Paper
 	if err := db.Take(&paper, "id = ?", paperID).Error; err != nil {
-		return PaperDetail{}, replaceNotFound(err, errPaperNotFound)
+		return PaperDetail{}, database.ReplaceNotFound(err, errPaperNotFound)
 	}
 	return loadPaperDetail(db, paper)
 }
@@ -104,7 +105,7 @@ func (s *Service) changePaper(ctx context.Context, action string, paperID uuid.U
 	return audit.RunChange(ctx, s.db, action, s.now(), func(tx *gorm.DB, entry *audit.Entry) error {
 		var paper Paper
 		if err := tx.Clauses(forUpdate).Take(&paper, "id = ?", paperID).Error; err != nil {
-			return replaceNotFound(err, errPaperNotFound)
+			return database.ReplaceNotFound(err, errPaperNotFound)
 		}
 		describePaper(entry, paper)
 		return change(tx, paper)
@@ -158,22 +159,31 @@ func (p Problem) getField() string {
 }
 
 func loadPaperDetail(db *gorm.DB, paper Paper) (PaperDetail, error) {
-	questions, err := loadLatestQuestions(db, paper)
+	questions, err := loadLatestQuestions(db, paper.Sections)
 	if err != nil {
 		return PaperDetail{}, err
 	}
+	groupSizes, err := countPassageQuestions(db, questions)
+	return PaperDetail{Paper: paper, Problems: findProblems(paper, questions, groupSizes), questions: questions}, err
+}
+
+// countPassageQuestions returns the number of published questions on each passage of questions.
+func countPassageQuestions(db *gorm.DB, questions questionsByID) (map[uuid.UUID]int, error) {
 	var passageIDs []uuid.UUID
 	for _, question := range questions {
 		if passageID := question.Content.ComputePassageID(question.SubjectCode); passageID != nil {
 			passageIDs = append(passageIDs, *passageID)
 		}
 	}
-	var memberPassageIDs []uuid.UUID
-	err = db.Model(&bank.Question{}).Where("passage_id IN ? AND state = ? AND course_id IS NULL", passageIDs, bank.StatePublished).
-		Pluck("passage_id", &memberPassageIDs).Error
 	groupSizes := map[uuid.UUID]int{}
+	if len(passageIDs) == 0 {
+		return groupSizes, nil
+	}
+	var memberPassageIDs []uuid.UUID
+	err := db.Model(&bank.Question{}).Where("passage_id IN ? AND state = ? AND course_id IS NULL", passageIDs, bank.StatePublished).
+		Pluck("passage_id", &memberPassageIDs).Error
 	for _, passageID := range memberPassageIDs {
 		groupSizes[passageID]++
 	}
-	return PaperDetail{Paper: paper, Problems: findProblems(paper, questions, groupSizes), questions: questions}, err
+	return groupSizes, err
 }

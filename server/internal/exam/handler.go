@@ -62,8 +62,8 @@ func (h *Handler) SaveMockAnswers(ctx context.Context, request api.SaveMockAnswe
 
 // SubmitMockExam handles PUT /mock-results/{resultId}/submission.
 func (h *Handler) SubmitMockExam(ctx context.Context, request api.SubmitMockExamRequestObject) (api.SubmitMockExamResponseObject, error) {
-	answers := sliceutil.Map(request.Body.Answers, fromAPIAnswer)
-	err := h.service.SubmitExam(ctx, auth.CurrentUser(ctx).ID, request.ResultID, answers, request.Body.SubmittedAt)
+	submission := Submission{Answers: sliceutil.Map(request.Body.Answers, fromAPIAnswer), SubmittedAt: request.Body.SubmittedAt}
+	err := h.service.SubmitExam(ctx, auth.CurrentUser(ctx).ID, request.ResultID, submission)
 	return api.SubmitMockExam204Response{}, err
 }
 

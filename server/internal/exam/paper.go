@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"ashore/internal/bank"
+	"ashore/internal/sliceutil"
 )
 
 // Points is a number of marks in hundredths, so that sums are exact.
@@ -105,4 +106,8 @@ func listItems(sections []Section) []item {
 		}
 	}
 	return items
+}
+
+func listVersionIDs(sections []Section) []bank.VersionID {
+	return sliceutil.Map(listItems(sections), func(item item) bank.VersionID { return item.VersionID })
 }

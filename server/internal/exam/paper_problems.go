@@ -6,7 +6,7 @@ import (
 	"ashore/internal/bank"
 )
 
-// Problem keeps a paper from being published. A number is 1-based, or zero if it does not apply.
+// Problem keeps a paper from being published or started. A number is 1-based, or zero if it does not apply.
 type Problem struct {
 	Code           string
 	SectionNumber  int

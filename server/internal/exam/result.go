@@ -1,8 +1,8 @@
 package exam
 
 import (
+	"maps"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,7 +21,7 @@ var errQuestionNotInPaper = apperror.InvalidField("invalid_request", "questionId
 type State string
 
 // An open result is submitted by its student or closed by the server. A closed one becomes
-// submitted when an offline submission arrives.
+// submitted when an offline submission arrives. The answers of a submitted one never change.
 const (
 	StateOpen      State = "open"
 	StateClosed    State = "closed"
@@ -36,8 +36,10 @@ type Answer struct {
 	Correct    bool      `json:"correct,omitempty"`
 }
 
-func (a Answer) isBlank() bool {
-	return strings.TrimSpace(strings.Join(a.Response, "")) == ""
+// Submission holds every answer that one device has, and the time at which that device submitted.
+type Submission struct {
+	Answers     []Answer
+	SubmittedAt time.Time
 }
 
 // SelfMark is a student's own mark for a written question.
@@ -106,9 +108,7 @@ func findItem(items []item, questionID uuid.UUID) (item, error) {
 	return items[index], nil
 }
 
-// mergeAnswers keeps the latest answer to each question that was given in time. A submitted result
-// still takes what another device answered before the submission, and then leaves the ranking,
-// because the server cannot verify that time.
+// mergeAnswers keeps the latest answer to each question that was given by the deadline.
 func (r *Result) mergeAnswers(answers []Answer, now time.Time) error {
 	items := listItems(r.Sections)
 	for _, answer := range answers {
@@ -116,36 +116,42 @@ func (r *Result) mergeAnswers(answers []Answer, now time.Time) error {
 			return err
 		}
 		answer.AnsweredAt = minTime(answer.AnsweredAt, now)
-		stored := r.Answers[answer.QuestionID]
-		if !r.isInTime(answer.AnsweredAt) || answer.AnsweredAt.Before(stored.AnsweredAt) {
-			continue
+		isSuperseded := answer.AnsweredAt.Before(r.Answers[answer.QuestionID].AnsweredAt)
+		if !isSuperseded && !answer.AnsweredAt.After(r.DeadlineAt) {
+			r.Answers[answer.QuestionID] = answer
 		}
-		if !slices.Equal(answer.Response, stored.Response) {
-			r.IsRanked = false
-		}
-		r.Answers[answer.QuestionID] = answer
 	}
 	return nil
 }
 
-func (r *Result) isInTime(answeredAt time.Time) bool {
-	if r.State == StateSubmitted {
-		return answeredAt.Before(*r.SubmittedAt)
+// submit ends an open or closed result. A timeout on a device that holds no answer only closes it,
+// so that the device on which the student worked can still submit.
+func (r *Result) submit(submission Submission, now time.Time) error {
+	if len(submission.Answers) == 0 && !minTime(submission.SubmittedAt, now).Before(r.DeadlineAt) {
+		r.close()
+		return nil
 	}
-	return !answeredAt.After(r.DeadlineAt)
-}
-
-// submit keeps the earliest submittedAt that any device reports, within the time allowed.
-func (r *Result) submit(submittedAt, now time.Time) {
-	if r.State == StateOpen {
-		r.IsRanked = r.IsFirst && now.Before(r.ClosesAt)
-		r.SubmittedAt = new(minTime(r.DeadlineAt, now))
-	}
+	submittedAt := minTime(submission.SubmittedAt, minTime(r.DeadlineAt, now))
 	if submittedAt.Before(r.StartedAt) {
 		submittedAt = r.StartedAt
 	}
-	r.State = StateSubmitted
-	r.SubmittedAt = new(minTime(submittedAt, *r.SubmittedAt))
+	r.State, r.SubmittedAt = StateSubmitted, &submittedAt
+	r.IsRanked = r.IsFirst && now.Before(r.ClosesAt)
+	return r.mergeAnswers(submission.Answers, now)
+}
+
+// copyAsRetake returns an open copy of the result that never ranks and has no self-marks.
+func (r *Result) copyAsRetake(id uuid.UUID) Result {
+	retake := *r
+	retake.ID, retake.State, retake.IsFirst, retake.IsRanked = id, StateOpen, false, false
+	retake.Answers, retake.SelfMarks = maps.Clone(r.Answers), map[uuid.UUID]SelfMark{}
+	return retake
+}
+
+func (r *Result) hasSameResponses(other Result) bool {
+	return !slices.ContainsFunc(listItems(r.Sections), func(item item) bool {
+		return !slices.Equal(r.Answers[item.QuestionID].Response, other.Answers[item.QuestionID].Response)
+	})
 }
 
 func (r *Result) close() {

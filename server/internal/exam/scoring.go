@@ -5,14 +5,13 @@ import (
 	"errors"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"ashore/internal/bank"
-	"ashore/internal/practice"
+	"ashore/internal/database"
 )
 
 // ClosingJob is the name under which CloseOverdueResults is scheduled.
@@ -23,41 +22,45 @@ const regradeBatchSize = 500
 // scoredColumns are the columns that change when a result is scored.
 var scoredColumns = []string{"state", "answers", "self_marks", "score", "self_marked_score", "is_ranked", "submitted_at"}
 
-// SaveAnswers merges a batch of answers. A result that has ended is scored again.
+// SaveAnswers merges a batch of answers into an open result. A batch for an ended one is dropped,
+// because the device's submission follows it and holds the same answers.
 func (s *Service) SaveAnswers(ctx context.Context, userID, resultID uuid.UUID, answers []Answer) error {
-	mergeAnswers := func(result *Result) error { return result.mergeAnswers(answers, s.now()) }
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var result Result
-		if err := tx.Clauses(forUpdate).Take(&result, "id = ? AND user_id = ? AND state = 'open'", resultID, userID).Error; err != nil {
-			return err
+		if err := queryOwnResult(tx, userID, resultID).Clauses(forUpdate).Take(&result).Error; err != nil {
+			return database.ReplaceNotFound(err, errResultNotFound)
 		}
-		if err := mergeAnswers(&result); err != nil {
+		if result.State != StateOpen {
+			return nil
+		}
+		if err := result.mergeAnswers(answers, s.now()); err != nil {
 			return err
 		}
 		return tx.Select("answers").Updates(&result).Error
 	})
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return s.changeAndScore(ctx, userID, resultID, forUpdate, mergeAnswers)
-	}
-	return err
 }
 
-// SubmitExam merges the final answers and scores the result, whether it is open or has ended.
-func (s *Service) SubmitExam(ctx context.Context, userID, resultID uuid.UUID, answers []Answer, submittedAt time.Time) error {
-	return s.changeAndScore(ctx, userID, resultID, forUpdate, func(result *Result) error {
-		if err := result.mergeAnswers(answers, s.now()); err != nil {
+// SubmitExam merges a submission into an open or closed result and scores it.
+func (s *Service) SubmitExam(ctx context.Context, userID, resultID uuid.UUID, submission Submission) error {
+	return s.changeResult(ctx, userID, resultID, forUpdate, func(result *lockedResult) error {
+		if result.State == StateSubmitted {
+			return result.saveConflictingSubmission(submission, s.now())
+		}
+		if err := result.submit(submission, s.now()); err != nil {
 			return err
 		}
-		result.submit(submittedAt, s.now())
-		return nil
+		return result.saveScore()
 	})
 }
 
 // SaveSelfMark merges the student's own mark for a written question.
 func (s *Service) SaveSelfMark(ctx context.Context, userID, resultID, questionID uuid.UUID, mark SelfMark) error {
 	mark.MarkedAt = minTime(mark.MarkedAt, s.now())
-	return s.changeAndScore(ctx, userID, resultID, forUpdate, func(result *Result) error {
-		return result.mergeSelfMark(questionID, mark)
+	return s.changeResult(ctx, userID, resultID, forUpdate, func(result *lockedResult) error {
+		if err := result.mergeSelfMark(questionID, mark); err != nil {
+			return err
+		}
+		return result.saveScore()
 	})
 }
 
@@ -73,9 +76,9 @@ func (s *Service) CloseOverdueResults(ctx context.Context) error {
 	skipLocked := clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}
 	var failures []error
 	for _, due := range overdue {
-		err := s.changeAndScore(ctx, due.UserID, due.ID, skipLocked, func(result *Result) error {
+		err := s.changeResult(ctx, due.UserID, due.ID, skipLocked, func(result *lockedResult) error {
 			result.close()
-			return nil
+			return result.saveScore()
 		})
 		if ctx.Err() != nil {
 			return ctx.Err()
@@ -85,87 +88,6 @@ func (s *Service) CloseOverdueResults(ctx context.Context) error {
 		}
 	}
 	return errors.Join(failures...)
-}
-
-// lockVersionsSQL locks a result's question versions. A regrade locks versions, users and results
-// in that order, and so does changeAndScore, so the two cannot deadlock.
-const lockVersionsSQL = `
-SELECT FROM mock_results
-CROSS JOIN jsonb_path_query(sections, '$[*].questions[*]') AS question
-CROSS JOIN LATERAL (
-	SELECT FROM question_versions
-	WHERE question_id = (question->>'id')::uuid AND version = (question->>'version')::int
-	FOR KEY SHARE) AS locked
-WHERE mock_results.id = ? AND user_id = ?`
-
-// changeAndScore applies change to the locked result, which must leave it ended, and then brings
-// its attempts, the notebook and its scores into line with its answers.
-func (s *Service) changeAndScore(ctx context.Context, userID, resultID uuid.UUID, locking clause.Locking, change func(*Result) error) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Exec(lockVersionsSQL, resultID, userID).Error; err != nil {
-			return err
-		}
-		if err := practice.LockUser(tx, userID); err != nil {
-			return err
-		}
-		var result Result
-		if err := tx.Clauses(locking).Take(&result, "id = ? AND user_id = ?", resultID, userID).Error; err != nil {
-			return replaceNotFound(err, errResultNotFound)
-		}
-		hasAttempts := result.State != StateOpen
-		if err := change(&result); err != nil {
-			return err
-		}
-		attempts, blankAttemptIDs := buildAttempts(result)
-		if hasAttempts {
-			if err := practice.WithdrawAttempts(tx, userID, blankAttemptIDs); err != nil {
-				return err
-			}
-		}
-		graded, err := practice.RecordAttempts(tx, userID, attempts)
-		if err != nil {
-			return err
-		}
-		for _, attempt := range graded {
-			result.setCorrect(attempt.QuestionID, attempt.Correct)
-		}
-		result.updateScores()
-		return tx.Select(scoredColumns).Updates(&result).Error
-	})
-}
-
-func (r *Result) setCorrect(questionID uuid.UUID, isCorrect bool) {
-	if answer, exists := r.Answers[questionID]; exists {
-		answer.Correct = isCorrect
-		r.Answers[questionID] = answer
-	}
-}
-
-// buildAttempts returns an attempt for each answered objective question and each marked written
-// one, and the attempt ids of the others. An id derives from result and question, so scoring again
-// replaces an attempt.
-func buildAttempts(result Result) (attempts []practice.Attempt, blankAttemptIDs []uuid.UUID) {
-	for _, item := range listItems(result.Sections) {
-		answer := result.Answers[item.QuestionID]
-		attempt := practice.Attempt{
-			ID:         uuid.NewSHA1(result.ID, item.QuestionID[:]),
-			QuestionID: item.QuestionID, QuestionVersion: item.Version,
-			Context: practice.ContextMock, Response: answer.Response, At: answer.AnsweredAt,
-		}
-		mark, isMarked := result.SelfMarks[item.QuestionID]
-		switch {
-		case isMarked:
-			// The mark is out of the paper's points, which may differ from the question's own.
-			key := bank.AnswerKey{Type: bank.TypeWritten, Points: float64(item.points)}
-			attempt.SelfMarkedCorrect = new(bank.GradeResponse(key, bank.Response{SelfMarkedPoints: new(float64(mark.Points))}))
-			attempt.At = mark.MarkedAt
-		case item.isWritten() || answer.isBlank():
-			blankAttemptIDs = append(blankAttemptIDs, attempt.ID)
-			continue
-		}
-		attempts = append(attempts, attempt)
-	}
-	return attempts, blankAttemptIDs
 }
 
 // RegradeResults is a practice.RegradeListener. Open results need no change, because they are

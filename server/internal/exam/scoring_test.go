@@ -72,6 +72,13 @@ func TestSubmitMockExam_MakesNoAttemptForABlank(t *testing.T) {
 	assert.Zero(t, countAttempts(f.student))
 }
 
+func TestSubmitMockExam_AcceptsAPastedNULCharacter(t *testing.T) {
+	f := newFixture(t)
+	exam := startExam(f.student, f.publishPaper(5, f.buildSection(5, banktest.NewFill("x ____", "1"))))
+
+	assert.Exactly(t, 5.0, exam.submitExam(0, exam.buildAnswer(0, 0, "1\x00")).Score)
+}
+
 func TestSubmitMockExam_ScoresSimultaneousSubmissionsOnce(t *testing.T) {
 	f := newFixture(t)
 	exam := startExam(f.student, f.publishSingles(2))

@@ -2,7 +2,6 @@ package exam
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +11,7 @@ import (
 	"ashore/internal/apperror"
 	"ashore/internal/auth"
 	"ashore/internal/bank"
+	"ashore/internal/database"
 	"ashore/internal/sliceutil"
 )
 
@@ -19,8 +19,9 @@ import (
 const minRankedCount = 20
 
 var (
-	errPaperNotFound  = apperror.NotFound("mock_paper_not_found", "no mock paper has this id")
-	errResultNotFound = apperror.NotFound("mock_result_not_found", "the user has no mock result with this id")
+	errPaperNotFound    = apperror.NotFound("mock_paper_not_found", "no mock paper has this id")
+	errResultNotFound   = apperror.NotFound("mock_result_not_found", "the user has no mock result with this id")
+	errPaperUnavailable = apperror.Conflict("mock_paper_unavailable", "the paper has problems that an editor must correct")
 
 	forUpdate = clause.Locking{Strength: clause.LockingStrengthUpdate}
 )
@@ -75,42 +76,51 @@ func (s *Service) StartExam(ctx context.Context, user auth.User, paperID uuid.UU
 		Select("*, EXISTS (SELECT FROM mock_results WHERE user_id = ? AND paper_id = mock_papers.id) AS has_result", user.ID).
 		Take(&paper, "id = ? AND published", paperID).Error
 	if err != nil {
-		return ResultDetail{}, replaceNotFound(err, errPaperNotFound)
+		return ResultDetail{}, database.ReplaceNotFound(err, errPaperNotFound)
 	}
-	questions, err := loadLatestQuestions(db, paper.Paper)
+	detail, err := loadPaperDetail(db, paper.Paper)
 	if err != nil {
 		return ResultDetail{}, err
 	}
+	ownResults := db.Where("user_id = ? AND paper_id = ?", user.ID, paperID)
+	// A question can be edited or retired after its paper was published.
+	if len(detail.Problems) > 0 {
+		return loadResultDetail(db, ownResults.Where("state = 'open'"), errPaperUnavailable)
+	}
 
-	result := newResult(user.ID, paper.Paper, questions, s.now().Truncate(time.Millisecond))
+	result := newResult(user.ID, paper.Paper, detail.questions, s.now().Truncate(time.Millisecond))
 	result.IsFirst = !paper.HasResult && user.Role == auth.RoleStudent
 	// The unique index on open results decides between simultaneous starts.
 	insertion := db.Clauses(clause.OnConflict{DoNothing: true}).Create(&result)
 	if insertion.Error != nil || insertion.RowsAffected == 1 {
-		return ResultDetail{Result: result, questions: questions}, insertion.Error
+		return ResultDetail{Result: result, questions: detail.questions}, insertion.Error
 	}
-	return loadResultDetail(db, db.Where("user_id = ? AND paper_id = ?", user.ID, paperID).Order("submitted_at DESC NULLS FIRST"))
+	return loadResultDetail(db, ownResults.Order("submitted_at DESC NULLS FIRST"), errResultNotFound)
 }
 
 // GetResult returns one of the user's results.
 func (s *Service) GetResult(ctx context.Context, userID, resultID uuid.UUID) (ResultDetail, error) {
 	db := s.db.WithContext(ctx)
-	return loadResultDetail(db, db.Where("id = ? AND user_id = ?", resultID, userID))
+	return loadResultDetail(db, queryOwnResult(db, userID, resultID), errResultNotFound)
 }
 
-func loadResultDetail(db, resultQuery *gorm.DB) (ResultDetail, error) {
+func queryOwnResult(db *gorm.DB, userID, resultID uuid.UUID) *gorm.DB {
+	return db.Where("id = ? AND user_id = ?", resultID, userID)
+}
+
+func loadResultDetail(db, resultQuery *gorm.DB, errNotFound error) (ResultDetail, error) {
 	var detail ResultDetail
 	if err := resultQuery.Take(&detail.Result).Error; err != nil {
-		return detail, replaceNotFound(err, errResultNotFound)
+		return detail, database.ReplaceNotFound(err, errNotFound)
 	}
-	items := listItems(detail.Sections)
-	versions, err := bank.LoadVersionsForGrading(db, sliceutil.Map(items, func(item item) bank.VersionID { return item.VersionID }))
+	versionIDs := listVersionIDs(detail.Sections)
+	versions, err := bank.LoadVersionsForGrading(db, versionIDs)
 	if err != nil {
 		return detail, err
 	}
 	detail.questions = questionsByID{}
-	for _, item := range items {
-		detail.questions[item.QuestionID] = versions[item.VersionID]
+	for _, id := range versionIDs {
+		detail.questions[id.QuestionID] = versions[id]
 	}
 	detail.Rank, err = computeRank(db, detail.Result)
 	return detail, err
@@ -133,8 +143,8 @@ func computeRank(db *gorm.DB, result Result) (*Rank, error) {
 	return &rank, nil
 }
 
-func loadLatestQuestions(db *gorm.DB, paper Paper) (questionsByID, error) {
-	ids := sliceutil.Map(listItems(paper.Sections), func(item item) uuid.UUID { return item.QuestionID })
+func loadLatestQuestions(db *gorm.DB, sections []Section) (questionsByID, error) {
+	ids := sliceutil.Map(listItems(sections), func(item item) uuid.UUID { return item.QuestionID })
 	var rows []bank.PublishedQuestion
 	err := bank.QueryLatestVersions(db).Where("questions.id IN ? AND questions.course_id IS NULL", ids).Find(&rows).Error
 	questions := make(questionsByID, len(rows))
@@ -142,11 +152,4 @@ func loadLatestQuestions(db *gorm.DB, paper Paper) (questionsByID, error) {
 		questions[row.QuestionID] = row
 	}
 	return questions, err
-}
-
-func replaceNotFound(err, replacement error) error {
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return replacement
-	}
-	return err
 }

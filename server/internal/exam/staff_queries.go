@@ -62,7 +62,7 @@ type Distribution struct {
 func (s *Service) GetDistribution(ctx context.Context, paperID uuid.UUID) (Distribution, error) {
 	db := s.db.WithContext(ctx)
 	if err := db.Select("id").Take(&Paper{}, "id = ?", paperID).Error; err != nil {
-		return Distribution{}, replaceNotFound(err, errPaperNotFound)
+		return Distribution{}, database.ReplaceNotFound(err, errPaperNotFound)
 	}
 	results := db.Table("mock_results").
 		Where("paper_id = ? AND is_first AND state <> 'open' AND objective_marks > 0", paperID).

@@ -2,13 +2,11 @@ package practice
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ashore/internal/bank"
 	"ashore/internal/sliceutil"
@@ -42,29 +40,9 @@ func (s *Service) SubmitAttempts(ctx context.Context, userID uuid.UUID, attempts
 		for index, attempt := range attempts {
 			results[index] = current.addAttempt(attempt)
 		}
-		return saveAttempts(tx, userID, current.newAttempts)
+		return insertAttempts(tx, userID, current.newAttempts)
 	})
 	return results, err
-}
-
-// RecordAttempts grades attempts at any published version and stores them in the caller's
-// transaction, for mock exams and homework. An attempt replaces a stored one with the same id and
-// question, and the notebook is corrected. The caller vouches for At and for the user's access to
-// the questions. The result is the attempts with Correct set.
-func RecordAttempts(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) ([]Attempt, error) {
-	questions, err := lockForGrading(tx, userID, attempts)
-	if err != nil {
-		return nil, err
-	}
-	graded := slices.Clone(attempts)
-	for index, attempt := range graded {
-		question, exists := questions[attempt.getVersionID()]
-		if !exists {
-			return nil, fmt.Errorf("%w: %s version %d", bank.ErrQuestionNotFound, attempt.QuestionID, attempt.QuestionVersion)
-		}
-		graded[index].Correct = attempt.gradeAgainst(question.GetGradingKey())
-	}
-	return graded, saveAttempts(tx, userID, graded)
 }
 
 // clampTimes moves times in the future back to now. They stay a microsecond apart, so that the
@@ -81,15 +59,17 @@ func clampTimes(attempts []Attempt, now time.Time) []Attempt {
 	return clamped
 }
 
-func lockForGrading(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) (map[bank.VersionID]bank.PublishedQuestion, error) {
-	questions, err := bank.LoadVersionsForGrading(tx, sliceutil.Map(attempts, Attempt.getVersionID))
-	if err != nil {
-		return nil, err
+// insertAttempts stores attempts whose ids are new. A correct attempt changes the notebook only if
+// it is a redo, so the other questions are not replayed.
+func insertAttempts(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) error {
+	if err := createAttemptRows(tx, userID, attempts); err != nil {
+		return err
 	}
-	return questions, lockUsers(tx, userID)
+	notebookAttempts := slices.DeleteFunc(slices.Clone(attempts), func(attempt Attempt) bool { return attempt.Correct && !attempt.IsRedo })
+	return replayQuestions(tx, userID, notebookAttempts)
 }
 
-func saveAttempts(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) error {
+func createAttemptRows(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) error {
 	if len(attempts) == 0 {
 		return nil
 	}
@@ -99,8 +79,13 @@ func saveAttempts(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) error {
 			attempts[index].Response = []string{}
 		}
 	}
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&attempts).Error; err != nil {
-		return err
+	return tx.Create(&attempts).Error
+}
+
+// replayQuestions rebuilds the user's notebook items for the questions of attempts.
+func replayQuestions(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) error {
+	if len(attempts) == 0 {
+		return nil
 	}
 	return rebuildWrongItems(tx, []uuid.UUID{userID}, listQuestionIDs(attempts))
 }
@@ -119,8 +104,11 @@ type submission struct {
 }
 
 func loadSubmission(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) (*submission, error) {
-	questions, err := lockForGrading(tx, userID, attempts)
+	questions, err := bank.LoadVersionsForGrading(tx, sliceutil.Map(attempts, Attempt.getVersionID))
 	if err != nil {
+		return nil, err
+	}
+	if err := lockUsers(tx, userID); err != nil {
 		return nil, err
 	}
 	var stored []Attempt
