@@ -19,7 +19,14 @@ export function PaperScreen() {
         title={query.data?.content.title ?? t('paper')}
         description={query.data?.published && t('editHint')}
         parent={{ to: '/papers', label: t('title') }}
-        badge={query.data && <PaperStateBadge isPublished={query.data.published} />}
+        badge={
+          query.data && (
+            <PaperStateBadge
+              isPublished={query.data.published}
+              hasProblems={query.data.problems.length > 0}
+            />
+          )
+        }
       />
       <QueryState query={query}>
         {(paper) => (
