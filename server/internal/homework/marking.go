@@ -2,7 +2,6 @@ package homework
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
@@ -12,6 +11,7 @@ import (
 	"ashore/internal/api"
 	"ashore/internal/apperror"
 	"ashore/internal/bank"
+	"ashore/internal/database"
 	"ashore/internal/practice"
 )
 
@@ -50,11 +50,8 @@ func (s *Service) MarkAnswer(ctx context.Context, id, userID, questionID uuid.UU
 	return s.changeHomework(ctx, "homework.mark", id, func(tx *gorm.DB, _ Homework) error {
 		var submitted submission
 		err := tx.Take(&submitted, "homework_id = ? AND user_id = ? AND submitted_at IS NOT NULL", id, userID).Error
-		if errors.Is(err, gorm.ErrRecordNotFound) {
-			return errSubmissionNotFound
-		}
 		if err != nil {
-			return err
+			return database.ReplaceNotFound(err, errSubmissionNotFound)
 		}
 		questions, err := loadQuestions(tx, id)
 		if err != nil {

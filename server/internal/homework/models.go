@@ -2,8 +2,6 @@
 package homework
 
 import (
-	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -65,8 +63,7 @@ func (s submission) newAnswer(questionID uuid.UUID) answer {
 }
 
 func (a answer) isBlank() bool {
-	hasText := slices.ContainsFunc(a.Response, func(value string) bool { return strings.TrimSpace(value) != "" })
-	return !hasText && len(a.Photos) == 0
+	return bank.IsBlankResponse(a.Response) && len(a.Photos) == 0
 }
 
 func (a *answer) setVerdict(question bank.PublishedQuestion, isCorrect bool) {

@@ -5,9 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"image"
-	_ "image/jpeg" // Registers the format.
-	_ "image/png"  // Registers the format.
 	"io"
 	"path"
 	"time"
@@ -30,11 +27,8 @@ const (
 )
 
 var (
-	errSubmitted        = apperror.Conflict("homework_submitted", "the homework is submitted and its answers are locked")
-	errPhotoUnsupported = apperror.Invalid("photo_unsupported", "the file is not a JPEG or PNG image")
-	errTooManyPhotos    = apperror.Conflict("too_many_photos", fmt.Sprintf("an answer takes at most %d photos", maxPhotosPerAnswer))
-
-	extensionByFormat = map[string]string{"jpeg": "jpg", "png": "png"}
+	errSubmitted     = apperror.Conflict("homework_submitted", "the homework is submitted and its answers are locked")
+	errTooManyPhotos = apperror.Conflict("too_many_photos", fmt.Sprintf("an answer takes at most %d photos", maxPhotosPerAnswer))
 )
 
 // getPhotoDirectory gives each photo its own directory, because a signed link opens a whole one.
@@ -46,7 +40,7 @@ func (p photo) getStoredName() string {
 	return path.Join(getPhotoDirectory(p.ID), "photo."+p.Extension)
 }
 
-// AddPhoto checks a photo by its content and adds it to a written answer of the user's draft.
+// AddPhoto adds a photo, without its metadata, to a written answer of the user's draft.
 func (s *Service) AddPhoto(ctx context.Context, id, questionID uuid.UUID, upload io.Reader) error {
 	if _, err := getOwnedHomework(s.db.WithContext(ctx), id); err != nil {
 		return err
@@ -58,10 +52,9 @@ func (s *Service) AddPhoto(ctx context.Context, id, questionID uuid.UUID, upload
 	if err != nil {
 		return err
 	}
-	_, format, err := image.DecodeConfig(bytes.NewReader(content))
-	extension, isSupported := extensionByFormat[format]
-	if err != nil || !isSupported {
-		return errPhotoUnsupported
+	content, extension, err := removeMetadata(ctx, content)
+	if err != nil {
+		return err
 	}
 
 	added := photo{ID: uuid.New(), HomeworkID: id, UserID: auth.CurrentUser(ctx).ID, QuestionID: questionID, Extension: extension}

@@ -1,8 +1,12 @@
 package homework_test
 
 import (
+	"bytes"
+	"image"
+	"image/jpeg"
 	"io/fs"
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -27,6 +31,58 @@ func TestUploadHomeworkPhoto_ReachesTheTeacherThroughASignedLink(t *testing.T) {
 
 	assert.Equal(t, 1, actual.Student.UnmarkedCount)
 	assert.Equal(t, f.encodePNG(), f.server.NewClient().Get(actual.Answers[2].Photos[0].URL).Body.Bytes())
+}
+
+const exifLocation = "GPS 39.9N 116.4E"
+
+// encodeCameraJPEG returns a 4×2 JPEG whose EXIF block holds exifLocation and a 90° rotation.
+func (f fixture) encodeCameraJPEG() []byte {
+	var plain bytes.Buffer
+	require.NoError(f.t, jpeg.Encode(&plain, image.NewGray(image.Rect(0, 0, 4, 2)), nil))
+	const (
+		header         = "Exif\x00\x00MM\x00\x2a\x00\x00\x00\x08"
+		orientationIFD = "\x00\x01\x01\x12\x00\x03\x00\x00\x00\x01\x00\x06\x00\x00\x00\x00\x00\x00"
+		exif           = header + orientationIFD + exifLocation
+	)
+	segment := append([]byte{0xff, 0xe1, 0, byte(len(exif) + 2)}, exif...)
+	return slices.Insert(plain.Bytes(), 2, segment...)
+}
+
+func (f fixture) uploadAndDownloadPhoto(content []byte) []byte {
+	detail := apitest.Decode[api.HomeworkDetail](f.uploadPhoto(content), http.StatusCreated)
+	return f.server.NewClient().Get(detail.Answers[2].Photos[0].URL).RequireStatus(http.StatusOK).Body.Bytes()
+}
+
+func TestUploadHomeworkPhoto_RemovesTheLocation(t *testing.T) {
+	f := newFixture(t)
+
+	actual := f.uploadAndDownloadPhoto(f.encodeCameraJPEG())
+
+	assert.NotContains(t, string(actual), exifLocation)
+}
+
+func TestUploadHomeworkPhoto_AppliesTheOrientation(t *testing.T) {
+	f := newFixture(t)
+
+	actual, err := jpeg.Decode(bytes.NewReader(f.uploadAndDownloadPhoto(f.encodeCameraJPEG())))
+
+	require.NoError(t, err)
+	assert.Equal(t, image.Pt(2, 4), actual.Bounds().Size())
+}
+
+func TestUploadHomeworkPhoto_RefusesTooManyPixels(t *testing.T) {
+	f := newFixture(t)
+	const frameHeader = "\xff\xc0\x00\x0b\x08"
+	content := bytes.Replace(f.encodeCameraJPEG(), []byte(frameHeader+"\x00\x02\x00\x04"), []byte(frameHeader+"\x40\x00\x40\x00"), 1)
+
+	f.uploadPhoto(content).RequireError(http.StatusRequestEntityTooLarge, "photo_too_large")
+}
+
+func TestUploadHomeworkPhoto_RefusesATruncatedImage(t *testing.T) {
+	f := newFixture(t)
+	content := f.encodePNG()
+
+	f.uploadPhoto(content[:len(content)-20]).RequireError(http.StatusBadRequest, "photo_unsupported")
 }
 
 func TestUploadHomeworkPhoto_RefusesOtherContent(t *testing.T) {

@@ -1,7 +1,6 @@
 package homework
 
 import (
-	"errors"
 	"slices"
 	"time"
 
@@ -14,6 +13,7 @@ import (
 	"ashore/internal/auth"
 	"ashore/internal/bank"
 	"ashore/internal/course"
+	"ashore/internal/database"
 	"ashore/internal/media"
 	"ashore/internal/sliceutil"
 )
@@ -40,10 +40,7 @@ func getUser(db *gorm.DB) auth.User {
 func getHomework(db *gorm.DB, id uuid.UUID) (Homework, error) {
 	var homework Homework
 	err := db.Select("homework.*, (SELECT course_id FROM sessions WHERE sessions.id = session_id)").Take(&homework, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return homework, errHomeworkNotFound
-	}
-	return homework, err
+	return homework, database.ReplaceNotFound(err, errHomeworkNotFound)
 }
 
 // lockHomework orders a student's write (SHARE) against a move of the due date or a deletion (UPDATE).

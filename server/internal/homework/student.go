@@ -98,7 +98,7 @@ func (s *Service) SaveAnswer(ctx context.Context, id, questionID uuid.UUID, resp
 	})
 }
 
-// Submit lays finalAnswers over the draft, grades it and locks it. A second call does nothing.
+// Submit merges finalAnswers into the draft, grades it and locks it. A second call does nothing.
 func (s *Service) Submit(ctx context.Context, id uuid.UUID, finalAnswers []api.HomeworkFinalAnswer) error {
 	now := s.now()
 	return s.changeSubmission(ctx, id, func(tx *gorm.DB, homework Homework, current submission) error {
