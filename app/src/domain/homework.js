@@ -35,7 +35,7 @@ export function applyDraftState(homework, drafts) {
   return hasDraft && homework.state === 'not_started' ? { ...homework, state: 'draft' } : homework;
 }
 
-/** Lays `drafts`, oldest first, over a HomeworkDetail. Submitted homework is left as it is. */
+/** Applies `drafts`, oldest first, to a HomeworkDetail. Submitted homework is left as it is. */
 export function applyDrafts(detail, drafts) {
   const { homework, answers } = detail;
   if (isSubmitted(homework)) return detail;

@@ -8,11 +8,11 @@ import { useExamDraft } from '../../hooks/useExamDraft';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createThemedStyles, spacing } from '../../styles';
 import { AnswerSheet } from '../question/AnswerSheet';
+import { PagingFooter } from '../question/PagingFooter';
 import { QuestionView } from '../question/QuestionView';
 import { Banner, ConfirmDialog, Header, IconButton, ProgressBar, Screen } from '../ui';
 import { Countdown } from './Countdown';
 import { LeaveGuard } from './LeaveGuard';
-import { PagingFooter } from './PagingFooter';
 
 /** An open exam, one question a screen. ExamSupervisors sends its answers and ends it on time. */
 export function ExamRunner({ result, questions }) {

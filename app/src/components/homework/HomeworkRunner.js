@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { getAnswerStatus, isAnswered, isSubmitted } from '../../domain/homework';
 import { useHomeworkDraft } from '../../hooks/useHomeworkDraft';
-import { createThemedStyles, spacing } from '../../styles';
+import { createThemedStyles } from '../../styles';
 import { AnswerSheet } from '../question/AnswerSheet';
+import { PagingFooter } from '../question/PagingFooter';
 import { QuestionView } from '../question/QuestionView';
-import { Button, Header, IconButton, ProgressBar, Screen, showErrorToast } from '../ui';
+import { Header, IconButton, ProgressBar, Screen, showErrorToast } from '../ui';
 import { AnswerPhotos } from './AnswerPhotos';
 import { SubmitDialog } from './SubmitDialog';
 import { TeacherComment } from './TeacherComment';
@@ -79,19 +80,10 @@ export function HomeworkRunner({ query, initialIndex }) {
   );
   const nextAction = { label: t('practice:next'), onPress: () => goToQuestion(index + 1) };
   const footer = (
-    <View style={styles.footer}>
-      <IconButton
-        variant="secondary"
-        icon="chevron-left"
-        label={t('previous')}
-        disabled={index === 0}
-        onPress={() => goToQuestion(index - 1)}
-      />
-      <Button
-        {...(index === questions.length - 1 ? endAction : nextAction)}
-        style={styles.mainButton}
-      />
-    </View>
+    <PagingFooter
+      onPrevious={index > 0 ? () => goToQuestion(index - 1) : undefined}
+      action={index === questions.length - 1 ? endAction : nextAction}
+    />
   );
   const attachments = question.type === 'written' && (
     <>
@@ -144,6 +136,4 @@ export function HomeworkRunner({ query, initialIndex }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   progress: { borderRadius: 0, backgroundColor: colors.card },
-  footer: { flexDirection: 'row', gap: spacing.md },
-  mainButton: { flex: 1 },
 }));

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { isBlankResponse } from '../../domain/question';
-import { spacing } from '../../styles';
 import { NoteButton } from '../notes/NoteButton';
-import { Button, IconButton } from '../ui';
+import { PagingFooter } from '../question/PagingFooter';
+import { IconButton } from '../ui';
 import { SelfMarkFooter } from './SelfMarkFooter';
 
 /** The actions on the current question. `actions` comes from usePracticeSession. */
@@ -27,16 +26,11 @@ export function PracticeFooter({ session, actions, endAction }) {
     onPress: submit,
   };
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon="chevron-left"
-        variant="secondary"
-        label={t('previous')}
-        disabled={index === 0}
-        onPress={() => goToQuestion(index - 1)}
-      />
-      {!isAnswering && <NoteButton questionId={question.id} variant="secondary" />}
-      <Button {...(isAnswering ? submitAction : nextAction)} style={styles.main} />
+    <PagingFooter
+      onPrevious={index > 0 ? () => goToQuestion(index - 1) : undefined}
+      leading={!isAnswering && <NoteButton questionId={question.id} variant="secondary" />}
+      action={isAnswering ? submitAction : nextAction}
+    >
       {isAnswering && (
         <IconButton
           icon="chevron-right"
@@ -45,11 +39,6 @@ export function PracticeFooter({ session, actions, endAction }) {
           onPress={nextAction.onPress}
         />
       )}
-    </View>
+    </PagingFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  main: { flex: 1 },
-});

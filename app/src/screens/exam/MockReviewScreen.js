@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExamFallback } from '../../components/exam/ExamFallback';
-import { PagingFooter } from '../../components/exam/PagingFooter';
 import { SelfMarkPicker } from '../../components/exam/SelfMarkPicker';
 import { NotebookStatus } from '../../components/practice/NotebookStatus';
+import { PagingFooter } from '../../components/question/PagingFooter';
 import { QuestionView } from '../../components/question/QuestionView';
 import { Header, Screen } from '../../components/ui';
 import { gradeExam } from '../../domain/examScore';

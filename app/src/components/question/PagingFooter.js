@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles';
 import { Button, IconButton } from '../ui';
 
-/** A previous button, disabled without `onPrevious`, beside the main `action`. */
-export function PagingFooter({ onPrevious, action }) {
-  const { t } = useTranslation('exam');
+/** A previous button, disabled without `onPrevious`, then `leading`, the main `action` and `children`. */
+export function PagingFooter({ onPrevious, leading, action, children }) {
+  const { t } = useTranslation('practice');
   return (
     <View style={styles.row}>
       <IconButton
@@ -16,7 +16,9 @@ export function PagingFooter({ onPrevious, action }) {
         disabled={!onPrevious}
         onPress={onPrevious}
       />
+      {leading}
       <Button {...action} style={styles.main} />
+      {children}
     </View>
   );
 }
