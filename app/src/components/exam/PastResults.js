@@ -5,8 +5,11 @@ import { getTotalScore } from '../../domain/examScore';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { ListCard, ListRow, SectionHeader } from '../ui';
 
-/** The finished ones of `results`, newest first. Renders nothing when there are none. */
-export function PastResults({ results }) {
+/**
+ * The finished ones of `results`, newest first. Renders nothing when there are none.
+ * `showsPaperTitles` is for results of several papers.
+ */
+export function PastResults({ results, title, showsPaperTitles = false }) {
   const { t } = useTranslation('exam');
   const navigation = useNavigation();
   const formatDate = useDateFormat();
@@ -14,12 +17,13 @@ export function PastResults({ results }) {
   if (finishedResults.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('briefing.pastResults')} />
+      <SectionHeader title={title} />
       <ListCard>
         {finishedResults.map((result) => (
           <ListRow
             key={result.id}
             title={formatDate(result.startedAt, 'dateTime')}
+            subtitle={showsPaperTitles ? result.title : undefined}
             value={
               result.isPending
                 ? t('state.pending')

@@ -83,7 +83,7 @@ export function MockBriefingScreen({ route, navigation }) {
           </View>
         ))}
       </Card>
-      <PastResults results={results.filter(isOfPaper)} />
+      <PastResults title={t('briefing.pastResults')} results={results.filter(isOfPaper)} />
     </Screen>
   );
 }

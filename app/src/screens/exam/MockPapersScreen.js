@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SubjectChips } from '../../components/bank/SubjectChips';
 import { PaperCard } from '../../components/exam/PaperCard';
+import { PastResults } from '../../components/exam/PastResults';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import {
   EmptyState,
@@ -39,6 +40,17 @@ export function MockPapersScreen({ route }) {
     results: results.filter(({ paperId }) => paperId === paper.id),
     isOpen: openExams.some(({ paperId }) => paperId === paper.id),
   }));
+  const isOfUnlistedPaper = (result) =>
+    result.subject === subjectCode && !rows.some(({ paper }) => paper.id === result.paperId);
+  const unlistedResults = papersQuery.data && (
+    <View style={styles.unlistedResults}>
+      <PastResults
+        showsPaperTitles
+        title={t('unlistedResults')}
+        results={results.filter(isOfUnlistedPaper)}
+      />
+    </View>
+  );
 
   function renderFallback() {
     if (isLoading) return <SkeletonList style={styles.skeleton} />;
@@ -70,6 +82,7 @@ export function MockPapersScreen({ route }) {
         keyExtractor={({ paper }) => paper.id}
         renderItem={({ item }) => <PaperCard {...item} />}
         ListEmptyComponent={renderFallback()}
+        ListFooterComponent={unlistedResults}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -81,5 +94,6 @@ export function MockPapersScreen({ route }) {
 const styles = StyleSheet.create({
   filters: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   content: { flexGrow: 1 },
+  unlistedResults: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
   skeleton: { paddingHorizontal: spacing.lg },
 });

@@ -62,6 +62,14 @@ describe('the paper list', () => {
     expect(await screen.findByText('No papers in this subject yet')).toBeOnTheScreen();
   });
 
+  test('opens the result of a paper that is no longer published', async () => {
+    await openPaperList(createFakeServer({ mockResults: [buildFinishedResult(1, ['B', 'B'])] }));
+
+    await press(/Mock 1/);
+
+    expect(await screen.findByText('Score by section')).toBeOnTheScreen();
+  });
+
   test('offers a retry when it cannot be loaded', async () => {
     const server = createFakeServer({ mockPapers: [paper] });
     const restoreRoute = server.fail('GET /mock-papers');
