@@ -20,11 +20,14 @@ const test = baseTest.extend({
     }),
 });
 
-async function startPaper(page, student, paper) {
+async function openBriefing(page, student, paper) {
   await signIn(page, student);
   await openQuestionBank(page);
   await pressButton(page, 'Mock exams');
   await pressButton(page, new RegExp(`^${paper.title}`));
+}
+
+async function startExam(page) {
   await pressButton(page, 'Start the exam');
   await page.getByRole('button', { name: 'Answer sheet' }).waitFor();
 }
@@ -40,23 +43,49 @@ async function fetchResults(api) {
   return (await api.get('/mock-results')).data.items;
 }
 
+/**
+ * The server's clock cannot be advanced, so this sets the page's clock, and the X-Server-Time that
+ * it receives, `lagMs` behind instead. The returned function advances both by `lagMs`.
+ */
+async function lagPageClock(page, lagMs) {
+  await page.clock.install({ time: Date.now() - lagMs });
+  await page.route('**/*', async (route) => {
+    if (route.request().resourceType() !== 'xhr') return route.fallback();
+    const response = await route.fetch();
+    const headers = { ...response.headers(), 'x-server-time': String(Date.now() - lagMs) };
+    await route.fulfill({ response, headers });
+  });
+  return async () => {
+    await page.unrouteAll({ behavior: 'wait' });
+    // A sleeping phone's wall clock advances, but it runs no timers and its monotonic clock stops.
+    await page.clock.setSystemTime(Date.now());
+  };
+}
+
 test('acceptance 8: two minutes in the background with one minute left auto-submit the paper', async ({
   page,
+  stack,
   student,
   createPaper,
 }) => {
-  test.setTimeout(240_000);
+  const backgroundMs = 120_000;
   const paper = await createPaper(1);
-  await page.clock.install();
-  await startPaper(page, student, paper);
+  const passBackgroundTime = await lagPageClock(page, backgroundMs);
+  await openBriefing(page, student, paper);
+  // Starting is idempotent, so the app receives this result, which starts at the page's time.
+  const { id } = (await student.api.post(`/mock-papers/${paper.id}/results`)).data;
+  await queryDatabase(
+    stack.settings.DATABASE_URL,
+    `UPDATE mock_results SET started_at = started_at - $2::interval,
+       deadline_at = deadline_at - $2::interval WHERE id = $1`,
+    [id, `${backgroundMs} milliseconds`],
+  );
+  await startExam(page);
   await getOption(page, paper.questions[0].answer[0]).click();
 
-  // A suspended app runs no timers, while two real minutes pass on the server.
   await setVisibility(page, 'hidden');
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2_000));
-  await new Promise((resolve) => setTimeout(resolve, 120_000));
   expect(await fetchResults(student.api)).toMatchObject([{ state: 'open' }]);
-  await page.clock.resume();
+  await passBackgroundTime();
   await setVisibility(page, 'visible');
 
   await expect(page.getByText('Time ran out, so your paper was submitted.')).toBeVisible();
@@ -75,7 +104,8 @@ test('an offline submission reaches a closed exam after a kill, with a second de
 }) => {
   const paper = await createPaper(60);
   const [first, second, third] = paper.questions;
-  await startPaper(page, student, paper);
+  await openBriefing(page, student, paper);
+  await startExam(page);
   const [{ id }] = await fetchResults(student.api);
   await student.api.post(`/mock-results/${id}/answers`, {
     answers: [
