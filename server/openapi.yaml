@@ -5716,12 +5716,16 @@ components:
       required:
         - paper
         - published
+        - hasProblems
         - resultCount
       properties:
         paper:
           $ref: "#/components/schemas/MockPaper"
         published:
           type: boolean
+        hasProblems:
+          type: boolean
+          description: Students cannot start such a paper.
         resultCount:
           type: integer
     StaffMockPaperPage:

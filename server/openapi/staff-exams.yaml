@@ -195,10 +195,11 @@ components:
           items: { $ref: '#/components/schemas/MockPaperProblem' }
     StaffMockPaperRow:
       type: object
-      required: [paper, published, resultCount]
+      required: [paper, published, hasProblems, resultCount]
       properties:
         paper: { $ref: '#/components/schemas/MockPaper' }
         published: { type: boolean }
+        hasProblems: { type: boolean, description: Students cannot start such a paper. }
         resultCount: { type: integer }
     StaffMockPaperPage:
       type: object

@@ -122,6 +122,20 @@ func TestListStaffMockPapers_FiltersAndCountsResults(t *testing.T) {
 	assert.Equal(t, 1, actual.Items[0].ResultCount)
 }
 
+func TestListStaffMockPapers_MarksAPaperThatAQuestionEditMadeInvalid(t *testing.T) {
+	f := newFixture(t)
+	edited := f.publishSingles(1)
+	f.publishSingles(1)
+	banktest.PublishVersion(t, f.DB, edited.Questions[0].ID, banktest.NewWritten("Prove it."))
+
+	actual := apitest.Decode[api.StaffMockPaperPage](f.editor.Get("/staff/mock-papers"), http.StatusOK).Items
+
+	require.Len(t, actual, 2)
+	for _, row := range actual {
+		assert.Equal(t, row.Paper.ID == edited.ID, row.HasProblems)
+	}
+}
+
 func TestListMockBlueprints_SumToEachSubjectsFullMarks(t *testing.T) {
 	f := newFixture(t)
 

@@ -28,7 +28,7 @@ func (h *Handler) ListStaffMockPapers(ctx context.Context, request api.ListStaff
 		return nil, err
 	}
 	items := sliceutil.Map(rows, func(row PaperRow) api.StaffMockPaperRow {
-		return api.StaffMockPaperRow{Paper: toAPIPaper(row.Paper), Published: row.Published, ResultCount: row.ResultCount}
+		return api.StaffMockPaperRow{Paper: toAPIPaper(row.Paper), Published: row.Published, HasProblems: row.HasProblems, ResultCount: row.ResultCount}
 	})
 	return api.ListStaffMockPapers200JSONResponse{Items: items, TotalCount: int(totalCount)}, nil
 }

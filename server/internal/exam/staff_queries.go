@@ -31,6 +31,7 @@ func (s *Service) ListBlueprints(ctx context.Context) ([]Blueprint, error) {
 type PaperRow struct {
 	Paper
 	ResultCount int
+	HasProblems bool `gorm:"-"`
 }
 
 // ListPapers returns one page of papers, newest first, and their total. A nil filter matches all.
@@ -46,7 +47,27 @@ func (s *Service) ListPapers(ctx context.Context, subjectCode *string, published
 	err := page.Apply(query).
 		Select("*, (SELECT count(*) FROM mock_results WHERE paper_id = mock_papers.id) AS result_count").
 		Order("created_at DESC, id").Find(&rows).Error
-	return rows, totalCount, err
+	if err != nil {
+		return nil, 0, err
+	}
+	return rows, totalCount, markProblems(s.db.WithContext(ctx), rows)
+}
+
+// markProblems sets HasProblems on each of rows, in two queries.
+func markProblems(db *gorm.DB, rows []PaperRow) error {
+	var sections []Section
+	for _, row := range rows {
+		sections = append(sections, row.Sections...)
+	}
+	questions, err := loadLatestQuestions(db, sections)
+	if err != nil {
+		return err
+	}
+	groupSizes, err := countPassageQuestions(db, questions)
+	for index, row := range rows {
+		rows[index].HasProblems = len(findProblems(row.Paper, questions, groupSizes)) > 0
+	}
+	return err
 }
 
 // Distribution summarises the objective scores of the students' first results on a paper.

@@ -45,7 +45,9 @@ export function PaperTable({ createButton }) {
       title: t('state'),
       key: 'state',
       width: 130,
-      render: ({ published }) => <PaperStateBadge isPublished={published} />,
+      render: ({ published, hasProblems }) => (
+        <PaperStateBadge isPublished={published} hasProblems={hasProblems} />
+      ),
     },
     { ...numberColumn, title: t('questionCount'), key: 'questions', render: countQuestions },
     { ...numberColumn, title: t('fullMarks'), dataIndex: ['paper', 'fullMarks'] },
