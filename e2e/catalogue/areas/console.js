@@ -28,7 +28,12 @@ async function openFirstRow({ page }) {
   await page.waitForURL((url) => url.href !== listUrl);
 }
 
-const waitForFormulas = ({ page }) => page.getByText('$').first().waitFor({ state: 'hidden' });
+/** A formula shows as its source until MathJax has loaded. */
+async function waitForFormulas({ page }) {
+  await page.getByRole('table').locator('svg[role=img]').first().waitFor();
+  await page.getByText('$').first().waitFor({ state: 'hidden' });
+}
+
 const pressEscape = ({ page }) => page.keyboard.press('Escape');
 const waitForHeading = ({ page }) => page.getByRole('heading').first().waitFor();
 
