@@ -8,6 +8,7 @@ export async function openCourse(page, course) {
   await expect(async () => {
     await page.mouse.move(100, 300);
     await page.mouse.wheel(0, 400);
-    await card.click({ timeout: 500 });
-  }).toPass();
+    await expect(card).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [100] });
+  await card.click();
 }

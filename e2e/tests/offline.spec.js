@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures.js';
 import { addMistakes, openNotebook, openQuestionBank } from '../support/notebook.js';
 import { pressButton, submitOption } from '../support/practice.js';
 import { openSignInPage, signIn, submitSignInForm } from '../support/signIn.js';
+import { listStorageKeys } from '../support/storage.js';
 
 const pressFirstButton = (page, name) =>
   page.getByRole('button', { name, exact: true }).first().click();
@@ -136,16 +137,3 @@ test('the next account sees nothing of the last, and sends none of its answers',
   expect(await fetchAttemptCount(nextStudent.api)).toBe(0);
   expect(await listStorageKeys(page)).not.toContainEqual(expect.stringContaining(student.user.id));
 });
-
-/** Lists the keys of the browser stand-in for AsyncStorage. */
-function listStorageKeys(page) {
-  return page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.open('keyval-store').onsuccess = ({ target }) => {
-          const request = target.result.transaction('keyval').objectStore('keyval').getAllKeys();
-          request.onsuccess = () => resolve(request.result);
-        };
-      }),
-  );
-}

@@ -1,6 +1,7 @@
 import { addDays, format } from 'date-fns';
 import { expect, test } from '../support/fixtures.js';
 import { signIn } from '../support/signIn.js';
+import { listStorageKeys } from '../support/storage.js';
 
 async function submitOnboarding(page, daysToExam) {
   await page.getByRole('radio', { name: 'Top' }).click();
@@ -56,6 +57,10 @@ test('an offline tick survives a reload and is sent on reconnect', async ({ page
   const firstTask = page.getByRole('checkbox').first();
   await signIn(page, student);
   await expect(firstTask).not.toBeChecked();
+  // A fetched plan is shown first and stored a moment later.
+  await expect
+    .poll(() => listStorageKeys(page))
+    .toContainEqual(expect.stringContaining('["plan"]'));
 
   // The page's own files must still load, as a phone's bundle does, so only API calls fail.
   await page.route('**/*', (route) =>

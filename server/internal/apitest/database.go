@@ -44,6 +44,8 @@ func getServerConfig(t testing.TB) pgtestdb.Config {
 		User:       server.User,
 		Password:   server.Password,
 		Database:   server.Database,
+		// pgx closes the connection of a cancelled query in the background, possibly after the test.
+		ForceTerminateConnections: true,
 	}
 }
 
