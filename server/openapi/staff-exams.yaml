@@ -162,7 +162,13 @@ components:
       type: object
       required: [revision, content]
       properties:
-        revision: { type: integer, minimum: 0, maximum: 2147483647, description: The revision that the edit is based on. }
+        revision:
+          {
+            type: integer,
+            minimum: 0,
+            maximum: 2147483647,
+            description: The revision that the edit is based on.,
+          }
         content: { $ref: '#/components/schemas/MockPaperInput' }
     MockPaperProblem:
       type: object
