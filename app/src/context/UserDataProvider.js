@@ -16,8 +16,8 @@ import { UserDataContext } from './UserDataContext';
  *
  * @param {object} props
  * @param {{http, keyValueStore, figureStore, files, connectivity}} props.services
- * @param {(error: import('@ashore/common/api/ApiError.js').ApiError) => void} props.onUnauthorized Receives each
- *   401; `error.code` is `unauthenticated` or `account_deleted`.
+ * @param {(error: import('@ashore/common/api/ApiError.js').ApiError) => void} props.onUnauthorized Receives the
+ *   first 401; `error.code` is `unauthenticated` or `account_deleted`.
  * @param {import('react').ReactNode} [props.fallback] Shown while storage is read.
  */
 export function UserDataProvider({
@@ -36,13 +36,22 @@ export function UserDataProvider({
     let isMounted = true;
     let session;
     let downloads;
+    let isUnauthorized = false;
+
+    // Every request in flight gets the 401, and a second wipe would close the first one's store.
+    function handleUnauthorized(error) {
+      if (!isMounted || isUnauthorized) return;
+      isUnauthorized = true;
+      reportUnauthorized(error);
+    }
+
     openUserData({
       keyValueStore,
       figureStore,
       http,
       userId,
       token,
-      onUnauthorized: (error) => isMounted && reportUnauthorized(error),
+      onUnauthorized: handleUnauthorized,
     }).then(
       (userData) => {
         if (!isMounted) return;
