@@ -77,11 +77,18 @@ func runApplication(ctx context.Context, app *application.Application) error {
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
 	}
+	group, ctx := errgroup.WithContext(ctx)
+	if app.Config.MetricsAddr != "" {
+		metricsListener, err := net.Listen("tcp", app.Config.MetricsAddr)
+		if err != nil {
+			return fmt.Errorf("listen on METRICS_ADDR: %w", err)
+		}
+		group.Go(func() error { return httpserver.Serve(ctx, metricsListener, app.Metrics.NewHandler(), app.Logger) })
+	}
 	app.Logger.Info("listening", "address", listener.Addr().String(), "mailEnabled", app.Outbox.IsEnabled())
 	defer app.Logger.Info("stopped")
 	defer app.Live.Close()
 
-	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return httpserver.Serve(ctx, listener, app.Router, app.Logger) })
 	group.Go(func() error {
 		app.Scheduler.Run(ctx)

@@ -22,6 +22,7 @@ import (
 	"ashore/internal/live"
 	"ashore/internal/mail"
 	"ashore/internal/media"
+	"ashore/internal/metrics"
 	"ashore/internal/plan"
 	"ashore/internal/practice"
 	"ashore/internal/reminder"
@@ -46,6 +47,7 @@ type Application struct {
 	Router    *gin.Engine
 	Scheduler *scheduler.Scheduler
 	Outbox    *mail.Outbox
+	Metrics   *metrics.Registry
 
 	Accounts  *account.Service
 	Media     *media.Store
@@ -122,13 +124,15 @@ func (a *Application) wireRouter() error {
 	if err != nil {
 		return err
 	}
+	a.Metrics = metrics.NewRegistry(metrics.Sources{Pool: pool, Gateway: a.Gateway, Live: a.Live, Scheduler: a.Scheduler})
 	a.Router, err = httpserver.NewRouter(httpserver.Options{
-		Logger:         a.Logger,
-		Now:            a.Now,
-		TrustedProxies: a.Config.TrustedProxies,
-		Handlers:       a.handlers,
-		Authenticate:   a.Accounts.Authenticate,
-		CheckHealth:    pool.PingContext,
+		Logger:          a.Logger,
+		Now:             a.Now,
+		TrustedProxies:  a.Config.TrustedProxies,
+		Handlers:        a.handlers,
+		Authenticate:    a.Accounts.Authenticate,
+		CheckHealth:     pool.PingContext,
+		ObserveRequests: a.Metrics.ObserveRequests(),
 	})
 	if err != nil {
 		return err

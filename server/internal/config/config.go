@@ -26,6 +26,7 @@ type Config struct {
 	AppStore         AppStore
 	GooglePlay       GooglePlay
 	HTTPAddr         string     `env:"HTTP_ADDR" envDefault:":8080"`
+	MetricsAddr      string     `env:"METRICS_ADDR"`
 	PublicURL        string     `env:"PUBLIC_URL,notEmpty"`
 	SecretKey        string     `env:"SECRET_KEY,notEmpty"`
 	MediaDir         string     `env:"MEDIA_DIR,notEmpty"`
@@ -69,6 +70,9 @@ func (c Config) validate() error {
 	errs := []error{c.Database.validate()}
 	if _, _, err := net.SplitHostPort(c.HTTPAddr); err != nil {
 		errs = append(errs, fmt.Errorf("HTTP_ADDR must be host:port, got %q", c.HTTPAddr))
+	}
+	if _, _, err := net.SplitHostPort(c.MetricsAddr); c.MetricsAddr != "" && err != nil {
+		errs = append(errs, fmt.Errorf("METRICS_ADDR must be host:port, got %q", c.MetricsAddr))
 	}
 	if !isHTTPOrigin(c.PublicURL) {
 		errs = append(errs, fmt.Errorf("PUBLIC_URL must be an http or https URL without a path, got %q", c.PublicURL))

@@ -41,6 +41,7 @@ func TestLoad_NamesTheInvalidSetting(t *testing.T) {
 		"DATABASE_URL":             "",
 		"DATABASE_MAX_CONNECTIONS": "0",
 		"HTTP_ADDR":                "8080",
+		"METRICS_ADDR":             "9090",
 		"PUBLIC_URL":               "https://ashore.test/api",
 		"SECRET_KEY":               "short",
 		"AUTH_REDIRECT_URIS":       "/callback",

@@ -58,6 +58,7 @@ func openPool(ctx context.Context, settings config.Database) (*sql.DB, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
+	connectionConfig.Tracer = countingTracer{}
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUUIDEncoding))
 	pool.SetMaxOpenConns(settings.MaxConnections)
 	pool.SetMaxIdleConns(settings.MaxConnections)

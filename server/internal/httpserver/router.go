@@ -27,6 +27,8 @@ type Options struct {
 	// Authenticate resolves a bearer token, which is empty when the request has none.
 	Authenticate func(ctx context.Context, token string) (auth.User, error)
 	CheckHealth  func(ctx context.Context) error
+	// ObserveRequests is middleware that wraps every request.
+	ObserveRequests gin.HandlerFunc
 }
 
 func init() {
@@ -50,7 +52,7 @@ func NewRouter(options Options) (*gin.Engine, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequests(options.Logger), recoverPanics(), setCommonHeaders(options.Now), allowCrossOrigin())
+	router.Use(options.ObserveRequests, logRequests(options.Logger), recoverPanics(), setCommonHeaders(options.Now), allowCrossOrigin())
 	router.NoRoute(func(c *gin.Context) {
 		WriteError(c, apperror.NotFound("not_found", "no operation has this method and path"))
 	})

@@ -5,8 +5,11 @@ package scheduler
 import (
 	"context"
 	"fmt"
+	"iter"
 	"log/slog"
+	"maps"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -16,30 +19,49 @@ import (
 type Scheduler struct {
 	cron   *cron.Cron
 	logger *slog.Logger
-	jobs   map[string]job
+	jobs   map[string]*job
 }
 
 type job struct {
-	run func(context.Context) error
+	run      func(context.Context) error
+	interval time.Duration
+	// succeededAt is the time of registration until the first successful run.
+	succeededAt atomic.Pointer[time.Time]
 	// due holds at most one pending run, so triggers during a run coalesce and none is lost.
 	due chan struct{}
 }
 
 // New returns a Scheduler without jobs.
 func New(logger *slog.Logger) *Scheduler {
-	return &Scheduler{cron: cron.New(), logger: logger, jobs: map[string]job{}}
+	return &Scheduler{cron: cron.New(), logger: logger, jobs: map[string]*job{}}
 }
 
 // AddJob registers a job under a unique name. Call it before Run.
 func (s *Scheduler) AddJob(name string, interval time.Duration, run func(context.Context) error) {
-	s.jobs[name] = job{run: run, due: make(chan struct{}, 1)}
+	s.jobs[name] = &job{run: run, interval: interval, due: make(chan struct{}, 1)}
+	s.jobs[name].succeededAt.Store(new(time.Now()))
 	s.cron.Schedule(cron.Every(interval), cron.FuncJob(func() { s.TriggerJob(name) }))
+}
+
+// GetJobNames returns the names of the registered jobs.
+func (s *Scheduler) GetJobNames() iter.Seq[string] {
+	return maps.Keys(s.jobs)
+}
+
+// GetJobLag returns how long a successful run of a registered job is overdue.
+func (s *Scheduler) GetJobLag(name string) time.Duration {
+	registered := s.jobs[name]
+	return max(0, time.Since(*registered.succeededAt.Load())-registered.interval)
 }
 
 // TriggerJob requests a run ahead of the job's interval. It does not block.
 func (s *Scheduler) TriggerJob(name string) {
+	registered, ok := s.jobs[name]
+	if !ok {
+		return
+	}
 	select {
-	case s.jobs[name].due <- struct{}{}:
+	case registered.due <- struct{}{}:
 	default:
 	}
 }
@@ -77,7 +99,9 @@ func (s *Scheduler) runWorker(ctx context.Context, name string) {
 		case <-ctx.Done():
 			return
 		case <-s.jobs[name].due:
-			if err := s.RunJob(ctx, name); err != nil && ctx.Err() == nil {
+			if err := s.RunJob(ctx, name); err == nil {
+				s.jobs[name].succeededAt.Store(new(time.Now()))
+			} else if ctx.Err() == nil {
 				s.logger.Error("job failed", "job", name, "error", err)
 			}
 		}

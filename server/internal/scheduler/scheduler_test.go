@@ -58,3 +58,23 @@ func TestTriggerJob_CoalescesTriggersDuringARun(t *testing.T) {
 		assert.EqualValues(t, 2, runCount.Load())
 	})
 }
+
+func TestGetJobLag_IsZeroWhileAJobSucceeds(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		jobs, _ := startJob(t, func() {})
+
+		time.Sleep(150 * time.Second)
+
+		assert.Zero(t, jobs.GetJobLag("job"))
+	})
+}
+
+func TestGetJobLag_GrowsWhileAJobFails(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		jobs, _ := startJob(t, func() { panic("job failed") })
+
+		time.Sleep(150 * time.Second)
+
+		assert.Equal(t, 90*time.Second, jobs.GetJobLag("job"))
+	})
+}
