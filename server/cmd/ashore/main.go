@@ -7,7 +7,6 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
-	_ "time/tzdata" // Profiles name time zones, and a minimal image has no zone database.
 
 	"github.com/spf13/cobra"
 	"gorm.io/gorm"

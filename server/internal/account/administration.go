@@ -20,8 +20,6 @@ import (
 var (
 	errUserNotFound = apperror.NotFound("user_not_found", "no user has this id")
 	errLastAdmin    = apperror.Conflict("last_admin", "the only active admin cannot be demoted, suspended or deleted")
-	// errUnchanged rolls back a change that would do nothing, so that it is not audited.
-	errUnchanged = errors.New("the user already has the requested value")
 )
 
 // UserFilter selects users. A nil field selects all.
@@ -59,28 +57,28 @@ func (s *Service) ListUsers(ctx context.Context, filter UserFilter, page databas
 func (s *Service) SetRole(ctx context.Context, userID uuid.UUID, role auth.Role) error {
 	return s.changeAccess(ctx, "user.set_role", userID, func(tx *gorm.DB, user User, entry *audit.Entry) error {
 		if user.Role == role {
-			return errUnchanged
+			return audit.ErrUnchanged
 		}
 		entry.Details = audit.Details{"previousRole": user.Role, "role": role}
 		return tx.Model(&user).Update("role", role).Error
 	})
 }
 
-// Suspend revokes the user's tokens and refuses new ones until Reinstate.
-func (s *Service) Suspend(ctx context.Context, userID uuid.UUID) error {
+// SuspendUser revokes the user's tokens and refuses new ones until ReinstateUser.
+func (s *Service) SuspendUser(ctx context.Context, userID uuid.UUID) error {
 	return s.changeAccess(ctx, "user.suspend", userID, func(tx *gorm.DB, user User, _ *audit.Entry) error {
 		if user.SuspendedAt != nil {
-			return errUnchanged
+			return audit.ErrUnchanged
 		}
 		return tx.Model(&user).Update("suspended_at", s.options.Now()).Error
 	})
 }
 
-// Reinstate lets a suspended user sign in again.
-func (s *Service) Reinstate(ctx context.Context, userID uuid.UUID) error {
+// ReinstateUser lets a suspended user sign in again.
+func (s *Service) ReinstateUser(ctx context.Context, userID uuid.UUID) error {
 	return s.changeAccess(ctx, "user.reinstate", userID, func(tx *gorm.DB, user User, _ *audit.Entry) error {
 		if user.SuspendedAt == nil {
-			return errUnchanged
+			return audit.ErrUnchanged
 		}
 		return tx.Model(&user).Update("suspended_at", nil).Error
 	})
@@ -111,7 +109,7 @@ func (s *Service) changeAccess(ctx context.Context, action string, userID uuid.U
 		}
 		return revokeTokens(tx, userID)
 	})
-	if errors.Is(err, errUnchanged) {
+	if errors.Is(err, audit.ErrUnchanged) {
 		return nil
 	}
 	if err == nil {
@@ -132,8 +130,5 @@ func lockAdmins(tx *gorm.DB, userID uuid.UUID) (isOnlyAdmin bool, err error) {
 func lockUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
 	var user User
 	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return User{}, errUserNotFound
-	}
-	return user, err
+	return user, database.ReplaceNotFound(err, errUserNotFound)
 }

@@ -15,6 +15,7 @@ import (
 	"ashore/internal/apperror"
 	"ashore/internal/audit"
 	"ashore/internal/auth"
+	"ashore/internal/database"
 	"ashore/internal/mail"
 )
 
@@ -39,9 +40,9 @@ type Invitation struct {
 	ExpiresAt time.Time
 }
 
-// Invite stores an invitation from the current user, in place of any earlier one to that address,
+// CreateInvitation stores an invitation from the current user, in place of any earlier one to that address,
 // and mails its link.
-func (s *Service) Invite(ctx context.Context, emailInput string, role auth.Role, language string) (invitation Invitation, link string, err error) {
+func (s *Service) CreateInvitation(ctx context.Context, emailInput string, role auth.Role, language string) (invitation Invitation, link string, err error) {
 	email, err := parseEmail(emailInput)
 	if err != nil {
 		return Invitation{}, "", err
@@ -72,7 +73,7 @@ func (s *Service) Invite(ctx context.Context, emailInput string, role auth.Role,
 		if err := tx.Clauses(replaceEarlier).Create(&invitation).Error; err != nil {
 			return err
 		}
-		invitation.describeIn(entry)
+		invitation.fillAuditEntry(entry)
 		return s.options.Outbox.Enqueue(tx, invitation.buildMessage(link))
 	})
 	return invitation, link, err
@@ -90,7 +91,7 @@ func (s *Service) ListInvitations(ctx context.Context) ([]Invitation, error) {
 func (s *Service) RevokeInvitation(ctx context.Context, invitationID uuid.UUID) error {
 	return audit.RunChange(ctx, s.options.DB, "invitation.revoke", s.options.Now(), func(tx *gorm.DB, entry *audit.Entry) error {
 		invitation, err := deleteInvitation(tx, "id = ?", invitationID)
-		invitation.describeIn(entry)
+		invitation.fillAuditEntry(entry)
 		return err
 	})
 }
@@ -100,10 +101,7 @@ func (s *Service) RevokeInvitation(ctx context.Context, invitationID uuid.UUID) 
 func (s *Service) GetInvitation(ctx context.Context, token string) (Invitation, error) {
 	var invitation Invitation
 	err := s.db(ctx).Take(&invitation, "token_hash = ? AND expires_at > ?", hashToken(token), s.options.Now()).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Invitation{}, errInvitationNotFound
-	}
-	return invitation, err
+	return invitation, database.ReplaceNotFound(err, errInvitationNotFound)
 }
 
 // AcceptInvitation consumes a token and creates its staff account.
@@ -132,7 +130,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, token, displayName, pass
 			return err
 		}
 		entry := audit.Entry{ActorID: &user.ID, Action: "invitation.accept", At: user.CreatedAt}
-		invitation.describeIn(&entry)
+		invitation.fillAuditEntry(&entry)
 		return audit.Record(tx, entry)
 	})
 }
@@ -151,7 +149,7 @@ func deleteInvitation(tx *gorm.DB, condition string, value any) (Invitation, err
 	return deleted, result.Error
 }
 
-func (i Invitation) describeIn(entry *audit.Entry) {
+func (i Invitation) fillAuditEntry(entry *audit.Entry) {
 	entry.TargetID = i.ID.String()
 	entry.Details = audit.Details{"email": i.Email, "role": i.Role}
 }

@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"crypto/rand"
-	"errors"
 	"fmt"
 	"time"
 
@@ -11,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/apperror"
+	"ashore/internal/database"
 )
 
 const passwordResetLifetime = time.Hour
@@ -56,10 +56,7 @@ func (s *Service) GetPasswordResetUser(ctx context.Context, token string) (User,
 	var user User
 	err := s.db(ctx).Joins("JOIN password_resets ON user_id = users.id").
 		Take(&user, "token_hash = ? AND expires_at > ?", hashToken(token), s.options.Now()).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return User{}, errResetLinkExpired
-	}
-	return user, err
+	return user, database.ReplaceNotFound(err, errResetLinkExpired)
 }
 
 // ResetPassword consumes a reset token, sets the password and revokes every token of the user.

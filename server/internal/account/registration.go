@@ -5,7 +5,6 @@ import (
 	"crypto/rand"
 	"crypto/subtle"
 	"encoding/binary"
-	"errors"
 	"fmt"
 	"strings"
 	"time"
@@ -16,6 +15,7 @@ import (
 
 	"ashore/internal/apperror"
 	"ashore/internal/auth"
+	"ashore/internal/database"
 )
 
 const registrationLifetime = 30 * time.Minute
@@ -130,10 +130,7 @@ func (s *Service) buildStudent(ctx context.Context, input NewUser, clientIP stri
 func (s *Service) getRegistration(ctx context.Context, token string) (registration, error) {
 	var pending registration
 	err := s.db(ctx).Take(&pending, "token_hash = ? AND expires_at > ?", hashToken(token), s.options.Now()).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return registration{}, errRegistrationExpired
-	}
-	return pending, err
+	return pending, database.ReplaceNotFound(err, errRegistrationExpired)
 }
 
 // getConfirmationCode derives six digits from the token, so a resent mail has the same code.

@@ -2,13 +2,13 @@ package account
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ashore/internal/audit"
+	"ashore/internal/database"
 	"ashore/internal/mail"
 )
 
@@ -46,10 +46,7 @@ func (s *Service) db(ctx context.Context) *gorm.DB {
 func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (User, error) {
 	var user User
 	err := s.db(ctx).Take(&user, "id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return User{}, errAccountDeleted
-	}
-	return user, err
+	return user, database.ReplaceNotFound(err, errAccountDeleted)
 }
 
 // UpdateUser changes the fields that are not nil.

@@ -33,7 +33,7 @@ func (h *Handler) SetUserRole(ctx context.Context, request api.SetUserRoleReques
 
 // SuspendUser handles PUT /staff/users/{userId}/suspension.
 func (h *Handler) SuspendUser(ctx context.Context, request api.SuspendUserRequestObject) (api.SuspendUserResponseObject, error) {
-	if err := h.service.Suspend(ctx, request.UserID); err != nil {
+	if err := h.service.SuspendUser(ctx, request.UserID); err != nil {
 		return nil, err
 	}
 	return api.SuspendUser204Response{}, nil
@@ -41,7 +41,7 @@ func (h *Handler) SuspendUser(ctx context.Context, request api.SuspendUserReques
 
 // ReinstateUser handles DELETE /staff/users/{userId}/suspension.
 func (h *Handler) ReinstateUser(ctx context.Context, request api.ReinstateUserRequestObject) (api.ReinstateUserResponseObject, error) {
-	if err := h.service.Reinstate(ctx, request.UserID); err != nil {
+	if err := h.service.ReinstateUser(ctx, request.UserID); err != nil {
 		return nil, err
 	}
 	return api.ReinstateUser204Response{}, nil
@@ -59,7 +59,7 @@ func (h *Handler) ListInvitations(ctx context.Context, _ api.ListInvitationsRequ
 // CreateInvitation handles POST /staff/invitations.
 func (h *Handler) CreateInvitation(ctx context.Context, request api.CreateInvitationRequestObject) (api.CreateInvitationResponseObject, error) {
 	body := request.Body
-	invitation, link, err := h.service.Invite(ctx, body.Email, auth.Role(body.Role), string(body.Language))
+	invitation, link, err := h.service.CreateInvitation(ctx, body.Email, auth.Role(body.Role), string(body.Language))
 	if err != nil {
 		return nil, err
 	}

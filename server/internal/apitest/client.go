@@ -62,6 +62,15 @@ func (c *Client) Delete(path string) *Response {
 	return c.sendJSON(http.MethodDelete, path, nil)
 }
 
+// UploadFile sends content as the part "file" of a multipart form.
+func (c *Client) UploadFile(method, path, fileName string, content []byte) *Response {
+	c.server.t.Helper()
+	body, contentType := EncodeForm(c.server.t, "file", fileName, content)
+	request := httptest.NewRequest(method, path, body)
+	request.Header.Set("Content-Type", contentType)
+	return c.Do(request)
+}
+
 // Do sends any request with the client's token.
 func (c *Client) Do(request *http.Request) *Response {
 	t := c.server.t

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"encoding/json"
 	"maps"
-	"mime/multipart"
 	"net/http"
 	"net/http/httptest"
 	"net/url"
@@ -95,7 +94,7 @@ func (r request) encode(t *testing.T) *http.Request {
 			query.Set(name, value)
 		}
 	}
-	var body bytes.Buffer
+	body := &bytes.Buffer{}
 	contentType := ""
 	if r.RequestBody != nil {
 		contentType = slices.Collect(maps.Keys(r.RequestBody.Value.Content))[0]
@@ -105,17 +104,11 @@ func (r request) encode(t *testing.T) *http.Request {
 	case []byte:
 		body.Write(value)
 	case file:
-		form := multipart.NewWriter(&body)
-		part, err := form.CreateFormFile("file", value.name)
-		require.NoError(t, err)
-		_, err = part.Write(value.content)
-		require.NoError(t, err)
-		require.NoError(t, form.Close())
-		contentType = form.FormDataContentType()
+		body, contentType = apitest.EncodeForm(t, "file", value.name, value.content)
 	default:
-		require.NoError(t, json.NewEncoder(&body).Encode(value))
+		require.NoError(t, json.NewEncoder(body).Encode(value))
 	}
-	encoded := httptest.NewRequest(r.method, path+"?"+query.Encode(), &body)
+	encoded := httptest.NewRequest(r.method, path+"?"+query.Encode(), body)
 	encoded.Header.Set("Content-Type", contentType)
 	return encoded
 }

@@ -1,13 +1,11 @@
 package application_test
 
 import (
-	"bytes"
 	"fmt"
-	"image"
-	"image/png"
 	"strings"
-	"sync"
 	"time"
+
+	"ashore/internal/apitest"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -80,7 +78,7 @@ func (f *fixture) buildBodies() object {
 		"targetScores": object{"top": 130, "key": 115, "regular": 100}, "variants": []any{object{"code": "law-1", "name": name}},
 	}
 	chapter := object{"name": name, "weight": 1, "variants": []any{}}
-	picture := file{"picture.png", encodePNG()}
+	picture := file{"picture.png", apitest.EncodePNG(f.t)}
 
 	return object{
 		"createAuthSession": object{"code": "unknown", "codeVerifier": codeVerifier},
@@ -159,11 +157,3 @@ func (f *fixture) buildBodies() object {
 		"reorderChapters":   object{"ids": []any{f.chapterID}},
 	}
 }
-
-var encodePNG = sync.OnceValue(func() []byte {
-	var content bytes.Buffer
-	if err := png.Encode(&content, image.NewGray(image.Rect(0, 0, 2, 2))); err != nil {
-		panic(err)
-	}
-	return content.Bytes()
-})

@@ -3,6 +3,7 @@ package audit
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,6 +11,9 @@ import (
 
 	"ashore/internal/auth"
 )
+
+// ErrUnchanged rolls back a change that would do nothing, so that RunChange records no entry.
+var ErrUnchanged = errors.New("the target already has the requested value")
 
 // Details are the JSON facts of a change, such as a count or an old and a new value.
 type Details = map[string]any

@@ -79,17 +79,17 @@ func deriveMathsForms(tex string) []string {
 	}
 	linear = negativeNumeratorPattern.ReplaceAllString(linear, "$1/$2")
 	forms := append([]string{linear}, deriveRationalForms(linear)...)
-	for _, respell := range spellings {
+	for _, rewrite := range formRewriters {
 		for _, form := range slices.Clone(forms) {
-			forms = append(forms, respell(form))
+			forms = append(forms, rewrite(form))
 		}
 		forms = removeEmptyAndRepeated(forms)
 	}
 	return forms
 }
 
-// spellings each rewrite a linear form into another of the same value.
-var spellings = []func(form string) string{
+// formRewriters each rewrite a linear form into another of the same value.
+var formRewriters = []func(form string) string{
 	func(form string) string { return coefficientPattern.ReplaceAllString(form, "$1$2$4/$3") },
 	strings.NewReplacer(",+∞", ",∞", ",∞", ",+∞").Replace,
 	bracketRadicands,

@@ -1,8 +1,10 @@
 package bank
 
-import "time"
+import (
+	"time"
 
-var beijingTime = time.FixedZone("Asia/Shanghai", 8*60*60)
+	"ashore/internal/timeutil"
+)
 
 // FindNextExamDate returns the first usual exam date after today in Beijing.
 func FindNextExamDate(now time.Time) time.Time {
@@ -16,7 +18,7 @@ func FindNextExamDate(now time.Time) time.Time {
 // findUsualExamDate returns the second-to-last Saturday of December.
 func findUsualExamDate(year int) time.Time {
 	const latestPossibleDay = 24
-	date := time.Date(year, time.December, latestPossibleDay, 0, 0, 0, 0, beijingTime)
+	date := time.Date(year, time.December, latestPossibleDay, 0, 0, 0, 0, timeutil.Beijing)
 	for date.Weekday() != time.Saturday {
 		date = date.AddDate(0, 0, -1)
 	}

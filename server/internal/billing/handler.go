@@ -20,7 +20,7 @@ func NewHandler(service *Service) *Handler {
 
 // VerifyReceipt handles POST /entitlements/verify.
 func (h *Handler) VerifyReceipt(ctx context.Context, request api.VerifyReceiptRequestObject) (api.VerifyReceiptResponseObject, error) {
-	courseID, err := h.service.Redeem(ctx, auth.CurrentUser(ctx).ID, toReceipt(*request.Body))
+	courseID, err := h.service.RedeemReceipt(ctx, auth.CurrentUser(ctx).ID, toReceipt(*request.Body))
 	if err != nil {
 		return nil, err
 	}
@@ -29,7 +29,7 @@ func (h *Handler) VerifyReceipt(ctx context.Context, request api.VerifyReceiptRe
 
 // RestorePurchases handles POST /entitlements/restore.
 func (h *Handler) RestorePurchases(ctx context.Context, request api.RestorePurchasesRequestObject) (api.RestorePurchasesResponseObject, error) {
-	courseIDs, refusalCodes, err := h.service.Restore(ctx, auth.CurrentUser(ctx).ID, sliceutil.Map(request.Body.Receipts, toReceipt))
+	courseIDs, refusalCodes, err := h.service.RestorePurchases(ctx, auth.CurrentUser(ctx).ID, sliceutil.Map(request.Body.Receipts, toReceipt))
 	if err != nil {
 		return nil, err
 	}

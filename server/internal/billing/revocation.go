@@ -31,7 +31,7 @@ func (s *Service) ApplyAppStoreNotification(ctx context.Context, signedPayload s
 }
 
 // RevokePurchases is the hook for a revocation by staff. It voids the user's purchases of the
-// course, so that Restore cannot bring the course back.
+// course, so that RestorePurchases cannot bring the course back.
 func (s *Service) RevokePurchases(tx *gorm.DB, change course.EntitlementChange) error {
 	return tx.Exec(`
 		INSERT INTO revoked_transactions (store, transaction_id, revoked_at)
@@ -77,5 +77,5 @@ func revokeDependentAccess(tx *gorm.DB, purchase Purchase) (course.EntitlementCh
 	if err != nil || otherPurchaseCount > 0 {
 		return course.EntitlementChange{}, err
 	}
-	return course.Revoke(tx, purchase.UserID, purchase.CourseID)
+	return course.RevokeEntitlement(tx, purchase.UserID, purchase.CourseID)
 }

@@ -13,6 +13,7 @@ import (
 	"ashore/internal/account"
 	"ashore/internal/apperror"
 	"ashore/internal/course"
+	"ashore/internal/database"
 )
 
 var (
@@ -34,8 +35,8 @@ func NewService(db *gorm.DB, now func() time.Time, verifier Verifier, courses *c
 	return &Service{db: db, now: now, verifier: verifier, courses: courses}
 }
 
-// Redeem verifies a receipt, grants its course and returns the course's id. It is idempotent.
-func (s *Service) Redeem(ctx context.Context, userID uuid.UUID, receipt Receipt) (uuid.UUID, error) {
+// RedeemReceipt verifies a receipt, grants its course and returns the course's id. It is idempotent.
+func (s *Service) RedeemReceipt(ctx context.Context, userID uuid.UUID, receipt Receipt) (uuid.UUID, error) {
 	transaction, err := s.verifier.verifyReceipt(receipt)
 	if err != nil {
 		return uuid.Nil, err
@@ -52,10 +53,10 @@ func (s *Service) Redeem(ctx context.Context, userID uuid.UUID, receipt Receipt)
 		if err != nil {
 			return err
 		}
-		if change, err = course.Grant(tx, userID, purchase.CourseID, course.SourceStore, s.now()); err != nil {
+		if change, err = course.GrantEntitlement(tx, userID, purchase.CourseID, course.SourceStore, s.now()); err != nil {
 			return err
 		}
-		// Grant has locked the entitlement, so this check sees a concurrent revocation by staff.
+		// GrantEntitlement has locked the entitlement, so this check sees a concurrent revocation by staff.
 		return requireNotRevoked(tx, transaction)
 	})
 	if err != nil {
@@ -65,11 +66,11 @@ func (s *Service) Redeem(ctx context.Context, userID uuid.UUID, receipt Receipt)
 	return change.CourseID, nil
 }
 
-// Restore redeems each receipt. It returns the distinct courses granted and codes of refusal.
-func (s *Service) Restore(ctx context.Context, userID uuid.UUID, receipts []Receipt) (courseIDs []uuid.UUID, refusalCodes []string, err error) {
+// RestorePurchases redeems each receipt. It returns the distinct courses granted and codes of refusal.
+func (s *Service) RestorePurchases(ctx context.Context, userID uuid.UUID, receipts []Receipt) (courseIDs []uuid.UUID, refusalCodes []string, err error) {
 	courseIDs, refusalCodes = []uuid.UUID{}, []string{}
 	for _, receipt := range receipts {
-		courseID, err := s.Redeem(ctx, userID, receipt)
+		courseID, err := s.RedeemReceipt(ctx, userID, receipt)
 		var refusal *apperror.Error
 		switch {
 		case err == nil:
@@ -144,11 +145,8 @@ func createPurchase(tx *gorm.DB, userID uuid.UUID, transaction Transaction) (*Pu
 		SELECT id FROM courses WHERE product_id = @productID OR @productID = ANY (former_product_ids)
 		ORDER BY product_id = @productID DESC NULLS LAST, created_at DESC LIMIT 1`,
 		sql.Named("productID", transaction.ProductID)).Take(&product).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, errProductUnknown
-	}
 	if err != nil {
-		return nil, err
+		return nil, database.ReplaceNotFound(err, errProductUnknown)
 	}
 	purchase := &Purchase{
 		ID: uuid.New(), Store: transaction.Store, TransactionID: transaction.ID,

@@ -89,14 +89,14 @@ func (s *Service) SetPublished(ctx context.Context, courseID uuid.UUID, isPublis
 	return s.changeCourse(ctx, action, courseID, func(tx *gorm.DB, _ *audit.Entry) error {
 		result := tx.Model(&Course{ID: courseID}).Where("published <> ?", isPublished).Update("published", isPublished)
 		if result.Error == nil && result.RowsAffected == 0 {
-			return errUnchanged
+			return audit.ErrUnchanged
 		}
 		return result.Error
 	})
 }
 
 // changeCourse runs an audited change to a course that the user teaches. A change that returns
-// errUnchanged succeeds without a trace.
+// audit.ErrUnchanged succeeds without a trace.
 func (s *Service) changeCourse(ctx context.Context, action string, courseID uuid.UUID, change func(*gorm.DB, *audit.Entry) error) error {
 	err := audit.RunChange(ctx, s.db, action, s.now(), func(tx *gorm.DB, entry *audit.Entry) error {
 		if err := RequireTeaching(tx, auth.CurrentUser(ctx), courseID); err != nil {
@@ -105,7 +105,7 @@ func (s *Service) changeCourse(ctx context.Context, action string, courseID uuid
 		entry.TargetID = courseID.String()
 		return change(tx, entry)
 	})
-	if errors.Is(err, errUnchanged) {
+	if errors.Is(err, audit.ErrUnchanged) {
 		return nil
 	}
 	return err

@@ -95,7 +95,7 @@ func TestStaffOperations_RefuseTeacherOfAnotherCourse(t *testing.T) {
 		other.Put(sessionPath, api.SessionInput{Title: "Moved", StartAt: tomorrow, DurationMin: 60}),
 		other.Put(sessionPath+"/cancellation", nil),
 		other.Delete("/staff/materials/" + material.ID.String()),
-		f.upload(other, "", "notes.pdf", pdfContent),
+		f.uploadMaterial(other, "", "notes.pdf", pdfContent),
 	} {
 		response.RequireError(http.StatusForbidden, "course_not_taught")
 	}

@@ -2,7 +2,6 @@ package course
 
 import (
 	"context"
-	"errors"
 	"strings"
 	"time"
 
@@ -13,19 +12,15 @@ import (
 	"ashore/internal/account"
 	"ashore/internal/apperror"
 	"ashore/internal/audit"
-	"ashore/internal/auth"
-	"ashore/internal/database"
 )
 
 var (
 	errNotFree        = apperror.Forbidden("course_not_free", "the course has a price")
 	errRemovedByStaff = apperror.Forbidden("course_access_revoked", "staff removed the user from this course")
 	errUnknownEmail   = apperror.InvalidField("email_unknown", "email", "belongs to no account")
-	// errUnchanged rolls back a change that would do nothing, so that it is not audited.
-	errUnchanged = errors.New("the row already has the requested value")
 )
 
-// EntitlementChange is the result of Grant or Revoke.
+// EntitlementChange is the result of GrantEntitlement or RevokeEntitlement.
 type EntitlementChange struct {
 	UserID   uuid.UUID
 	CourseID uuid.UUID
@@ -34,9 +29,9 @@ type EntitlementChange struct {
 	IsChanged bool
 }
 
-// Grant makes a user an owner. An active entitlement keeps its source and date. After tx commits,
-// pass the result to Service.NotifyEntitlementChange.
-func Grant(tx *gorm.DB, userID, courseID uuid.UUID, source Source, now time.Time) (EntitlementChange, error) {
+// GrantEntitlement makes a user an owner. An active entitlement keeps its source and date.
+// After tx commits, pass the result to Service.NotifyEntitlementChange.
+func GrantEntitlement(tx *gorm.DB, userID, courseID uuid.UUID, source Source, now time.Time) (EntitlementChange, error) {
 	result := tx.Exec(`
 		INSERT INTO entitlements (user_id, course_id, source, granted_at, active) VALUES (?, ?, ?, ?, true)
 		ON CONFLICT (user_id, course_id) DO UPDATE SET source = excluded.source, granted_at = excluded.granted_at, active = true
@@ -45,15 +40,15 @@ func Grant(tx *gorm.DB, userID, courseID uuid.UUID, source Source, now time.Time
 	return EntitlementChange{UserID: userID, CourseID: courseID, IsActive: true, IsChanged: result.RowsAffected > 0}, result.Error
 }
 
-// Revoke ends a user's ownership, whatever its source. After tx commits, pass the result to
-// Service.NotifyEntitlementChange.
-func Revoke(tx *gorm.DB, userID, courseID uuid.UUID) (EntitlementChange, error) {
+// RevokeEntitlement ends a user's ownership, whatever its source. After tx commits, pass the result
+// to Service.NotifyEntitlementChange.
+func RevokeEntitlement(tx *gorm.DB, userID, courseID uuid.UUID) (EntitlementChange, error) {
 	result := tx.Exec("UPDATE entitlements SET active = false WHERE user_id = ? AND course_id = ? AND active", userID, courseID)
 	return EntitlementChange{UserID: userID, CourseID: courseID, IsChanged: result.RowsAffected > 0}, result.Error
 }
 
-// Join grants a published free course, unless staff have removed the user from it.
-func (s *Service) Join(ctx context.Context, userID, courseID uuid.UUID) error {
+// JoinCourse grants a published free course, unless staff have removed the user from it.
+func (s *Service) JoinCourse(ctx context.Context, userID, courseID uuid.UUID) error {
 	db := s.db.WithContext(ctx)
 	course, err := takeRow[Course](db.Where("id = ? AND published", courseID), ErrCourseNotFound)
 	if err != nil {
@@ -71,7 +66,7 @@ func (s *Service) Join(ctx context.Context, userID, courseID uuid.UUID) error {
 	if revokedCount > 0 {
 		return errRemovedByStaff
 	}
-	change, err := Grant(db, userID, courseID, SourceFree, s.now())
+	change, err := GrantEntitlement(db, userID, courseID, SourceFree, s.now())
 	if err != nil {
 		return err
 	}
@@ -87,14 +82,14 @@ func (s *Service) GrantByEmail(ctx context.Context, courseID uuid.UUID, email st
 		if err != nil {
 			return EntitlementChange{}, err
 		}
-		return Grant(tx, user.ID, courseID, SourceStaff, s.now())
+		return GrantEntitlement(tx, user.ID, courseID, SourceStaff, s.now())
 	})
 }
 
 // RevokeByStaff ends a user's ownership and runs the OnStaffRevocation hooks.
 func (s *Service) RevokeByStaff(ctx context.Context, courseID, userID uuid.UUID) error {
 	return s.changeEntitlement(ctx, "course.revoke", courseID, func(tx *gorm.DB) (EntitlementChange, error) {
-		change, err := Revoke(tx, userID, courseID)
+		change, err := RevokeEntitlement(tx, userID, courseID)
 		if err != nil {
 			return change, err
 		}
@@ -114,7 +109,7 @@ func (s *Service) changeEntitlement(ctx context.Context, action string, courseID
 			return err
 		}
 		if !change.IsChanged {
-			return errUnchanged
+			return audit.ErrUnchanged
 		}
 		entry.Details = audit.Details{"userId": change.UserID}
 		return nil
@@ -124,31 +119,4 @@ func (s *Service) changeEntitlement(ctx context.Context, action string, courseID
 	}
 	s.NotifyEntitlementChange(ctx, change)
 	return nil
-}
-
-// Owner is a row of a course's roster.
-type Owner struct {
-	Entitlement
-	DisplayName    string
-	Email          string
-	CompletedCount int
-}
-
-// ListRoster returns one page of the owners that match search, newest first, and the count of all matches.
-func (s *Service) ListRoster(ctx context.Context, courseID uuid.UUID, search *string, page database.Page) (owners []Owner, totalCount int64, err error) {
-	db := s.db.WithContext(ctx)
-	if err := RequireTeaching(db, auth.CurrentUser(ctx), courseID); err != nil {
-		return nil, 0, err
-	}
-	matches := db.Table("entitlements").Joins("JOIN users ON users.id = user_id").Where("course_id = ? AND active", courseID).
-		Scopes(account.UserFilter{Search: search}.Apply).Session(&gorm.Session{})
-	if err := matches.Count(&totalCount).Error; err != nil {
-		return nil, 0, err
-	}
-	err = matches.Select(`entitlements.*, display_name, email, (
-			SELECT count(*) FROM session_progress progress
-			WHERE progress.user_id = users.id AND progress.course_id = entitlements.course_id AND is_completed
-		) AS completed_count`).
-		Scopes(page.Apply).Order("granted_at DESC, user_id").Find(&owners).Error
-	return owners, totalCount, err
 }

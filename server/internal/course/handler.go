@@ -38,7 +38,7 @@ func (h *Handler) GetCourse(ctx context.Context, request api.GetCourseRequestObj
 
 // JoinCourse handles POST /courses/{courseId}/join.
 func (h *Handler) JoinCourse(ctx context.Context, request api.JoinCourseRequestObject) (api.JoinCourseResponseObject, error) {
-	if err := h.service.Join(ctx, auth.CurrentUser(ctx).ID, request.CourseID); err != nil {
+	if err := h.service.JoinCourse(ctx, auth.CurrentUser(ctx).ID, request.CourseID); err != nil {
 		return nil, err
 	}
 	return api.JoinCourse204Response{}, nil

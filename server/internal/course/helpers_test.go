@@ -1,10 +1,7 @@
 package course_test
 
 import (
-	"bytes"
-	"mime/multipart"
 	"net/http"
-	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -48,21 +45,12 @@ func (f fixture) revoke(owner *apitest.Client) {
 	f.admin.Delete(f.staffPath + "/roster/" + owner.User.ID.String()).RequireStatus(http.StatusNoContent)
 }
 
-func (f fixture) upload(client *apitest.Client, query, fileName, content string) *apitest.Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", fileName)
-	require.NoError(f.t, err)
-	_, err = part.Write([]byte(content))
-	require.NoError(f.t, err)
-	require.NoError(f.t, form.Close())
-	request := httptest.NewRequest(http.MethodPost, f.staffPath+"/materials"+query, &body)
-	request.Header.Set("Content-Type", form.FormDataContentType())
-	return client.Do(request)
+func (f fixture) uploadMaterial(client *apitest.Client, query, fileName, content string) *apitest.Response {
+	return client.UploadFile(http.MethodPost, f.staffPath+"/materials"+query, fileName, []byte(content))
 }
 
 func (f fixture) addMaterial() api.Material {
-	return apitest.Decode[api.Material](f.upload(f.Teacher, "", "讲义.pdf", pdfContent), http.StatusCreated)
+	return apitest.Decode[api.Material](f.uploadMaterial(f.Teacher, "", "讲义.pdf", pdfContent), http.StatusCreated)
 }
 
 func (f fixture) listAuditActions() (actions []string) {

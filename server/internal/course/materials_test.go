@@ -42,7 +42,7 @@ func TestUploadMaterial_TakesTypeFromContent(t *testing.T) {
 	}
 
 	for _, testCase := range cases {
-		actual := apitest.Decode[api.Material](f.upload(f.Teacher, "", testCase.fileName, testCase.content), http.StatusCreated)
+		actual := apitest.Decode[api.Material](f.uploadMaterial(f.Teacher, "", testCase.fileName, testCase.content), http.StatusCreated)
 
 		assert.Equal(t, testCase.expectedTitle, actual.Title)
 		assert.Equal(t, testCase.expectedExtension, actual.Extension)
@@ -54,7 +54,7 @@ func TestUploadMaterial_RefusesOtherContentWhateverItsName(t *testing.T) {
 	f := createFixture(t)
 
 	for _, content := range []string{"<html><script></script>", `<svg xmlns="http://www.w3.org/2000/svg"/>`, ""} {
-		f.upload(f.Teacher, "", "notes.pdf", content).RequireError(http.StatusBadRequest, "material_unsupported")
+		f.uploadMaterial(f.Teacher, "", "notes.pdf", content).RequireError(http.StatusBadRequest, "material_unsupported")
 	}
 }
 
@@ -62,7 +62,7 @@ func TestUploadMaterial_AttachesToSession(t *testing.T) {
 	f := createFixture(t)
 	session := f.AddSession(tomorrow)
 
-	f.upload(f.Teacher, "?sessionId="+session.ID.String(), "notes.pdf", pdfContent).RequireStatus(http.StatusCreated)
+	f.uploadMaterial(f.Teacher, "?sessionId="+session.ID.String(), "notes.pdf", pdfContent).RequireStatus(http.StatusCreated)
 
 	assert.Equal(t, &session.ID, f.getDetail(f.Teacher).Materials[0].SessionID)
 }
@@ -71,7 +71,7 @@ func TestUploadMaterial_RefusesSessionOfAnotherCourse(t *testing.T) {
 	f := createFixture(t)
 	session := coursetest.CreateCourse(t, f.server).AddSession(tomorrow)
 
-	f.upload(f.Teacher, "?sessionId="+session.ID.String(), "notes.pdf", pdfContent).RequireError(http.StatusNotFound, "session_not_found")
+	f.uploadMaterial(f.Teacher, "?sessionId="+session.ID.String(), "notes.pdf", pdfContent).RequireError(http.StatusNotFound, "session_not_found")
 }
 
 func TestCreateMaterialLink_RefusesEveryNonOwner(t *testing.T) {

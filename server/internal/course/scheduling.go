@@ -10,6 +10,7 @@ import (
 
 	"ashore/internal/apperror"
 	"ashore/internal/audit"
+	"ashore/internal/timeutil"
 )
 
 const (
@@ -36,8 +37,8 @@ type Series struct {
 
 // buildSessions keeps the local time of day across changes of daylight saving time.
 func (series Series) buildSessions(courseID uuid.UUID, now time.Time) ([]Session, error) {
-	location, err := time.LoadLocation(series.TimeZone)
-	if err != nil || location == time.Local {
+	location, err := timeutil.LoadLocation(series.TimeZone)
+	if err != nil {
 		return nil, errUnknownZone
 	}
 	first, err := time.Parse("2006-01-02 15:04", series.FirstStart)
@@ -127,7 +128,7 @@ func validateUpdate(change SessionChange, now time.Time) error {
 func (s *Service) CancelSession(ctx context.Context, sessionID uuid.UUID) error {
 	return s.changeSession(ctx, "session.cancel", sessionID, func(tx *gorm.DB, previous Session) (SessionChange, error) {
 		if previous.State == StateCancelled {
-			return SessionChange{}, errUnchanged
+			return SessionChange{}, audit.ErrUnchanged
 		}
 		return TransitionSession(tx, sessionID, StateCancelled, s.now())
 	})

@@ -24,11 +24,11 @@ func buildSeries(overrides apitest.JSON) apitest.JSON {
 	return series
 }
 
-func (f fixture) reschedule(session course.Session, startAt time.Time) *apitest.Response {
+func (f fixture) rescheduleSession(session course.Session, startAt time.Time) *apitest.Response {
 	return f.Teacher.Put(getStaffSessionPath(session), api.SessionInput{Title: "Renamed", StartAt: startAt, DurationMin: session.DurationMin})
 }
 
-func (f fixture) transition(session course.Session, next course.State) error {
+func (f fixture) transitionSession(session course.Session, next course.State) error {
 	_, err := course.TransitionSession(f.server.DB, session.ID, next, f.server.Clock.Now())
 	return err
 }
@@ -68,7 +68,7 @@ func TestUpdateCourseSession_NotifiesAfterCommit(t *testing.T) {
 		committed, _ = course.GetSession(f.server.DB, change.Current.ID)
 	})
 
-	f.reschedule(session, expectedStart).RequireStatus(http.StatusOK)
+	f.rescheduleSession(session, expectedStart).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, expectedStart, committed.StartAt.UTC())
 }
@@ -76,16 +76,16 @@ func TestUpdateCourseSession_NotifiesAfterCommit(t *testing.T) {
 func TestUpdateCourseSession_RefusesPastStart(t *testing.T) {
 	f := createFixture(t)
 
-	f.reschedule(f.AddSession(tomorrow), apitest.StartTime).RequireError(http.StatusBadRequest, "start_in_past")
+	f.rescheduleSession(f.AddSession(tomorrow), apitest.StartTime).RequireError(http.StatusBadRequest, "start_in_past")
 }
 
 func TestUpdateCourseSession_RenamesButDoesNotMoveStartedSession(t *testing.T) {
 	f := createFixture(t)
 	session := f.AddSession(apitest.StartTime)
-	require.NoError(t, f.transition(session, course.StateLive))
+	require.NoError(t, f.transitionSession(session, course.StateLive))
 
-	f.reschedule(session, tomorrow).RequireError(http.StatusConflict, "invalid_session_state")
-	f.reschedule(session, session.StartAt).RequireStatus(http.StatusOK)
+	f.rescheduleSession(session, tomorrow).RequireError(http.StatusConflict, "invalid_session_state")
+	f.rescheduleSession(session, session.StartAt).RequireStatus(http.StatusOK)
 }
 
 func TestCancelCourseSession_NotifiesOnce(t *testing.T) {
@@ -109,7 +109,7 @@ func TestTransitionSession_AllowsOnlyTheNextStep(t *testing.T) {
 		for _, next := range states {
 			session := f.AddSession(tomorrow)
 			require.NoError(t, f.server.DB.Model(&session).Update("state", previous).Error)
-			if f.transition(session, next) == nil {
+			if f.transitionSession(session, next) == nil {
 				actual = append(actual, previous+" → "+next)
 			}
 		}

@@ -2,11 +2,11 @@ package course
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"gorm.io/gorm"
 
+	"ashore/internal/database"
 	"ashore/internal/media"
 )
 
@@ -59,7 +59,7 @@ func (s *Service) NotifySessionChange(ctx context.Context, change SessionChange)
 }
 
 // NotifyEntitlementChange runs the callbacks, unless the change did nothing. Call it after the
-// commit of Grant or Revoke.
+// commit of GrantEntitlement or RevokeEntitlement.
 func (s *Service) NotifyEntitlementChange(ctx context.Context, change EntitlementChange) {
 	if !change.IsChanged {
 		return
@@ -73,8 +73,5 @@ func (s *Service) NotifyEntitlementChange(ctx context.Context, change Entitlemen
 func takeRow[Row any](query *gorm.DB, errNotFound error) (Row, error) {
 	var row Row
 	err := query.Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, errNotFound
-	}
-	return row, err
+	return row, database.ReplaceNotFound(err, errNotFound)
 }

@@ -58,7 +58,7 @@ func (h *Handler) DeleteHomeworkPhoto(ctx context.Context, request api.DeleteHom
 
 // SubmitHomework handles POST /homework/{homeworkId}/submission.
 func (h *Handler) SubmitHomework(ctx context.Context, request api.SubmitHomeworkRequestObject) (api.SubmitHomeworkResponseObject, error) {
-	if err := h.service.Submit(ctx, request.HomeworkID, request.Body.Answers); err != nil {
+	if err := h.service.SubmitHomework(ctx, request.HomeworkID, request.Body.Answers); err != nil {
 		return nil, err
 	}
 	detail, err := h.service.GetHomework(ctx, request.HomeworkID)

@@ -1,12 +1,7 @@
 package homework_test
 
 import (
-	"bytes"
-	"image"
-	"image/png"
-	"mime/multipart"
 	"net/http"
-	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -95,25 +90,10 @@ func (f fixture) listTimesWrong() (counts []int) {
 	return counts
 }
 
-func (f fixture) encodePNG() []byte {
-	var content bytes.Buffer
-	require.NoError(f.t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 2, 2))))
-	return content.Bytes()
-}
-
 func (f fixture) uploadPhoto(content []byte) *apitest.Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "photo.jpg")
-	require.NoError(f.t, err)
-	_, err = part.Write(content)
-	require.NoError(f.t, err)
-	require.NoError(f.t, form.Close())
-	request := httptest.NewRequest(http.MethodPost, f.path+"/answers/"+f.writtenID.String()+"/photos", &body)
-	request.Header.Set("Content-Type", form.FormDataContentType())
-	return f.student.Do(request)
+	return f.student.UploadFile(http.MethodPost, f.path+"/answers/"+f.writtenID.String()+"/photos", "photo.jpg", content)
 }
 
 func (f fixture) addPhoto() api.HomeworkPhoto {
-	return apitest.Decode[api.HomeworkDetail](f.uploadPhoto(f.encodePNG()), http.StatusCreated).Answers[2].Photos[0]
+	return apitest.Decode[api.HomeworkDetail](f.uploadPhoto(apitest.EncodePNG(f.t)), http.StatusCreated).Answers[2].Photos[0]
 }

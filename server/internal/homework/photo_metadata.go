@@ -27,8 +27,8 @@ var (
 		extension string
 	}{"jpeg": {imaging.JPEG, "jpg"}, "png": {imaging.PNG, "png"}}
 
-	// decodedPixels bounds the memory of simultaneous uploads.
-	decodedPixels = semaphore.NewWeighted(maxPhotoPixels)
+	// pixelSemaphore bounds the memory of simultaneous uploads.
+	pixelSemaphore = semaphore.NewWeighted(maxPhotoPixels)
 )
 
 // removeMetadata applies a photo's EXIF orientation and encodes only its pixels, which drops the
@@ -43,10 +43,10 @@ func removeMetadata(ctx context.Context, original []byte) (content []byte, exten
 	if pixelCount > maxPhotoPixels {
 		return nil, "", errPhotoTooLarge
 	}
-	if err := decodedPixels.Acquire(ctx, pixelCount); err != nil {
+	if err := pixelSemaphore.Acquire(ctx, pixelCount); err != nil {
 		return nil, "", err
 	}
-	defer decodedPixels.Release(pixelCount)
+	defer pixelSemaphore.Release(pixelCount)
 
 	upright, err := imaging.Decode(bytes.NewReader(original), imaging.AutoOrientation(true))
 	if err != nil {

@@ -30,7 +30,7 @@ func TestUploadHomeworkPhoto_ReachesTheTeacherThroughASignedLink(t *testing.T) {
 	actual := apitest.Decode[api.HomeworkSubmission](f.Teacher.Get(f.getSubmissionPath()), http.StatusOK)
 
 	assert.Equal(t, 1, actual.Student.UnmarkedCount)
-	assert.Equal(t, f.encodePNG(), f.server.NewClient().Get(actual.Answers[2].Photos[0].URL).Body.Bytes())
+	assert.Equal(t, apitest.EncodePNG(t), f.server.NewClient().Get(actual.Answers[2].Photos[0].URL).Body.Bytes())
 }
 
 const exifLocation = "GPS 39.9N 116.4E"
@@ -80,7 +80,7 @@ func TestUploadHomeworkPhoto_RefusesTooManyPixels(t *testing.T) {
 
 func TestUploadHomeworkPhoto_RefusesATruncatedImage(t *testing.T) {
 	f := newFixture(t)
-	content := f.encodePNG()
+	content := apitest.EncodePNG(t)
 
 	f.uploadPhoto(content[:len(content)-20]).RequireError(http.StatusBadRequest, "photo_unsupported")
 }
@@ -95,7 +95,7 @@ func TestUploadHomeworkPhoto_RefusesAFifth(t *testing.T) {
 		f.addPhoto()
 	}
 
-	f.uploadPhoto(f.encodePNG()).RequireError(http.StatusConflict, "too_many_photos")
+	f.uploadPhoto(apitest.EncodePNG(t)).RequireError(http.StatusConflict, "too_many_photos")
 }
 
 func TestSubmitHomework_LocksThePhotos(t *testing.T) {
@@ -104,7 +104,7 @@ func TestSubmitHomework_LocksThePhotos(t *testing.T) {
 
 	f.submit(nil)
 
-	f.uploadPhoto(f.encodePNG()).RequireError(http.StatusConflict, "homework_submitted")
+	f.uploadPhoto(apitest.EncodePNG(t)).RequireError(http.StatusConflict, "homework_submitted")
 	f.student.Delete(f.path+"/photos/"+photo.ID.String()).RequireError(http.StatusConflict, "homework_submitted")
 }
 

@@ -12,6 +12,7 @@ import (
 	"ashore/internal/bank"
 	"ashore/internal/practice"
 	"ashore/internal/sliceutil"
+	"ashore/internal/timeutil"
 )
 
 func queryOwnHomework(db *gorm.DB) *gorm.DB {
@@ -75,9 +76,6 @@ func (s *Service) changeSubmission(ctx context.Context, id uuid.UUID, change fun
 // SaveAnswer stores a draft answer unless a later one is stored. After submission it does nothing,
 // so that a second device's queue can drain.
 func (s *Service) SaveAnswer(ctx context.Context, id, questionID uuid.UUID, response []string, at time.Time) error {
-	if now := s.now(); at.After(now) {
-		at = now
-	}
 	return s.changeSubmission(ctx, id, func(tx *gorm.DB, _ Homework, current submission) error {
 		if current.SubmittedAt != nil {
 			return nil
@@ -90,7 +88,7 @@ func (s *Service) SaveAnswer(ctx context.Context, id, questionID uuid.UUID, resp
 			return bank.ErrQuestionNotFound
 		}
 		draft := current.newAnswer(questionID)
-		draft.Response, draft.SavedAt = response, at
+		draft.Response, draft.SavedAt = response, timeutil.ClampToNow(at, s.now())
 		return tx.Clauses(clause.OnConflict{
 			UpdateAll: true,
 			Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("homework_answers.saved_at <= excluded.saved_at")}},
@@ -98,8 +96,8 @@ func (s *Service) SaveAnswer(ctx context.Context, id, questionID uuid.UUID, resp
 	})
 }
 
-// Submit merges finalAnswers into the draft, grades it and locks it. A second call does nothing.
-func (s *Service) Submit(ctx context.Context, id uuid.UUID, finalAnswers []api.HomeworkFinalAnswer) error {
+// SubmitHomework merges finalAnswers into the draft, grades it and locks it. A second call does nothing.
+func (s *Service) SubmitHomework(ctx context.Context, id uuid.UUID, finalAnswers []api.HomeworkFinalAnswer) error {
 	now := s.now()
 	return s.changeSubmission(ctx, id, func(tx *gorm.DB, homework Homework, current submission) error {
 		if current.SubmittedAt != nil {

@@ -35,11 +35,11 @@ func TestGetHomework_CountsTheBlanksOfAFillIn(t *testing.T) {
 
 func TestGetHomework_RefusesAStudentWhoDoesNotOwnTheCourse(t *testing.T) {
 	f := newFixture(t)
-	stranger := f.server.CreateUser(auth.RoleStudent)
+	nonOwner := f.server.CreateUser(auth.RoleStudent)
 
-	stranger.Get(f.path).RequireError(http.StatusForbidden, "course_not_owned")
-	f.sendSubmission(stranger, nil).RequireError(http.StatusForbidden, "course_not_owned")
-	assert.Empty(t, apitest.Decode[api.HomeworkList](stranger.Get("/homework"), http.StatusOK).Items)
+	nonOwner.Get(f.path).RequireError(http.StatusForbidden, "course_not_owned")
+	f.sendSubmission(nonOwner, nil).RequireError(http.StatusForbidden, "course_not_owned")
+	assert.Empty(t, apitest.Decode[api.HomeworkList](nonOwner.Get("/homework"), http.StatusOK).Items)
 }
 
 func TestGetHomework_KeepsThePinnedVersion(t *testing.T) {
@@ -86,7 +86,7 @@ func TestSaveHomeworkAnswer_KeepsTheLatestInAnyOrder(t *testing.T) {
 	assert.Equal(t, []string{"B"}, f.getDetail().Answers[0].Response)
 }
 
-func TestSubmitHomework_LaysFinalAnswersOverTheDraft(t *testing.T) {
+func TestSubmitHomework_MergesFinalAnswersIntoTheDraft(t *testing.T) {
 	f := newFixture(t)
 	f.saveAnswer(f.singleID, f.server.Clock.Now(), "A")
 	f.saveAnswer(f.fillID, f.server.Clock.Now(), "２", " 3")

@@ -22,14 +22,11 @@ const (
 	WorkFileRetention = 10 * time.Minute
 )
 
-// errUnchanged rolls back a repeated request, so that it leaves no audit entry.
-var errUnchanged = errors.New("the session is already in the requested state")
-
-// Start makes a scheduled session live.
-func (s *Service) Start(ctx context.Context, sessionID uuid.UUID) error {
+// StartBroadcast makes a scheduled session live.
+func (s *Service) StartBroadcast(ctx context.Context, sessionID uuid.UUID) error {
 	return s.changeSession(ctx, "session.start", sessionID, func(tx *gorm.DB, session course.Session) (course.SessionChange, error) {
 		if session.State == course.StateLive {
-			return course.SessionChange{}, errUnchanged
+			return course.SessionChange{}, audit.ErrUnchanged
 		}
 		if !ffmpeg.IsInstalled() {
 			return course.SessionChange{}, errEncoderMissing
@@ -42,11 +39,11 @@ func (s *Service) Start(ctx context.Context, sessionID uuid.UUID) error {
 	})
 }
 
-// Stop ends a live session. Its pipeline then builds the replay.
-func (s *Service) Stop(ctx context.Context, sessionID uuid.UUID) error {
+// StopBroadcast ends a live session. Its pipeline then builds the replay.
+func (s *Service) StopBroadcast(ctx context.Context, sessionID uuid.UUID) error {
 	err := s.changeSession(ctx, "session.stop", sessionID, func(tx *gorm.DB, session course.Session) (course.SessionChange, error) {
 		if session.State == course.StateEnded || session.State == course.StateReplayReady {
-			return course.SessionChange{}, errUnchanged
+			return course.SessionChange{}, audit.ErrUnchanged
 		}
 		return s.endSession(tx, sessionID)
 	})
@@ -82,7 +79,7 @@ func (s *Service) changeSession(ctx context.Context, action string, sessionID uu
 		change, err = apply(tx, session)
 		return err
 	})
-	if errors.Is(err, errUnchanged) {
+	if errors.Is(err, audit.ErrUnchanged) {
 		return nil
 	}
 	if err == nil {

@@ -3,7 +3,6 @@ package live_test
 import (
 	"bytes"
 	"fmt"
-	"mime/multipart"
 	"net/http"
 	"net/http/httptest"
 	"os"
@@ -98,16 +97,7 @@ func (c *class) storeChunk(recordingID uuid.UUID, index int, content []byte) api
 }
 
 func (c *class) uploadReplay(content []byte) *apitest.Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "class.mp4")
-	require.NoError(c.t, err)
-	_, err = part.Write(content)
-	require.NoError(c.t, err)
-	require.NoError(c.t, form.Close())
-	request := httptest.NewRequest(http.MethodPut, c.getStaffPath("replay"), &body)
-	request.Header.Set("Content-Type", form.FormDataContentType())
-	return c.Teacher.Do(request)
+	return c.Teacher.UploadFile(http.MethodPut, c.getStaffPath("replay"), "class.mp4", content)
 }
 
 func (c *class) getStatus() api.BroadcastStatus {

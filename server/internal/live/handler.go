@@ -34,12 +34,12 @@ func (h *Handler) GetBroadcastStatus(ctx context.Context, request api.GetBroadca
 
 // StartBroadcast handles PUT /staff/sessions/{sessionId}/broadcast.
 func (h *Handler) StartBroadcast(ctx context.Context, request api.StartBroadcastRequestObject) (api.StartBroadcastResponseObject, error) {
-	return api.StartBroadcast204Response{}, h.service.Start(ctx, request.SessionID)
+	return api.StartBroadcast204Response{}, h.service.StartBroadcast(ctx, request.SessionID)
 }
 
 // StopBroadcast handles DELETE /staff/sessions/{sessionId}/broadcast.
 func (h *Handler) StopBroadcast(ctx context.Context, request api.StopBroadcastRequestObject) (api.StopBroadcastResponseObject, error) {
-	return api.StopBroadcast204Response{}, h.service.Stop(ctx, request.SessionID)
+	return api.StopBroadcast204Response{}, h.service.StopBroadcast(ctx, request.SessionID)
 }
 
 // StoreRecordingChunk handles PUT /staff/sessions/{sessionId}/recordings/{recordingId}/chunks/{chunkIndex}.

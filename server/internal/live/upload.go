@@ -17,8 +17,8 @@ import (
 	"ashore/internal/live/ffmpeg"
 )
 
-// minRemuxedShare detects a truncated file, whose header promises more video than it holds.
-const minRemuxedShare = 0.95
+// minRemuxedRatio detects a truncated file, whose header promises more video than it holds.
+const minRemuxedRatio = 0.95
 
 var (
 	errNotPlayable      = apperror.InvalidField("video_not_playable", "file", "is not a complete video file")
@@ -108,7 +108,7 @@ func convertUpload(ctx context.Context, uploadPath, replayPath string) (duration
 		return 0, errNotPlayable
 	}
 	replay, err := ffmpeg.ProbeFile(ctx, replayPath)
-	if err != nil || replay.DurationSeconds <= minRemuxedShare*upload.DurationSeconds {
+	if err != nil || replay.DurationSeconds <= minRemuxedRatio*upload.DurationSeconds {
 		return 0, errNotPlayable
 	}
 	return replay.DurationSeconds, nil

@@ -1,12 +1,8 @@
 package media_test
 
 import (
-	"bytes"
 	"crypto/sha256"
 	"fmt"
-	"image"
-	"image/png"
-	"mime/multipart"
 	"net/http"
 	"net/http/httptest"
 	"os"
@@ -23,30 +19,15 @@ import (
 	"ashore/internal/media"
 )
 
-func encodePNG(t *testing.T) []byte {
-	var encoded bytes.Buffer
-	require.NoError(t, png.Encode(&encoded, image.NewGray(image.Rect(0, 0, 3, 2))))
-	return encoded.Bytes()
-}
-
-func uploadFigure(t *testing.T, server *apitest.Server, fieldName string, content []byte) *apitest.Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile(fieldName, "figure.jpg")
-	require.NoError(t, err)
-	_, err = part.Write(content)
-	require.NoError(t, err)
-	require.NoError(t, form.Close())
-	request := httptest.NewRequest(http.MethodPost, "/staff/figures", &body)
-	request.Header.Set("Content-Type", form.FormDataContentType())
-	return server.CreateUser(auth.RoleEditor).Do(request)
+func uploadFigure(server *apitest.Server, content []byte) *apitest.Response {
+	return server.CreateUser(auth.RoleEditor).UploadFile(http.MethodPost, "/staff/figures", "figure.jpg", content)
 }
 
 func TestUploadFigure_NamesTheFileByItsContent(t *testing.T) {
 	t.Parallel()
-	content := encodePNG(t)
+	content := apitest.EncodePNG(t)
 
-	actual := apitest.Decode[api.Figure](uploadFigure(t, apitest.NewServer(t), "file", content), http.StatusCreated)
+	actual := apitest.Decode[api.Figure](uploadFigure(apitest.NewServer(t), content), http.StatusCreated)
 
 	assert.Equal(t, api.Figure{URL: fmt.Sprintf("/figures/%x.png", sha256.Sum256(content)), Width: 3, Height: 2}, actual)
 }
@@ -56,16 +37,24 @@ func TestUploadFigure_RefusesBadInput(t *testing.T) {
 	server := apitest.NewServer(t)
 	hugeGIFHeader := []byte("GIF89a\xff\xff\xff\xff\x00\x00\x00")
 
-	uploadFigure(t, server, "file", []byte("<svg></svg>")).RequireError(http.StatusBadRequest, "figure_unsupported")
-	uploadFigure(t, server, "image", encodePNG(t)).RequireError(http.StatusBadRequest, "invalid_request")
-	uploadFigure(t, server, "file", make([]byte, media.MaxFigureBytes+1)).RequireError(http.StatusRequestEntityTooLarge, "figure_too_large")
-	uploadFigure(t, server, "file", hugeGIFHeader).RequireError(http.StatusRequestEntityTooLarge, "figure_too_large")
+	uploadFigure(server, []byte("<svg></svg>")).RequireError(http.StatusBadRequest, "figure_unsupported")
+	uploadFigure(server, make([]byte, media.MaxFigureBytes+1)).RequireError(http.StatusRequestEntityTooLarge, "figure_too_large")
+	uploadFigure(server, hugeGIFHeader).RequireError(http.StatusRequestEntityTooLarge, "figure_too_large")
+}
+
+func TestUploadFigure_RefusesAFormWithoutAFilePart(t *testing.T) {
+	t.Parallel()
+	body, contentType := apitest.EncodeForm(t, "image", "figure.png", apitest.EncodePNG(t))
+	request := httptest.NewRequest(http.MethodPost, "/staff/figures", body)
+	request.Header.Set("Content-Type", contentType)
+
+	apitest.NewServer(t).CreateUser(auth.RoleEditor).Do(request).RequireError(http.StatusBadRequest, "invalid_request")
 }
 
 func TestGetFigure_ServesAnImmutableImageWithoutAToken(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	expected := encodePNG(t)
+	expected := apitest.EncodePNG(t)
 	figure, err := server.Media.SaveFigure(expected)
 	require.NoError(t, err)
 

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/bank"
+	"ashore/internal/timeutil"
 )
 
 // QuestionNote is what one user keeps on one question. The row outlives an emptied note, so that
@@ -53,9 +54,7 @@ func (s *Service) ListNotes(ctx context.Context, userID uuid.UUID) ([]QuestionNo
 
 // SaveNote applies each field of change unless a later change has set it.
 func (s *Service) SaveNote(ctx context.Context, userID, questionID uuid.UUID, change Change) error {
-	if now := s.now(); change.At.After(now) {
-		change.At = now
-	}
+	change.At = timeutil.ClampToNow(change.At, s.now())
 	note := QuestionNote{UserID: userID, QuestionID: questionID}
 	if change.Text != nil {
 		note.Text, note.TextAt = *change.Text, &change.At

@@ -11,12 +11,11 @@ import (
 
 	"ashore/internal/api"
 	"ashore/internal/auth"
+	"ashore/internal/timeutil"
 )
 
-// beijingTime matches the days of the student_days table. China has no daylight saving time.
-var beijingTime = time.FixedZone("Asia/Shanghai", 8*60*60)
-
-// period is the days from start up to, and not including, end. Both are midnight in Beijing.
+// period is the days from start up to, and not including, end. Both are midnight in Beijing,
+// like the days of the student_days table.
 type period struct {
 	start, end time.Time
 }
@@ -35,8 +34,8 @@ func NewHandler(db *gorm.DB, now func() time.Time) *Handler {
 // GetStudentActivity handles GET /staff/activity.
 func (h *Handler) GetStudentActivity(ctx context.Context, request api.GetStudentActivityRequestObject) (api.GetStudentActivityResponseObject, error) {
 	db, dayCount := h.db.WithContext(ctx), request.Params.DayCount
-	year, month, day := h.now().In(beijingTime).Date()
-	current := getPeriodBefore(time.Date(year, month, day+1, 0, 0, 0, 0, beijingTime), dayCount)
+	year, month, day := h.now().In(timeutil.Beijing).Date()
+	current := getPeriodBefore(time.Date(year, month, day+1, 0, 0, 0, 0, timeutil.Beijing), dayCount)
 
 	var studentCount int64
 	err := db.Table("users").Where("role = ?", auth.RoleStudent).Count(&studentCount).Error

@@ -1,9 +1,6 @@
 package plan
 
-import (
-	"time"
-	_ "time/tzdata" // Profiles name IANA time zones, which the host may not have installed.
-)
+import "time"
 
 const (
 	daysPerWeek = 7

@@ -11,6 +11,7 @@ import (
 
 	"ashore/internal/apperror"
 	"ashore/internal/bank"
+	"ashore/internal/database"
 )
 
 var (
@@ -132,20 +133,14 @@ func buildPlan(profile Profile, subjects []Subject, sessions []Session, previous
 func loadProfile(db *gorm.DB, userID uuid.UUID) (Profile, error) {
 	var profile Profile
 	err := db.Take(&profile, "user_id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Profile{}, errProfileNotFound
-	}
-	return profile, err
+	return profile, database.ReplaceNotFound(err, errProfileNotFound)
 }
 
 func loadPlan(db *gorm.DB, userID uuid.UUID) (Plan, error) {
 	var plan Plan
 	err := db.Take(&plan, "user_id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Plan{}, errPlanNotFound
-	}
 	if err != nil {
-		return Plan{}, err
+		return Plan{}, database.ReplaceNotFound(err, errPlanNotFound)
 	}
 	plan.DoneTaskIDs, err = loadIDSet(db.Table("plan_ticks").Where("user_id = ? AND done", userID), "task_id")
 	return plan, err

@@ -12,12 +12,13 @@ import (
 	"ashore/internal/apperror"
 	"ashore/internal/auth"
 	"ashore/internal/course"
+	"ashore/internal/timeutil"
 )
 
 // loadSessions returns the user's owned sessions that are not cancelled, dated in the profile's
 // time zone.
 func loadSessions(db *gorm.DB, profile Profile) ([]Session, error) {
-	location, err := time.LoadLocation(profile.TimeZone)
+	location, err := timeutil.LoadLocation(profile.TimeZone)
 	if err != nil {
 		return nil, err
 	}

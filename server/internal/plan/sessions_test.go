@@ -122,7 +122,7 @@ func TestGetPlan_KeepsOnlyPastSessionsAfterRevocation(t *testing.T) {
 	assert.Equal(t, []string{"2026-06-02"}, listSessionDates(getPlan(class.student)))
 }
 
-func TestGetPlan_KeepsDoneTaskThatSessionsCrowdOut(t *testing.T) {
+func TestGetPlan_KeepsDoneTaskOnADayFilledBySessions(t *testing.T) {
 	t.Parallel()
 	class := createPlannedClass(t, apitest.StartTime)
 	for range 3 {

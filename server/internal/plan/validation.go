@@ -7,6 +7,7 @@ import (
 
 	"ashore/internal/apperror"
 	"ashore/internal/bank"
+	"ashore/internal/timeutil"
 )
 
 const maxYearsToExam = 3
@@ -19,8 +20,8 @@ var (
 
 // getToday returns the date that now has in the profile's time zone.
 func (profile Profile) getToday(now time.Time) (time.Time, error) {
-	location, err := time.LoadLocation(profile.TimeZone)
-	if err != nil || location == time.Local {
+	location, err := timeutil.LoadLocation(profile.TimeZone)
+	if err != nil {
 		return time.Time{}, errTimeZoneUnknown
 	}
 	return toDate(now, location), nil

@@ -126,7 +126,7 @@ func TestDeleteReminder_AnOlderSaveThatArrivesLaterIsIgnored(t *testing.T) {
 	assert.Empty(t, f.listReminders().Items)
 }
 
-func TestDeleteReminder_TheBellCanBeTurnedOnAgain(t *testing.T) {
+func TestDeleteReminder_ALiveReminderCanBeSavedAgain(t *testing.T) {
 	f := newFixture(t)
 	f.deleteReminder(f.session.ID, f.Clock.Now())
 	f.Clock.Advance(time.Minute)

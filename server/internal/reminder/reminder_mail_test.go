@@ -94,7 +94,7 @@ func TestReminderMail_TheCourseSwitchCoversASessionAddedLater(t *testing.T) {
 	assert.Len(t, f.sendReminders(4*time.Hour+liveFireDelay), 1)
 }
 
-func TestReminderMail_ALaterBellSilencesOneSessionOfACourse(t *testing.T) {
+func TestReminderMail_ALaterSessionReminderOverridesTheCourseSwitch(t *testing.T) {
 	f := newMailFixture(t)
 	f.setCourseReminder(true)
 	f.Clock.Advance(time.Minute)

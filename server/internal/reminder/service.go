@@ -11,6 +11,7 @@ import (
 	"ashore/internal/apperror"
 	"ashore/internal/course"
 	"ashore/internal/mail"
+	"ashore/internal/timeutil"
 )
 
 // MaxReminderCount limits the reminders of one user.
@@ -86,7 +87,7 @@ func (s *Service) SaveReminder(ctx context.Context, reminder Reminder) error {
 			THEN excluded.type <> 'custom' AND excluded.at > reminders.at
 			ELSE excluded.at >= reminders.at END`,
 		reminder.UserID, reminder.ID, reminder.Type, reminder.Title, reminder.FireAt, reminder.Repeat,
-		reminder.LeadMin, reminder.Enabled, s.clampTime(reminder.At), nextMailAt).Error
+		reminder.LeadMin, reminder.Enabled, timeutil.ClampToNow(reminder.At, s.now()), nextMailAt).Error
 }
 
 func findNextMailTime(db *gorm.DB, reminder Reminder, now time.Time) (*time.Time, error) {
@@ -106,7 +107,7 @@ func (s *Service) DeleteReminder(ctx context.Context, userID, id uuid.UUID, at t
 		INSERT INTO reminders (user_id, id, at, is_deleted) VALUES (?, ?, ?, true)
 		ON CONFLICT (user_id, id) DO UPDATE SET is_deleted = true, title = '', at = excluded.at, next_mail_at = NULL
 		WHERE reminders.type = 'custom' OR excluded.at >= reminders.at`,
-		userID, id, s.clampTime(at)).Error
+		userID, id, timeutil.ClampToNow(at, s.now())).Error
 }
 
 // SetCourseReminder stores a course's switch, or returns course.ErrCourseNotFound. Ownership is
@@ -124,7 +125,7 @@ func (s *Service) SetCourseReminder(ctx context.Context, setting CourseReminder)
 		INSERT INTO course_reminders (user_id, course_id, enabled, at) VALUES (?, ?, ?, ?)
 		ON CONFLICT (user_id, course_id) DO UPDATE SET enabled = excluded.enabled, at = excluded.at
 		WHERE excluded.at >= course_reminders.at`,
-		setting.UserID, setting.CourseID, setting.Enabled, s.clampTime(setting.At)).Error
+		setting.UserID, setting.CourseID, setting.Enabled, timeutil.ClampToNow(setting.At, s.now())).Error
 }
 
 // SetMailPreference stores whether a user receives reminders by mail.
@@ -133,12 +134,5 @@ func (s *Service) SetMailPreference(ctx context.Context, userID uuid.UUID, enabl
 		INSERT INTO reminder_mail_preferences (user_id, enabled, at) VALUES (?, ?, ?)
 		ON CONFLICT (user_id) DO UPDATE SET enabled = excluded.enabled, at = excluded.at
 		WHERE excluded.at >= reminder_mail_preferences.at`,
-		userID, enabled, s.clampTime(at)).Error
-}
-
-func (s *Service) clampTime(at time.Time) time.Time {
-	if now := s.now(); at.After(now) {
-		return now
-	}
-	return at
+		userID, enabled, timeutil.ClampToNow(at, s.now())).Error
 }

@@ -2,7 +2,6 @@ package editor
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -73,11 +72,8 @@ func (s *Service) UpdatePassage(ctx context.Context, id uuid.UUID, text string) 
 func (s *Service) lockGroup(tx *gorm.DB, passageID uuid.UUID) (change, []Question, error) {
 	var member bank.Question
 	err := tx.Take(&member, "passage_id = ?", passageID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return change{}, nil, errStalePassage
-	}
 	if err != nil {
-		return change{}, nil, err
+		return change{}, nil, database.ReplaceNotFound(err, errStalePassage)
 	}
 	current, err := s.beginChange(tx, member.SubjectCode)
 	if err != nil {

@@ -2,7 +2,6 @@ package editor
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -69,10 +68,7 @@ func queryQuestions(db *gorm.DB) *gorm.DB {
 func findQuestion(db *gorm.DB, id uuid.UUID) (Question, error) {
 	var question Question
 	err := queryQuestions(db).Take(&question, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Question{}, bank.ErrQuestionNotFound
-	}
-	return question, err
+	return question, database.ReplaceNotFound(err, bank.ErrQuestionNotFound)
 }
 
 // loadQuestions returns the subject's questions that match a condition, oldest first.

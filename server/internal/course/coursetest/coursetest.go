@@ -63,6 +63,6 @@ func (f Fixture) AddOwner() *apitest.Client {
 // Grant gives the course to client's user.
 func (f Fixture) Grant(client *apitest.Client) {
 	f.t.Helper()
-	_, err := course.Grant(f.server.DB, client.User.ID, f.ID, course.SourceStaff, f.server.Clock.Now())
+	_, err := course.GrantEntitlement(f.server.DB, client.User.ID, f.ID, course.SourceStaff, f.server.Clock.Now())
 	require.NoError(f.t, err)
 }
