@@ -4,7 +4,8 @@ import { getServerUrl, runServerCommand } from './server.mjs';
 
 /** @typedef {{email: string, password: string, name: string, role: string}} Login */
 
-function createApiClient(settings, headers) {
+/** Returns an axios instance for the server of `settings`. Its errors quote the response. */
+export function createApiClient(settings, headers) {
   const client = axios.create({ baseURL: getServerUrl(settings), headers, proxy: false });
   client.interceptors.response.use(undefined, (error) => {
     if (!error.response) throw error;
