@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -35,14 +36,19 @@ func init() {
 	gin.SetMode(gin.ReleaseMode)
 }
 
-// NewRouter serves /healthz and the operations of the OpenAPI document. A route that the caller
-// adds afterwards is logged and recovered, but needs its own access check and body limit.
-func NewRouter(options Options) (*gin.Engine, error) {
+// loadOperations parses the OpenAPI document once. Routers share the result and only read it.
+var loadOperations = sync.OnceValues(func() (operationIndex, error) {
 	document, err := api.GetSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI document: %w", err)
 	}
-	operations, err := indexOperations(document)
+	return indexOperations(document)
+})
+
+// NewRouter serves /healthz and the operations of the OpenAPI document. A route that the caller
+// adds afterwards is logged and recovered, but needs its own access check and body limit.
+func NewRouter(options Options) (*gin.Engine, error) {
+	operations, err := loadOperations()
 	if err != nil {
 		return nil, err
 	}
