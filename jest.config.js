@@ -5,6 +5,9 @@ const modulePathIgnorePatterns = ['/dist/', '/\\.data/'];
 /** These ship ES modules only, so Babel must transform them as it does React Native's packages. */
 const esModulePackages = ['react-error-boundary', '@shopify/flash-list'];
 
+/** These directories have no platform code. Their tests run under one preset only. */
+const portableDirectories = '/app/src/(domain|locales|storage|utils)/';
+
 function createAppProject(platform) {
   const [nativePackagesPattern, ...otherPatterns] = transformIgnorePatterns;
   return {
@@ -24,8 +27,9 @@ function createAppProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
-    createAppProject('ios'),
+    { ...createAppProject('ios'), testPathIgnorePatterns: [portableDirectories] },
     createAppProject('android'),
     {
       displayName: 'node',

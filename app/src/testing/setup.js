@@ -2,6 +2,10 @@
 // because Animated reads the flag when it is loaded.
 jest.spyOn(require('react-native').Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
 
+// React records a stack trace for every element. At Jest's limit of 100 frames, that takes a tenth
+// of a screen test's time.
+Error.stackTraceLimit = 10;
+
 // Replaces the native modules that jest-expo does not mock.
 require('react-native-reanimated').setUpTests();
 
