@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const chromiumNames = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it opens a page in half the time of the full browser.
+const chromiumNames = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const foundPaths = chromiumNames.map((name) => which.sync(name, { nothrow: true }));
