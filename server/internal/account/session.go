@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"time"
 
@@ -77,6 +78,11 @@ func (s *Service) createSession(tx *gorm.DB, user User) (string, error) {
 	}).SignedString([]byte(s.options.SecretKey))
 }
 
+const selectTokenUserSQL = `
+SELECT users.id, role, display_name, language, auth_sessions.id
+FROM users LEFT JOIN auth_sessions ON auth_sessions.id = ? AND user_id = users.id
+WHERE auth_subject = ?`
+
 // Authenticate returns the user of a token, with one query.
 func (s *Service) Authenticate(ctx context.Context, token string) (auth.User, error) {
 	var claims jwt.RegisteredClaims
@@ -91,12 +97,10 @@ func (s *Service) Authenticate(ctx context.Context, token string) (auth.User, er
 	}
 
 	var user auth.User
-	err = s.db(ctx).Table("users").
-		Select("users.id, role, display_name, language, auth_sessions.id AS auth_session_id").
-		Joins("LEFT JOIN auth_sessions ON auth_sessions.id = ? AND user_id = users.id", claims.ID).
-		Take(&user, "auth_subject = ?", claims.Subject).Error
+	err = s.db(ctx).Raw(selectTokenUserSQL, claims.ID, claims.Subject).Row().
+		Scan(&user.ID, &user.Role, &user.DisplayName, &user.Language, &user.AuthSessionID)
 	switch {
-	case errors.Is(err, gorm.ErrRecordNotFound):
+	case errors.Is(err, sql.ErrNoRows):
 		return auth.User{}, errAccountDeleted
 	case err != nil:
 		return auth.User{}, err

@@ -34,6 +34,11 @@ type Response struct {
 	SelfMarkedPoints  *float64
 }
 
+// IsBlankResponse reports whether values hold nothing but white space.
+func IsBlankResponse(values []string) bool {
+	return !slices.ContainsFunc(values, func(value string) bool { return strings.TrimSpace(value) != "" })
+}
+
 // BuildAnswerKey merges each blank's key, derived forms and added forms.
 func (v QuestionVersion) BuildAnswerKey() AnswerKey {
 	content := v.Content

@@ -1,42 +1,37 @@
 package bank
 
 import (
-	"slices"
-	"strings"
+	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"ashore/internal/sliceutil"
 )
 
-// IsBlankResponse reports whether values hold nothing but white space.
-func IsBlankResponse(values []string) bool {
-	return !slices.ContainsFunc(values, func(value string) bool { return strings.TrimSpace(value) != "" })
+// GradingVersion is what grading an attempt needs of a question version.
+type GradingVersion struct {
+	Key                AnswerKey
+	PublishedAt        time.Time
+	InPracticeBank     bool
+	LeftPracticeBankAt *time.Time
 }
 
-// LoadGradingKeys takes the locks of LoadVersionsForGrading but reads no question text.
-func LoadGradingKeys(tx *gorm.DB, ids []VersionID) (map[VersionID]AnswerKey, error) {
-	var versions []QuestionVersion
-	err := tx.Select(`question_id, version, derived_answers, corrected_key,
-			content - '{chapterId,passage,stem,options,explanation}'::text[] AS content`).
-		Scopes(lockVersions(ids)).Find(&versions).Error
-	keys := make(map[VersionID]AnswerKey, len(versions))
-	for _, version := range versions {
-		keys[VersionID{QuestionID: version.QuestionID, Version: version.Version}] = version.GetGradingKey()
+// LockVersionsForGrading returns those of the given versions that exist, without reading their text.
+// It holds off CorrectKeys until tx ends, so a regrade cannot miss an attempt that is being stored.
+func LockVersionsForGrading(tx *gorm.DB, ids []VersionID) (map[VersionID]GradingVersion, error) {
+	var rows []PublishedQuestion
+	err := queryVersionsByID(tx, ids).
+		Select(`question_id, question_versions.version, derived_answers, corrected_key, published_at, in_practice_bank,
+			left_practice_bank_at, content - '{chapterId,passage,stem,options,explanation,sourcePaper}'::text[] AS content`).
+		Clauses(clause.Locking{Strength: "KEY SHARE", Table: clause.Table{Name: "question_versions"}}).
+		Order("question_id, question_versions.version").Find(&rows).Error
+	versions := make(map[VersionID]GradingVersion, len(rows))
+	for _, row := range rows {
+		versions[VersionID{QuestionID: row.QuestionID, Version: row.Version}] = GradingVersion{
+			Key:                row.GetGradingKey(),
+			PublishedAt:        row.PublishedAt,
+			InPracticeBank:     row.InPracticeBank,
+			LeftPracticeBankAt: row.LeftPracticeBankAt,
+		}
 	}
-	return keys, err
-}
-
-// lockVersions is a scope that selects at least ids and holds off CorrectKeys on them.
-func lockVersions(ids []VersionID) func(*gorm.DB) *gorm.DB {
-	questionIDs := sliceutil.Map(ids, func(id VersionID) uuid.UUID { return id.QuestionID })
-	versionNumbers := sliceutil.Map(ids, func(id VersionID) int { return id.Version })
-	slices.Sort(versionNumbers)
-	return func(query *gorm.DB) *gorm.DB {
-		return query.Where("question_id IN ? AND question_versions.version IN ?", questionIDs, slices.Compact(versionNumbers)).
-			Clauses(clause.Locking{Strength: "KEY SHARE", Table: clause.Table{Name: "question_versions"}}).
-			Order("question_id, question_versions.version")
-	}
+	return versions, err
 }

@@ -17,18 +17,6 @@ func (v QuestionVersion) GetGradingKey() AnswerKey {
 	return v.BuildAnswerKey()
 }
 
-// LoadVersionsForGrading returns those of the given versions that exist. It holds off CorrectKeys
-// until tx ends, so a regrade cannot miss an attempt that is being stored.
-func LoadVersionsForGrading(tx *gorm.DB, ids []VersionID) (map[VersionID]PublishedQuestion, error) {
-	var questions []PublishedQuestion
-	err := queryVersions(tx).Scopes(lockVersions(ids)).Find(&questions).Error
-	questionByID := make(map[VersionID]PublishedQuestion, len(questions))
-	for _, question := range questions {
-		questionByID[VersionID{QuestionID: question.QuestionID, Version: question.Version}] = question
-	}
-	return questionByID, err
-}
-
 // FindRegradable returns those of ids whose answer key was corrected without a regrade.
 func FindRegradable(db *gorm.DB, ids []uuid.UUID) ([]uuid.UUID, error) {
 	// batchSize bounds the question bodies in memory and the parameters of a statement.

@@ -8,6 +8,7 @@ import (
 
 	"ashore/internal/api"
 	"ashore/internal/apperror"
+	"ashore/internal/database"
 )
 
 // ErrQuestionNotFound is returned for a question that does not exist for the user.
@@ -33,6 +34,19 @@ type VersionID struct {
 // question_versions. Drafts have no row.
 func QueryLatestVersions(db *gorm.DB) *gorm.DB {
 	return queryVersions(db).Where("question_versions.version = questions.version")
+}
+
+// LoadVersions returns those of the given versions that exist.
+func LoadVersions(db *gorm.DB, ids []VersionID) ([]PublishedQuestion, error) {
+	var questions []PublishedQuestion
+	err := queryVersionsByID(db, ids).Find(&questions).Error
+	return questions, err
+}
+
+func queryVersionsByID(db *gorm.DB, ids []VersionID) *gorm.DB {
+	return queryVersions(db).Where("(question_id, question_versions.version) IN (SELECT * FROM unnest(?::uuid[], ?::integer[]))",
+		database.Column(ids, func(id VersionID) uuid.UUID { return id.QuestionID }),
+		database.Column(ids, func(id VersionID) int { return id.Version }))
 }
 
 func queryVersions(db *gorm.DB) *gorm.DB {

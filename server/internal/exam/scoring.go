@@ -11,7 +11,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ashore/internal/bank"
-	"ashore/internal/database"
 )
 
 // ClosingJob is the name under which CloseOverdueResults is scheduled.
@@ -21,24 +20,6 @@ const regradeBatchSize = 500
 
 // scoredColumns are the columns that change when a result is scored.
 var scoredColumns = []string{"state", "answers", "self_marks", "score", "self_marked_score", "is_ranked", "submitted_at"}
-
-// SaveAnswers merges a batch of answers into an open result. A batch for an ended one is dropped,
-// because the device's submission follows it and holds the same answers.
-func (s *Service) SaveAnswers(ctx context.Context, userID, resultID uuid.UUID, answers []Answer) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var result Result
-		if err := queryOwnResult(tx, userID, resultID).Clauses(forUpdate).Take(&result).Error; err != nil {
-			return database.ReplaceNotFound(err, errResultNotFound)
-		}
-		if result.State != StateOpen {
-			return nil
-		}
-		if err := result.mergeAnswers(answers, s.now()); err != nil {
-			return err
-		}
-		return tx.Select("answers").Updates(&result).Error
-	})
-}
 
 // SubmitExam merges a submission into an open or closed result and scores it.
 func (s *Service) SubmitExam(ctx context.Context, userID, resultID uuid.UUID, submission Submission) error {

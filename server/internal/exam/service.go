@@ -5,11 +5,11 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"ashore/internal/apperror"
-	"ashore/internal/auth"
 	"ashore/internal/bank"
 	"ashore/internal/database"
 	"ashore/internal/sliceutil"
@@ -28,13 +28,16 @@ var (
 
 // Service holds the use cases of mock exams.
 type Service struct {
-	db  *gorm.DB
-	now func() time.Time
+	db         *gorm.DB
+	now        func() time.Time
+	paperCache *lru.Cache[paperVersion, PaperDetail]
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, now func() time.Time) *Service {
-	return &Service{db: db, now: now}
+	// New fails only for a size below 1.
+	paperCache, _ := lru.New[paperVersion, PaperDetail](cachedPaperCount)
+	return &Service{db: db, now: now, paperCache: paperCache}
 }
 
 // Rank compares a result with the ranked results of its paper.
@@ -65,39 +68,6 @@ func (s *Service) ListResults(ctx context.Context, userID uuid.UUID) ([]Result, 
 	return results, err
 }
 
-// StartExam creates a result, or returns the user's open one for the paper.
-func (s *Service) StartExam(ctx context.Context, user auth.User, paperID uuid.UUID) (ResultDetail, error) {
-	db := s.db.WithContext(ctx)
-	var paper struct {
-		Paper
-		HasResult bool
-	}
-	err := db.Table("mock_papers").
-		Select("*, EXISTS (SELECT FROM mock_results WHERE user_id = ? AND paper_id = mock_papers.id) AS has_result", user.ID).
-		Take(&paper, "id = ? AND published", paperID).Error
-	if err != nil {
-		return ResultDetail{}, database.ReplaceNotFound(err, errPaperNotFound)
-	}
-	detail, err := loadPaperDetail(db, paper.Paper)
-	if err != nil {
-		return ResultDetail{}, err
-	}
-	ownResults := db.Where("user_id = ? AND paper_id = ?", user.ID, paperID)
-	// A question can be edited or retired after its paper was published.
-	if len(detail.Problems) > 0 {
-		return loadResultDetail(db, ownResults.Where("state = 'open'"), errPaperUnavailable)
-	}
-
-	result := newResult(user.ID, paper.Paper, detail.questions, s.now().Truncate(time.Millisecond))
-	result.IsFirst = !paper.HasResult && user.Role == auth.RoleStudent
-	// The unique index on open results decides between simultaneous starts.
-	insertion := db.Clauses(clause.OnConflict{DoNothing: true}).Create(&result)
-	if insertion.Error != nil || insertion.RowsAffected == 1 {
-		return ResultDetail{Result: result, questions: detail.questions}, insertion.Error
-	}
-	return loadResultDetail(db, ownResults.Order("submitted_at DESC NULLS FIRST"), errResultNotFound)
-}
-
 // GetResult returns one of the user's results.
 func (s *Service) GetResult(ctx context.Context, userID, resultID uuid.UUID) (ResultDetail, error) {
 	db := s.db.WithContext(ctx)
@@ -113,15 +83,11 @@ func loadResultDetail(db, resultQuery *gorm.DB, errNotFound error) (ResultDetail
 	if err := resultQuery.Take(&detail.Result).Error; err != nil {
 		return detail, database.ReplaceNotFound(err, errNotFound)
 	}
-	versionIDs := listVersionIDs(detail.Sections)
-	versions, err := bank.LoadVersionsForGrading(db, versionIDs)
+	versions, err := bank.LoadVersions(db, listVersionIDs(detail.Sections))
 	if err != nil {
 		return detail, err
 	}
-	detail.questions = questionsByID{}
-	for _, id := range versionIDs {
-		detail.questions[id.QuestionID] = versions[id]
-	}
+	detail.questions = indexQuestions(versions)
 	detail.Rank, err = computeRank(db, detail.Result)
 	return detail, err
 }
@@ -147,9 +113,13 @@ func loadLatestQuestions(db *gorm.DB, sections []Section) (questionsByID, error)
 	ids := sliceutil.Map(listItems(sections), func(item item) uuid.UUID { return item.QuestionID })
 	var rows []bank.PublishedQuestion
 	err := bank.QueryLatestVersions(db).Where("questions.id IN ? AND questions.course_id IS NULL", ids).Find(&rows).Error
-	questions := make(questionsByID, len(rows))
-	for _, row := range rows {
-		questions[row.QuestionID] = row
+	return indexQuestions(rows), err
+}
+
+func indexQuestions(questions []bank.PublishedQuestion) questionsByID {
+	index := make(questionsByID, len(questions))
+	for _, question := range questions {
+		index[question.QuestionID] = question
 	}
-	return questions, err
+	return index
 }

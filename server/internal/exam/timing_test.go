@@ -2,13 +2,16 @@ package exam_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"ashore/internal/api"
 	"ashore/internal/auth"
+	"ashore/internal/bank"
 	"ashore/internal/bank/banktest"
 )
 
@@ -74,6 +77,37 @@ func TestStartMockExam_PinsVersionsAndPoints(t *testing.T) {
 	assert.Equal(t, exam.Questions, actual.Questions)
 }
 
+func TestStartMockExam_UsesAQuestionEditedAfterAnotherStart(t *testing.T) {
+	f := newFixture(t)
+	paper := f.publishSingles(1)
+	startExam(f.CreateUser(auth.RoleStudent), paper)
+
+	banktest.PublishVersion(t, f.DB, paper.Questions[0].ID, banktest.NewSingle("Another stem", "D"))
+
+	assert.Equal(t, "Another stem", startExam(f.student, paper).Questions[0].Stem)
+}
+
+func TestStartMockExam_UsesAPaperEditedAfterAnotherStart(t *testing.T) {
+	f := newFixture(t)
+	paper := f.publishSingles(1)
+	paper.Content.Sections[0] = f.buildSection(5, banktest.NewSingle("Another stem", "D"))
+	startExam(f.CreateUser(auth.RoleStudent), paper)
+
+	f.editor.Put(getStaffPath(paper), api.MockPaperUpdate{Revision: paper.Revision, Content: paper.Content}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, "Another stem", startExam(f.student, paper).Questions[0].Stem)
+}
+
+func TestStartMockExam_RefusesAQuestionRetiredAfterAnotherStart(t *testing.T) {
+	f := newFixture(t)
+	paper := f.publishSingles(1)
+	startExam(f.CreateUser(auth.RoleStudent), paper)
+
+	require.NoError(t, bank.SetState(f.DB, banktest.SubjectCode, []uuid.UUID{paper.Questions[0].ID}, bank.StateRetired, f.Now()))
+
+	f.student.Post("/mock-papers/"+paper.ID.String()+"/results", nil).RequireError(http.StatusConflict, "mock_paper_unavailable")
+}
+
 func TestMockResult_IsHiddenFromOtherStudents(t *testing.T) {
 	f := newFixture(t)
 	path := startExam(f.student, f.publishSingles(1)).getPath()
@@ -92,6 +126,27 @@ func TestSaveMockAnswers_ScoresOnlyTheLatestAnswerInAnyOrder(t *testing.T) {
 
 	assert.Exactly(t, 5.0, exam.submitExam(10).Score)
 	assert.Empty(t, listWrongItems(f.student))
+}
+
+func TestSaveMockAnswers_KeepsEachOfSimultaneousBatches(t *testing.T) {
+	const questionCount = 12
+	f := newFixture(t)
+	exam := startExam(f.student, f.publishSingles(questionCount))
+	var devices sync.WaitGroup
+
+	for index := range questionCount {
+		devices.Go(func() { exam.saveAnswers(exam.buildAnswer(index, 0, "A")) })
+	}
+	devices.Wait()
+
+	assert.Len(t, exam.getResult().Answers, questionCount)
+}
+
+func TestSaveMockAnswers_AcceptsAnEmptyBatch(t *testing.T) {
+	f := newFixture(t)
+	path := startExam(f.student, f.publishSingles(1)).getPath()
+
+	f.student.Post(path+"/answers", api.MockAnswerBatch{Answers: []api.MockAnswer{}}).RequireStatus(http.StatusNoContent)
 }
 
 func TestSubmitMockExam_CountsAnswersUpToTheDeadline(t *testing.T) {

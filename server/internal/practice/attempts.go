@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/bank"
+	"ashore/internal/database"
 	"ashore/internal/sliceutil"
 )
 
@@ -59,52 +60,18 @@ func clampTimes(attempts []Attempt, now time.Time) []Attempt {
 	return clamped
 }
 
-// insertAttempts stores attempts whose ids are new. A correct attempt changes the notebook only if
-// it is a redo, so the other questions are not replayed.
-func insertAttempts(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) error {
-	if err := createAttemptRows(tx, userID, attempts); err != nil {
-		return err
-	}
-	notebookAttempts := slices.DeleteFunc(slices.Clone(attempts), func(attempt Attempt) bool { return attempt.Correct && !attempt.IsRedo })
-	return replayQuestions(tx, userID, notebookAttempts)
-}
-
-func createAttemptRows(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) error {
-	if len(attempts) == 0 {
-		return nil
-	}
-	for index, attempt := range attempts {
-		attempts[index].UserID = userID
-		if attempt.Response == nil {
-			attempts[index].Response = []string{}
-		}
-	}
-	return tx.Create(&attempts).Error
-}
-
-// replayQuestions rebuilds the user's notebook items for the questions of attempts.
-func replayQuestions(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) error {
-	if len(attempts) == 0 {
-		return nil
-	}
-	return rebuildWrongItems(tx, []uuid.UUID{userID}, listQuestionIDs(attempts))
-}
-
-func listQuestionIDs(attempts []Attempt) []uuid.UUID {
-	return sliceutil.Map(attempts, func(attempt Attempt) uuid.UUID { return attempt.QuestionID })
-}
-
 // submission decides which attempts of one request are stored.
 type submission struct {
-	questions   map[bank.VersionID]bank.PublishedQuestion
+	userID      uuid.UUID
+	versions    map[bank.VersionID]bank.GradingVersion
 	attemptByID map[uuid.UUID]Attempt
-	// answeredQuestionIDs are the questions that the user has a stored attempt at.
+	// answeredQuestionIDs are the questions outside the practice bank that the user has attempted.
 	answeredQuestionIDs []uuid.UUID
 	newAttempts         []Attempt
 }
 
 func loadSubmission(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) (*submission, error) {
-	questions, err := bank.LoadVersionsForGrading(tx, sliceutil.Map(attempts, Attempt.getVersionID))
+	versions, err := bank.LockVersionsForGrading(tx, sliceutil.Map(attempts, Attempt.getVersionID))
 	if err != nil {
 		return nil, err
 	}
@@ -112,17 +79,29 @@ func loadSubmission(tx *gorm.DB, userID uuid.UUID, attempts []Attempt) (*submiss
 		return nil, err
 	}
 	var stored []Attempt
-	attemptIDs := sliceutil.Map(attempts, func(attempt Attempt) uuid.UUID { return attempt.ID })
-	if err := tx.Omit("response").Find(&stored, "user_id = ? AND id IN ?", userID, attemptIDs).Error; err != nil {
+	attemptIDs := database.Column(attempts, func(attempt Attempt) uuid.UUID { return attempt.ID })
+	if err := tx.Select("id, question_id, correct").Find(&stored, "user_id = ? AND id = ANY(?)", userID, attemptIDs).Error; err != nil {
 		return nil, err
 	}
-	current := &submission{questions: questions, attemptByID: map[uuid.UUID]Attempt{}}
+	current := &submission{userID: userID, versions: versions, attemptByID: map[uuid.UUID]Attempt{}}
 	for _, attempt := range stored {
 		current.attemptByID[attempt.ID] = attempt
 	}
-	err = tx.Model(&Attempt{}).Where("user_id = ? AND question_id IN ?", userID, listQuestionIDs(attempts)).
-		Distinct().Pluck("question_id", &current.answeredQuestionIDs).Error
-	return current, err
+	return current, current.loadAnsweredQuestionIDs(tx)
+}
+
+func (s *submission) loadAnsweredQuestionIDs(tx *gorm.DB) error {
+	var reservedIDs []uuid.UUID
+	for id, version := range s.versions {
+		if !version.InPracticeBank {
+			reservedIDs = append(reservedIDs, id.QuestionID)
+		}
+	}
+	if len(reservedIDs) == 0 {
+		return nil
+	}
+	return tx.Model(&Attempt{}).Where("user_id = ? AND question_id IN ?", s.userID, reservedIDs).
+		Distinct().Pluck("question_id", &s.answeredQuestionIDs).Error
 }
 
 func (s *submission) addAttempt(attempt Attempt) Result {
@@ -132,14 +111,14 @@ func (s *submission) addAttempt(attempt Attempt) Result {
 		}
 		return Result{AttemptID: attempt.ID, Correct: stored.Correct}
 	}
-	question, exists := s.questions[attempt.getVersionID()]
-	if !exists || !s.hasSeenKey(question, attempt) {
+	version, exists := s.versions[attempt.getVersionID()]
+	if !exists || !s.hasSeenKey(version, attempt) {
 		return Result{AttemptID: attempt.ID, RefusalCode: refusalQuestionNotFound}
 	}
-	if attempt.SelfMarkedPoints != nil && *attempt.SelfMarkedPoints > question.Content.Points {
+	if attempt.SelfMarkedPoints != nil && *attempt.SelfMarkedPoints > version.Key.Points {
 		return Result{AttemptID: attempt.ID, RefusalCode: refusalInvalidPoints}
 	}
-	attempt.Correct = attempt.gradeAgainst(question.GetGradingKey())
+	attempt.UserID, attempt.Correct = s.userID, attempt.gradeAgainst(version.Key)
 	s.attemptByID[attempt.ID] = attempt
 	s.newAttempts = append(s.newAttempts, attempt)
 	return Result{AttemptID: attempt.ID, Correct: attempt.Correct}
@@ -147,10 +126,10 @@ func (s *submission) addAttempt(attempt Attempt) Result {
 
 // hasSeenKey reports whether grading the attempt reveals nothing new. That holds for a version that
 // was in the practice bank when it was answered, and after a mock exam or homework has shown the key.
-func (s *submission) hasSeenKey(question bank.PublishedQuestion, attempt Attempt) bool {
-	if question.InPracticeBank || slices.Contains(s.answeredQuestionIDs, question.QuestionID) {
+func (s *submission) hasSeenKey(version bank.GradingVersion, attempt Attempt) bool {
+	if version.InPracticeBank || slices.Contains(s.answeredQuestionIDs, attempt.QuestionID) {
 		return true
 	}
-	leftAt := question.LeftPracticeBankAt
-	return leftAt != nil && attempt.At.Before(*leftAt) && question.PublishedAt.Before(*leftAt)
+	leftAt := version.LeftPracticeBankAt
+	return leftAt != nil && attempt.At.Before(*leftAt) && version.PublishedAt.Before(*leftAt)
 }

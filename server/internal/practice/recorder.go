@@ -15,18 +15,18 @@ import (
 // Recorder grades and stores one user's attempts in the transaction of a mock exam or homework, and
 // keeps the notebook in step. The caller validates At and the user's access to the questions.
 type Recorder struct {
-	tx     *gorm.DB
-	userID uuid.UUID
-	keys   map[bank.VersionID]bank.AnswerKey
+	tx       *gorm.DB
+	userID   uuid.UUID
+	versions map[bank.VersionID]bank.GradingVersion
 }
 
 // NewRecorder locks the question versions that will be graded, and then the user.
 func NewRecorder(tx *gorm.DB, userID uuid.UUID, versionIDs []bank.VersionID) (Recorder, error) {
-	keys, err := bank.LoadGradingKeys(tx, versionIDs)
+	versions, err := bank.LockVersionsForGrading(tx, versionIDs)
 	if err != nil {
 		return Recorder{}, err
 	}
-	return Recorder{tx: tx, userID: userID, keys: keys}, lockUsers(tx, userID)
+	return Recorder{tx: tx, userID: userID, versions: versions}, lockUsers(tx, userID)
 }
 
 // RecordAttempts is NewRecorder and UpsertAttempts, for a caller that takes no lock between them.
@@ -54,7 +54,7 @@ func (r Recorder) UpsertAttempts(attempts []Attempt) ([]Attempt, error) {
 	if err != nil {
 		return nil, err
 	}
-	if err := createAttemptRows(r.tx.Clauses(clause.OnConflict{UpdateAll: true}), r.userID, graded); err != nil {
+	if err := writeAttemptRows(r.tx, upsertAttemptsSQL, graded); err != nil {
 		return nil, err
 	}
 	return graded, replayQuestions(r.tx, r.userID, graded)
@@ -74,11 +74,12 @@ func (r Recorder) DeleteAttempts(attemptIDs []uuid.UUID) error {
 func (r Recorder) gradeAttempts(attempts []Attempt) ([]Attempt, error) {
 	graded := slices.Clone(attempts)
 	for index, attempt := range graded {
-		key, exists := r.keys[attempt.getVersionID()]
+		version, exists := r.versions[attempt.getVersionID()]
 		if !exists {
 			return nil, fmt.Errorf("%w: %s version %d", bank.ErrQuestionNotFound, attempt.QuestionID, attempt.QuestionVersion)
 		}
-		graded[index].Correct = attempt.gradeAgainst(key)
+		graded[index].UserID = r.userID
+		graded[index].Correct = attempt.gradeAgainst(version.Key)
 	}
 	return graded, nil
 }

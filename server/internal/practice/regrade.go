@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ashore/internal/audit"
 	"ashore/internal/auth"
@@ -93,7 +92,7 @@ func regradeUsers(tx *gorm.DB, correction bank.KeyCorrection, userIDs []uuid.UUI
 		return nil
 	}
 
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(changed, regradeBatchSize).Error; err != nil {
+	if err := writeAttemptRows(tx, upsertAttemptsSQL, changed); err != nil {
 		return err
 	}
 	return rebuildWrongItems(tx, changedUserIDs, []uuid.UUID{correction.QuestionID})
