@@ -1,6 +1,8 @@
 version: '2'
 run:
   allow-parallel-runners: true
+  build-tags:
+    - release
 linters:
   default: standard # errcheck, govet, ineffassign, staticcheck, unused
   enable:
