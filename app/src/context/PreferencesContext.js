@@ -4,7 +4,7 @@ import * as SystemUI from 'expo-system-ui';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { showErrorToast } from '../components/ui';
-import { i18n } from '../locales/i18n';
+import { i18n, languageNames } from '../locales/i18n';
 import { ThemeContext, themes } from '../styles/theme';
 import { useServices } from './ServicesContext';
 
@@ -13,11 +13,14 @@ const storageKeys = { language: 'device/language', appearance: 'device/appearanc
 const PreferencesContext = createContext(null);
 
 async function readPreferences(keyValueStore) {
-  const readValue = (name) => keyValueStore.getItem(storageKeys[name]).catch(() => null);
+  async function readValue(name, validValues) {
+    const value = await keyValueStore.getItem(storageKeys[name]).catch(() => null);
+    return validValues.includes(value) ? value : null;
+  }
   const deviceLanguage = getLocales()[0].languageCode === 'zh' ? 'zh' : 'en';
   return {
-    language: (await readValue('language')) ?? deviceLanguage,
-    appearance: (await readValue('appearance')) ?? 'system',
+    language: (await readValue('language', Object.keys(languageNames))) ?? deviceLanguage,
+    appearance: (await readValue('appearance', Object.keys(themes))) ?? 'system',
   };
 }
 

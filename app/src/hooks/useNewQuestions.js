@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { z } from 'zod';
 
 import { matchFilter } from '../domain/questionSelection';
 import { useUserStore } from './useUserStore';
@@ -21,7 +22,9 @@ export function useNewQuestions(subjectCode, { entries, summary }) {
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    store.get(key).then((publishedAfterMs) => setFilter({ publishedAfterMs }), logFailure);
+    store
+      .get(key, z.number())
+      .then((publishedAfterMs) => setFilter({ publishedAfterMs }), logFailure);
     return () => setFilter(undefined);
   }, [store, key, isFocused]);
 

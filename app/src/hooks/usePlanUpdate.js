@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { saveProfile, setWeakChapters } from '../api/planApi';
 import { showErrorToast, showToast } from '../components/ui';
@@ -24,7 +25,7 @@ export function usePlanUpdate(plan, today) {
   const { data: insights, isComplete } = useInsights();
   const { data: postponedUntil } = useQuery({
     queryKey: [postponementKey],
-    queryFn: async () => (await store.get(postponementKey)) ?? '',
+    queryFn: async () => (await store.get(postponementKey, z.iso.date())) ?? '',
   });
   const canOffer = Boolean(insights) && isComplete && today >= postponedUntil;
   const update = useMemo(

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { z } from 'zod';
 import { showErrorToast } from '../components/ui';
 import { getElapsedMs, initialTimer, pauseTimer, startTimer } from '../domain/studyTimer';
 import { useClock } from './useClock';
@@ -6,6 +7,10 @@ import { useNow } from './useNow';
 import { useUserStore } from './useUserStore';
 
 const storageKey = 'studyTimer';
+const storedTimerSchema = z.object({
+  taskId: z.string(),
+  timer: z.object({ elapsedMs: z.number(), startedAtMs: z.number().nullable() }),
+});
 const updateIntervalMs = 250;
 const msPerMinute = 60_000;
 
@@ -20,7 +25,7 @@ export function useStudyTimer(task) {
   const [timer, setTimer] = useState(initialTimer);
 
   useEffect(() => {
-    store.get(storageKey).then((stored) => {
+    store.get(storageKey, storedTimerSchema).then((stored) => {
       if (stored?.taskId === task.id) setTimer(stored.timer);
     }, showErrorToast);
   }, [store, task.id]);

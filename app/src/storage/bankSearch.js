@@ -1,9 +1,12 @@
+import { z } from 'zod';
+
 import { buildSearchText } from '../domain/questionSearch.js';
 import { readLargeValue, writeLargeValue } from './largeValue.js';
 import { cachePrefix } from './userStore.js';
 
 export const maxResultCount = 100;
 const shardSize = 250;
+const shardSchema = z.record(z.string(), z.string());
 
 const getRevisionId = ({ id, version }) => `${id}@${version}`;
 
@@ -29,7 +32,7 @@ export function createBankSearch(store, bank) {
 
   /** Resolves to the search text of each of `entries`, by revision id. */
   async function loadShard(key, entries) {
-    const storedTexts = (await readLargeValue(store, key)) ?? {};
+    const storedTexts = (await readLargeValue(store, key, shardSchema)) ?? {};
     const missingEntries = entries.filter((entry) => !(getRevisionId(entry) in storedTexts));
     if (missingEntries.length === 0) return storedTexts;
 

@@ -1,7 +1,10 @@
+import { z } from 'zod';
+
 import { createMutex } from '../utils/createMutex.js';
 import { createObservable } from '../utils/createObservable.js';
 import { createBankEntry, listIndexIds, selectEvictionIds, updateBankIndex } from './bankIndex.js';
 import { readLargeValue, writeLargeValue } from './largeValue.js';
+import { questionSchema, textListSchema, timestampSchema } from './sharedSchemas.js';
 import { cachePrefix } from './userStore.js';
 
 const summariesKey = `${cachePrefix}bank/summaries`;
@@ -21,10 +24,20 @@ const evictionQuestionCount = 200;
  */
 const emptySummary = { chapterIds: [], questionCount: 0 };
 
-async function readSummaries(store) {
-  const entries = Object.entries((await store.get(summariesKey)) ?? {});
-  return Object.fromEntries(entries.filter(([, summary]) => Array.isArray(summary?.chapterIds)));
-}
+const summariesSchema = z.record(
+  z.string(),
+  z.object({
+    chapterIds: textListSchema,
+    questionCount: z.int(),
+    cursor: z.string().optional(),
+    syncedAt: timestampSchema.optional(),
+    excludedChapterIds: textListSchema.optional(),
+  }),
+);
+// An index may list tens of thousands of entries, and z.array would copy each one.
+const indexSchema = z.custom(
+  (entries) => Array.isArray(entries) && entries.every((entry) => entry?.id),
+);
 
 /**
  * The offline question bank: one value per question, one index per chapter and one summary of all
@@ -32,7 +45,8 @@ async function readSummaries(store) {
  */
 export async function openBankStore(store) {
   const runExclusive = createMutex();
-  const state = createObservable({ summaries: await readSummaries(store), corruptionCount: 0 });
+  const storedSummaries = (await store.get(summariesKey, summariesSchema)) ?? {};
+  const state = createObservable({ summaries: storedSummaries, corruptionCount: 0 });
   const loadedIndexes = new Map();
 
   /** @returns {BankSummary} */
@@ -58,7 +72,9 @@ export async function openBankStore(store) {
     if (loadedIndexes.has(subject)) return loadedIndexes.get(subject);
     const { chapterIds } = getSummary(subject);
     const chapters = await Promise.all(
-      chapterIds.map((chapterId) => readLargeValue(store, getIndexKey(subject, chapterId))),
+      chapterIds.map((chapterId) =>
+        readLargeValue(store, getIndexKey(subject, chapterId), indexSchema),
+      ),
     );
     if (chapters.includes(undefined)) await reportCorruption(subject);
     const index = new Map(chapterIds.map((id, position) => [id, chapters[position] ?? []]));
@@ -96,10 +112,10 @@ export async function openBankStore(store) {
   }
 
   /** Restarts the download of each loaded subject whose index lists one of `unreadableIds`. */
-  async function resetDamagedSubjects(unreadableIds) {
+  async function resetCorruptSubjects(unreadableIds) {
     for (const [subject, index] of loadedIndexes) {
-      const isDamaged = listIndexIds(index).some((id) => unreadableIds.has(id));
-      if (isDamaged) await reportCorruption(subject);
+      const isCorrupt = listIndexIds(index).some((id) => unreadableIds.has(id));
+      if (isCorrupt) await reportCorruption(subject);
     }
   }
 
@@ -118,15 +134,25 @@ export async function openBankStore(store) {
     /** Reads the bodies of `questionIds`, in that order, with undefined for each one not held. */
     getQuestions: (questionIds) =>
       runExclusive(async () => {
-        const values = await store.getMany(questionIds.map(getQuestionKey));
-        const questions = values.map((value) => (value?.id ? value : undefined));
+        const questions = await store.getMany(questionIds.map(getQuestionKey), questionSchema);
         const unreadableIds = new Set(questionIds.filter((_, position) => !questions[position]));
-        if (unreadableIds.size > 0) await resetDamagedSubjects(unreadableIds);
+        if (unreadableIds.size > 0) await resetCorruptSubjects(unreadableIds);
         return questions;
       }),
 
     /** Adds or replaces `questions`, removes `removedIds`, then merges `summary`. */
     applyChanges: (subject, changes) => runExclusive(() => writeChanges(subject, changes)),
+
+    /**
+     * As `applyChanges`, for the page that follows `requestedCursor`. If corruption has reset the
+     * cursor since, `summary` is ignored, so that the download still starts again.
+     */
+    applyPage: (subject, requestedCursor, { questions, removedIds, summary }) =>
+      runExclusive(async () => {
+        if (questions.length + removedIds.length > 0) await loadIndex(subject);
+        const isReset = getSummary(subject).cursor !== requestedCursor;
+        await writeChanges(subject, { questions, removedIds, summary: isReset ? {} : summary });
+      }),
 
     removeSubject: (subject) =>
       runExclusive(async () => {

@@ -22,32 +22,32 @@ export function createBankSync({ bank, client, clock, figures }) {
   const state = createObservable({});
   let isStopped = false;
 
-  async function storePage({ code, excludedChapterIds }, page) {
+  async function storePage({ code, excludedChapterIds }, requestedCursor, page) {
     const isInBank = (question) =>
       !question.retired && !excludedChapterIds.includes(question.chapter);
-    const heldIds = new Set(
+    const storedIds = new Set(
       page.items.length > 0 ? (await bank.listEntries(code)).map((entry) => entry.id) : [],
     );
     // A trimmed subject keeps its questions current, but takes no new ones.
     const { isTrimmed } = bank.getSummary(code);
     const questions = page.items.filter(
-      (question) => isInBank(question) && (!isTrimmed || heldIds.has(question.id)),
+      (question) => isInBank(question) && (!isTrimmed || storedIds.has(question.id)),
     );
     const droppedIds = page.items.filter((question) => !isInBank(question)).map(({ id }) => id);
     const summary = { cursor: page.cursor };
     if (!page.hasMore) summary.syncedAt = clock.now().toISOString();
     await figures.addQuestions(questions);
-    await bank.applyChanges(code, {
+    await bank.applyPage(code, requestedCursor, {
       questions,
-      removedIds: [...droppedIds.filter((id) => heldIds.has(id)), ...page.removedIds],
+      removedIds: [...droppedIds.filter((id) => storedIds.has(id)), ...page.removedIds],
       summary,
     });
   }
 
-  async function storePageOrTrim(target, page) {
+  async function storePageOrTrim(target, requestedCursor, page) {
     for (;;) {
       try {
-        return await storePage(target, page);
+        return await storePage(target, requestedCursor, page);
       } catch (error) {
         if (!isStorageFullError(error)) throw error;
         // Eviction trims the largest subject, so the subjects end up sharing the space.
@@ -78,8 +78,8 @@ export function createBankSync({ bank, client, clock, figures }) {
     while (hasMore && !isStopped) {
       const { cursor } = bank.getSummary(subject);
       const page = await fetchQuestionPage(client, { subject, cursor });
-      await storePageOrTrim(target, page);
-      hasMore = page.hasMore;
+      await storePageOrTrim(target, cursor, page);
+      hasMore = page.hasMore || bank.getSummary(subject).cursor !== page.cursor;
       receivedCount += page.items.length + page.removedIds.length;
       const totalCount = receivedCount + page.remainingCount;
       state.setState({ [subject]: { status: 'syncing', receivedCount, totalCount } });

@@ -149,6 +149,17 @@ describe('corruption', () => {
       expect(await restarted.getQuestions(await listIds(restarted))).toEqual(questions);
     },
   );
+
+  test('an index that a sync finds corrupt is downloaded again in full', async () => {
+    const device = await openSyncedDevice(buildQuestions(2));
+    device.keyValueStore.corrupt('bank/index/');
+    device.server.state.questions.push(buildQuestion({ id: 'new' }));
+    const restarted = await device.restart();
+
+    await restarted.bankSync.sync([maths]);
+
+    expect(await listIds(restarted)).toEqual(['question-1', 'question-2', 'new']);
+  });
 });
 
 describe('full storage', () => {
@@ -158,11 +169,11 @@ describe('full storage', () => {
   test('a bank over 6 MB is stored in part, and marked as trimmed', async () => {
     const device = await openSyncedDevice(buildLargeSubject(6_000));
 
-    const heldIds = await listIds(await device.restart());
+    const storedIds = await listIds(await device.restart());
 
     expect(device.bank.getSummary('maths').isTrimmed).toBe(true);
-    expect(heldIds.length).toBeGreaterThan(3_000);
-    expect(await device.getQuestions(heldIds)).toHaveLength(heldIds.length);
+    expect(storedIds.length).toBeGreaterThan(3_000);
+    expect(await device.getQuestions(storedIds)).toHaveLength(storedIds.length);
   });
 
   test('subjects share the space', async () => {

@@ -1,11 +1,14 @@
+import { z } from 'zod';
+
 import { createObservable } from '../utils/createObservable.js';
 
 const indexKey = 'downloadIndex';
+const itemSchema = z.object({ name: z.string(), courseId: z.string() });
 
 /** The persistent list of downloads. Its state is `{items}`, which is undefined until it is read. */
 export function createDownloadIndex(store) {
   const { getState, setState, subscribe } = createObservable({});
-  const loaded = store.get(indexKey).then((items = []) => setState({ items }));
+  const loaded = store.getList(indexKey, itemSchema).then((items) => setState({ items }));
 
   async function updateItems(update) {
     await loaded;

@@ -2,6 +2,7 @@ import { listInlines } from '@ashore/common/richText/parseRichText.js';
 
 import { createMutex } from '../utils/createMutex.js';
 import { readLargeValue, writeLargeValue } from './largeValue.js';
+import { textListSchema } from './sharedSchemas.js';
 import { cachePrefix } from './userStore.js';
 
 const pendingKey = `${cachePrefix}figures/pending`;
@@ -23,7 +24,8 @@ export function createFigurePrefetcher(store, figureStore) {
   const runUpdate = createMutex();
   const runDownload = createMutex();
   let isStopped = false;
-  const readPendingNames = async () => (await readLargeValue(store, pendingKey)) ?? [];
+  const readPendingNames = async () =>
+    (await readLargeValue(store, pendingKey, textListSchema)) ?? [];
 
   function updatePendingNames(change) {
     return runUpdate(async () =>

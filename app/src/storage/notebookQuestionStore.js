@@ -1,8 +1,12 @@
+import { z } from 'zod';
+
 import { createMutex } from '../utils/createMutex.js';
 import { readLargeValue, writeLargeValue } from './largeValue.js';
+import { questionSchema } from './sharedSchemas.js';
 import { cachePrefix } from './userStore.js';
 
 const revisionsKey = `${cachePrefix}notebook/revisions`;
+const revisionsSchema = z.record(z.string(), z.string());
 const getQuestionKey = (questionId) => `${cachePrefix}notebook/question/${questionId}`;
 const getRevision = (question) => `${question.version}${question.retired ? '-retired' : ''}`;
 
@@ -12,22 +16,23 @@ const getRevision = (question) => `${question.version}${question.retired ? '-ret
  */
 export function createNotebookQuestionStore(store) {
   const runExclusive = createMutex();
-  const readRevisions = async () => (await readLargeValue(store, revisionsKey)) ?? {};
+  const readRevisions = async () =>
+    (await readLargeValue(store, revisionsKey, revisionsSchema)) ?? {};
 
   return {
     /** Reads `questionIds`, in that order, with undefined for each one not held. */
     getQuestions: (questionIds) =>
       runExclusive(async () => {
-        const values = await store.getMany(questionIds.map(getQuestionKey));
-        const unreadableIds = questionIds.filter((_, index) => !values[index]?.id);
+        const questions = await store.getMany(questionIds.map(getQuestionKey), questionSchema);
+        const unreadableIds = questionIds.filter((_, index) => !questions[index]);
         if (unreadableIds.length > 0) {
           // Without its revision, the next `replaceAll` writes a corrupt question again.
           const revisions = await readRevisions();
-          const damagedIds = unreadableIds.filter((id) => id in revisions);
-          damagedIds.forEach((id) => delete revisions[id]);
-          if (damagedIds.length > 0) await writeLargeValue(store, revisionsKey, revisions);
+          const corruptIds = unreadableIds.filter((id) => id in revisions);
+          corruptIds.forEach((id) => delete revisions[id]);
+          if (corruptIds.length > 0) await writeLargeValue(store, revisionsKey, revisions);
         }
-        return values.map((value) => (value?.id ? value : undefined));
+        return questions;
       }),
 
     add: (question) =>

@@ -1,6 +1,12 @@
+import { z } from 'zod';
+
 import { createObservable } from '../utils/createObservable.js';
 
 const storageKey = 'orders';
+const orderSchema = z.object({
+  productId: z.string(),
+  status: z.enum(['pending', 'confirmed', 'refused']),
+});
 
 /**
  * A purchase that has not granted its course: the store has yet to confirm it (`pending`), the
@@ -15,7 +21,7 @@ const storageKey = 'orders';
 
 /** Opens the user's orders, at most one per product, as an observable of `{orders}`. */
 export async function openOrderStore(store) {
-  const state = createObservable({ orders: (await store.get(storageKey)) ?? [] });
+  const state = createObservable({ orders: await store.getList(storageKey, orderSchema) });
 
   // The write starts first. If it fails, the order still reaches the server from memory.
   function replaceOrder(productId, order) {

@@ -1,15 +1,19 @@
+import { z } from 'zod';
+
 import { playbackPositionRequest } from './requestKinds.js';
 import { isUnsent } from './requestQueue.js';
+import { timestampSchema } from './sharedSchemas.js';
 
 const storeIntervalMs = 5_000;
 const sendIntervalMs = 60_000;
 
+const positionSchema = z.object({ seconds: z.number(), at: timestampSchema });
 const getPositionKey = (sessionId) => `playbackPosition/${sessionId}`;
 const logFailure = (error) => console.warn('Playback position not stored', error);
 
 /** Resolves to the `{seconds, at}` that this device last stored for a replay, or to undefined. */
 export function readStoredPosition(store, sessionId) {
-  return store.get(getPositionKey(sessionId));
+  return store.get(getPositionKey(sessionId), positionSchema);
 }
 
 /**

@@ -1,5 +1,7 @@
 // Node runs this module and its imports in benchmarks: keep the `.js` extensions, and import
 // nothing from React Native.
+import { z } from 'zod';
+
 import { saveMockAnswers, saveMockSelfMark, submitMockExam } from '../api/examApi.js';
 import { saveHomeworkAnswer } from '../api/homeworkApi.js';
 import { setPlanTaskDone } from '../api/planApi.js';
@@ -12,6 +14,7 @@ import {
   setReminderMail,
 } from '../api/reminderApi.js';
 import { createQuestionReport, saveQuestionNote } from '../api/studyToolsApi.js';
+import { examAnswersSchema, textListSchema, timestampSchema } from './sharedSchemas.js';
 
 /**
  * How the queue delivers one kind of request. Delivery is at least once, so the operation must be
@@ -25,6 +28,8 @@ import { createQuestionReport, saveQuestionNote } from '../api/studyToolsApi.js'
  * @property {(client, payloads: object[]) => Promise<{id: string, status: string, code?: string}[]>}
  *   [sendBatch] Replaces `send`. Reports each payload `id` as accepted or refused.
  * @property {number} [maxBatchSize] Required with `sendBatch`.
+ * @property {import('zod').ZodType} [payloadSchema] The fields without which an overlay would throw.
+ *   A stored request that fails it is corrupt, and is skipped.
  */
 
 const getQuestionKey = ({ questionId }) => `question/${questionId}`;
@@ -33,6 +38,7 @@ const getQuestionKey = ({ questionId }) => `question/${questionId}`;
 export const attemptRequest = {
   name: 'attempt',
   getEntityKey: getQuestionKey,
+  payloadSchema: z.object({ at: timestampSchema }),
   maxBatchSize: 100,
   sendBatch: (client, payloads) =>
     createAttempts(
@@ -68,6 +74,7 @@ const getReminderKey = ({ reminderId }) => `reminder/${reminderId}`;
 export const reminderSaveRequest = {
   name: 'reminderSave',
   getEntityKey: getReminderKey,
+  payloadSchema: z.object({ fields: z.object({ type: z.string() }) }),
   send: saveReminder,
 };
 
@@ -105,6 +112,7 @@ const getMockResultKey = ({ resultId }) => `mockResult/${resultId}`;
 export const examSubmissionRequest = {
   name: 'examSubmission',
   getEntityKey: getMockResultKey,
+  payloadSchema: z.object({ answers: examAnswersSchema }),
   send: submitMockExam,
 };
 
@@ -126,6 +134,7 @@ export const playbackPositionRequest = {
 export const homeworkAnswerRequest = {
   name: 'homeworkAnswer',
   getEntityKey: ({ homeworkId, questionId }) => `homework/${homeworkId}/${questionId}`,
+  payloadSchema: z.object({ response: textListSchema }),
   send: saveHomeworkAnswer,
 };
 

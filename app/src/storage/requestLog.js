@@ -1,4 +1,7 @@
+import { z } from 'zod';
+
 import { createMutex } from '../utils/createMutex.js';
+import { matchSchema } from './storedValue.js';
 
 const indexKey = 'queue/index';
 const requestPrefix = 'queue/request/';
@@ -14,29 +17,45 @@ const requestPrefix = 'queue/request/';
 
 const getRequestKey = (sequence) => requestPrefix + sequence;
 
-async function readRequests(store) {
-  const sequences = await store.get(indexKey);
+const indexSchema = z.object({ sequences: z.array(z.int()) });
+const requestSchema = z.object({
+  sequence: z.int(),
+  kind: z.string(),
+  payload: z.object({ id: z.string() }),
+  acknowledgementIndex: z.int().optional(),
+});
+
+function hasValidPayload({ kind, payload }, kindsByName) {
+  const payloadSchema = kindsByName.get(kind)?.payloadSchema;
+  return !payloadSchema || matchSchema(payload, payloadSchema);
+}
+
+async function readRequests(store, kindsByName) {
   // The index only saves a scan of all keys, so losing it loses no request.
-  const hasIndex = Array.isArray(sequences);
-  const keys = hasIndex ? sequences.map(getRequestKey) : await store.listKeys(requestPrefix);
-  const requests = (await store.getMany(keys))
-    .filter((request) => request?.payload)
+  const index = await store.get(indexKey, indexSchema);
+  const keys = index?.sequences.map(getRequestKey) ?? (await store.listKeys(requestPrefix));
+  const requests = (await store.getMany(keys, requestSchema))
+    .filter((request) => request && hasValidPayload(request, kindsByName))
     .sort((first, second) => first.sequence - second.sequence);
-  if (!hasIndex) await store.setMany([createIndexEntry(requests)]);
+  if (!index) {
+    await store
+      .setMany([createIndexEntry(requests)])
+      .catch((error) => console.warn('Queue index not stored', error));
+  }
   return requests;
 }
 
 function createIndexEntry(requests) {
-  return [indexKey, requests.map((request) => request.sequence)];
+  return [indexKey, { sequences: requests.map((request) => request.sequence) }];
 }
 
 /**
  * The stored form of the queue: one value per request and an index. A change becomes visible, and
  * `onChange` is called, only after it is stored.
  */
-export async function openRequestLog(store, onChange) {
+export async function openRequestLog(store, kindsByName, onChange) {
   const runExclusive = createMutex();
-  let requests = await readRequests(store);
+  let requests = await readRequests(store, kindsByName);
   let lastSequence = requests.at(-1)?.sequence ?? 0;
 
   function publishRequests(nextRequests) {

@@ -29,7 +29,7 @@ export function isInSnapshot(request, snapshot) {
 export async function openRequestQueue({ store, client, kinds, lastAcknowledgementIndex = 0 }) {
   const kindsByName = new Map(kinds.map((kind) => [kind.name, kind]));
   const state = createObservable({ requests: [], isFlushing: false, pauseError: null });
-  const log = await openRequestLog(store, (requests) => state.setState({ requests }));
+  const log = await openRequestLog(store, kindsByName, (requests) => state.setState({ requests }));
   state.setState({ requests: log.getRequests() });
 
   const runExclusive = createMutex();

@@ -78,7 +78,7 @@ describe('storage', () => {
     const device = await openDevice();
     await device.store.setMany([
       ['queue/request/1', { sequence: 1, kind: 'future', payload: { id: 'future' } }],
-      ['queue/index', [1]],
+      ['queue/index', { sequences: [1] }],
     ]);
     const restarted = await device.restart();
     await restarted.enqueueAttempt(first);

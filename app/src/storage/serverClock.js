@@ -1,11 +1,15 @@
+import { z } from 'zod';
+
 const offsetKey = 'clockOffsetMs';
+const maxOffsetMs = 100 * 365 * 24 * 60 * 60 * 1000;
+const offsetSchema = z.number().min(-maxOffsetMs).max(maxOffsetMs);
 
 /** Smaller differences between two readings of the offset are network latency. */
 const jitterMs = 2_000;
 
 /** The device's clock, corrected by the last known offset from the server's. */
 export async function openServerClock(store) {
-  let offsetMs = Number(await store.get(offsetKey)) || 0;
+  let offsetMs = (await store.get(offsetKey, offsetSchema)) ?? 0;
   let storedOffsetMs = offsetMs;
   let lastTimestampMs = 0;
   let steadyOffsetMs = Date.now() + offsetMs - performance.now();

@@ -1,7 +1,13 @@
+import { z } from 'zod';
+
+import { parseStoredValue } from './storedValue.js';
+
 const userKey = 'device/sessionUser';
+const userSchema = z.object({ id: z.string(), displayName: z.string(), role: z.string() });
 
 /** Keeps the token in the secure store and the user beside it, so that the app starts offline. */
 export function createSessionStore({ tokenStore, keyValueStore }) {
+  const readUser = async () => parseStoredValue(await keyValueStore.getItem(userKey), userSchema);
   const writeUser = (user) => keyValueStore.setItem(userKey, JSON.stringify(user));
 
   return {
@@ -11,11 +17,8 @@ export function createSessionStore({ tokenStore, keyValueStore }) {
      */
     async read() {
       try {
-        const [token, userJson] = await Promise.all([
-          tokenStore.get(),
-          keyValueStore.getItem(userKey),
-        ]);
-        return token && userJson ? { token, user: JSON.parse(userJson) } : null;
+        const [token, user] = await Promise.all([tokenStore.get(), readUser()]);
+        return token && user ? { token, user } : null;
       } catch {
         return null;
       }
@@ -30,7 +33,7 @@ export function createSessionStore({ tokenStore, keyValueStore }) {
 
     /** Updates the stored user only if the session is still that user's. */
     async replaceUser(user) {
-      const storedUser = JSON.parse(await keyValueStore.getItem(userKey));
+      const storedUser = await readUser();
       if (storedUser?.id === user.id) {
         await writeUser(user);
       }

@@ -1,5 +1,8 @@
+import { z } from 'zod';
+
 import { createMutex } from '../utils/createMutex.js';
 import { readLargeValue, writeLargeValue } from './largeValue.js';
+import { textListSchema } from './sharedSchemas.js';
 import { cachePrefix } from './userStore.js';
 
 const indexKey = `${cachePrefix}snapshots`;
@@ -15,19 +18,24 @@ const getSnapshotKey = (name) => `${cachePrefix}snapshot/${name}`;
  * @property {number} acknowledgementIndex The last accepted request that `data` reflects.
  * @property {number} fetchedAtMs
  */
+const snapshotSchema = z.object({
+  queryKey: z.array(z.unknown()),
+  kindNames: textListSchema,
+  acknowledgementIndex: z.int(),
+  fetchedAtMs: z.number(),
+});
 
 /** Reads the stored snapshots, skipping corrupt ones, and returns them with a `save` function. */
 export async function openSnapshotStore(store) {
   const runExclusive = createMutex();
-  const storedNames = await store.get(indexKey);
-  const names = new Set(Array.isArray(storedNames) ? storedNames : []);
+  const names = new Set(await store.getList(indexKey, z.string()));
   const values = await Promise.all(
-    [...names].map((name) => readLargeValue(store, getSnapshotKey(name))),
+    [...names].map((name) => readLargeValue(store, getSnapshotKey(name), snapshotSchema)),
   );
 
   return {
     /** @type {Snapshot[]} */
-    initialSnapshots: values.filter((snapshot) => snapshot?.queryKey),
+    initialSnapshots: values.filter(Boolean),
 
     /** Never rejects: a snapshot that cannot be stored is still shown, and is fetched again. */
     save: (snapshot) =>

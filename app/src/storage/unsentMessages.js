@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+const messageSchema = z.object({ id: z.string(), text: z.string(), error: z.object({}) });
 const logFailure = (error) => console.warn('Unsent chat messages not stored or not read', error);
 
 /** A message that is still being sent is stored as a network failure, which the next join resends. */
@@ -23,7 +26,7 @@ export function persistUnsentMessages(chatClient, store, sessionId) {
   }
 
   async function restoreMessages() {
-    const messages = (await store.get(key)) ?? [];
+    const messages = await store.getList(key, messageSchema);
     messages.forEach(chatClient.restorePendingMessage);
     storedJson = JSON.stringify(messages);
     storeMessages();

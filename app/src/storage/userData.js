@@ -11,7 +11,8 @@ import { requestKinds } from './requestKinds.js';
 import { isInSnapshot, openRequestQueue } from './requestQueue.js';
 import { openServerClock } from './serverClock.js';
 import { openSnapshotStore } from './snapshotStore.js';
-import { createUserStore, discardIncompatibleCache, withEviction } from './userStore.js';
+import { discardCache, discardIncompatibleCache, migrateStore } from './storeFormat.js';
+import { createUserStore, withEviction } from './userStore.js';
 
 // A snapshot that no screen has fetched for this long stops keeping accepted requests in the log.
 const snapshotRetentionMs = 30 * 24 * 60 * 60 * 1000;
@@ -46,6 +47,11 @@ export async function wipeUserData(keyValueStore, userId) {
   await store.removeMany(await store.listKeys(''));
 }
 
+/** Removes what the server can send again. Unsent requests and drafts stay. */
+export async function discardUserCache(keyValueStore, userId) {
+  await discardCache(await replaceOpenStore(keyValueStore, userId));
+}
+
 /** Opens everything that the device keeps for one signed-in user. Sends no request. */
 export async function openUserData({
   keyValueStore,
@@ -59,6 +65,7 @@ export async function openUserData({
   await discardIncompatibleCache(baseStore);
   const bank = await openBankStore(baseStore);
   const store = withEviction(baseStore, bank.evict);
+  await migrateStore(store);
 
   const clock = await openServerClock(store);
   const client = createApiClient({

@@ -1,11 +1,10 @@
+import { z } from 'zod';
+
 import { createMutex } from '../utils/createMutex.js';
+import { matchSchema, parseStoredValue } from './storedValue.js';
 
 /** Keys with this prefix hold data that the server can send again. */
 export const cachePrefix = 'cache/';
-
-/** Increment when the shape of a cached value changes. Only cached values are discarded. */
-const cacheFormatVersion = 2;
-const formatVersionKey = 'cacheFormatVersion';
 
 // AsyncStorage passes on only the native error's text: SQLite's on Android, and on iOS that of
 // NSFileWriteOutOfSpaceError (640) or ENOSPC.
@@ -18,17 +17,9 @@ function throwFirstError(errors) {
   throw [errors].flat()[0];
 }
 
-function parseValue(text) {
-  try {
-    return JSON.parse(text) ?? undefined;
-  } catch {
-    return undefined;
-  }
-}
-
 /**
- * JSON values in one user's namespace. A missing or corrupt value reads as undefined. Writes are
- * applied in call order.
+ * JSON values in one user's namespace. A read takes the value's zod schema, and a missing or
+ * corrupt value reads as undefined. Writes are applied in call order.
  *
  * @param keyValueStore Has the interface of AsyncStorage.
  * @param {string} userId
@@ -43,11 +34,11 @@ export function createUserStore(keyValueStore, userId) {
     await runExclusive(write);
   }
 
-  async function getMany(keys) {
+  async function getMany(keys, schema) {
     if (keys.length === 0) return [];
     const pairs = await keyValueStore.multiGet(keys.map((key) => namespace + key));
     const textByKey = new Map(pairs);
-    return keys.map((key) => parseValue(textByKey.get(namespace + key)));
+    return keys.map((key) => parseStoredValue(textByKey.get(namespace + key), schema));
   }
 
   /** @param {[string, unknown][]} entries */
@@ -77,7 +68,12 @@ export function createUserStore(keyValueStore, userId) {
     setMany,
     removeMany,
     listKeys,
-    get: async (key) => (await getMany([key]))[0],
+    get: async (key, schema) => (await getMany([key], schema))[0],
+    /** Reads an array without the items that fail `itemSchema`. Resolves to [] if there is none. */
+    async getList(key, itemSchema) {
+      const [items = []] = await getMany([key], z.array(z.unknown()));
+      return items.filter((item) => matchSchema(item, itemSchema));
+    },
     set: (key, value) => setMany([[key, value]]),
     remove: (key) => removeMany([key]),
     /** Rejects later writes, and resolves when earlier ones have settled. */
@@ -86,13 +82,6 @@ export function createUserStore(keyValueStore, userId) {
       return runExclusive(() => {});
     },
   };
-}
-
-/** Discards the cached values that a different version of the app wrote. */
-export async function discardIncompatibleCache(store) {
-  if ((await store.get(formatVersionKey)) === cacheFormatVersion) return;
-  await store.removeMany(await store.listKeys(cachePrefix));
-  await store.set(formatVersionKey, cacheFormatVersion);
 }
 
 /**

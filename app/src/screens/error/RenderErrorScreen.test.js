@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as profileHeader from '../../components/me/ProfileHeader';
+import { readLargeValue, writeLargeValue } from '../../storage/largeValue';
+import { createUserStore } from '../../storage/userStore';
 import { renderAppWithUnsentAttempt } from '../../testing/offlineWork';
 import { openTab, press, renderApp } from '../../testing/renderApp';
 
@@ -31,5 +33,22 @@ test('an answer that was queued before a render error is sent after it', async (
   await act(async () => server.setOnline(true));
   await press('Try again');
 
+  await waitFor(() => expect(server.state.attempts).toHaveLength(1));
+});
+
+test('downloading again ends an error that a stored snapshot causes, and keeps the queue', async () => {
+  const { server, services, restartApp } = await renderAppWithUnsentAttempt();
+  const store = createUserStore(services.keyValueStore, server.state.user.id);
+  const snapshot = await readLargeValue(store, 'cache/snapshot/["plan"]');
+  await writeLargeValue(store, 'cache/snapshot/["plan"]', { ...snapshot, data: {} });
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await restartApp();
+  await screen.findByRole('heading', { name: 'Something went wrong' });
+  consoleError.mockRestore();
+  await act(async () => server.setOnline(true));
+
+  await press('Download my data again');
+
+  expect(await screen.findByLabelText('Me')).toBeOnTheScreen();
   await waitFor(() => expect(server.state.attempts).toHaveLength(1));
 });
