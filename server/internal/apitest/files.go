@@ -4,7 +4,9 @@ import (
 	"bytes"
 	"image"
 	"image/png"
+	"io/fs"
 	"mime/multipart"
+	"os"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -29,4 +31,17 @@ func EncodePNG(t testing.TB) []byte {
 	var content bytes.Buffer
 	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 3, 2))))
 	return content.Bytes()
+}
+
+// ListMediaFiles returns the name of every file under MEDIA_DIR.
+func (s *Server) ListMediaFiles() []string {
+	s.t.Helper()
+	var names []string
+	require.NoError(s.t, fs.WalkDir(os.DirFS(s.Config.MediaDir), ".", func(name string, entry fs.DirEntry, err error) error {
+		if err == nil && !entry.IsDir() {
+			names = append(names, name)
+		}
+		return err
+	}))
+	return names
 }

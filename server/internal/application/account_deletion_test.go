@@ -1,11 +1,9 @@
 package application_test
 
 import (
-	"io/fs"
 	"maps"
 	"net/http"
 	"net/url"
-	"path/filepath"
 	"slices"
 	"strings"
 	"testing"
@@ -47,17 +45,6 @@ func (f *fixture) deleteStudent() {
 	f.RunJob(homework.PhotoCleanupJob)
 }
 
-func (f *fixture) listMediaFileNames() []string {
-	var names []string
-	require.NoError(f.t, filepath.WalkDir(f.Config.MediaDir, func(_ string, entry fs.DirEntry, err error) error {
-		if err == nil && !entry.IsDir() {
-			names = append(names, entry.Name())
-		}
-		return err
-	}))
-	return names
-}
-
 // A new table with a user_id column fails this test until the fixture gives the student a row in it.
 func TestDeleteAccount_LeavesNoRowOfTheUser(t *testing.T) {
 	f := newFixture(t)
@@ -79,11 +66,11 @@ func TestDeleteAccount_LeavesNoRowOfTheUser(t *testing.T) {
 func TestDeleteAccount_LeavesNoFileOfTheUser(t *testing.T) {
 	f := newFixture(t)
 	const staffFileCount, photoCount = 2, 2 // The staff uploaded a material and an import.
-	require.Len(t, f.listMediaFileNames(), staffFileCount+photoCount)
+	require.Len(t, f.ListMediaFiles(), staffFileCount+photoCount)
 
 	f.deleteStudent()
 
-	actual := f.listMediaFileNames()
+	actual := f.ListMediaFiles()
 	assert.Len(t, actual, staffFileCount)
 	assert.NotContains(t, strings.Join(actual, " "), f.photoID.String())
 }

@@ -32,7 +32,6 @@ const (
 var (
 	errMaterialNotFound    = apperror.NotFound("material_not_found", "no material has this id")
 	errMaterialUnsupported = apperror.Invalid("material_unsupported", "the file is not a PDF, PNG, JPEG, MP3, DOCX, PPTX, XLSX or ZIP file")
-	errUploadIncomplete    = apperror.InvalidField("invalid_request", "file", "the upload ended early")
 
 	// extensionsByContentType lists the extensions that fit each detected type, the default first.
 	// Office documents are ZIP archives, so their file name tells them apart.
@@ -66,8 +65,10 @@ func (s *Service) AddMaterial(ctx context.Context, upload Upload) (Material, err
 		return Material{}, err
 	}
 	content := bufio.NewReader(upload.Content)
-	// A read error recurs when the file is written.
-	head, _ := content.Peek(sniffByteCount)
+	head, err := content.Peek(sniffByteCount)
+	if err != nil && !errors.Is(err, io.EOF) {
+		return Material{}, err
+	}
 	material, err := describeUpload(upload, head)
 	if err != nil {
 		return Material{}, err
@@ -121,11 +122,7 @@ func describeUpload(upload Upload, head []byte) (Material, error) {
 }
 
 func (s *Service) writeMaterial(material Material, content io.Reader) (byteCount int64, err error) {
-	err = s.store.WriteFile(material.getStoredName(), content)
-	if errors.Is(err, io.ErrUnexpectedEOF) {
-		return 0, errUploadIncomplete
-	}
-	if err != nil {
+	if err := s.store.WriteFile(material.getStoredName(), content); err != nil {
 		return 0, err
 	}
 	return s.store.GetFileSize(material.getStoredName())

@@ -109,7 +109,7 @@ func (h *Handler) UploadMaterial(ctx context.Context, request api.UploadMaterial
 	if err != nil {
 		return nil, err
 	}
-	upload := Upload{CourseID: request.CourseID, SessionID: request.Params.SessionID, FileName: part.FileName(), Content: part}
+	upload := Upload{CourseID: request.CourseID, SessionID: request.Params.SessionID, FileName: part.FileName, Content: part}
 	material, err := h.service.AddMaterial(ctx, upload)
 	if err != nil {
 		return nil, err

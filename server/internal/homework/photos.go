@@ -46,9 +46,6 @@ func (s *Service) AddPhoto(ctx context.Context, id, questionID uuid.UUID, upload
 		return err
 	}
 	content, err := io.ReadAll(upload)
-	if errors.Is(err, io.ErrUnexpectedEOF) {
-		return apperror.InvalidField("invalid_request", "file", "the upload ended early")
-	}
 	if err != nil {
 		return err
 	}
@@ -59,7 +56,7 @@ func (s *Service) AddPhoto(ctx context.Context, id, questionID uuid.UUID, upload
 
 	added := photo{ID: uuid.New(), HomeworkID: id, UserID: auth.CurrentUser(ctx).ID, QuestionID: questionID, Extension: extension}
 	if err := s.store.WriteFile(added.getStoredName(), bytes.NewReader(content)); err != nil {
-		return err
+		return errors.Join(err, s.store.RemoveAll(getPhotoDirectory(added.ID)))
 	}
 	err = s.changeSubmission(ctx, id, func(tx *gorm.DB, _ Homework, current submission) error {
 		if err := checkAcceptsPhoto(tx, current, questionID); err != nil {

@@ -36,10 +36,13 @@ func WriteError(c *gin.Context, err error) {
 	c.AbortWithStatusJSON(status, body)
 }
 
-// ResolveError returns the status and body for err. The text of an unexpected error goes to the
-// request log and never to the client.
+// ResolveError returns the status and body for err. The text of an unexpected error, and the cause
+// that a 503 wraps, go to the request log and never to the client.
 func ResolveError(c *gin.Context, err error) (int, api.Error) {
 	if known := toAppError(c, err); known != nil {
+		if hasCause := err.Error() != known.Message; hasCause && known.Kind == apperror.KindUnavailable {
+			_ = c.Error(err)
+		}
 		body := api.Error{Code: known.Code, Message: known.Message}
 		if len(known.Fields) > 0 {
 			body.Fields = &known.Fields

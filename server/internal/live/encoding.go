@@ -10,9 +10,11 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/live/ffmpeg"
+	"ashore/internal/media"
 )
 
-// maxEncoderFailures is how often a recording may fail before the pipeline skips the rest of it.
+// maxEncoderFailures is how often ffmpeg may fail on a recording or a replay before the pipeline
+// skips it.
 const maxEncoderFailures = 3
 
 // encodeRecording encodes an open recording as it arrives, or the rest of a closed one.
@@ -36,7 +38,7 @@ func (p *pipeline) encodeRecording(ctx context.Context, source recording) error 
 	}
 
 	p.encoderFailureCount.Add(1)
-	if !isDiskFull(err) {
+	if !media.IsDiskFull(err) {
 		source.FailureCount++
 	}
 	source.IsInterrupted, source.IsEncoded = true, source.FailureCount >= maxEncoderFailures

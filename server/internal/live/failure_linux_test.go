@@ -1,8 +1,10 @@
 package live_test
 
 import (
+	"fmt"
 	"net/http"
 	"os"
+	"os/exec"
 	"path/filepath"
 	"strconv"
 	"strings"
@@ -84,4 +86,91 @@ func TestPipeline_ReportsAFullDiskAndRecovers(t *testing.T) {
 
 	require.NoError(t, os.Remove(segmentPath))
 	c.assertReplayPlays(3)
+}
+
+// interceptRemux runs a shell command, with $output set, before each ffmpeg process that writes an MP4.
+func interceptRemux(t *testing.T, command string) {
+	ffmpegPath, err := exec.LookPath("ffmpeg")
+	require.NoError(t, err)
+	script := fmt.Sprintf(`#!/bin/sh
+for argument; do output=${argument#file:}; done
+case "$*" in *faststart*) %s;; esac
+exec %s "$@"
+`, command, ffmpegPath)
+	directory := t.TempDir()
+	require.NoError(t, os.WriteFile(filepath.Join(directory, "ffmpeg"), []byte(script), 0o700))
+	t.Setenv("PATH", directory+":"+os.Getenv("PATH"))
+}
+
+// failFirstRemux is interceptRemux for the first such process only.
+func failFirstRemux(t *testing.T, command string) {
+	interceptRemux(t, `[ -e "$0.failed" ] || { touch "$0.failed"; `+command+`; }`)
+}
+
+const (
+	crashCommand    = "kill -KILL $$"
+	fullDiskCommand = `ln -s /dev/full "$output"`
+)
+
+func TestStop_BuildsTheReplayAgainWhenFFmpegCrashes(t *testing.T) {
+	c := startClass(t)
+	c.storeChunk(uuid.New(), 0, makeRecording(t, 1))
+	failFirstRemux(t, crashCommand)
+
+	c.stop()
+
+	c.assertReplayPlays(1)
+}
+
+func TestStop_ReportsAFailedReplayWhenFFmpegAlwaysCrashes(t *testing.T) {
+	c := startClass(t)
+	c.storeChunk(uuid.New(), 0, makeRecording(t, 1))
+	interceptRemux(t, crashCommand)
+
+	c.stop()
+
+	c.waitUntil(func(t assert.TestingT, actual api.BroadcastStatus) {
+		assert.Equal(t, new(api.BroadcastStatusProblemReplayFailed), actual.Problem)
+		assert.True(t, actual.CanUploadReplay)
+	})
+}
+
+func TestStop_BuildsTheReplayOnceTheDiskHasSpace(t *testing.T) {
+	c := startClass(t)
+	c.storeChunk(uuid.New(), 0, makeRecording(t, 1))
+	markerPath := filepath.Join(t.TempDir(), "has-space")
+	interceptRemux(t, "[ -e '"+markerPath+"' ] || "+fullDiskCommand)
+
+	c.stop()
+	c.waitUntil(func(t assert.TestingT, actual api.BroadcastStatus) {
+		assert.Equal(t, new(api.BroadcastStatusProblemMediaDiskFull), actual.Problem)
+	})
+
+	require.NoError(t, os.WriteFile(markerPath, nil, 0o600))
+	c.assertReplayPlays(1)
+}
+
+func TestUploadReplay_ReportsAFaultOfTheServerAndRecovers(t *testing.T) {
+	content := makeVideo(t, "class.mp4", 1, h264Arguments)
+	for expectedCode, command := range map[string]string{"encoder_failed": crashCommand, "media_disk_full": fullDiskCommand} {
+		t.Run(expectedCode, func(t *testing.T) {
+			c := newClass(t)
+			failFirstRemux(t, command)
+
+			c.uploadReplay(content).RequireError(http.StatusServiceUnavailable, expectedCode)
+			assert.Empty(t, c.server.ListMediaFiles())
+
+			c.uploadReplay(content).RequireStatus(http.StatusNoContent)
+		})
+	}
+}
+
+func TestUploadReplay_KeepsTheEarlierReplayOnAFullDisk(t *testing.T) {
+	c := newClassWithReplay(t)
+	expected := c.download(c.createLink().URL)
+	c.server.FillMediaDisk()
+
+	c.uploadReplay(expected).RequireError(http.StatusServiceUnavailable, "media_disk_full")
+
+	assert.Equal(t, expected, c.download(c.createLink().URL))
 }

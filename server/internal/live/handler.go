@@ -2,7 +2,6 @@ package live
 
 import (
 	"context"
-	"errors"
 	"io"
 	"time"
 
@@ -44,10 +43,7 @@ func (h *Handler) StopBroadcast(ctx context.Context, request api.StopBroadcastRe
 
 // StoreRecordingChunk handles PUT /staff/sessions/{sessionId}/recordings/{recordingId}/chunks/{chunkIndex}.
 func (h *Handler) StoreRecordingChunk(ctx context.Context, request api.StoreRecordingChunkRequestObject) (api.StoreRecordingChunkResponseObject, error) {
-	content, err := io.ReadAll(request.Body)
-	if errors.Is(err, io.ErrUnexpectedEOF) {
-		return nil, errUploadIncomplete
-	}
+	content, err := io.ReadAll(media.NewUploadReader(request.Body))
 	if err != nil {
 		return nil, err
 	}

@@ -16,6 +16,7 @@ import (
 	"ashore/internal/apperror"
 	"ashore/internal/auth"
 	"ashore/internal/course"
+	"ashore/internal/media"
 )
 
 // webmSignature is the id of the EBML header, with which every WebM stream starts.
@@ -60,9 +61,10 @@ func (s *Service) StoreChunk(ctx context.Context, chunk Chunk) (needsNewRecordin
 		needsNewRecording = target.IsInterrupted
 		return s.appendChunk(tx, target, chunk)
 	})
-	if isDiskFull(err) {
+	if media.IsDiskFull(err) {
 		// The studio is still sending, so the session is not abandoned.
-		return false, errors.Join(errDiskFull, db.Model(&broadcast{SessionID: chunk.SessionID}).Update("last_chunk_at", s.Now()).Error)
+		updateErr := db.Model(&broadcast{SessionID: chunk.SessionID}).Update("last_chunk_at", s.Now()).Error
+		return false, errors.Join(media.TranslateDiskError(err), updateErr)
 	}
 	if err == nil {
 		s.wakePipeline(chunk.SessionID)

@@ -12,6 +12,7 @@ import (
 
 	"ashore/internal/api"
 	"ashore/internal/live/ffmpeg"
+	"ashore/internal/media"
 )
 
 // pollInterval bounds the delay of a change that another replica made.
@@ -110,7 +111,7 @@ func (p *pipeline) waitForChange(ctx context.Context) error {
 
 func (p *pipeline) reportError(err error) {
 	problem := api.BroadcastStatusProblemEncoderFailed
-	if isDiskFull(err) {
+	if media.IsDiskFull(err) {
 		problem = api.BroadcastStatusProblemMediaDiskFull
 	}
 	storeErr := p.db.Model(&broadcast{SessionID: p.sessionID}).Where("finished_at IS NULL").Update("problem", problem).Error

@@ -15,6 +15,7 @@ import (
 	"ashore/internal/api"
 	"ashore/internal/course"
 	"ashore/internal/live/ffmpeg"
+	"ashore/internal/media"
 )
 
 // buildReplay joins the segments of a stopped broadcast into the replay.
@@ -33,9 +34,15 @@ func (p *pipeline) buildReplay(ctx context.Context) error {
 	end := latest[len(latest)-1].getSuccessor()
 	temporaryPath := p.getPath(p.sessionID, workDirectory, "replay.mp4")
 	defer os.Remove(temporaryPath)
-	err = p.remuxSegments(ctx, end.Number, temporaryPath)
-	if isDiskFull(err) || ctx.Err() != nil {
-		return err
+	for range maxEncoderFailures {
+		err = p.remuxSegments(ctx, end.Number, temporaryPath)
+		if err == nil {
+			break
+		}
+		if media.IsDiskFull(err) || ctx.Err() != nil {
+			return err
+		}
+		p.encoderFailureCount.Add(1)
 	}
 	if err != nil {
 		return errors.Join(err, p.finishWithoutReplay(ctx, api.BroadcastStatusProblemReplayFailed))
@@ -114,11 +121,14 @@ func (s *Service) publishReplay(tx *gorm.DB, sessionID uuid.UUID, sourcePath str
 	if err := s.finishBroadcast(tx, sessionID, ""); err != nil {
 		return change, err
 	}
-	replayPath := s.getPath(sessionID, replayFile)
-	if err := os.MkdirAll(filepath.Dir(replayPath), directoryMode); err != nil {
-		return change, err
+	return change, media.TranslateDiskError(moveFile(sourcePath, s.getPath(sessionID, replayFile)))
+}
+
+func moveFile(sourcePath, targetPath string) error {
+	if err := os.MkdirAll(filepath.Dir(targetPath), directoryMode); err != nil {
+		return err
 	}
-	return change, os.Rename(sourcePath, replayPath)
+	return os.Rename(sourcePath, targetPath)
 }
 
 var nextStates = map[course.State]course.State{

@@ -2,12 +2,10 @@ package live
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"path/filepath"
 	"sync"
 	"sync/atomic"
-	"syscall"
 	"time"
 
 	"github.com/google/uuid"
@@ -25,7 +23,7 @@ const (
 
 var (
 	errEncoderMissing = apperror.Unavailable("encoder_missing", "ffmpeg and ffprobe are not on the server's PATH")
-	errDiskFull       = apperror.Unavailable("media_disk_full", "the disk that holds MEDIA_DIR is full")
+	errEncoderFailed  = apperror.Unavailable("encoder_failed", "ffmpeg crashed; send the file again")
 )
 
 // Dependencies holds what a Service uses.
@@ -89,15 +87,4 @@ func (s *Service) getPath(sessionID uuid.UUID, elements ...string) string {
 
 func (s *Service) getRecordingPath(source recording) string {
 	return s.getPath(source.SessionID, recordingDirectory, source.ID.String()+".webm")
-}
-
-func isDiskFull(err error) bool {
-	return errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT)
-}
-
-func translateDiskError(err error) error {
-	if isDiskFull(err) {
-		return errDiskFull
-	}
-	return err
 }

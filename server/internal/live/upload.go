@@ -3,9 +3,10 @@ package live
 import (
 	"cmp"
 	"context"
-	"errors"
+	"fmt"
 	"io"
 	"os"
+	"path"
 	"path/filepath"
 
 	"github.com/google/uuid"
@@ -15,6 +16,7 @@ import (
 	"ashore/internal/auth"
 	"ashore/internal/course"
 	"ashore/internal/live/ffmpeg"
+	"ashore/internal/media"
 )
 
 // minRemuxedRatio detects a truncated file, whose header promises more video than it holds.
@@ -22,7 +24,6 @@ const minRemuxedRatio = 0.95
 
 var (
 	errNotPlayable      = apperror.InvalidField("video_not_playable", "file", "is not a complete video file")
-	errUploadIncomplete = apperror.InvalidField("invalid_request", "file", "the upload ended early")
 	errReplayNotAllowed = apperror.Conflict("replay_not_allowed", "the session is cancelled, is live or is still building its replay")
 )
 
@@ -40,12 +41,13 @@ func (s *Service) UploadReplay(ctx context.Context, sessionID uuid.UUID, content
 		return errEncoderMissing
 	}
 
-	directory := s.getPath(sessionID, "upload-"+uuid.NewString())
+	temporaryName := media.NewTemporaryName()
+	directory := filepath.Join(s.MediaDirectory, temporaryName)
 	defer os.RemoveAll(directory)
-	uploadPath, replayPath := filepath.Join(directory, "upload"), filepath.Join(directory, "replay.mp4")
-	if err := saveUpload(uploadPath, content); err != nil {
-		return translateDiskError(err)
+	if err := s.Store.WriteFile(path.Join(temporaryName, "upload"), content); err != nil {
+		return err
 	}
+	uploadPath, replayPath := filepath.Join(directory, "upload"), filepath.Join(directory, "replay.mp4")
 	durationSeconds, err := convertUpload(ctx, uploadPath, replayPath)
 	if err != nil {
 		return cmp.Or(ctx.Err(), err)
@@ -75,41 +77,40 @@ func requireUploadAllowed(db *gorm.DB, session course.Session) error {
 	return err
 }
 
-func saveUpload(path string, content io.Reader) error {
-	if err := os.MkdirAll(filepath.Dir(path), directoryMode); err != nil {
-		return err
-	}
-	file, err := os.Create(filepath.Clean(path))
-	if err != nil {
-		return err
-	}
-	_, err = io.Copy(file, content)
-	if errors.Is(err, io.ErrUnexpectedEOF) {
-		err = errUploadIncomplete
-	}
-	return errors.Join(err, file.Close())
-}
-
 // convertUpload writes the upload as a faststart MP4 and returns its duration. It accepts only
 // 8-bit 4:2:0 H.264, which every phone decodes and which needs no re-encoding.
 func convertUpload(ctx context.Context, uploadPath, replayPath string) (durationSeconds float64, err error) {
 	upload, err := ffmpeg.ProbeFile(ctx, uploadPath)
-	if err != nil || upload.Video.PixelFormat == "" {
+	if err != nil {
+		return 0, translateFFmpegError(err)
+	}
+	if upload.Video.PixelFormat == "" {
 		return 0, errNotPlayable
 	}
 	if video := upload.Video; video.Codec != "h264" || (video.PixelFormat != "yuv420p" && video.PixelFormat != "yuvj420p") {
 		return 0, apperror.InvalidField("video_codec_unsupported", "file", "expected h264 in yuv420p, got "+video.Codec+" in "+video.PixelFormat)
 	}
-	err = ffmpeg.RemuxFile(ctx, uploadPath, upload, replayPath)
-	if isDiskFull(err) {
-		return 0, errDiskFull
-	}
-	if err != nil {
-		return 0, errNotPlayable
+	if err := ffmpeg.RemuxFile(ctx, uploadPath, upload, replayPath); err != nil {
+		return 0, translateFFmpegError(err)
 	}
 	replay, err := ffmpeg.ProbeFile(ctx, replayPath)
-	if err != nil || replay.DurationSeconds <= minRemuxedRatio*upload.DurationSeconds {
+	if err != nil {
+		return 0, translateFFmpegError(err)
+	}
+	if replay.DurationSeconds <= minRemuxedRatio*upload.DurationSeconds {
 		return 0, errNotPlayable
 	}
 	return replay.DurationSeconds, nil
+}
+
+// translateFFmpegError attributes a failure to the upload unless the disk or a crash caused it.
+func translateFFmpegError(err error) error {
+	switch {
+	case media.IsDiskFull(err):
+		return media.TranslateDiskError(err)
+	case ffmpeg.IsCrash(err):
+		return fmt.Errorf("%w: %w", errEncoderFailed, err)
+	default:
+		return errNotPlayable
+	}
 }

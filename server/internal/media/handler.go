@@ -2,15 +2,11 @@ package media
 
 import (
 	"context"
-	"errors"
 	"io"
 	"mime"
-	"mime/multipart"
-	"net/http"
 	"path"
 
 	"ashore/internal/api"
-	"ashore/internal/apperror"
 )
 
 const immutableCacheControl = "public, max-age=31536000, immutable"
@@ -46,31 +42,11 @@ func (h *Handler) UploadFigure(_ context.Context, request api.UploadFigureReques
 	}
 	content, err := io.ReadAll(part)
 	if err != nil {
-		return nil, translateFormError(err)
+		return nil, err
 	}
 	figure, err := h.store.SaveFigure(content)
 	if err != nil {
 		return nil, err
 	}
 	return api.UploadFigure201JSONResponse{URL: figure.URL(), Width: figure.Width, Height: figure.Height}, nil
-}
-
-// FindFilePart returns the part named "file" of an upload, unread.
-func FindFilePart(form *multipart.Reader) (*multipart.Part, error) {
-	for {
-		part, err := form.NextPart()
-		if err != nil {
-			return nil, translateFormError(err)
-		}
-		if part.FormName() == "file" {
-			return part, nil
-		}
-	}
-}
-
-func translateFormError(err error) error {
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return err
-	}
-	return apperror.InvalidField("invalid_request", "file", "the form has no complete part with this name")
 }

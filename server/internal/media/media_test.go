@@ -9,6 +9,7 @@ import (
 	"path/filepath"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -83,4 +84,18 @@ func TestStore_StaysInsideItsDirectory(t *testing.T) {
 
 	assert.ErrorContains(t, writeErr, "escapes")
 	assert.ErrorContains(t, openErr, "escapes")
+}
+
+func TestCleanupJob_RemovesTemporaryFilesAfterADay(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expiredName, recentName := media.NewTemporaryName(), media.NewTemporaryName()
+	for name, age := range map[string]time.Duration{expiredName: 25 * time.Hour, recentName: 23 * time.Hour} {
+		require.NoError(t, server.Media.WriteFile(name, strings.NewReader("partial upload")))
+		require.NoError(t, os.Chtimes(server.Media.GetPath(name), time.Time{}, server.Now().Add(-age)))
+	}
+
+	server.RunJob(media.CleanupJob)
+
+	assert.Equal(t, []string{recentName}, server.ListMediaFiles())
 }

@@ -2,11 +2,15 @@
 package media
 
 import (
-	"crypto/rand"
 	"errors"
+	"fmt"
 	"io"
 	"os"
 	"path"
+	"path/filepath"
+	"syscall"
+
+	"ashore/internal/apperror"
 )
 
 const (
@@ -14,15 +18,42 @@ const (
 	fileMode      = 0o640
 )
 
+// ErrDiskFull is the refusal for a write that finds no space under MEDIA_DIR.
+var ErrDiskFull = apperror.Unavailable("media_disk_full", "the disk that holds MEDIA_DIR is full")
+
+// IsDiskFull reports whether err comes from a full disk or an exhausted quota.
+func IsDiskFull(err error) bool {
+	return errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT)
+}
+
+// TranslateDiskError wraps the error of a full disk in ErrDiskFull, and returns any other as it is.
+func TranslateDiskError(err error) error {
+	if IsDiskFull(err) {
+		return fmt.Errorf("%w: %w", ErrDiskFull, err)
+	}
+	return err
+}
+
 // Store reads and writes files by slash-separated relative name. No name or symbolic link can lead
 // outside its directory.
 type Store struct {
 	directory string
+	// CreateFile opens the file that WriteFile fills.
+	CreateFile func(root *os.Root, name string) (*os.File, error)
 }
 
 // NewStore returns a Store. The directory is created by the first write.
 func NewStore(directory string) *Store {
-	return &Store{directory: directory}
+	return &Store{directory: directory, CreateFile: createFile}
+}
+
+func createFile(root *os.Root, name string) (*os.File, error) {
+	return root.OpenFile(name, os.O_WRONLY|os.O_CREATE|os.O_EXCL, fileMode)
+}
+
+// GetPath returns the path of a name that the server made, for code that cannot use the Store.
+func (s *Store) GetPath(name string) string {
+	return filepath.Join(s.directory, name)
 }
 
 // OpenFile opens a file for reading. The error for a missing file matches fs.ErrNotExist.
@@ -30,9 +61,14 @@ func (s *Store) OpenFile(name string) (*os.File, error) {
 	return os.OpenInRoot(s.directory, name)
 }
 
-// WriteFile stores content under name. A reader sees the whole file or none of it.
+// WriteFile stores content under name. A reader sees the whole file or none of it. The error for a
+// full disk matches ErrDiskFull.
 func (s *Store) WriteFile(name string, content io.Reader) error {
-	if err := os.MkdirAll(s.directory, directoryMode); err != nil {
+	return TranslateDiskError(s.writeAtomically(name, content))
+}
+
+func (s *Store) writeAtomically(name string, content io.Reader) error {
+	if err := os.MkdirAll(s.GetPath(temporaryDirectory), directoryMode); err != nil {
 		return err
 	}
 	root, err := os.OpenRoot(s.directory)
@@ -44,8 +80,8 @@ func (s *Store) WriteFile(name string, content io.Reader) error {
 		return err
 	}
 
-	temporaryName := name + "." + rand.Text() + ".tmp"
-	file, err := root.OpenFile(temporaryName, os.O_WRONLY|os.O_CREATE|os.O_EXCL, fileMode)
+	temporaryName := NewTemporaryName()
+	file, err := s.CreateFile(root, temporaryName)
 	if err != nil {
 		return err
 	}

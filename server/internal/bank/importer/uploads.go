@@ -7,7 +7,6 @@ import (
 	"io/fs"
 	"os"
 	"path"
-	"path/filepath"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,13 +27,13 @@ var ErrUploadNotFound = apperror.NotFound("import_not_found", "no upload has thi
 // Uploads keeps uploaded files under MEDIA_DIR between upload, preview and confirmation. A file's
 // name holds its owner and its modification time holds its age, so uploads need no table.
 type Uploads struct {
-	mediaDirectory string
-	now            func() time.Time
+	store *media.Store
+	now   func() time.Time
 }
 
-// NewUploads returns the uploads under mediaDirectory.
-func NewUploads(mediaDirectory string, now func() time.Time) *Uploads {
-	return &Uploads{mediaDirectory: mediaDirectory, now: now}
+// NewUploads returns the uploads in store.
+func NewUploads(store *media.Store, now func() time.Time) *Uploads {
+	return &Uploads{store: store, now: now}
 }
 
 func getUploadName(userID, uploadID uuid.UUID) string {
@@ -45,15 +44,15 @@ func getUploadName(userID, uploadID uuid.UUID) string {
 func (u *Uploads) Save(userID uuid.UUID, content io.Reader) (uuid.UUID, error) {
 	uploadID := uuid.New()
 	name := getUploadName(userID, uploadID)
-	if err := media.NewStore(u.mediaDirectory).WriteFile(name, content); err != nil {
+	if err := u.store.WriteFile(name, media.NewUploadReader(content)); err != nil {
 		return uuid.Nil, err
 	}
-	return uploadID, os.Chtimes(filepath.Join(u.mediaDirectory, name), time.Time{}, u.now())
+	return uploadID, os.Chtimes(u.store.GetPath(name), time.Time{}, u.now())
 }
 
 // FindPath returns the path of userID's upload, or ErrUploadNotFound.
 func (u *Uploads) FindPath(userID, uploadID uuid.UUID) (string, error) {
-	filePath := filepath.Join(u.mediaDirectory, getUploadName(userID, uploadID))
+	filePath := u.store.GetPath(getUploadName(userID, uploadID))
 	_, err := os.Stat(filePath)
 	if errors.Is(err, fs.ErrNotExist) {
 		return "", ErrUploadNotFound
@@ -61,17 +60,7 @@ func (u *Uploads) FindPath(userID, uploadID uuid.UUID) (string, error) {
 	return filePath, err
 }
 
-// RemoveExpired removes the files older than UploadLifetime. Replicas may run it concurrently.
+// RemoveExpired removes the files older than UploadLifetime.
 func (u *Uploads) RemoveExpired(context.Context) error {
-	directory := filepath.Join(u.mediaDirectory, uploadDirectory)
-	entries, err := os.ReadDir(directory)
-	if errors.Is(err, fs.ErrNotExist) {
-		return nil
-	}
-	for _, entry := range entries {
-		if info, infoErr := entry.Info(); infoErr == nil && u.now().Sub(info.ModTime()) > UploadLifetime {
-			err = errors.Join(err, os.RemoveAll(filepath.Join(directory, entry.Name())))
-		}
-	}
-	return err
+	return u.store.RemoveOlderFiles(uploadDirectory, u.now().Add(-UploadLifetime))
 }

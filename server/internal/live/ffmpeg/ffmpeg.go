@@ -4,6 +4,7 @@ package ffmpeg
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"os/exec"
 	"strings"
@@ -24,6 +25,13 @@ func IsInstalled() bool {
 	return ffmpegErr == nil && ffprobeErr == nil
 }
 
+// IsCrash reports whether err comes from a process that a signal ended, as opposed to one that
+// refused its input.
+func IsCrash(err error) bool {
+	exitError, ok := errors.AsType[*exec.ExitError](err)
+	return ok && !exitError.Exited()
+}
+
 // process is a command that keeps the end of its error output.
 type process struct {
 	*exec.Cmd
@@ -40,7 +48,7 @@ func newProcess(ctx context.Context, program string, arguments ...string) proces
 // describeError adds the error output to err. A full disk matches syscall.ENOSPC; it is read from
 // the output because ffmpeg can exit with status 0 after a failed write.
 func (p process) describeError(err error) error {
-	if strings.Contains(string(*p.log), "No space left on device") {
+	if log := string(*p.log); strings.Contains(log, "No space left on device") || strings.Contains(log, "quota exceeded") {
 		err = syscall.ENOSPC
 	}
 	if err == nil {

@@ -3,7 +3,9 @@ package ffmpeg
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"io"
+	"os"
 	"slices"
 )
 
@@ -61,7 +63,7 @@ func ProbeFile(ctx context.Context, path string) (FileInfo, error) {
 func RemuxSegments(ctx context.Context, segments io.Reader, outputPath string) error {
 	remuxer := newRemuxer(ctx, []string{"-protocol_whitelist", "pipe", "-f", "mpegts", "-i", "pipe:0"}, "copy", outputPath)
 	remuxer.Stdin = segments
-	return remuxer.describeError(remuxer.Run())
+	return runRemuxer(remuxer, outputPath)
 }
 
 // RemuxFile copies a file's video into a faststart MP4. Audio other than AAC is converted.
@@ -71,7 +73,7 @@ func RemuxFile(ctx context.Context, path string, info FileInfo, outputPath strin
 		audioCodec = "copy"
 	}
 	remuxer := newRemuxer(ctx, slices.Concat(fileInputArguments, []string{"-i", "file:" + path}), audioCodec, outputPath)
-	return remuxer.describeError(remuxer.Run())
+	return runRemuxer(remuxer, outputPath)
 }
 
 func newRemuxer(ctx context.Context, input []string, audioCodec, outputPath string) process {
@@ -79,4 +81,16 @@ func newRemuxer(ctx context.Context, input []string, audioCodec, outputPath stri
 		"-map", "0:V:0", "-map", "0:a:0?", "-map_metadata", "-1", "-c:v", "copy", "-c:a", audioCodec,
 		"-movflags", "+faststart", "-f", "mp4", "file:" + outputPath,
 	})...)
+}
+
+// runRemuxer returns once the output is on disk, because its source is deleted afterwards.
+func runRemuxer(remuxer process, outputPath string) error {
+	if err := remuxer.describeError(remuxer.Run()); err != nil {
+		return err
+	}
+	output, err := os.OpenFile(outputPath, os.O_WRONLY, 0)
+	if err != nil {
+		return err
+	}
+	return errors.Join(output.Sync(), output.Close())
 }
