@@ -2054,6 +2054,29 @@ paths:
                 $ref: "#/components/schemas/MockBlueprintList"
         default:
           $ref: "#/components/responses/Error"
+  /staff/mock-paper-questions:
+    get:
+      operationId: listMockPaperQuestions
+      summary: List the questions of a subject’s published papers, whose keys any
+        student can get.
+      x-roles:
+        - teacher
+        - admin
+      parameters:
+        - name: subject
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+      responses:
+        "200":
+          description: The questions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MockPaperQuestionIds"
+        default:
+          $ref: "#/components/responses/Error"
   /staff/mock-papers:
     get:
       operationId: listStaffMockPapers
@@ -2449,6 +2472,29 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/CourseQuestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/withheld-questions:
+    get:
+      operationId: listWithheldQuestions
+      summary: List the bank’s questions in homework that is not yet due, or that an
+        owner has not submitted.
+      x-roles:
+        - editor
+        - admin
+      parameters:
+        - name: subject
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/SubjectCode"
+      responses:
+        "200":
+          description: Each question once, with its homework that is due last.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WithheldQuestionList"
         default:
           $ref: "#/components/responses/Error"
   /staff/imports:
@@ -5682,6 +5728,16 @@ components:
           format: uuid
         content:
           $ref: "#/components/schemas/QuestionContent"
+    MockPaperQuestionIds:
+      type: object
+      required:
+        - ids
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
     StaffMockPaper:
       type: object
       required:
@@ -5911,6 +5967,33 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/StaffHomework"
+    WithheldQuestion:
+      type: object
+      required:
+        - questionId
+        - homeworkTitle
+        - courseTitle
+        - dueAt
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        homeworkTitle:
+          type: string
+        courseTitle:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+    WithheldQuestionList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/WithheldQuestion"
     HomeworkQuestionResult:
       type: object
       required:

@@ -11,6 +11,23 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/MockBlueprintList' }
         default: { $ref: '#/components/responses/Error' }
+  /staff/mock-paper-questions:
+    get:
+      operationId: listMockPaperQuestions
+      summary: List the questions of a subject’s published papers, whose keys any student can get.
+      x-roles: [teacher, admin]
+      parameters:
+        - name: subject
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/SubjectCode' }
+      responses:
+        '200':
+          description: The questions.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MockPaperQuestionIds' }
+        default: { $ref: '#/components/responses/Error' }
   /staff/mock-papers:
     get:
       operationId: listStaffMockPapers
@@ -183,6 +200,13 @@ components:
       properties:
         id: { type: string, format: uuid }
         content: { $ref: '#/components/schemas/QuestionContent' }
+    MockPaperQuestionIds:
+      type: object
+      required: [ids]
+      properties:
+        ids:
+          type: array
+          items: { type: string, format: uuid }
     StaffMockPaper:
       type: object
       required: [id, revision, published, content, questions, problems]

@@ -191,6 +191,23 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/CourseQuestion' }
         default: { $ref: '#/components/responses/Error' }
+  /staff/withheld-questions:
+    get:
+      operationId: listWithheldQuestions
+      summary: List the bank’s questions in homework that is not yet due, or that an owner has not submitted.
+      x-roles: [editor, admin]
+      parameters:
+        - name: subject
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/SubjectCode' }
+      responses:
+        '200':
+          description: Each question once, with its homework that is due last.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WithheldQuestionList' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   parameters:
     HomeworkStudentId:
@@ -260,6 +277,21 @@ components:
         items:
           type: array
           items: { $ref: '#/components/schemas/StaffHomework' }
+    WithheldQuestion:
+      type: object
+      required: [questionId, homeworkTitle, courseTitle, dueAt]
+      properties:
+        questionId: { type: string, format: uuid }
+        homeworkTitle: { type: string }
+        courseTitle: { type: string }
+        dueAt: { type: string, format: date-time }
+    WithheldQuestionList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/WithheldQuestion' }
     HomeworkQuestionResult:
       type: object
       required: [id, content, inPracticeBank, gradedCount, missedCount]

@@ -4,11 +4,13 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"ashore/internal/api"
 	"ashore/internal/apitest"
+	"ashore/internal/auth"
 	"ashore/internal/bank"
 	"ashore/internal/bank/banktest"
 )
@@ -166,4 +168,14 @@ func TestGetMockScoreDistribution_CountsFirstResultsOnly(t *testing.T) {
 
 	expected := api.MockScoreDistribution{StudentCount: 4, MeanScore: 1.25, HighestScore: 5, BucketCounts: []int{3, 0, 0, 0, 0, 0, 0, 0, 0, 1}}
 	assert.Equal(t, expected, actual)
+}
+
+func TestListMockPaperQuestions_ListsOnlyPublishedPapers(t *testing.T) {
+	f := newFixture(t)
+	expectedID := f.publishSingles(1).Questions[0].ID
+	f.createPaper(5, f.buildSection(5, banktest.NewSingle("In a draft", "A")))
+
+	response := f.CreateUser(auth.RoleTeacher).Get("/staff/mock-paper-questions?subject=" + banktest.SubjectCode)
+
+	assert.Equal(t, []uuid.UUID{expectedID}, apitest.Decode[api.MockPaperQuestionIds](response, http.StatusOK).Ids)
 }

@@ -33,6 +33,12 @@ func (h *Handler) ListStaffMockPapers(ctx context.Context, request api.ListStaff
 	return api.ListStaffMockPapers200JSONResponse{Items: items, TotalCount: int(totalCount)}, nil
 }
 
+// ListMockPaperQuestions handles GET /staff/mock-paper-questions.
+func (h *Handler) ListMockPaperQuestions(ctx context.Context, request api.ListMockPaperQuestionsRequestObject) (api.ListMockPaperQuestionsResponseObject, error) {
+	ids, err := h.service.ListPublishedQuestionIDs(ctx, request.Params.Subject)
+	return api.ListMockPaperQuestions200JSONResponse{Ids: ids}, err
+}
+
 // CreateMockPaper handles POST /staff/mock-papers.
 func (h *Handler) CreateMockPaper(ctx context.Context, request api.CreateMockPaperRequestObject) (api.CreateMockPaperResponseObject, error) {
 	content, err := fromAPIPaper(*request.Body)

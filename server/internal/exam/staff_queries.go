@@ -70,6 +70,15 @@ func markProblems(db *gorm.DB, rows []PaperRow) error {
 	return err
 }
 
+// ListPublishedQuestionIDs returns the id of each question in a published paper of subjectCode.
+func (s *Service) ListPublishedQuestionIDs(ctx context.Context, subjectCode string) ([]uuid.UUID, error) {
+	ids := []uuid.UUID{}
+	err := s.db.WithContext(ctx).Raw(`SELECT DISTINCT question->>'id'
+		FROM mock_papers, jsonb_path_query(sections, '$[*].questions[*]') question
+		WHERE published AND subject_code = ?`, subjectCode).Scan(&ids).Error
+	return ids, err
+}
+
 // Distribution summarises the objective scores of the students' first results on a paper.
 type Distribution struct {
 	StudentCount int

@@ -16,6 +16,12 @@ func (h *Handler) ListCourseHomework(ctx context.Context, request api.ListCourse
 	return api.ListCourseHomework200JSONResponse{Items: items}, err
 }
 
+// ListWithheldQuestions handles GET /staff/withheld-questions.
+func (h *Handler) ListWithheldQuestions(ctx context.Context, request api.ListWithheldQuestionsRequestObject) (api.ListWithheldQuestionsResponseObject, error) {
+	items, err := h.service.ListWithheldQuestions(ctx, request.Params.Subject)
+	return api.ListWithheldQuestions200JSONResponse{Items: items}, err
+}
+
 // CreateHomework handles POST /staff/homework.
 func (h *Handler) CreateHomework(ctx context.Context, request api.CreateHomeworkRequestObject) (api.CreateHomeworkResponseObject, error) {
 	id, err := h.service.CreateHomework(ctx, *request.Body)
