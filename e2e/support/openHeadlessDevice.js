@@ -26,13 +26,15 @@ export function buildAttemptPayload(question, { correct, isRedo = false, at }) {
 export async function openHeadlessDevice(settings, account) {
   const keyValueStore = createAndroidStore();
   const sendRequest = axios.getAdapter('fetch');
-  let losesNextResponse = false;
+  /** Resolves the promise of `loseNextResponse`, while one is pending. */
+  let reportLostResponse;
   let notebookSnapshot = { data: [], acknowledgementIndex: 0 };
 
   async function adapter(config) {
     const response = await sendRequest(config);
-    if (!losesNextResponse || config.method === 'get') return response;
-    losesNextResponse = false;
+    if (!reportLostResponse || config.method === 'get') return response;
+    reportLostResponse();
+    reportLostResponse = undefined;
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   }
 
@@ -45,13 +47,12 @@ export async function openHeadlessDevice(settings, account) {
   const { queue, client } = userData;
 
   return {
+    userData,
     queue,
     listUnsent: () => queue.getState().requests.filter(isUnsent),
 
-    /** Lets the server apply the next write, then fails it with a network error. */
-    loseNextResponse() {
-      losesNextResponse = true;
-    },
+    /** Lets the server apply the next write, then fails it with a network error. Resolves then. */
+    loseNextResponse: () => new Promise((resolve) => (reportLostResponse = resolve)),
 
     async refreshNotebook() {
       notebookSnapshot = await queue.readSnapshot(() => fetchNotebook(client, userData));

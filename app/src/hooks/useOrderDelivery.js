@@ -1,11 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { verifyReceipt } from '../api/purchaseApi';
 import { showToast } from '../components/ui';
 import { useAuth } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
 import { useUserData } from '../context/UserDataContext';
+import { deliverOrder } from '../storage/deliverOrder';
 import { useOrders } from './useOrders';
 import { useRefreshCourses } from './useRefreshCourses';
 
@@ -30,26 +30,21 @@ export function useOrderDelivery() {
     });
   }, [billing, orderStore, userId]);
 
-  async function deliverOrder({ productId, receipt }) {
-    try {
-      await verifyReceipt(client, receipt);
-    } catch (error) {
-      if (error.isTransient) throw error;
+  async function deliverAndNotify(order) {
+    const outcome = await deliverOrder({ client, orderStore }, order, refreshCourses);
+    if (outcome === 'granted') {
+      haptics.notifySuccess();
+      showToast({ message: t('granted') });
+    } else {
       haptics.notifyError();
-      await orderStore.refuse(productId, error.code);
-      return 'refused';
     }
-    await refreshCourses();
-    await orderStore.remove(productId);
-    haptics.notifySuccess();
-    showToast({ message: t('granted') });
-    return 'granted';
+    return outcome;
   }
 
   useQueries({
     queries: confirmedOrders.map((order) => ({
       queryKey: [receiptQueryName, order.productId],
-      queryFn: () => deliverOrder(order),
+      queryFn: () => deliverAndNotify(order),
       staleTime: 0,
     })),
   });
