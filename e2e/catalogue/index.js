@@ -18,6 +18,7 @@ import { startScreens } from './areas/start.js';
  * @property {RegExp} [dataPath] Matches the API paths whose delay and failure give the loading and
  *   error states.
  * @property {boolean} [hasOfflineState]
+ * @property {boolean} [isLandscape] Rotates the phone viewports.
  * @property {{width: number, height: number}} [viewport] Replaces the phone viewports.
  */
 

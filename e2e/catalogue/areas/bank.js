@@ -12,8 +12,11 @@ import {
 
 const openBank = openTab('QuestionBank');
 const waitForDownload = waitForText('bank:sync.updated');
-const openInsights = [openBank, press('insights:title')];
+// Subjects download in order, and 408 is the last.
+const waitForAllSubjects = [choose(/408/), waitForDownload, choose(/^Politics|^政治/)];
+const openInsights = [openBank, ...waitForAllSubjects, press('insights:title')];
 const openNotebook = [openBank, press('bank:shortcuts.notebook')];
+const figureSearchTerms = { en: 'postorder this tree', zh: '下图 后序遍历' };
 const searchFor =
   (text) =>
   ({ page }) =>
@@ -77,6 +80,18 @@ export const bankScreens = [
     },
   },
   {
+    name: 'figure',
+    open: [
+      launchWithoutHistory,
+      openBank,
+      ...waitForAllSubjects,
+      press('search:title'),
+      ({ page, language }) => searchFor(figureSearchTerms[language])({ page }),
+      press('notes:practise'),
+    ],
+    views: { viewer: [press('question:figure.enlarge')] },
+  },
+  {
     name: 'insights',
     open: [launchWithHistory, ...openInsights],
     empty: [launchWithoutHistory, ...openInsights],
@@ -86,12 +101,12 @@ export const bankScreens = [
   },
   {
     name: 'search',
-    open: [launchWithHistory, openBank, waitForDownload, press('search:title')],
+    open: [launchWithHistory, openBank, ...waitForAllSubjects, press('search:title')],
     views: { matches: [searchFor('lim'), waitForText('notes:practise')] },
   },
   {
     name: 'saved-questions',
-    open: [launchWithHistory, openBank, waitForDownload, press('notes:title')],
+    open: [launchWithHistory, openBank, ...waitForAllSubjects, press('notes:title')],
     empty: [launchWithoutHistory, openBank, press('notes:title')],
     dataPath: /^\/me\/notes/,
     hasOfflineState: true,

@@ -34,6 +34,7 @@ const openCourse = (title) => [openTab('Courses'), scrollAndPress(title)];
 export const openCalculus = openCourse(/^(Calculus from|高等数学基础精讲)/);
 const openTimetable = [openTab('Courses'), press('timetable:title')];
 const waitForVideo = ({ page }) => expectVideoToPlay(page);
+const openReplay = [...openCalculus, press(/Watched|已学完/), waitForVideo];
 
 /** Launches as a student whose only course has long titles and a class that is live now. */
 async function launchWithLiveClass(session) {
@@ -87,9 +88,14 @@ export const courseScreens = [
   },
   {
     name: 'replay',
-    open: [launchWithHistory, ...openCalculus, press(/Watched|已学完/), waitForVideo],
+    open: [launchWithHistory, ...openReplay],
     hasOfflineState: true,
     views: { end: [scrollToEnd] },
+  },
+  {
+    name: 'replay-full-screen',
+    isLandscape: true,
+    open: [launchWithHistory, ...openReplay, press('playback:fullScreen')],
   },
   {
     name: 'class-waiting',
@@ -108,6 +114,16 @@ export const courseScreens = [
       courses: [goBack],
       course: [scrollAndPress(/^(Advanced mathematics|考研数学（一）)/)],
     },
+  },
+  {
+    name: 'live-full-screen',
+    isLandscape: true,
+    open: [
+      launchWithLiveClass,
+      press('courses:home.watch'),
+      waitForVideo,
+      press('playback:fullScreen'),
+    ],
   },
   {
     name: 'timetable',

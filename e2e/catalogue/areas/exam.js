@@ -24,6 +24,11 @@ export const examScreens = [
     hasOfflineState: true,
   },
   {
+    name: 'mock-unpublished',
+    open: [stubResponse('/mock-papers', { items: [] }), launchWithHistory, ...openMathsPapers],
+    views: { result: [press(/\d \/ 150/)] },
+  },
+  {
     name: 'mock-briefing',
     open: [launchWithHistory, ...openMathsPaper],
     hasOfflineState: true,
