@@ -6,6 +6,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserNotifier } from './browserNotifier';
 import { createFigureStore } from './figureStore';
 import { files } from './files';
+import { applyBrowserFontScale } from './fontScale';
 import { indexedDbStore } from './indexedDbStore';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
@@ -14,12 +15,21 @@ import { createTokenStore } from './tokenStore';
 const silentHaptics = { notifySuccess() {}, notifyError() {}, notifySelection() {} };
 const fixedOrientation = { lockLandscape() {}, lockPortrait() {} };
 
+/** NetInfo listens to `navigator.connection`, whose event Chromium's headless shell never fires. */
+function forwardConnectionEvents() {
+  const notifyChange = () => navigator.connection?.dispatchEvent(new Event('change'));
+  window.addEventListener('online', notifyChange);
+  window.addEventListener('offline', notifyChange);
+}
+
 /** The services of the browser preview. */
 export function createBrowserServices() {
   // Sign-in redirects its popup to this app, which hands the URL back to the opener.
   maybeCompleteAuthSession();
   // Takes inactive tabs out of the focus order, as a phone does by default.
   enableScreens();
+  applyBrowserFontScale();
+  forwardConnectionEvents();
 
   const { origin } = window.location;
   const baseUrl = process.env.EXPO_PUBLIC_API_URL ?? origin;

@@ -4,8 +4,9 @@ import { rootDirectory } from '@ashore/dev/stack/paths.mjs';
 
 export const outputDirectory = join(rootDirectory, 'screenshots');
 
-export function getScreenshotPath(viewName, { language, scheme, width }) {
-  return join(outputDirectory, `${viewName}.${language}-${scheme}-${width}.png`);
+export function getScreenshotPath(viewName, { language, scheme, width, fontScale }) {
+  const suffix = fontScale === 1 ? '' : `-text${fontScale * 100}`;
+  return join(outputDirectory, `${viewName}.${language}-${scheme}-${width}${suffix}.png`);
 }
 
 const getViewName = (fileName) => fileName.split('.')[0];

@@ -11,6 +11,7 @@ const { values: variants, positionals: titlePatterns } = parseArgs({
     language: { type: 'string', multiple: true, default: ['en', 'zh'] },
     scheme: { type: 'string', multiple: true, default: ['light', 'dark'] },
     width: { type: 'string', multiple: true, default: ['390', '320'] },
+    'font-scale': { type: 'string', default: '1' },
   },
 });
 
@@ -29,6 +30,7 @@ for (const language of variants.language) {
       E2E_SKIP_BUILD: '1',
       DEMO_LANGUAGE: language,
       SCREENSHOT_SCHEMES: variants.scheme.join(),
+      SCREENSHOT_FONT_SCALE: variants['font-scale'],
       SCREENSHOT_WIDTHS: variants.width.join(),
     },
   })`playwright test --config e2e/screenshots --grep ${grepPattern}`;
