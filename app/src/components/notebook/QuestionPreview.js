@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useNotebookQuestion } from '../../hooks/useNotebookQuestion';
 import { describeRichText } from '../richText/inlineMetrics';
@@ -9,7 +10,13 @@ import { Skeleton, Text } from '../ui';
 export function QuestionPreview({ item, missingText }) {
   const { t } = useTranslation('notebook');
   const question = useNotebookQuestion(item);
-  if (question === undefined) return <Skeleton width="80%" height={24} />;
+  if (question === undefined) {
+    return (
+      <View accessible role="progressbar" aria-label={t('common:loading')} aria-busy>
+        <Skeleton width="80%" height={24} />
+      </View>
+    );
+  }
   if (question === null)
     return <Text color="textMuted">{missingText ?? t('questionMissing')}</Text>;
   return (
