@@ -42,13 +42,10 @@ export function MockPapersScreen({ route }) {
   }));
   const isOfUnlistedPaper = (result) =>
     result.subject === subjectCode && !rows.some(({ paper }) => paper.id === result.paperId);
-  const unlistedResults = papersQuery.data && (
+  const unlistedResults = results.filter(isOfUnlistedPaper);
+  const footer = papersQuery.data && (
     <View style={styles.unlistedResults}>
-      <PastResults
-        showsPaperTitles
-        title={t('unlistedResults')}
-        results={results.filter(isOfUnlistedPaper)}
-      />
+      <PastResults showsPaperTitles title={t('unlistedResults')} results={unlistedResults} />
     </View>
   );
 
@@ -57,6 +54,7 @@ export function MockPapersScreen({ route }) {
     if (papersQuery.isError) {
       return <ErrorState error={papersQuery.error} onRetry={papersQuery.refetch} />;
     }
+    if (unlistedResults.some(({ state }) => state !== 'open')) return null;
     return (
       <EmptyState
         icon="timer-outline"
@@ -82,7 +80,7 @@ export function MockPapersScreen({ route }) {
         keyExtractor={({ paper }) => paper.id}
         renderItem={({ item }) => <PaperCard {...item} />}
         ListEmptyComponent={renderFallback()}
-        ListFooterComponent={unlistedResults}
+        ListFooterComponent={footer}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
