@@ -1,4 +1,11 @@
 export { radii, sizes, spacing, transitionDurationMs } from '@ashore/common/styles/metrics.js';
 export { getSubjectLook } from '@ashore/common/styles/subjects.js';
+export { useFontScale, useIsLargeText } from './fontScale';
 export { createThemedStyles, useTheme } from './theme';
-export { fontFamilies, getFontStyle, maxFontScale, typography } from './typography';
+export {
+  fontFamilies,
+  getFontStyle,
+  getMaxFontScale,
+  maxFontScale,
+  typography,
+} from './typography';

@@ -3,6 +3,14 @@ import { Platform } from 'react-native';
 /** The limit on the user's text size setting. */
 export const maxFontScale = 2;
 
+const maxHeadingFontSize = 36;
+const minHeadingFontScale = 1.2;
+
+/** The limit for text of `fontSize`. As in both platforms' own type scales, headings grow less. */
+export function getMaxFontScale(fontSize) {
+  return Math.min(maxFontScale, Math.max(minHeadingFontScale, maxHeadingFontSize / fontSize));
+}
+
 /** Inter has no Chinese glyphs; the platform falls back to its system font for those. */
 export const fontFamilies = {
   regular: 'Inter_400Regular',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { sizes, spacing } from '../../styles';
+import { sizes, spacing, useIsLargeText } from '../../styles';
 import { Divider, Icon, Text, Touchable } from '../ui';
 import { ChapterRow } from './ChapterRow';
 
@@ -12,6 +12,7 @@ const chevronSize = 22;
 /** A top-level SyllabusNode that expands to its children. */
 export function ChapterGroup({ node, isInitiallyExpanded, onPractise }) {
   const { t } = useTranslation('bank');
+  const isLargeText = useIsLargeText();
   const localizeName = useLocalizedName();
   const [isToggledOpen, setIsToggledOpen] = useState(undefined);
   const isExpanded = isToggledOpen ?? isInitiallyExpanded;
@@ -44,7 +45,7 @@ export function ChapterGroup({ node, isInitiallyExpanded, onPractise }) {
         </Text>
       </Touchable>
       {isExpanded && (
-        <View style={styles.children}>
+        <View style={!isLargeText && styles.children}>
           {rows.map((row) => (
             <Fragment key={row.child.chapter.id}>
               <Divider />

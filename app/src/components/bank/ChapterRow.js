@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../styles';
+import { sizes, spacing, useIsLargeText } from '../../styles';
 import { getMasteryTone } from '../insights/getMasteryTone';
 import { Badge, Icon, ProgressBar, Text, Touchable } from '../ui';
 
@@ -14,6 +14,7 @@ function getCaption({ doneCount, totalCount, mastery }, t) {
 /** A SyllabusNode that can be practised, with its mastery and how much of it is done. */
 export function ChapterRow({ node, title, onPractise }) {
   const { t } = useTranslation('bank');
+  const isLargeText = useIsLargeText();
   const { totalCount, mastery, isWeak, isRising } = node;
   if (totalCount === 0) {
     return (
@@ -50,8 +51,8 @@ export function ChapterRow({ node, title, onPractise }) {
           {isWeak && <Badge label={t('weak')} tone="danger" />}
           {isRising && <Badge label={t('rising')} icon="trending-up" tone="warning" />}
         </View>
-        <View style={styles.line}>
-          <View aria-hidden style={styles.bar}>
+        <View style={isLargeText ? styles.stack : styles.line}>
+          <View aria-hidden style={!isLargeText && styles.bar}>
             <ProgressBar progress={mastery ?? 0} tone={getMasteryTone(mastery)} label={title} />
           </View>
           <Text variant="caption" color="textMuted" tabular style={styles.text}>
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stack: { gap: spacing.xs, marginTop: spacing.xs },
   heading: { flexWrap: 'wrap', rowGap: spacing.xs },
   text: { flexShrink: 1 },
   bar: { width: '32%' },

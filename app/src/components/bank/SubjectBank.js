@@ -27,6 +27,8 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
 
   const { entries } = bank;
   const hasQuestions = entries?.length > 0;
+  const isUnavailable =
+    entries?.length === 0 && (Boolean(bank.summary.syncedAt) || bank.sync?.status === 'failed');
   const years = useMemo(() => listExamYears(entries ?? []), [entries]);
   const nodes = useMemo(
     () => buildSyllabusTree(subject.chapters, entries ?? [], results ?? [], filter),
@@ -68,6 +70,7 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
     <>
       <PracticeCard
         shortcuts={shortcuts}
+        showsPractice={!isUnavailable}
         canPractise={hasQuestions}
         onPractise={() => practiseChapters(undefined)}
         wrongOnly={wrongOnly}

@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { computeDonePercent } from '../../domain/plan';
-import { fontFamilies, useTheme } from '../../styles';
+import { fontFamilies, useFontScale, useTheme } from '../../styles';
 import { ChartFrame } from './ChartFrame';
-import { useLabelFontSize } from './useLabelFontSize';
+import { hasLabel, labelFontSize } from './labels';
 
 const visibleWeekCount = 7;
 const gridPercents = [0, 50, 100];
-const chartHeight = 104;
-const plot = { left: 42, top: 10, height: 72 };
-const barWidth = 20;
+const plotHeight = 72;
+const axisWidth = 42;
+const weekLabelWidth = 28;
+const maxBarWidth = 20;
+const minBarGap = 6;
 const minBarHeight = 3;
-
-function getY(percent) {
-  return plot.top + plot.height * (1 - percent / 100);
-}
 
 /** Returns the bars to draw: up to the week after `selectedIndex`, filled with later weeks. */
 function listBars(weeks, selectedIndex) {
@@ -31,9 +29,19 @@ function listBars(weeks, selectedIndex) {
 export function WeeklyCompletionChart({ weeks, selectedIndex }) {
   const { t } = useTranslation('plan');
   const { colors } = useTheme();
-  const fontSize = useLabelFontSize();
+  const fontScale = useFontScale();
+  const fontSize = labelFontSize * fontScale;
+  const labelWidth = weekLabelWidth * fontScale;
+  const plot = {
+    left: axisWidth * fontScale,
+    right: (labelWidth - weekLabelWidth) / 2,
+    top: fontSize,
+  };
+  const chartHeight = plot.top + plotHeight + 2 * fontSize;
+  const getY = (percent) => plot.top + plotHeight * (1 - percent / 100);
 
   const bars = listBars(weeks, selectedIndex);
+  const anchorIndex = bars.findIndex((bar) => bar.isSelected);
   const labelProps = { fontSize, fontFamily: fontFamilies.regular, fill: colors.textMuted };
 
   return (
@@ -45,7 +53,12 @@ export function WeeklyCompletionChart({ weeks, selectedIndex }) {
         <>
           {gridPercents.map((percent) => (
             <G key={percent}>
-              <SvgText {...labelProps} x={plot.left - 6} y={getY(percent) + 4} textAnchor="end">
+              <SvgText
+                {...labelProps}
+                x={plot.left - 6}
+                y={getY(percent) + fontSize / 3}
+                textAnchor="end"
+              >
                 {`${percent}%`}
               </SvgText>
               <Line
@@ -58,8 +71,9 @@ export function WeeklyCompletionChart({ weeks, selectedIndex }) {
             </G>
           ))}
           {bars.map((bar, index) => {
-            const columnWidth = (width - plot.left) / visibleWeekCount;
+            const columnWidth = (width - plot.left - plot.right) / visibleWeekCount;
             const centerX = plot.left + columnWidth * (index + 0.5);
+            const barWidth = Math.min(maxBarWidth, columnWidth - minBarGap);
             const barHeight = Math.max(getY(0) - getY(bar.percent), minBarHeight);
             return (
               <G key={bar.week}>
@@ -71,15 +85,17 @@ export function WeeklyCompletionChart({ weeks, selectedIndex }) {
                   rx={Math.min(5, barHeight / 2)}
                   fill={bar.isSelected ? colors.primary : colors.primaryMuted}
                 />
-                <SvgText
-                  {...labelProps}
-                  {...(bar.isSelected && { fill: colors.primary, fontFamily: fontFamilies.bold })}
-                  x={centerX}
-                  y={chartHeight - 4}
-                  textAnchor="middle"
-                >
-                  {t('chart.week', bar)}
-                </SvgText>
+                {hasLabel(index, { anchorIndex, labelWidth, columnWidth }) && (
+                  <SvgText
+                    {...labelProps}
+                    {...(bar.isSelected && { fill: colors.primary, fontFamily: fontFamilies.bold })}
+                    x={centerX}
+                    y={chartHeight - 4}
+                    textAnchor="middle"
+                  >
+                    {t('chart.week', bar)}
+                  </SvgText>
+                )}
               </G>
             );
           })}

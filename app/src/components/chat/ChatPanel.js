@@ -41,7 +41,13 @@ export function ChatPanel({ chat, materials, style }) {
   return (
     <View style={[styles.panel, style]}>
       <View style={styles.tabs}>
-        <SegmentedControl label={t('tabs.label')} options={tabs} value={tab} onChange={setTab} />
+        <SegmentedControl
+          fitsLabels
+          label={t('tabs.label')}
+          options={tabs}
+          value={tab}
+          onChange={setTab}
+        />
       </View>
       <ChatBanner chat={chat} isMuted={isMuted} />
       {tab === 'materials' ? (

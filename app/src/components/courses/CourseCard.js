@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSubjectName } from '../../hooks/useSubjectName';
 import { spacing } from '../../styles';
-import { Card, Text } from '../ui';
+import { Card, Decoration, Text } from '../ui';
 import { CourseActivity } from './CourseActivity';
 import { CourseArtwork } from './CourseArtwork';
 import { CourseStatus } from './CourseStatus';
@@ -21,7 +21,9 @@ export function CourseCard({ course }) {
       onPress={() => navigation.navigate('Course', { courseId: course.id })}
       style={styles.card}
     >
-      <CourseArtwork subject={course.subject} coverUrl={course.coverUrl} style={styles.artwork} />
+      <Decoration>
+        <CourseArtwork subject={course.subject} coverUrl={course.coverUrl} style={styles.artwork} />
+      </Decoration>
       <View style={styles.text}>
         <Text variant="row" numberOfLines={2}>
           {course.title}

@@ -17,6 +17,7 @@ export function SessionCountdown({ session, style }) {
       tone={isImminent ? 'danger' : 'primary'}
       icon={isImminent ? 'access-point' : 'clock-outline'}
       label={isLive ? t('liveNow') : t(`countdown.${unit}`, { count, time: formatSeconds(count) })}
+      tabular
       style={style}
     />
   );

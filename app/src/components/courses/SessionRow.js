@@ -2,15 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useSessionLabels } from '../../hooks/useSessionLabels';
-import { spacing } from '../../styles';
+import { spacing, useFontScale } from '../../styles';
 import { Icon, Text, Touchable } from '../ui';
 import { SessionBadge } from './SessionBadge';
+
+const numberWidth = 20;
+const minTextWidth = 120;
 
 /** A row of the syllabus. `number` counts from 1; a cancelled session has none. */
 export function SessionRow({ session, number, isLocked }) {
   const { t } = useTranslation('courses');
   const openSession = useOpenSession();
   const timing = useSessionLabels().getTiming(session);
+  const fontScale = useFontScale();
   const isCancelled = session.state === 'cancelled';
   const isWatched = session.isCompleted && !isLocked;
   const labelParts = [
@@ -27,7 +31,7 @@ export function SessionRow({ session, number, isLocked }) {
       onPress={() => openSession(session)}
       style={styles.row}
     >
-      <View style={styles.number}>
+      <View style={{ minWidth: numberWidth * fontScale }}>
         {isWatched ? (
           <Icon name="check-circle" size={20} color="success" />
         ) : (
@@ -37,7 +41,7 @@ export function SessionRow({ session, number, isLocked }) {
         )}
       </View>
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
           <Text
             variant="row"
             color={isCancelled ? 'textMuted' : 'text'}
@@ -58,9 +62,8 @@ export function SessionRow({ session, number, isLocked }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
-  number: { minWidth: spacing.xl },
   // On a narrow screen the badge wraps below the text.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

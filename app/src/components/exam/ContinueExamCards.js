@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useMockResults } from '../../hooks/useMockResults';
 import { spacing } from '../../styles';
-import { Card, IconCircle, Text } from '../ui';
+import { Card, Decoration, IconCircle, Text, TextColumn } from '../ui';
 import { Countdown } from './Countdown';
 
 /** One card for each exam in progress, on this device or another. */
@@ -18,19 +18,20 @@ export function ContinueExamCards() {
       onPress={() => navigation.navigate('MockExam', { resultId: id })}
       style={styles.card}
     >
-      <IconCircle icon="play" tone="warning" />
-      <View style={styles.text}>
+      <Decoration>
+        <IconCircle icon="play" tone="warning" />
+      </Decoration>
+      <TextColumn>
         <Text variant="row">{t('continue')}</Text>
         <Text variant="caption" color="textMuted">
           {title}
         </Text>
-      </View>
+      </TextColumn>
       <Countdown deadlineAt={deadlineAt} variant="row" />
     </Card>
   ));
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
 });

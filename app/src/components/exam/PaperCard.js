@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { countQuestions } from '../../domain/exam';
 import { findBestResult, getTotalScore } from '../../domain/examScore';
 import { getSubjectLook, spacing } from '../../styles';
-import { Badge, Card, Icon, IconCircle, Text } from '../ui';
+import { Badge, Card, Decoration, Icon, IconCircle, Text } from '../ui';
 
 function getStateBadge(t, results, isOpen) {
   if (isOpen) return { tone: 'warning', label: t('state.open') };
@@ -34,7 +34,9 @@ export function PaperCard({ paper, results, isOpen }) {
       onPress={() => navigation.navigate('MockBriefing', { paper })}
       style={styles.card}
     >
-      <IconCircle {...getSubjectLook(paper.subject)} size={44} />
+      <Decoration>
+        <IconCircle {...getSubjectLook(paper.subject)} size={44} />
+      </Decoration>
       <View style={styles.text}>
         <Text variant="row">{paper.title}</Text>
         <Text variant="caption" color="textMuted">

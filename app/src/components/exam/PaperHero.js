@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countQuestions } from '../../domain/exam';
-import { spacing } from '../../styles';
+import { spacing, useFontScale } from '../../styles';
 import { HeroCard, Text } from '../ui';
+
+const minFigureWidth = 60;
 
 export function PaperHero({ paper }) {
   const { t } = useTranslation('exam');
+  const flexBasis = minFigureWidth * useFontScale();
   const figures = {
     minutes: paper.durationMin,
     questions: countQuestions(paper),
@@ -19,7 +22,7 @@ export function PaperHero({ paper }) {
       </Text>
       <View style={styles.figures}>
         {Object.entries(figures).map(([name, value]) => (
-          <View key={name} accessible style={styles.figure}>
+          <View key={name} accessible style={[styles.figure, { flexBasis }]}>
             <Text variant="title" color="onHero" tabular>
               {value}
             </Text>
@@ -35,6 +38,6 @@ export function PaperHero({ paper }) {
 
 const styles = StyleSheet.create({
   hero: { gap: spacing.lg },
-  figures: { flexDirection: 'row', gap: spacing.sm },
-  figure: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  figure: { flexGrow: 1 },
 });

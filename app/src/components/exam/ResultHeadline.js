@@ -1,14 +1,14 @@
 import { sumMarks } from '@ashore/common/sumMarks.js';
 import { differenceInMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getTotalScore } from '../../domain/examScore';
 import { useProfile } from '../../hooks/useProfile';
 import { useSubjects } from '../../hooks/useSubjects';
 import { spacing } from '../../styles';
 import { ScoreRing } from '../charts/ScoreRing';
-import { Badge, Card, Text } from '../ui';
+import { Badge, Card, Text, TextColumn } from '../ui';
 
 function describeRank(t, rank) {
   const percent = Math.floor((100 * rank.lowerCount) / rank.studentCount);
@@ -45,7 +45,7 @@ export function ResultHeadline({ result, previous }) {
         progress={total / fullMarks}
         label={t('result.score', { total, fullMarks })}
       />
-      <View style={styles.details}>
+      <TextColumn style={styles.details}>
         <Text role="heading" variant="section">
           {result.title}
         </Text>
@@ -61,12 +61,12 @@ export function ResultHeadline({ result, previous }) {
             {note}
           </Text>
         ))}
-      </View>
+      </TextColumn>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  details: { alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { countDays } from '../../domain/calendarDate';
 import { countDone, countStartedDays, findPhase, listTasksOn } from '../../domain/plan';
 import { spacing } from '../../styles';
-import { HeroCard, ProgressRing, Text } from '../ui';
-
-const maxRingFontScale = 1.2;
+import { HeroCard, ProgressRing, Text, TextColumn } from '../ui';
 
 /** The days left until the exam, the current phase, and the progress through today's tasks. */
 export function CountdownHero({ plan, today }) {
@@ -17,7 +15,7 @@ export function CountdownHero({ plan, today }) {
 
   return (
     <HeroCard style={styles.card}>
-      <View accessible style={styles.text}>
+      <TextColumn accessible>
         <View style={styles.countdown}>
           <Text variant="display" color="onHero" tabular>
             {dayCount}
@@ -33,22 +31,18 @@ export function CountdownHero({ plan, today }) {
             })}
           </Text>
         )}
-      </View>
+      </TextColumn>
       <ProgressRing
+        growsWithText
         progress={doneCount / Math.max(tasks.length, 1)}
         label={t('todayProgress', { doneCount, taskCount: tasks.length })}
         color="onHero"
         trackColor="heroTrack"
       >
-        <Text variant="row" weight="bold" color="onHero" maxFontSizeMultiplier={maxRingFontScale}>
+        <Text variant="row" weight="bold" color="onHero">
           {`${doneCount}/${tasks.length}`}
         </Text>
-        <Text
-          variant="caption"
-          color="onHero"
-          maxFontSizeMultiplier={maxRingFontScale}
-          style={styles.ringCaption}
-        >
+        <Text variant="caption" color="onHero" style={styles.ringCaption}>
           {t('today')}
         </Text>
       </ProgressRing>
@@ -57,8 +51,7 @@ export function CountdownHero({ plan, today }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   countdown: {
     flexDirection: 'row',
     flexWrap: 'wrap',

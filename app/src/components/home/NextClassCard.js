@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useSessionLabels } from '../../hooks/useSessionLabels';
 import { spacing } from '../../styles';
 import { CourseArtwork } from '../courses/CourseArtwork';
 import { SessionCountdown } from '../courses/SessionCountdown';
-import { Button, Card, Text } from '../ui';
+import { Button, Card, Decoration, Text, TextColumn } from '../ui';
 
 export function NextClassCard({ session, coverUrl, now }) {
   const { t } = useTranslation('courses');
@@ -17,13 +17,15 @@ export function NextClassCard({ session, coverUrl, now }) {
   const actionLabel = t(isLive ? 'home.watch' : 'home.open');
   return (
     <Card style={styles.card}>
-      <CourseArtwork
-        subject={session.subject}
-        coverUrl={coverUrl}
-        iconSize={28}
-        style={styles.artwork}
-      />
-      <View style={styles.text}>
+      <Decoration>
+        <CourseArtwork
+          subject={session.subject}
+          coverUrl={coverUrl}
+          iconSize={28}
+          style={styles.artwork}
+        />
+      </Decoration>
+      <TextColumn style={styles.text}>
         <SessionCountdown session={session} />
         <Text variant="row" numberOfLines={2}>
           {session.title}
@@ -31,7 +33,7 @@ export function NextClassCard({ session, coverUrl, now }) {
         <Text variant="caption" color="textMuted">
           {day} · {timeRange}
         </Text>
-      </View>
+      </TextColumn>
       <Button
         label={actionLabel}
         aria-label={`${actionLabel}, ${session.title}`}
@@ -44,7 +46,13 @@ export function NextClassCard({ session, coverUrl, now }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
   artwork: { width: '19%', maxWidth: 72, aspectRatio: 1 },
-  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  text: { alignItems: 'flex-start', gap: 2 },
 });

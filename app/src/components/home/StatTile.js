@@ -1,11 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../styles';
+import { spacing, useFontScale } from '../../styles';
 import { Card, IconCircle, Text } from '../ui';
 
+const minTileWidth = 130;
+
 /** One figure that opens the screen behind it. Tiles share a wrapping row. */
-export function StatTile({ icon, tone, value, label, onPress }) {
+export function StatTile({ icon, tone, value, label, isLoading, onPress }) {
+  const flexBasis = minTileWidth * useFontScale();
   return (
-    <Card aria-label={`${label}, ${value}`} onPress={onPress} style={styles.tile}>
+    <Card
+      aria-busy={isLoading}
+      aria-label={`${label}, ${value}`}
+      onPress={onPress}
+      style={[styles.tile, { flexBasis }]}
+    >
       <IconCircle icon={icon} tone={tone} size={36} />
       <View style={styles.text}>
         <Text variant="section" tabular>
@@ -22,7 +30,6 @@ export function StatTile({ icon, tone, value, label, onPress }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 130,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

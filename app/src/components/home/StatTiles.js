@@ -15,7 +15,7 @@ const unknownValue = '–';
 export function StatTiles({ tasks }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { toReviewCount } = useNotebook();
+  const { toReviewCount, isLoading } = useNotebook();
   const homeworkList = useHomeworkList().data ?? [];
   const hasHomework = homeworkList.length > 0;
   const minutes = sumMinutes(tasks.filter((task) => !task.done));
@@ -49,6 +49,7 @@ export function StatTiles({ tasks }) {
         tone="danger"
         value={toReviewCount ?? unknownValue}
         label={t('toReview')}
+        isLoading={isLoading}
         onPress={() => navigation.navigate('Notebook')}
       />
     </View>

@@ -4,7 +4,7 @@ import { isSubmitted } from '../../domain/homework';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useOpenHomework } from '../../hooks/useOpenHomework';
 import { getSubjectLook, spacing } from '../../styles';
-import { Card, Icon, IconCircle, Text } from '../ui';
+import { Card, Decoration, Icon, IconCircle, Text } from '../ui';
 import { HomeworkBadge } from './HomeworkBadge';
 
 export function HomeworkCard({ homework, showsCourse = false }) {
@@ -16,7 +16,9 @@ export function HomeworkCard({ homework, showsCourse = false }) {
   const result = t(unmarkedCount > 0 ? 'scoreSoFar' : 'score', homework);
   return (
     <Card onPress={() => openHomework(id)} style={styles.card}>
-      <IconCircle icon="clipboard-edit-outline" tone={getSubjectLook(subject).tone} />
+      <Decoration>
+        <IconCircle icon="clipboard-edit-outline" tone={getSubjectLook(subject).tone} />
+      </Decoration>
       <View style={styles.text}>
         <Text variant="row">{title}</Text>
         <Text variant="caption" color="textMuted">

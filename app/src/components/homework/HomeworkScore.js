@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { spacing } from '../../styles';
-import { Badge, Card, ProgressRing, Text } from '../ui';
+import { ScoreRing } from '../charts/ScoreRing';
+import { Badge, Card, Text, TextColumn } from '../ui';
 
 export function HomeworkScore({ homework }) {
   const { t } = useTranslation('homework');
@@ -10,20 +11,13 @@ export function HomeworkScore({ homework }) {
   const { score, totalPoints, unmarkedCount, submittedAt } = homework;
   return (
     <Card style={styles.card}>
-      <ProgressRing
-        size={104}
-        strokeWidth={9}
+      <ScoreRing
+        score={score}
+        caption={t('outOf', homework)}
         progress={score / totalPoints}
         label={t('score', homework)}
-      >
-        <Text variant="title" maxFontSizeMultiplier={1.3} tabular>
-          {score}
-        </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {t('outOf', homework)}
-        </Text>
-      </ProgressRing>
-      <View style={styles.details}>
+      />
+      <TextColumn style={styles.details}>
         <Text role="heading" variant="section">
           {t(unmarkedCount > 0 ? 'provisionalScore' : 'finalScore')}
         </Text>
@@ -35,12 +29,12 @@ export function HomeworkScore({ homework }) {
             time: `${formatDate(submittedAt, 'shortDayMonth')} ${formatDate(submittedAt, 'time')}`,
           })}
         </Text>
-      </View>
+      </TextColumn>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  details: { flex: 1, alignItems: 'flex-start', gap: 6 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  details: { alignItems: 'flex-start', gap: 6 },
 });

@@ -38,6 +38,7 @@ export function PhotoThumbnail({ photo, number, onRemove }) {
         <FigureViewer
           uri={uri}
           cachePolicy="memory"
+          title={label}
           description={label}
           onClose={() => setIsOpen(false)}
         />

@@ -5,7 +5,7 @@ import { minEstimateAnswerCount } from '../../domain/scoreEstimate';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { getSubjectLook, spacing } from '../../styles';
 import { ScoreRangeBar } from '../charts/ScoreRangeBar';
-import { IconCircle, Text } from '../ui';
+import { Decoration, IconCircle, Text, TextColumn } from '../ui';
 
 /** One subject's estimated score and its range against the target of `targetTier`. */
 export function EstimateRow({ insights: { subject, estimate, answerCount }, targetTier }) {
@@ -29,7 +29,9 @@ export function EstimateRow({ insights: { subject, estimate, answerCount }, targ
         .join(', ')}
       style={styles.row}
     >
-      <IconCircle {...look} size={36} />
+      <Decoration>
+        <IconCircle {...look} size={36} />
+      </Decoration>
       <View style={styles.body}>
         <View style={styles.line}>
           <Text variant="row" style={styles.fill}>
@@ -41,9 +43,11 @@ export function EstimateRow({ insights: { subject, estimate, answerCount }, targ
         </View>
         <ScoreRangeBar estimate={estimate} target={target} fullMarks={fullMarks} tone={look.tone} />
         <View style={styles.line}>
-          <Text variant="caption" color="textMuted" style={styles.fill}>
-            {caption}
-          </Text>
+          <TextColumn>
+            <Text variant="caption" color="textMuted">
+              {caption}
+            </Text>
+          </TextColumn>
           <Text variant="badge" color={estimate?.score >= target ? 'success' : 'text'}>
             {targetLabel}
           </Text>
@@ -56,6 +60,6 @@ export function EstimateRow({ insights: { subject, estimate, answerCount }, targ
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   body: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  fill: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  fill: { flexGrow: 1, flexShrink: 1 },
 });

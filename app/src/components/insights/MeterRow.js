@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
-import { ProgressBar, Text } from '../ui';
+import { ProgressBar, Text, TextColumn } from '../ui';
 
 /** A `title` and its `value` over a bar and a `caption`, read out as one sentence. */
 export function MeterRow({ title, value, badge, caption, progress, tone }) {
@@ -13,12 +13,12 @@ export function MeterRow({ title, value, badge, caption, progress, tone }) {
       style={styles.row}
     >
       <View style={styles.labels}>
-        <View style={styles.title}>
+        <TextColumn style={styles.title}>
           <Text weight="medium" style={styles.name}>
             {title}
           </Text>
           {badge}
-        </View>
+        </TextColumn>
         <Text weight="bold" tabular>
           {value}
         </Text>
@@ -35,7 +35,7 @@ export function MeterRow({ title, value, badge, caption, progress, tone }) {
 
 const styles = StyleSheet.create({
   row: { gap: 6 },
-  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { isStrongMastery, minMasteryAnswerCount } from '../../domain/mastery';
 import { rankChaptersByMastery } from '../../domain/subjectInsights';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useStartPractice } from '../../hooks/useStartPractice';
+import { useIsLargeText } from '../../styles';
 import { ListRow, ProgressRing, Text } from '../ui';
 import { ExplainedCard } from './ExplainedCard';
 import { getMasteryTone } from './getMasteryTone';
@@ -15,6 +16,7 @@ export function WeakestChaptersCard({ insights }) {
   const { t } = useTranslation('insights');
   const localizeName = useLocalizedName();
   const startPractice = useStartPractice();
+  const isLargeText = useIsLargeText();
   const rankedChapters = rankChaptersByMastery(insights);
   const weakestChapters = rankedChapters
     .filter(({ mastery }) => !isStrongMastery(mastery))
@@ -30,6 +32,7 @@ export function WeakestChaptersCard({ insights }) {
         aria-label={t('weakest.practise', { title, percent, subtitle })}
         title={title}
         subtitle={subtitle}
+        value={isLargeText ? `${percent}%` : undefined}
         leading={
           <ProgressRing
             progress={mastery}

@@ -6,7 +6,7 @@ import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useProfile } from '../../hooks/useProfile';
 import { useSubjects } from '../../hooks/useSubjects';
 import { spacing } from '../../styles';
-import { Button, IconCircle, Text } from '../ui';
+import { Button, Decoration, IconCircle, Text } from '../ui';
 
 export function ProfileHeader() {
   const { t } = useTranslation('me');
@@ -23,7 +23,9 @@ export function ProfileHeader() {
 
   return (
     <View style={styles.header}>
-      <IconCircle name={user.displayName} size={64} />
+      <Decoration>
+        <IconCircle name={user.displayName} size={64} />
+      </Decoration>
       <View style={styles.text}>
         <Text role="heading" variant="figure" numberOfLines={2}>
           {user.displayName}

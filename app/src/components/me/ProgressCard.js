@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProgress } from '../../hooks/useProgress';
-import { spacing } from '../../styles';
+import { spacing, useFontScale } from '../../styles';
 import { Banner, Card, Skeleton, Text } from '../ui';
 
+const minFigureWidth = 62;
 const figureNames = ['questions', 'correct', 'streak'];
 
 function formatFigures({ attemptCount, accuracy, streakDayCount }, language) {
@@ -16,6 +17,7 @@ function formatFigures({ attemptCount, accuracy, streakDayCount }, language) {
 
 export function ProgressCard() {
   const { t, i18n } = useTranslation('me');
+  const flexBasis = minFigureWidth * useFontScale();
   const { data, isError, refetch } = useProgress();
   if (isError) {
     return (
@@ -38,7 +40,7 @@ export function ProgressCard() {
           role="group"
           aria-busy={!figures}
           aria-label={`${t(`progress.${name}`)}, ${figures?.[name] ?? t('loading')}`}
-          style={styles.figure}
+          style={[styles.figure, { flexBasis }]}
         >
           {figures ? (
             <Text variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
@@ -57,7 +59,7 @@ export function ProgressCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.sm },
-  figure: { flex: 1, alignItems: 'center', gap: 2 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  figure: { flexGrow: 1, alignItems: 'center', gap: 2 },
   skeleton: { marginVertical: spacing.xs },
 });

@@ -66,6 +66,11 @@ const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, paddingTop: 14, paddingBottom: 2 },
   content: { gap: spacing.sm, paddingBottom: 10 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  actions: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   flexibleAction: { flexShrink: 1 },
 });

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { countStartedDays, findLargestShare, findPhase } from '../../domain/plan';
 import { useTaskLabels } from '../../hooks/useTaskLabels';
-import { spacing } from '../../styles';
+import { spacing, useIsLargeText } from '../../styles';
 import { Banner, Card, ProgressBar, Text } from '../ui';
 
 /** The progress through each phase, and one sentence on how the time is divided. */
 export function PhaseCard({ plan, today }) {
   const { t } = useTranslation('plan');
+  const isLargeText = useIsLargeText();
   const { getSubjectName } = useTaskLabels();
   const currentPhase = findPhase(plan, today);
   const share = findLargestShare(plan);
@@ -21,9 +22,12 @@ export function PhaseCard({ plan, today }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.phases}>
+      <View style={isLargeText ? styles.stackedPhases : styles.phases}>
         {plan.phases.map((phase) => (
-          <View key={phase.name} style={[styles.phase, { flexGrow: phase.dayCount }]}>
+          <View
+            key={phase.name}
+            style={[styles.phase, !isLargeText && { flexGrow: phase.dayCount }]}
+          >
             <ProgressBar
               label={t(`phases.${phase.name}`)}
               progress={countStartedDays(phase, today) / phase.dayCount}
@@ -46,6 +50,7 @@ export function PhaseCard({ plan, today }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   phases: { flexDirection: 'row', gap: spacing.xs },
+  stackedPhases: { gap: spacing.md },
   phase: { flexShrink: 1 },
   bar: { marginBottom: spacing.sm },
 });

@@ -3,9 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes } from '../../styles';
-import { Screen } from '../ui';
+import { FontScaleLimit, Screen } from '../ui';
 
 const videoAspectRatio = 16 / 9;
+const maxPlayerFontScale = 1.3;
 /** Room for the chat's tabs, a message and the composer. With the keyboard open, the video gives way. */
 const minBodyHeight = 240;
 
@@ -31,7 +32,9 @@ export function PlayerScreen({ player, isFullScreen = false, children, ...screen
   const header = (
     <View testID="player-frame" style={[styles.frame, frame]}>
       {isFocused && <StatusBar style="light" hidden={isFullScreen} />}
-      <View style={styles.fill}>{player}</View>
+      <View style={styles.fill}>
+        <FontScaleLimit value={maxPlayerFontScale}>{player}</FontScaleLimit>
+      </View>
     </View>
   );
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { summarizeSession } from '../../domain/practiceSession';
 import { useNotebook } from '../../hooks/useNotebook';
 import { spacing } from '../../styles';
 import { ScoreRing } from '../charts/ScoreRing';
-import { Badge, Card, Text } from '../ui';
+import { Badge, Card, Text, TextColumn } from '../ui';
 
 function getHeadlineKey({ answeredCount, wrongCount }) {
   if (answeredCount === 0) return 'summary.noneAnswered';
@@ -29,7 +29,7 @@ export function ScoreCard({ session, questions }) {
         progress={accuracy}
         label={t('summary.correctOf', { correctCount, answeredCount })}
       />
-      <View style={styles.details}>
+      <TextColumn style={styles.details}>
         <Text role="heading" variant="section">
           {t(getHeadlineKey(summary), { percent: Math.round(accuracy * 100) })}
         </Text>
@@ -50,12 +50,12 @@ export function ScoreCard({ session, questions }) {
         <Text variant="caption" color="textMuted">
           {t('summary.counts', { correctCount, wrongCount, unansweredCount })}
         </Text>
-      </View>
+      </TextColumn>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  details: { flex: 1, alignItems: 'flex-start', gap: 6 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  details: { alignItems: 'flex-start', gap: 6 },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles';
 import { CourseArtwork } from '../courses/CourseArtwork';
-import { Badge, Card, Icon, Text } from '../ui';
+import { Badge, Card, Decoration, Icon, Text } from '../ui';
 
 /** A course that was bought or ordered. `badge` holds the props of its Badge. */
 export function PurchaseCard({ course, caption, badge }) {
@@ -12,12 +12,14 @@ export function PurchaseCard({ course, caption, badge }) {
       onPress={() => navigation.navigate('Course', { courseId: course.id })}
       style={styles.card}
     >
-      <CourseArtwork
-        subject={course.subject}
-        coverUrl={course.coverUrl}
-        iconSize={30}
-        style={styles.artwork}
-      />
+      <Decoration>
+        <CourseArtwork
+          subject={course.subject}
+          coverUrl={course.coverUrl}
+          iconSize={30}
+          style={styles.artwork}
+        />
+      </Decoration>
       <View style={styles.text}>
         <Text variant="row" numberOfLines={2}>
           {course.title}

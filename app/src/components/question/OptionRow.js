@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '../../styles';
+import { radii, spacing, typography, useFontScale, useTheme } from '../../styles';
 import { RichText } from '../richText/RichText';
 import { describeRichText } from '../richText/inlineMetrics';
 import { Icon, Text, Touchable } from '../ui';
@@ -14,6 +14,7 @@ const looks = {
   wrong: { border: 'danger', fill: 'dangerSoft', letterFill: 'danger', letter: 'onPrimary' },
   missed: { border: 'success', fill: 'card', letterFill: 'card', letter: 'success' },
 };
+const letterInset = 8;
 const gradedStates = ['correct', 'wrong', 'missed'];
 
 /** One option. Without `onPress` it is read-only but keeps its full contrast. */
@@ -21,6 +22,7 @@ export function OptionRow({ letter, text, isMulti, isSelected, state, onPress })
   const { colors } = useTheme();
   const { t } = useTranslation('question');
   const description = useMemo(() => describeRichText(text), [text]);
+  const letterSize = letterInset + typography.label.lineHeight * useFontScale();
   const look = looks[state];
   const borderColor = colors[look.border];
   const verdict = gradedStates.includes(state) ? `, ${t(`option.${state}`)}` : '';
@@ -41,7 +43,12 @@ export function OptionRow({ letter, text, isMulti, isSelected, state, onPress })
         style={[
           styles.letter,
           isMulti && styles.squareLetter,
-          { borderColor, backgroundColor: colors[look.letterFill] },
+          {
+            width: letterSize,
+            height: letterSize,
+            borderColor,
+            backgroundColor: colors[look.letterFill],
+          },
         ]}
       >
         <Text variant="label" color={look.letter}>
@@ -73,11 +80,8 @@ const styles = StyleSheet.create({
   },
   readOnly: { opacity: 1 },
   letter: {
-    minWidth: 28,
-    minHeight: 28,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
     borderRadius: radii.pill,
     borderWidth: 1,
   },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useScrollIntoView } from '../../hooks/useScrollIntoView';
-import { createThemedStyles, spacing } from '../../styles';
+import { createThemedStyles, spacing, useIsLargeText } from '../../styles';
 import { ClozeContext } from '../richText/ClozeBlank';
 import { RichText } from '../richText/RichText';
 import { Icon, IconButton, Text } from '../ui';
@@ -12,6 +12,7 @@ import { Icon, IconButton, Text } from '../ui';
 export function PassagePane({ text, passageIndex }) {
   const styles = useStyles();
   const { t } = useTranslation('question');
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const { scrollProps, contentProps, scrollIntoView } = useScrollIntoView();
   const activeRef = useRef(null);
@@ -27,7 +28,7 @@ export function PassagePane({ text, passageIndex }) {
           {t('passage.title')}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.position}>
-          {t('passage.position', { number: passageIndex })}
+          {!isLargeText && t('passage.position', { number: passageIndex })}
         </Text>
         <IconButton
           icon={isExpanded ? 'arrow-collapse-vertical' : 'arrow-expand-vertical'}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
-import { Chip, IconButton, Text } from '../ui';
+import { Chip, IconButton, Text, TextColumn } from '../ui';
 
 const maxPointsForHalfSteps = 5;
 
@@ -13,11 +13,11 @@ export function PointsPicker({ points, maxPoints, onChange }) {
   const stepIndex = (points ?? 0) / step;
   const presets = { zero: 0, half: maxPoints / 2, full: maxPoints };
   return (
-    <View>
+    <View style={styles.picker}>
       <View style={styles.row}>
-        <Text variant="row" style={styles.fill}>
-          {t('selfMark.points')}
-        </Text>
+        <TextColumn>
+          <Text variant="row">{t('selfMark.points')}</Text>
+        </TextColumn>
         <IconButton
           icon="minus"
           variant="secondary"
@@ -43,7 +43,7 @@ export function PointsPicker({ points, maxPoints, onChange }) {
             label={t(`selfMark.${name}`)}
             selected={points === value}
             onPress={() => onChange(value)}
-            style={styles.fill}
+            style={styles.preset}
           />
         ))}
       </View>
@@ -52,7 +52,8 @@ export function PointsPicker({ points, maxPoints, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  picker: { gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  preset: { flexGrow: 1 },
   points: { minWidth: 76 },
 });

@@ -54,7 +54,12 @@ export function Figure({ name, alt, maxWidth }) {
         </View>
       </Touchable>
       {isViewerOpen && (
-        <FigureViewer uri={uri} description={description} onClose={() => setIsViewerOpen(false)} />
+        <FigureViewer
+          uri={uri}
+          title={t('figure.label')}
+          description={description}
+          onClose={() => setIsViewerOpen(false)}
+        />
       )}
     </>
   );

@@ -11,7 +11,7 @@ import { IconButton, Text } from '../ui';
 import { Overlay } from '../ui/Overlay';
 
 /** A full-screen figure with pinch, drag and double tap, and buttons that zoom without gestures. */
-export function FigureViewer({ uri, description, cachePolicy, onClose }) {
+export function FigureViewer({ uri, title, description, cachePolicy, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('question');
   const insets = useSafeAreaInsets();
@@ -25,7 +25,7 @@ export function FigureViewer({ uri, description, cachePolicy, onClose }) {
         <View style={styles.toolbar}>
           <IconButton icon="close" label={t('figure.close')} onPress={onClose} />
           <Text variant="row" numberOfLines={1} style={styles.fill}>
-            {description}
+            {title}
           </Text>
           <IconButton icon="magnify-minus-outline" label={t('figure.zoomOut')} onPress={zoomOut} />
           <IconButton icon="magnify-plus-outline" label={t('figure.zoomIn')} onPress={zoomIn} />

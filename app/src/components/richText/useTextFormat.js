@@ -1,6 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-
-import { maxFontScale, typography } from '../../styles';
+import { typography, useFontScale } from '../../styles';
 
 // Stems and options are set as on an exam paper, with full-size fractions and limits.
 const variants = {
@@ -20,8 +18,8 @@ const variants = {
 
 /** @returns {TextFormat} */
 export function useTextFormat(variant, color = 'text') {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { textStyle, isDisplayStyle } = variants[variant];
-  const emSize = textStyle.fontSize * Math.min(fontScale, maxFontScale);
+  const emSize = textStyle.fontSize * fontScale;
   return { textStyle, color, emSize, isDisplayStyle };
 }

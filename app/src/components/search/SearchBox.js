@@ -48,6 +48,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: spacing.lg,
     marginTop: spacing.md,
     paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.pill,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPlaybackTime } from '../../domain/playback';
 import { createThemedStyles, radii, sizes, spacing } from '../../styles';
-import { Badge, Icon, Text, Touchable } from '../ui';
+import { Badge, Decoration, Icon, Text, TextColumn, Touchable } from '../ui';
 
 /** A question, and the teacher's written reply. One with a moment in the replay jumps to it. */
 export function AnsweredQuestionRow({ question, onPlayFrom }) {
@@ -12,9 +12,13 @@ export function AnsweredQuestionRow({ question, onPlayFrom }) {
   const time = offsetSeconds === undefined ? null : formatPlaybackTime(offsetSeconds);
   const content = (
     <>
-      {time && <Badge icon="play" label={time} />}
-      <Text style={styles.text}>{text}</Text>
-      <Icon name="check-circle" size={18} color="success" />
+      {time && <Badge tabular icon="play" label={time} />}
+      <TextColumn>
+        <Text>{text}</Text>
+      </TextColumn>
+      <Decoration>
+        <Icon name="check-circle" size={18} color="success" />
+      </Decoration>
     </>
   );
 
@@ -47,11 +51,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   question: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
   reply: {
     gap: 2,
     marginBottom: spacing.md,

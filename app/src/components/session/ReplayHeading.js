@@ -4,7 +4,7 @@ import { formatPlaybackTime } from '../../domain/playback';
 import { useSessionLabels } from '../../hooks/useSessionLabels';
 import { sizes, spacing } from '../../styles';
 import { SaveReplayButton } from '../downloads/SaveReplayButton';
-import { Text, Touchable } from '../ui';
+import { Text, TextColumn, Touchable } from '../ui';
 
 /** A replay's title, where it resumed or else its date, and Save. */
 export function ReplayHeading({ session, replay }) {
@@ -12,7 +12,7 @@ export function ReplayHeading({ session, replay }) {
   const { getTiming } = useSessionLabels();
   return (
     <View style={styles.heading}>
-      <View style={styles.text}>
+      <TextColumn>
         <Text role="heading" variant="section">
           {session.title}
         </Text>
@@ -30,15 +30,14 @@ export function ReplayHeading({ session, replay }) {
             </Touchable>
           )}
         </View>
-      </View>
+      </TextColumn>
       <SaveReplayButton session={session} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   startOver: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -13 },
 });

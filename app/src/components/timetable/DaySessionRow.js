@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useReminderLabels } from '../../hooks/useReminderLabels';
 import { useSessionLabels } from '../../hooks/useSessionLabels';
-import { getSubjectLook } from '../../styles';
+import { getSubjectLook, spacing, useIsLargeText } from '../../styles';
 import { SessionBadge } from '../courses/SessionBadge';
 import { IconButton, IconCircle, ListRow } from '../ui';
 
@@ -12,6 +13,7 @@ export function DaySessionRow({ session, bell }) {
   const openSession = useOpenSession();
   const { getTimeRange } = useSessionLabels();
   const { getLead } = useReminderLabels();
+  const isLargeText = useIsLargeText();
   const detail = bell?.isOn ? t('reminder', { lead: getLead(bell.leadMin) }) : session.courseTitle;
 
   return (
@@ -19,6 +21,7 @@ export function DaySessionRow({ session, bell }) {
       leading={<IconCircle {...getSubjectLook(session.subject)} />}
       title={session.title}
       subtitle={`${getTimeRange(session)} · ${detail}`}
+      value={!bell && isLargeText ? t(`courses:state.${session.state}`) : undefined}
       onPress={() => openSession(session)}
       trailing={
         bell ? (
@@ -29,11 +32,16 @@ export function DaySessionRow({ session, bell }) {
             icon={bell.isOn ? 'bell' : 'bell-outline'}
             color={bell.isOn ? 'primary' : 'textMuted'}
             onPress={bell.toggle}
+            style={styles.bell}
           />
         ) : (
-          <SessionBadge state={session.state} />
+          !isLargeText && <SessionBadge state={session.state} />
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  bell: { marginRight: -spacing.sm },
+});

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui';
+import { useIsLargeText } from '../../styles';
+import { Button, IconButton } from '../ui';
 
 export function TimetableButton() {
   const { t } = useTranslation('timetable');
   const navigation = useNavigation();
-  return (
-    <Button
-      variant="secondary"
-      size="small"
-      icon="calendar-month-outline"
-      label={t('title')}
-      onPress={() => navigation.navigate('Timetable')}
-    />
-  );
+  const isLargeText = useIsLargeText();
+  const action = {
+    icon: 'calendar-month-outline',
+    label: t('title'),
+    onPress: () => navigation.navigate('Timetable'),
+  };
+  if (isLargeText) return <IconButton variant="secondary" {...action} />;
+  return <Button variant="secondary" size="small" {...action} />;
 }

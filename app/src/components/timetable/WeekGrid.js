@@ -1,21 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { toCalendarDate } from '../../domain/calendarDate';
+import { daysPerWeek, toCalendarDate } from '../../domain/calendarDate';
 import { getMinuteOfDay, hoursPerGridLine, minutesPerHour } from '../../domain/timetable';
-import { createThemedStyles, spacing } from '../../styles';
+import { createThemedStyles, sizes, spacing } from '../../styles';
 import { Card, Text } from '../ui';
 import { DayHeading } from './DayHeading';
-import { getTop, gutterWidth } from './gridMetrics';
+import { getTop } from './gridMetrics';
 import { SessionBlock } from './SessionBlock';
 
-const minInsetWindowWidth = 380;
+const gutterWidth = 36;
+const minGridWidth = gutterWidth + daysPerWeek * sizes.touchTarget + spacing.xs;
 const hourLabelHeight = 14;
 
-/** Draws `week`, a result of `buildWeek`. On a narrow phone it takes the screen's margins too. */
+/**
+ * Draws `week`, a result of `buildWeek`. To keep each day a touch target wide, a narrow phone gives
+ * up the screen's margins, and the narrowest the gutter too, with the hours inside the grid.
+ */
 export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation('timetable');
-  const isNarrow = useWindowDimensions().width < minInsetWindowWidth;
+  const { width } = useWindowDimensions();
+  const isNarrow = width < minGridWidth + 2 * spacing.lg;
+  const hasGutter = width >= minGridWidth;
+  const inset = hasGutter ? gutterWidth : spacing.xs;
   const { days, startHour, endHour } = week;
   const today = toCalendarDate(now);
   const height = getTop(endHour * minutesPerHour, startHour);
@@ -27,8 +34,12 @@ export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
   );
 
   return (
-    <Card style={[styles.card, isNarrow && styles.fullWidth]}>
-      <View role="radiogroup" aria-label={t('days')} style={styles.columns}>
+    <Card style={[styles.card, isNarrow && styles.fullWidth, !hasGutter && styles.roomForLabel]}>
+      <View
+        role="radiogroup"
+        aria-label={t('days')}
+        style={[styles.columns, { paddingLeft: inset }]}
+      >
         {days.map((day) => (
           <DayHeading
             key={day.date}
@@ -39,20 +50,25 @@ export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
           />
         ))}
       </View>
-      <View style={[styles.columns, { height }]}>
+      <View style={[styles.columns, { height, paddingLeft: inset }]}>
         {hours.map((hour) => (
           <View
             key={hour}
             aria-hidden
             style={[styles.hour, { top: getTop(hour * minutesPerHour, startHour) }]}
           >
-            <Text color="textMuted" align="center" allowFontScaling={false} style={styles.label}>
+            <Text
+              color="textMuted"
+              align="center"
+              allowFontScaling={false}
+              style={[styles.label, !hasGutter && styles.labelAboveLine]}
+            >
               {`${hour}:00`}
             </Text>
             <View style={styles.line} />
           </View>
         ))}
-        {showsNow && <View style={[styles.now, { top: nowTop }]} />}
+        {showsNow && <View style={[styles.now, { top: nowTop, left: inset }]} />}
         {days.map(({ date, blocks }) => (
           <View key={date} style={styles.column}>
             {blocks.map((block) => (
@@ -74,21 +90,23 @@ export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md, paddingTop: spacing.sm, paddingLeft: 0, paddingRight: spacing.xs },
   fullWidth: { marginHorizontal: -spacing.lg, borderRadius: 0 },
-  columns: { flexDirection: 'row', paddingLeft: gutterWidth },
+  roomForLabel: { gap: spacing.sm + hourLabelHeight },
+  columns: { flexDirection: 'row' },
   column: { flex: 1 },
   hour: {
     position: 'absolute',
     left: 0,
     right: 0,
+    height: hourLabelHeight,
     marginTop: -hourLabelHeight / 2,
     flexDirection: 'row',
     alignItems: 'center',
   },
   label: { width: gutterWidth, fontSize: 10, lineHeight: hourLabelHeight },
+  labelAboveLine: { position: 'absolute', left: spacing.sm, bottom: hourLabelHeight / 2 },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   now: {
     position: 'absolute',
-    left: gutterWidth,
     right: 0,
     height: 2,
     borderRadius: 1,

@@ -1,8 +1,6 @@
 import { minBlockMinutes, minutesPerHour } from '../../domain/timetable';
 import { sizes } from '../../styles';
 
-export const gutterWidth = 36;
-
 /** The grid's text has fixed room. The list below it scales fully. */
 export const maxGridFontScale = 1.2;
 

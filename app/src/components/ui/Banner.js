@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../styles';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TextColumn } from './TextColumn';
 import { Touchable } from './Touchable';
 
 /** An inline notice with an optional `action: {label, onPress}`. */
@@ -10,10 +12,14 @@ export function Banner({ message, icon = 'information-outline', tone = 'warning'
   const color = `${tone}Text`;
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }, style]}>
-      <Icon name={icon} size={20} color={color} />
-      <Text aria-live="polite" weight="medium" color={color} style={styles.message}>
-        {message}
-      </Text>
+      <Decoration>
+        <Icon name={icon} size={20} color={color} />
+      </Decoration>
+      <TextColumn>
+        <Text aria-live="polite" weight="medium" color={color} style={styles.message}>
+          {message}
+        </Text>
+      </TextColumn>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <Text weight="bold" color={color} align="center">
@@ -28,11 +34,12 @@ export function Banner({ message, icon = 'information-outline', tone = 'warning'
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1, paddingVertical: 10, fontSize: 13, lineHeight: 18 },
+  message: { paddingVertical: 10, fontSize: 13, lineHeight: 18 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
 });

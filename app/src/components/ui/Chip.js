@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, sizes } from '../../styles';
+import { createThemedStyles, radii, sizes, spacing } from '../../styles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,7 +28,12 @@ export function Chip({ label, selected = false, role = 'radio', style, ...props 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: 7,

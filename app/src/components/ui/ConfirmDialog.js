@@ -29,13 +29,13 @@ export function ConfirmDialog({
   return (
     <Overlay label={title} visible={visible} onClose={handleCancel} style={styles.overlay}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView bounces={false} persistentScrollbar contentContainerStyle={styles.content}>
           <Text role="heading" variant="section">
             {title}
           </Text>
-          <Text color="textMuted" style={styles.message}>
-            {message}
-          </Text>
+          <Text color="textMuted">{message}</Text>
+        </ScrollView>
+        <View style={styles.actions}>
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
@@ -48,7 +48,7 @@ export function ConfirmDialog({
             disabled={loading}
             onPress={handleCancel}
           />
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );
@@ -59,10 +59,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   dialog: {
     width: '100%',
     maxWidth: 360,
-    maxHeight: '80%',
+    maxHeight: '85%',
+    gap: 20,
+    paddingVertical: 20,
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  content: { gap: spacing.sm, padding: 20 },
-  message: { marginBottom: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: 20 },
+  actions: { gap: spacing.sm, paddingHorizontal: 20 },
 }));

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, sizes, spacing } from '../../styles';
+import { createThemedStyles, sizes, spacing, useIsLargeText } from '../../styles';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const maxBarFontScale = 1.5;
 const backIcons = { back: 'chevron-left', close: 'close' };
 
 /**
@@ -17,30 +19,35 @@ export function Header({ title, leading = 'back', onBack, trailing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const sideStyle = [styles.side, !isLargeText && styles.fill];
   return (
-    <View testID="header" style={[styles.header, { paddingTop: insets.top }]}>
-      <View style={styles.side}>
-        {leading !== 'none' && (
-          <IconButton
-            icon={backIcons[leading]}
-            size={leading === 'back' ? 28 : 24}
-            label={t(leading)}
-            onPress={onBack ?? (() => navigation.goBack())}
-          />
-        )}
+    <FontScaleLimit value={maxBarFontScale}>
+      <View testID="header" style={[styles.header, { paddingTop: insets.top }]}>
+        <View style={sideStyle}>
+          {leading !== 'none' && (
+            <IconButton
+              icon={backIcons[leading]}
+              size={leading === 'back' ? 28 : 24}
+              label={t(leading)}
+              onPress={onBack ?? (() => navigation.goBack())}
+            />
+          )}
+        </View>
+        <Text
+          role="heading"
+          variant="section"
+          weight="semibold"
+          tabular={/\d/.test(title)}
+          numberOfLines={1}
+          align="center"
+          style={isLargeText ? styles.fill : styles.title}
+        >
+          {title}
+        </Text>
+        <View style={[sideStyle, styles.trailing]}>{trailing}</View>
       </View>
-      <Text
-        role="heading"
-        variant="section"
-        weight="semibold"
-        tabular={/\d/.test(title)}
-        numberOfLines={1}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
-    </View>
+    </FontScaleLimit>
   );
 }
 
@@ -54,12 +61,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   side: {
-    flex: 1,
     minWidth: sizes.touchTarget,
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
   },
   trailing: { justifyContent: 'flex-end' },
+  fill: { flex: 1 },
   title: { flexShrink: 1 },
 }));

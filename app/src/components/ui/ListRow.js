@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../styles';
+import { sizes, spacing, useIsLargeText } from '../../styles';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,7 +8,8 @@ import { Touchable } from './Touchable';
 /**
  * A row of a ListCard. It starts with a plain `icon` or any `leading` element, and ends with a
  * `value` and a chevron. A `trailing` element replaces the chevron and lies outside the pressable
- * area, so it may be a control of its own.
+ * area, so it may be a control of its own. With large text the start is omitted, and `value` moves
+ * under the title.
  */
 export function ListRow({
   title,
@@ -24,6 +26,7 @@ export function ListRow({
   style,
   ...props
 }) {
+  const isLargeText = useIsLargeText();
   const Content = onPress ? Touchable : View;
   const pressProps = onPress && {
     onPress,
@@ -32,8 +35,10 @@ export function ListRow({
   return (
     <View style={styles.row}>
       <Content style={[styles.content, style]} {...pressProps} {...props}>
-        {icon && <Icon name={icon} size={22} color={destructive ? 'danger' : 'textMuted'} />}
-        {leading}
+        <Decoration>
+          {icon && <Icon name={icon} size={22} color={destructive ? 'danger' : 'textMuted'} />}
+          {leading}
+        </Decoration>
         <View style={styles.text}>
           <Text
             variant="row"
@@ -49,9 +54,10 @@ export function ListRow({
               {subtitle}
             </Text>
           )}
+          {value != null && isLargeText && <Text color="textMuted">{value}</Text>}
         </View>
-        {value != null && (
-          <Text color="textMuted" align="right" numberOfLines={2} style={styles.value}>
+        {value != null && !isLargeText && (
+          <Text color="textMuted" align="right" style={styles.value}>
             {value}
           </Text>
         )}

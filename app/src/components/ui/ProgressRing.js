@@ -1,25 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { transitionDurationMs, useTheme } from '../../styles';
+import { transitionDurationMs, useFontScale, useTheme } from '../../styles';
 import { clampProgress, getProgressProps } from './progress';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
+/** A ring has spare room around its text, so it need not grow as fast. */
+const growthRate = 0.6;
+
 /**
- * `progress` runs from 0 to 1 and `children` sit in the centre.
+ * `progress` runs from 0 to 1 and `children` sit in the centre; `growsWithText` makes room for them.
  * On a HeroCard, pass `color="onHero"` and `trackColor="heroTrack"`.
  */
 export function ProgressRing({
   progress,
   label,
-  size = 72,
+  size: baseSize = 72,
+  growsWithText = false,
   strokeWidth = 7,
   color = 'primary',
   trackColor = 'track',
   children,
 }) {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
+  const size = growsWithText ? baseSize * (1 + (fontScale - 1) * growthRate) : baseSize;
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;

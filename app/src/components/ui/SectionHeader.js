@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../styles';
+import { spacing, useIsLargeText } from '../../styles';
 import { Button } from './Button';
 import { Text } from './Text';
 
 /** A heading that ends with a `caption` or an `action: {label, onPress}`. */
 export function SectionHeader({ title, caption, action, style }) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.header, Boolean(caption) && styles.wrapping, style]}>
+    <View style={[styles.header, (Boolean(caption) || isLargeText) && styles.wrapping, style]}>
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>

@@ -1,11 +1,12 @@
-import { Children } from 'react';
+import { Children, useContext } from 'react';
 import { PixelRatio, Text as NativeText, StyleSheet } from 'react-native';
-import { fontFamilies, getFontStyle, maxFontScale, typography, useTheme } from '../../styles';
+import { fontFamilies, getFontStyle, getMaxFontScale, typography, useTheme } from '../../styles';
+import { FontScaleLimit } from './FontScaleLimit';
 
 /** Larger text gets more lines, so that it is truncated at about the same word. */
-function scaleLineLimit({ numberOfLines, adjustsFontSizeToFit, maxFontSizeMultiplier }) {
+function scaleLineLimit({ numberOfLines, adjustsFontSizeToFit }, maxFontScale) {
   if (!numberOfLines || adjustsFontSizeToFit) return numberOfLines;
-  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier ?? maxFontScale);
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
   return Math.max(numberOfLines, Math.round(numberOfLines * fontScale));
 }
 
@@ -23,6 +24,10 @@ export function Text({
   ...props
 }) {
   const { colors } = useTheme();
+  const frameLimit = useContext(FontScaleLimit);
+  const maxFontScale =
+    props.maxFontSizeMultiplier ??
+    Math.min(frameLimit, getMaxFontScale(typography[variant].fontSize));
   const fontFamily = fontFamilies[weight] ?? typography[variant].fontFamily;
   const text = Children.toArray(props.children).join('');
   return (
@@ -39,7 +44,7 @@ export function Text({
         style,
       ]}
       {...props}
-      numberOfLines={scaleLineLimit(props)}
+      numberOfLines={scaleLineLimit(props, maxFontScale)}
     />
   );
 }

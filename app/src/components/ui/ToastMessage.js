@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../styles';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TextColumn } from './TextColumn';
 import { hideToast } from './toast';
 import { Touchable } from './Touchable';
 
@@ -15,10 +17,14 @@ export function ToastMessage({ message, icon, action }) {
 
   return (
     <View style={styles.toast}>
-      <Icon name={icon} size={20} color="onToast" />
-      <Text role="alert" color="onToast" style={styles.message}>
-        {message}
-      </Text>
+      <Decoration>
+        <Icon name={icon} size={20} color="onToast" />
+      </Decoration>
+      <TextColumn>
+        <Text role="alert" color="onToast" style={styles.message}>
+          {message}
+        </Text>
+      </TextColumn>
       {action && (
         <Touchable onPress={handleAction} style={styles.action}>
           <Text variant="label" color="toastAction" align="center">
@@ -34,13 +40,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.toast,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { paddingVertical: 14 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
 }));

@@ -3,7 +3,7 @@ import { AccessibilityInfo, PixelRatio } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { sizes } from '../../styles';
 import { renderComponent } from '../../testing/renderComponent';
-import { ProgressBar, Text, TextField, Touchable } from '.';
+import { FontScaleLimit, ProgressBar, Text, TextField, Touchable } from '.';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -28,6 +28,26 @@ test.each([
   renderComponent(<Text numberOfLines={2}>Title</Text>);
 
   expect(screen.getByText('Title')).toHaveProp('numberOfLines', expectedLineCount);
+});
+
+test.each([
+  ['body', 2],
+  ['section', 2],
+  ['display', 1.2],
+])('%s text grows by a factor of at most %d', (variant, expectedLimit) => {
+  renderComponent(<Text variant={variant}>Title</Text>);
+
+  expect(screen.getByText('Title')).toHaveProp('maxFontSizeMultiplier', expectedLimit);
+});
+
+test('a FontScaleLimit limits the text inside it', () => {
+  renderComponent(
+    <FontScaleLimit value={1.3}>
+      <Text>Title</Text>
+    </FontScaleLimit>,
+  );
+
+  expect(screen.getByText('Title')).toHaveProp('maxFontSizeMultiplier', 1.3);
 });
 
 test('live text is a native live region', () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPaperName, levels } from '../../../domain/profileForm';
 import { useLocalizedName } from '../../../hooks/useLocalizedName';
-import { getSubjectLook, spacing } from '../../../styles';
+import { getSubjectLook, spacing, useIsLargeText } from '../../../styles';
 import { Badge, Card, IconCircle, ListRow, SegmentedControl } from '../../ui';
 
 export function LevelCard({ paper, subject, onChange }) {
@@ -10,15 +10,16 @@ export function LevelCard({ paper, subject, onChange }) {
   const name = useLocalizedName()(getPaperName(subject, paper.variant));
   const look = getSubjectLook(subject.code);
 
+  const isLargeText = useIsLargeText();
+  const levelName = t(`levels.${paper.level}`);
   return (
     <Card style={styles.card}>
       <ListRow
         title={name}
         subtitle={t('marks', { fullMarks: subject.fullMarks })}
         leading={<IconCircle {...look} />}
-        trailing={
-          <Badge tone={look.tone} label={t(`levels.${paper.level}`)} style={styles.badge} />
-        }
+        value={isLargeText ? levelName : undefined}
+        trailing={!isLargeText && <Badge tone={look.tone} label={levelName} style={styles.badge} />}
       />
       <SegmentedControl
         label={t('level.group', { name })}
