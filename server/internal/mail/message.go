@@ -9,8 +9,12 @@ import (
 	"github.com/google/uuid"
 )
 
-// ErrRejected marks a failure that a retry cannot fix.
-var ErrRejected = errors.New("the message was rejected")
+var (
+	// ErrRejected marks a failure that a retry cannot fix.
+	ErrRejected = errors.New("the message was rejected")
+	// ErrUnreachable marks a failure that every other message would meet too.
+	ErrUnreachable = errors.New("cannot connect or authenticate to the server in SMTP_URL")
+)
 
 // Message is the content of one mail, as plain text in the recipient's language. The templates
 // lay it out in this order.

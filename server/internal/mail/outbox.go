@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -121,15 +122,23 @@ func (o *Outbox) sendNextMessage(ctx context.Context, tx *gorm.DB) error {
 	switch err := o.options.Sender.Send(ctx, row.Message); {
 	case err == nil:
 		return tx.Delete(&row).Error
+	case errors.Is(err, ErrUnreachable):
+		// The run ends and the message stays due, so an outage costs one connection a run.
+		return err
 	case errors.Is(err, ErrRejected):
-		logger.Error("mail rejected", "error", err)
+		logger.Error("mail rejected", "error", redactRecipient(err, row.Message))
 		return tx.Delete(&row).Error
 	default:
-		logger.Warn("mail delivery failed and will be retried", "error", err)
+		logger.Warn("mail delivery failed and will be retried", "error", redactRecipient(err, row.Message))
 		retryDelay := firstRetryDelay << min(row.AttemptCount, maxRetryDoublings)
 		return tx.Model(&row).Updates(map[string]any{
 			"attempt_count":   row.AttemptCount + 1,
 			"next_attempt_at": o.options.Now().Add(retryDelay),
 		}).Error
 	}
+}
+
+// redactRecipient keeps the address, which go-mail and SMTP servers quote, out of the log.
+func redactRecipient(err error, message Message) string {
+	return strings.ReplaceAll(err.Error(), message.To, "[recipient]")
 }

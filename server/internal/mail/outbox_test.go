@@ -1,9 +1,11 @@
 package mail_test
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net/http"
 	"sync"
 	"testing"
@@ -14,6 +16,7 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/apitest"
+	"ashore/internal/application"
 	"ashore/internal/auth"
 	"ashore/internal/mail"
 )
@@ -67,7 +70,7 @@ func TestSendJob_SendsEachMessageOnceFromConcurrentRuns(t *testing.T) {
 
 func TestSendJob_RetriesAfterADelay(t *testing.T) {
 	t.Parallel()
-	sender := &failingSender{err: errors.New("connection refused")}
+	sender := &failingSender{err: errors.New("451 try later")}
 	server := newServerWithMessage(t, apitest.WithMailSender(sender))
 	server.RunJob(mail.SendJob)
 	server.RunJob(mail.SendJob)
@@ -123,4 +126,44 @@ func TestDeleteAccount_DeletesUnsentMail(t *testing.T) {
 	student.Delete("/me").RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, server.DeliverMail())
+}
+
+func TestSendJob_EndsAtTheFirstFailedConnection(t *testing.T) {
+	t.Parallel()
+	sender := &failingSender{err: mail.ErrUnreachable}
+	server := newServerWithMessage(t, apitest.WithMailSender(sender))
+	require.NoError(t, server.Outbox.Enqueue(server.DB, buildMessage()))
+
+	require.ErrorIs(t, server.Scheduler.RunJob(t.Context(), mail.SendJob), mail.ErrUnreachable)
+
+	assert.Equal(t, 1, sender.callCount)
+}
+
+func TestSendJob_NamesAnUnreachableServerAndDeliversWhenItReturns(t *testing.T) {
+	t.Parallel()
+	smtpServer := startSMTPServer(t, listenWithoutTLS)
+	smtpServer.isDown.Store(true)
+	server := newServerWithMessage(t, apitest.WithMailSender(newSender(t, "smtp://"+smtpServer.address)))
+	require.ErrorContains(t, server.Scheduler.RunJob(t.Context(), mail.SendJob), "SMTP_URL")
+
+	smtpServer.isDown.Store(false)
+	server.RunJob(mail.SendJob)
+
+	assert.Len(t, smtpServer.received, 1)
+}
+
+func TestSendJob_LogsARejectionWithoutTheAddress(t *testing.T) {
+	t.Parallel()
+	var log bytes.Buffer
+	smtpServer := startSMTPServer(t, listenWithoutTLS)
+	smtpServer.recipientCode.Store(550)
+	server := newServerWithMessage(t, func(dependencies *application.Dependencies) {
+		dependencies.MailSender = newSender(t, "smtp://"+smtpServer.address)
+		dependencies.Logger = slog.New(slog.NewTextHandler(&log, nil))
+	})
+
+	server.RunJob(mail.SendJob)
+
+	assert.Contains(t, log.String(), "550")
+	assert.NotContains(t, log.String(), buildMessage().To)
 }

@@ -89,9 +89,19 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 		return fmt.Errorf("%w: %w", ErrRejected, err)
 	}
 
-	err := s.client.DialAndSendWithContext(ctx, composed)
+	connection, err := s.client.DialToSMTPClientWithContext(ctx)
+	if err != nil {
+		return fmt.Errorf("%w: %w", ErrUnreachable, err)
+	}
+	defer func() {
+		if s.client.CloseWithSMTPClient(connection) != nil {
+			_ = connection.Close() // A failed QUIT leaves the socket open.
+		}
+	}()
+
+	err = s.client.SendWithSMTPClient(connection, composed)
 	if composed.IsDelivered() {
-		return nil // A failed RSET or QUIT after delivery must not cause a second copy.
+		return nil // A failed RSET after delivery must not cause a second copy.
 	}
 	if sendError, ok := errors.AsType[*gomail.SendError](err); ok && isRecipientRejected(sendError) {
 		return fmt.Errorf("%w: %w", ErrRejected, err)

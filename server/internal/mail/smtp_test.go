@@ -1,10 +1,9 @@
 package mail_test
 
 import (
-	"cmp"
-	"net"
+	"crypto/x509"
 	netmail "net/mail"
-	"net/textproto"
+	"net/url"
 	"strings"
 	"testing"
 
@@ -14,56 +13,28 @@ import (
 	"ashore/internal/mail"
 )
 
-// sendToTestServer sends message to a loopback SMTP server, which answers the commands in replies
-// as given and any other with success. It returns the data that the server received.
-func sendToTestServer(t *testing.T, message mail.Message, userInfo string, replies map[string]string) (string, error) {
-	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	received := make(chan string, 1)
-	go func() {
-		if connection, err := listener.Accept(); err == nil {
-			defer connection.Close()
-			serveSMTP(textproto.NewConn(connection), replies, received)
-		}
-	}()
-	sender, err := mail.NewSMTPSender("smtp://"+userInfo+listener.Addr().String(), "Ashore <no-reply@ashore.test>")
-	require.NoError(t, err)
-
-	err = sender.Send(t.Context(), message)
-	select {
-	case data := <-received:
-		return data, err
-	default:
-		return "", err
-	}
+func (s *smtpServer) sendMessage(t *testing.T, message mail.Message) error {
+	return newSender(t, "smtp://"+s.address).Send(t.Context(), message)
 }
 
-func serveSMTP(connection *textproto.Conn, replies map[string]string, received chan<- string) {
-	_ = connection.PrintfLine("220 ready")
-	for {
-		line, err := connection.ReadLine()
-		if err != nil {
-			return
-		}
-		command, _, _ := strings.Cut(line, " ")
-		if command == "DATA" {
-			_ = connection.PrintfLine("354 continue")
-			data, _ := connection.ReadDotBytes()
-			received <- string(data)
-		}
-		_ = connection.PrintfLine("%s", cmp.Or(replies[command], "250 ok"))
-	}
+// deliverMessage returns the data that a server receives for message.
+func deliverMessage(t *testing.T, message mail.Message) string {
+	server := startSMTPServer(t, listenWithoutTLS)
+	require.NoError(t, server.sendMessage(t, message))
+	return <-server.received
+}
+
+func sendWithPassword(t *testing.T, scheme, address, password string) error {
+	smtpURL := url.URL{Scheme: scheme, User: url.UserPassword(smtpUser, password), Host: address}
+	return newSender(t, smtpURL.String()).Send(t.Context(), buildMessage())
 }
 
 func TestSend_EscapesTextOnlyInTheHTMLPart(t *testing.T) {
 	message := buildMessage()
 	message.Body = "a<b"
 
-	actual, err := sendToTestServer(t, message, "", nil)
+	actual := deliverMessage(t, message)
 
-	require.NoError(t, err)
 	assert.Regexp(t, `(?s)text/plain.*a<b.*text/html.*a&lt;b`, strings.ReplaceAll(actual, "=\n", ""))
 }
 
@@ -71,37 +42,74 @@ func TestSend_KeepsLineBreakInSubjectOutOfTheHeaders(t *testing.T) {
 	message := buildMessage()
 	message.Subject = "Class\r\nX-Extra: value"
 
-	data, err := sendToTestServer(t, message, "", nil)
+	data := deliverMessage(t, message)
 
-	require.NoError(t, err)
 	actual, err := netmail.ReadMessage(strings.NewReader(data))
 	require.NoError(t, err)
 	assert.Empty(t, actual.Header.Get("X-Extra"))
 }
 
 func TestSend_SucceedsWhenQuitFailsAfterDelivery(t *testing.T) {
-	_, err := sendToTestServer(t, buildMessage(), "", map[string]string{"QUIT": "421 closing"})
+	server := startSMTPServer(t, listenWithoutTLS)
+	server.closesAfterData.Store(true)
+
+	err := server.sendMessage(t, buildMessage())
 
 	assert.NoError(t, err)
 }
 
 func TestSend_ReportsUnknownRecipientAsRejected(t *testing.T) {
-	_, err := sendToTestServer(t, buildMessage(), "", map[string]string{"RCPT": "550 no such user"})
+	server := startSMTPServer(t, listenWithoutTLS)
+	server.recipientCode.Store(550)
+
+	err := server.sendMessage(t, buildMessage())
 
 	assert.ErrorIs(t, err, mail.ErrRejected)
 }
 
 func TestSend_ReportsTemporaryFailureAsRetryable(t *testing.T) {
-	_, err := sendToTestServer(t, buildMessage(), "", map[string]string{"RCPT": "451 try later"})
+	server := startSMTPServer(t, listenWithoutTLS)
+	server.recipientCode.Store(451)
+
+	err := server.sendMessage(t, buildMessage())
 
 	require.Error(t, err)
 	assert.NotErrorIs(t, err, mail.ErrRejected)
 }
 
 func TestSend_RequiresTLSForCredentials(t *testing.T) {
-	_, err := sendToTestServer(t, buildMessage(), "user:secret@", nil)
+	err := sendWithPassword(t, "smtp", startSMTPServer(t, listenWithoutTLS).address, smtpPassword)
 
 	assert.ErrorContains(t, err, "STARTTLS")
+}
+
+var listenModeByScheme = map[string]listenMode{"smtp": listenWithStartTLS, "smtps": listenWithImplicitTLS}
+
+func TestSend_AuthenticatesOverTLS(t *testing.T) {
+	for scheme, mode := range listenModeByScheme {
+		server := startSMTPServer(t, mode)
+
+		require.NoError(t, sendWithPassword(t, scheme, server.address, smtpPassword), scheme)
+
+		assert.Len(t, server.received, 1, scheme)
+	}
+}
+
+func TestSend_RefusesTheCertificateOfAnotherHost(t *testing.T) {
+	for scheme, mode := range listenModeByScheme {
+		address := strings.Replace(startSMTPServer(t, mode).address, "127.0.0.1", "localhost", 1)
+
+		err := sendWithPassword(t, scheme, address, smtpPassword)
+
+		assert.ErrorAs(t, err, new(x509.HostnameError), scheme)
+	}
+}
+
+func TestSend_ReportsAWrongPasswordAsUnreachable(t *testing.T) {
+	err := sendWithPassword(t, "smtp", startSMTPServer(t, listenWithStartTLS).address, "wrong")
+
+	require.ErrorIs(t, err, mail.ErrUnreachable)
+	assert.ErrorContains(t, err, "535")
 }
 
 func TestNewSMTPSender_NamesInvalidURLWithoutItsPassword(t *testing.T) {
