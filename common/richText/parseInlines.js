@@ -8,18 +8,18 @@ import { matchFormula } from './matchFormula.js';
  * @typedef {Text | Formula | Cloze | Figure} Inline
  */
 
-const MARKUP_START = /\\[$([]|\$|!\[|_{2,}/;
-const FIGURE = /^!\[([^\]\n]*)\]\(\/figures\/([0-9a-f]{64}\.(?:png|jpg|gif|webp))\)/;
-const CLOZE = /^_{2,}(\d{1,2})_{2,}/;
-const ESCAPED_DOLLAR = '\\$';
+const markupStartPattern = /\\[$([]|\$|!\[|_{2,}/;
+const figurePattern = /^!\[([^\]\n]*)\]\(\/figures\/([0-9a-f]{64}\.(?:png|jpg|gif|webp))\)/;
+const clozePattern = /^_{2,}(\d{1,2})_{2,}/;
+const escapedDollar = '\\$';
 
 function matchFigure(text) {
-  const match = FIGURE.exec(text);
+  const match = figurePattern.exec(text);
   return match && { type: 'figure', name: match[2], alt: match[1], source: match[0] };
 }
 
 function matchCloze(text) {
-  const match = CLOZE.exec(text);
+  const match = clozePattern.exec(text);
   return match && { type: 'cloze', number: Number(match[1]), source: match[0] };
 }
 
@@ -41,7 +41,7 @@ export function appendText(inlines, text) {
 export function parseInlines(text) {
   const inlines = [];
   let rest = text;
-  for (let start = MARKUP_START.exec(rest); start; start = MARKUP_START.exec(rest)) {
+  for (let start = markupStartPattern.exec(rest); start; start = markupStartPattern.exec(rest)) {
     appendText(inlines, rest.slice(0, start.index));
     rest = rest.slice(start.index);
 
@@ -50,7 +50,7 @@ export function parseInlines(text) {
       inlines.push(node);
       rest = rest.slice(node.source.length);
     } else {
-      appendText(inlines, start[0] === ESCAPED_DOLLAR ? '$' : start[0]);
+      appendText(inlines, start[0] === escapedDollar ? '$' : start[0]);
       rest = rest.slice(start[0].length);
     }
   }

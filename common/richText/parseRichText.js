@@ -8,10 +8,10 @@ import { appendText, parseInlines, splitInlines, trimInlines } from './parseInli
  * @typedef {Paragraph | Code | Table | import('./parseInlines.js').Figure} Block
  */
 
-const OPENING_FENCE = /^\s*```\s*([\w+#-]*)\s*$/;
-const CLOSING_FENCE = /^\s*```\s*$/;
-const TABLE_DELIMITER_CELL = /^\s*:?-+:?\s*$/;
-const LEADING_PUNCTUATION = /^\s*[,.;，。；]*/;
+const openingFencePattern = /^\s*```\s*([\w+#-]*)\s*$/;
+const closingFencePattern = /^\s*```\s*$/;
+const tableDelimiterCellPattern = /^\s*:?-+:?\s*$/;
+const leadingPunctuationPattern = /^\s*[,.;，。；]*/;
 
 function createParagraphs(inlines, isCentered = false) {
   const trimmed = trimInlines(inlines);
@@ -31,7 +31,7 @@ function splitLineIntoBlocks(inlines) {
   // The punctuation that ends a display formula stays with it instead of starting a line.
   const displayed = [node];
   if (after[0]?.type === 'text') {
-    const [punctuation] = LEADING_PUNCTUATION.exec(after[0].text);
+    const [punctuation] = leadingPunctuationPattern.exec(after[0].text);
     appendText(displayed, punctuation.trim());
     after[0] = { type: 'text', text: after[0].text.slice(punctuation.length) };
   }
@@ -49,9 +49,11 @@ function findLineIndex(lines, startIndex, predicate) {
 }
 
 function matchCode(lines, startIndex) {
-  const fence = OPENING_FENCE.exec(lines[startIndex]);
+  const fence = openingFencePattern.exec(lines[startIndex]);
   if (!fence) return null;
-  const closingIndex = findLineIndex(lines, startIndex + 1, (line) => CLOSING_FENCE.test(line));
+  const closingIndex = findLineIndex(lines, startIndex + 1, (line) =>
+    closingFencePattern.test(line),
+  );
   const code = lines.slice(startIndex + 1, closingIndex).join('\n');
   return { block: { type: 'code', code, language: fence[1] }, endIndex: closingIndex + 1 };
 }
@@ -62,7 +64,7 @@ function stripOuterPipes(line) {
 
 function isTableDelimiterRow(line = '') {
   const cells = stripOuterPipes(line).split('|');
-  return line.includes('|') && cells.every((cell) => TABLE_DELIMITER_CELL.test(cell));
+  return line.includes('|') && cells.every((cell) => tableDelimiterCellPattern.test(cell));
 }
 
 function parseTableRow(line) {

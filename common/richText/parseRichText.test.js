@@ -1,6 +1,6 @@
 import { listInlines, parseRichText } from './parseRichText.js';
 
-const FIGURE_NAME = `${'a'.repeat(64)}.png`;
+const figureName = `${'a'.repeat(64)}.png`;
 
 function listFormulas(text) {
   return listInlines(text).filter((inline) => inline.type === 'formula');
@@ -85,9 +85,9 @@ test('reads a cloze marker', () => {
 });
 
 test('gives a figure its own block', () => {
-  expect(parseRichText(`See ![A tree](/figures/${FIGURE_NAME}) here`)).toMatchObject([
+  expect(parseRichText(`See ![A tree](/figures/${figureName}) here`)).toMatchObject([
     { type: 'paragraph' },
-    { type: 'figure', name: FIGURE_NAME, alt: 'A tree' },
+    { type: 'figure', name: figureName, alt: 'A tree' },
     { type: 'paragraph' },
   ]);
 });

@@ -1,15 +1,15 @@
 import { appendText } from './parseInlines.js';
 
-const WIDE_CHARACTERS = '\\u2e80-\\u9fff\\uf900-\\ufaff\\uff00-\\uffef';
-const WIDE_CHARACTER = new RegExp(`[${WIDE_CHARACTERS}]`);
-const TOKEN = new RegExp(`\\s+|[${WIDE_CHARACTERS}]|[^\\s${WIDE_CHARACTERS}]+`, 'g');
-const STARTS_WITH_CLOSING_PUNCTUATION =
+const wideCharacterRanges = '\\u2e80-\\u9fff\\uf900-\\ufaff\\uff00-\\uffef';
+const wideCharacterPattern = new RegExp(`[${wideCharacterRanges}]`);
+const tokenPattern = new RegExp(`\\s+|[${wideCharacterRanges}]|[^\\s${wideCharacterRanges}]+`, 'g');
+const startsWithClosingPunctuationPattern =
   /^(?:[,;:!?%)\]}’”…、。，．；：！？％）］｝》〉」』】〕]|\.(?!\d))/;
-const ENDS_WITH_OPENING_PUNCTUATION = /[([{‘“（［｛《〈「『【〔]$/;
+const endsWithOpeningPunctuationPattern = /[([{‘“（［｛《〈「『【〔]$/;
 
 function tokenize(inline) {
   if (inline.type !== 'text') return [inline];
-  return inline.text.match(TOKEN).map((text) => ({ type: 'text', text }));
+  return inline.text.match(tokenPattern).map((text) => ({ type: 'text', text }));
 }
 
 /** A formula is treated as its TeX, so that `（ $)$` also keeps its brackets together. */
@@ -18,12 +18,12 @@ function getContent(token) {
 }
 
 function isWide(token) {
-  return token.type === 'text' && WIDE_CHARACTER.test(token.text);
+  return token.type === 'text' && wideCharacterPattern.test(token.text);
 }
 
 function canBreakBetween(previous, next, hasSpaceBetween) {
-  if (STARTS_WITH_CLOSING_PUNCTUATION.test(getContent(next))) return false;
-  if (ENDS_WITH_OPENING_PUNCTUATION.test(getContent(previous))) return false;
+  if (startsWithClosingPunctuationPattern.test(getContent(next))) return false;
+  if (endsWithOpeningPunctuationPattern.test(getContent(previous))) return false;
   if (hasSpaceBetween || isWide(previous) || isWide(next)) return true;
   if (previous.type === 'formula') return next.type === 'formula';
   return /[,;]$/.test(getContent(previous));

@@ -1,8 +1,8 @@
-const INVISIBLE_OPERATORS = /[\u2061-\u2064]/g;
-const SINGLE_TERM = /^(?:[\d.]+|.)$/u;
+const invisibleOperatorsPattern = /[\u2061-\u2064]/g;
+const singleTermPattern = /^(?:[\d.]+|.)$/u;
 
 function parenthesize(text) {
-  return SINGLE_TERM.test(text) ? text : `(${text})`;
+  return singleTermPattern.test(text) ? text : `(${text})`;
 }
 
 function describeScripts(base, subscript, superscript) {
@@ -17,7 +17,7 @@ function describeScripts(base, subscript, superscript) {
  */
 export function describeMath(node) {
   if (!node) return '';
-  if (node.isToken) return node.getText().replace(INVISIBLE_OPERATORS, '');
+  if (node.isToken) return node.getText().replace(invisibleOperatorsPattern, '');
 
   const parts = node.childNodes.map(describeMath);
   switch (node.kind) {

@@ -6,11 +6,11 @@
  */
 
 /** The size, in thousandths of an em, of characters outside MathJax's fonts, such as Chinese. */
-export const SYSTEM_FONT_SIZE = 900;
+export const systemFontSize = 900;
 
-const RULE_WIDTH = 60;
-const RULE_DASH_LENGTH = 140;
-const GEOMETRY_ATTRIBUTES = {
+const ruleWidth = 60;
+const ruleDashLength = 140;
+const geometryAttributes = {
   path: ['d'],
   rect: ['x', 'y', 'width', 'height'],
   line: ['x1', 'y1', 'x2', 'y2'],
@@ -21,14 +21,14 @@ const GEOMETRY_ATTRIBUTES = {
 function getPaint({ kind, attributes }) {
   const isStroked = kind === 'line' || attributes.fill === 'none' || 'data-frame' in attributes;
   if (!isStroked) return { fill: 'currentColor' };
-  const stroke = { fill: 'none', stroke: 'currentColor', strokeWidth: RULE_WIDTH };
+  const stroke = { fill: 'none', stroke: 'currentColor', strokeWidth: ruleWidth };
   const isDashed = /dashed|dotted/.test(attributes.class ?? '');
-  return isDashed ? { ...stroke, strokeDasharray: `${RULE_DASH_LENGTH}` } : stroke;
+  return isDashed ? { ...stroke, strokeDasharray: `${ruleDashLength}` } : stroke;
 }
 
 function createShape(node, transforms) {
   const geometry = Object.entries(node.attributes).filter(([name]) =>
-    GEOMETRY_ATTRIBUTES[node.kind].includes(name),
+    geometryAttributes[node.kind].includes(name),
   );
   const attributes = {
     ...Object.fromEntries(geometry),
@@ -37,7 +37,7 @@ function createShape(node, transforms) {
   };
   if (node.kind !== 'text') return { element: node.kind, attributes };
   const text = node.children.map((child) => child.value).join('');
-  return { element: 'text', attributes: { ...attributes, fontSize: SYSTEM_FONT_SIZE }, text };
+  return { element: 'text', attributes: { ...attributes, fontSize: systemFontSize }, text };
 }
 
 function parseNumbers(text) {
@@ -77,7 +77,7 @@ function collectShapes(node, parentTransforms) {
   }
   const transforms = [...parentTransforms, node.attributes?.transform].filter(Boolean);
   if (node.kind === 'path' && !node.attributes.d) return [];
-  if (node.kind in GEOMETRY_ATTRIBUTES) return [createShape(node, transforms)];
+  if (node.kind in geometryAttributes) return [createShape(node, transforms)];
   return (node.children ?? []).flatMap((child) => collectShapes(child, transforms));
 }
 

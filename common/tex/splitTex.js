@@ -1,21 +1,22 @@
-const TOKEN = /\\(?:left|right)(?![a-zA-Z])\s*(?:\\[a-zA-Z]+|\\?.)|\\[a-zA-Z]+|\\?[^]/g;
-const GROUP_START = /^(?:\{$|\\begin$|\\left(?![a-zA-Z]))/;
-const GROUP_END = /^(?:\}$|\\end$|\\right(?![a-zA-Z]))/;
-const BRACKET_START = /^(?:[([]|\\\{|\\langle)$/;
-const BRACKET_END = /^(?:[)\]]|\\\}|\\rangle)$/;
-const RELATION = /^(?:[=<>]|\\(?:[lg]eq?|[lg]eqslant|neq?|approx|Rightarrow|Leftrightarrow))$/;
-const TAKES_NEXT_TOKEN = /^(?:[_^]|\\not|\\[bB]igg?[lrm]?)$/;
+const tokenPattern = /\\(?:left|right)(?![a-zA-Z])\s*(?:\\[a-zA-Z]+|\\?.)|\\[a-zA-Z]+|\\?[^]/g;
+const groupStartPattern = /^(?:\{$|\\begin$|\\left(?![a-zA-Z]))/;
+const groupEndPattern = /^(?:\}$|\\end$|\\right(?![a-zA-Z]))/;
+const bracketStartPattern = /^(?:[([]|\\\{|\\langle)$/;
+const bracketEndPattern = /^(?:[)\]]|\\\}|\\rangle)$/;
+const relationPattern =
+  /^(?:[=<>]|\\(?:[lg]eq?|[lg]eqslant|neq?|approx|Rightarrow|Leftrightarrow))$/;
+const takesNextTokenPattern = /^(?:[_^]|\\not|\\[bB]igg?[lrm]?)$/;
 // These act on the rest of their group, which a split would cut short.
-const GROUP_WIDE_COMMAND = /\\(?:over|atop|choose|rm|bf|it|def|newcommand)(?![a-zA-Z])/;
+const groupWideCommandPattern = /\\(?:over|atop|choose|rm|bf|it|def|newcommand)(?![a-zA-Z])/;
 
 /** Splits `tex` before each token outside all groups and brackets that `isBoundary` accepts. */
 function splitAtTopLevel(tex, isBoundary) {
-  if (GROUP_WIDE_COMMAND.test(tex)) return [tex];
+  if (groupWideCommandPattern.test(tex)) return [tex];
   const parts = [''];
   let groupDepth = 0;
   let bracketDepth = 0;
   let previous = null;
-  for (const token of tex.match(TOKEN)) {
+  for (const token of tex.match(tokenPattern)) {
     if (token.trim() !== '') {
       const isTopLevel = groupDepth === 0 && bracketDepth === 0;
       if (isTopLevel && previous && isBoundary(previous, token)) parts.push('');
@@ -23,11 +24,11 @@ function splitAtTopLevel(tex, isBoundary) {
     }
     parts[parts.length - 1] += token;
 
-    if (GROUP_START.test(token)) groupDepth += 1;
-    if (GROUP_END.test(token)) groupDepth -= 1;
+    if (groupStartPattern.test(token)) groupDepth += 1;
+    if (groupEndPattern.test(token)) groupDepth -= 1;
     if (groupDepth > 0) continue;
-    if (BRACKET_START.test(token)) bracketDepth += 1;
-    if (BRACKET_END.test(token)) bracketDepth = Math.max(0, bracketDepth - 1);
+    if (bracketStartPattern.test(token)) bracketDepth += 1;
+    if (bracketEndPattern.test(token)) bracketDepth = Math.max(0, bracketDepth - 1);
   }
   return parts;
 }
@@ -42,7 +43,7 @@ export function splitTexAtCommas(tex) {
 export function splitTexAtRelations(tex) {
   const parts = splitAtTopLevel(
     tex,
-    (previous, token) => RELATION.test(token) && !TAKES_NEXT_TOKEN.test(previous),
+    (previous, token) => relationPattern.test(token) && !takesNextTokenPattern.test(previous),
   );
   return parts.map((part, index) => (index > 0 ? `{}${part}` : part));
 }

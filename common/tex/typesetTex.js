@@ -10,7 +10,7 @@ import 'mathjax-full/js/input/tex/newcommand/NewcommandConfiguration.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
 
 import { describeMath } from './describeMath.js';
-import { SYSTEM_FONT_SIZE, flattenSvg } from './flattenSvg.js';
+import { systemFontSize, flattenSvg } from './flattenSvg.js';
 
 /**
  * @typedef {object} TypesetFormula Lengths are in em.
@@ -22,10 +22,18 @@ import { SYSTEM_FONT_SIZE, flattenSvg } from './flattenSvg.js';
  * @property {string} description The formula as linear text, for screen readers.
  */
 
-const UNITS_PER_EM = 1000;
-const MAX_CACHE_SIZE = 1000;
-const PACKAGES = ['base', 'ams', 'boldsymbol', 'cancel', 'configmacros', 'gensymb', 'newcommand'];
-const MACROS = {
+const unitsPerEm = 1000;
+const maxCacheSize = 1000;
+const texPackages = [
+  'base',
+  'ams',
+  'boldsymbol',
+  'cancel',
+  'configmacros',
+  'gensymb',
+  'newcommand',
+];
+const texMacros = {
   bm: ['\\boldsymbol{#1}', 1],
   oiint: '\\mathop{\u222f}\\nolimits',
   overparen: ['\\overset{\\frown}{#1}', 1],
@@ -36,7 +44,7 @@ const MACROS = {
   textcolor: ['{#2}', 2],
 };
 
-const systemCharacterWidth = SYSTEM_FONT_SIZE / UNITS_PER_EM;
+const systemCharacterWidth = systemFontSize / unitsPerEm;
 const adaptor = liteAdaptor({
   cjkCharWidth: systemCharacterWidth,
   unknownCharWidth: systemCharacterWidth,
@@ -48,8 +56,8 @@ const cache = new Map();
 function convertTex(tex, isDisplayStyle) {
   // A TeX instance keeps the macros, operators and labels that it has read, so none is reused.
   const inputJax = new TeX({
-    packages: PACKAGES,
-    macros: MACROS,
+    packages: texPackages,
+    macros: texMacros,
     formatError: (_, error) => {
       throw error;
     },
@@ -58,7 +66,7 @@ function convertTex(tex, isDisplayStyle) {
   const container = document.convert(tex, { display: isDisplayStyle });
   const svg = adaptor.firstChild(container);
   const viewBox = adaptor.getAttribute(svg, 'viewBox');
-  const [, top, width, height] = viewBox.split(' ').map((length) => length / UNITS_PER_EM);
+  const [, top, width, height] = viewBox.split(' ').map((length) => length / unitsPerEm);
   return {
     width,
     ascent: -top,
@@ -85,7 +93,7 @@ function convertTexOrNull(tex, isDisplayStyle) {
 export function typesetTex(tex, { isDisplayStyle = false } = {}) {
   const key = `${isDisplayStyle}:${tex}`;
   if (!cache.has(key)) {
-    if (cache.size >= MAX_CACHE_SIZE) cache.delete(cache.keys().next().value);
+    if (cache.size >= maxCacheSize) cache.delete(cache.keys().next().value);
     cache.set(key, convertTexOrNull(tex, isDisplayStyle));
   }
   return cache.get(key);

@@ -11,10 +11,43 @@ test('signing in returns to the page that was asked for', async ({ createUser, o
   await expect(page.getByRole('radio', { name: 'Needs work' })).toBeChecked();
 });
 
+test('signing in never returns to an address outside the console', async ({
+  stack,
+  createUser,
+  openConsole,
+}) => {
+  const { host } = new URL(stack.appUrl);
+
+  const page = await openConsole(await createUser({ role: 'editor' }), `/${host}/terms`);
+
+  await expect(page.getByRole('heading', { name: 'There’s no such page' })).toBeVisible();
+});
+
 test('a callback that this tab did not start is refused', async ({ page }) => {
   await page.goto('/console/callback?code=code&state=state');
 
   await expect(page.getByRole('alert')).toHaveText(/That sign-in didn’t start here/);
+});
+
+test('the hosted page offers staff no student registration', async ({ page }) => {
+  await page.goto('/console/');
+
+  await page.getByRole('button', { name: 'Sign in with your staff account' }).click();
+
+  await expect(page.getByText('Use your staff account')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Create an account' })).toHaveCount(0);
+});
+
+test('a first page whose code fails to load offers a reload', async ({
+  createUser,
+  openConsole,
+}) => {
+  const page = await openConsole(await createUser({ role: 'editor' }));
+  await page.route(/ReportsScreen/, (route) => route.abort());
+
+  await page.goto('/console/reports');
+
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
 });
 
 test('a student is told that the console is for staff', async ({ createUser, openConsole }) => {

@@ -8,7 +8,7 @@ export async function fetchCourses(client) {
 
 /** @returns {Promise<Schemas['CourseDetail']>} */
 export async function fetchCourse(client, courseId) {
-  const { data } = await client.get(`/staff/courses/${courseId}`);
+  const { data } = await client.get(`/staff/courses/${encodeURIComponent(courseId)}`);
   return data;
 }
 

@@ -1,4 +1,5 @@
 import { toRequestContent } from '../domain/question';
+import { localTimeZone } from '../domain/timeZone';
 import { downloadWorkbook } from './downloadWorkbook';
 
 /** @typedef {import('@ashore/common/apiTypes').components['schemas']} Schemas */
@@ -48,8 +49,14 @@ export async function markAnswer(client, { homeworkId, userId, questionId }, mar
 }
 
 export function downloadScores(client, { homeworkId }, fileName) {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return downloadWorkbook(client, `${getHomeworkPath(homeworkId)}/export`, { timeZone }, fileName);
+  const params = { timeZone: localTimeZone };
+  return downloadWorkbook(client, `${getHomeworkPath(homeworkId)}/export`, params, fileName);
+}
+
+/** @returns {Promise<Schemas['WithheldQuestion'][]>} */
+export async function fetchWithheldQuestions(client, subject) {
+  const { data } = await client.get('/staff/withheld-questions', { params: { subject } });
+  return data.items;
 }
 
 /** @returns {Promise<Schemas['CourseQuestionPage']>} */

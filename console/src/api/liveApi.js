@@ -4,6 +4,8 @@ import { fetchCourses } from './courseApi';
 
 const chunkTimeoutMs = 30_000;
 
+const getSessionPath = (sessionId) => `/sessions/${encodeURIComponent(sessionId)}`;
+
 /**
  * `/me/sessions` also lists the courses that a teacher owns as a student, which are left out.
  * @returns {Promise<Schemas['CourseSession'][]>}
@@ -16,27 +18,27 @@ export async function fetchTaughtSessions(client) {
 
 /** @returns {Promise<Schemas['CourseSession']>} */
 export async function fetchSession(client, sessionId) {
-  const { data } = await client.get(`/sessions/${sessionId}`);
+  const { data } = await client.get(getSessionPath(sessionId));
   return data;
 }
 
 /** @returns {Promise<Schemas['BroadcastStatus']>} */
 export async function fetchBroadcastStatus(client, sessionId) {
-  const { data } = await client.get(`/staff/sessions/${sessionId}/broadcast`);
+  const { data } = await client.get(`/staff${getSessionPath(sessionId)}/broadcast`);
   return data;
 }
 
 export async function startBroadcast(client, sessionId) {
-  await client.put(`/staff/sessions/${sessionId}/broadcast`);
+  await client.put(`/staff${getSessionPath(sessionId)}/broadcast`);
 }
 
 export async function stopBroadcast(client, sessionId) {
-  await client.delete(`/staff/sessions/${sessionId}/broadcast`);
+  await client.delete(`/staff${getSessionPath(sessionId)}/broadcast`);
 }
 
 /** @returns {Promise<Schemas['ChunkReceipt']>} */
 export async function sendChunk(client, sessionId, { recordingId, index, elapsedMs, content }) {
-  const path = `/staff/sessions/${sessionId}/recordings/${recordingId}/chunks/${index}`;
+  const path = `/staff${getSessionPath(sessionId)}/recordings/${recordingId}/chunks/${index}`;
   const { data } = await client.put(path, content, {
     params: { elapsedMs },
     headers: { 'Content-Type': 'application/octet-stream' },
@@ -46,11 +48,11 @@ export async function sendChunk(client, sessionId, { recordingId, index, elapsed
 }
 
 export async function uploadReplay(client, sessionId, file, requestConfig) {
-  await client.putForm(`/staff/sessions/${sessionId}/replay`, { file }, requestConfig);
+  await client.putForm(`/staff${getSessionPath(sessionId)}/replay`, { file }, requestConfig);
 }
 
 /** @returns {Promise<Schemas['PlaybackLink']>} */
 export async function createPlaybackLink(client, sessionId) {
-  const { data } = await client.post(`/sessions/${sessionId}/playback-link`);
+  const { data } = await client.post(`${getSessionPath(sessionId)}/playback-link`);
   return data;
 }

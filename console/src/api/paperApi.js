@@ -26,6 +26,12 @@ export async function fetchScoreDistribution(client, id) {
   return data;
 }
 
+/** @returns {Promise<string[]>} The ids of the questions in the published papers of `subject`. */
+export async function fetchPaperQuestionIds(client, subject) {
+  const { data } = await client.get('/staff/mock-paper-questions', { params: { subject } });
+  return data.ids;
+}
+
 export async function createPaper(client, content) {
   const { data } = await client.post('/staff/mock-papers', content);
   return data;

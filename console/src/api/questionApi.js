@@ -1,3 +1,4 @@
+import { limits } from '../domain/question';
 import { downloadWorkbook } from './downloadWorkbook';
 
 /** @typedef {import('@ashore/common/apiTypes').components['schemas']} Schemas */
@@ -8,6 +9,31 @@ const regradeTimeoutMs = 300_000;
 export async function fetchQuestions(client, params) {
   const { data } = await client.get('/staff/questions', { params });
   return data;
+}
+
+/** @returns {Promise<Schemas['StaffQuestion'][]>} The questions on a passage, in their order. */
+export async function fetchPassageGroup(client, { passageId, state }) {
+  const { items } = await fetchQuestions(client, {
+    passageId,
+    state,
+    pageSize: limits.maxPassageIndex,
+  });
+  return items.toSorted(
+    (first, second) => first.content.passageIndex - second.content.passageIndex,
+  );
+}
+
+/** Replaces each of `questions` that is on a passage with its published group. */
+export async function expandPassageGroups(client, questions) {
+  const onePerGroup = new Map(
+    questions.map((question) => [question.passageId ?? question.id, question]),
+  );
+  const groups = [...onePerGroup.values()].map((question) =>
+    question.passageId
+      ? fetchPassageGroup(client, { passageId: question.passageId, state: 'published' })
+      : [question],
+  );
+  return (await Promise.all(groups)).flat();
 }
 
 /** @returns {Promise<Schemas['StaffQuestion']>} */

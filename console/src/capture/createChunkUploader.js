@@ -35,7 +35,7 @@ export function createChunkUploader({ sendChunk, onHealthChange, onInterrupted, 
   }
 
   /** A repeated request has the same content, because the server may have stored the first. */
-  async function sendUntilAnswered(recording, index, content) {
+  async function sendWithRetries(recording, index, content) {
     for (;;) {
       try {
         const elapsedMs = Math.round(performance.now() - recording.startedAtMs);
@@ -55,7 +55,7 @@ export function createChunkUploader({ sendChunk, onHealthChange, onInterrupted, 
         const { recording } = queue[0];
         const blobs = selectBlobs(recording);
         const index = chunkCounts.get(recording) ?? 0;
-        const receipt = await sendUntilAnswered(recording, index, new Blob(blobs));
+        const receipt = await sendWithRetries(recording, index, new Blob(blobs));
         chunkCounts.set(recording, index + 1);
         queue.splice(0, blobs.length);
         lastError = null;

@@ -34,7 +34,10 @@ export function ThemeProvider({ children }) {
         theme={antTheme}
         locale={antLocales[i18n.language]}
         button={{ autoInsertSpace: false }}
-        form={{ requiredMark: false, validateMessages: { required: t('required') } }}
+        form={{
+          requiredMark: false,
+          validateMessages: { required: t('required'), whitespace: t('required') },
+        }}
       >
         <AntApp>{children}</AntApp>
       </ConfigProvider>

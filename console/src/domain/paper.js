@@ -26,6 +26,18 @@ export function removeNulls(values) {
   return JSON.parse(JSON.stringify(values, (_key, value) => value ?? undefined));
 }
 
+export function listQuestionIds(sections) {
+  return sections.flatMap(({ questions }) => questions).map(({ id }) => id);
+}
+
+/** Returns those of `withheldQuestions` that are in `sections`, in order, each with its `number`. */
+export function findWithheldQuestions(sections, withheldQuestions) {
+  return listQuestionIds(sections).flatMap((id, index) => {
+    const match = withheldQuestions.find(({ questionId }) => questionId === id);
+    return match ? [{ ...match, number: index + 1 }] : [];
+  });
+}
+
 export function sumSectionPoints({ points, questions }) {
   return sumMarks(questions.map((question) => question.points ?? points ?? 0));
 }

@@ -4,7 +4,7 @@ import { useFeedback } from './useFeedback';
 
 /**
  * Returns `confirm({title, message, actionLabel, cancelLabel, successMessage, isDanger, onConfirm})`.
- * The dialog waits for `onConfirm`, then a toast shows `successMessage` or the error.
+ * The dialog waits for `onConfirm`, then a toast shows the error or the optional `successMessage`.
  */
 export function useConfirm() {
   const { t } = useTranslation();
@@ -28,7 +28,14 @@ export function useConfirm() {
       okButtonProps: { danger: isDanger },
       cancelText: cancelLabel,
       focusable: { autoFocusButton: isDanger ? 'cancel' : 'ok' },
-      onOk: () => onConfirm().then(() => showSuccess(successMessage), showError),
+      async onOk() {
+        try {
+          await onConfirm();
+          if (successMessage) showSuccess(successMessage);
+        } catch (error) {
+          showError(error);
+        }
+      },
     });
   };
 }

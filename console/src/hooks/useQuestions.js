@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchQuestion, fetchQuestions } from '../api/questionApi';
-import { limits } from '../domain/question';
+import { fetchPassageGroup, fetchQuestion } from '../api/questionApi';
 import { useApiClient } from './useApiClient';
 import { useChange } from './useChange';
 
@@ -19,9 +18,7 @@ export function usePassageGroup(passageId) {
   const client = useApiClient();
   return useQuery({
     queryKey: ['questions', 'group', passageId],
-    queryFn: () => fetchQuestions(client, { passageId, pageSize: limits.maxPassageIndex }),
-    select: ({ items }) =>
-      items.toSorted((first, second) => first.content.passageIndex - second.content.passageIndex),
+    queryFn: () => fetchPassageGroup(client, { passageId }),
     gcTime: 0,
   });
 }

@@ -1,6 +1,6 @@
-import { App } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { regradeQuestion } from '../api/questionApi';
+import { useConfirm } from './useConfirm';
 import { useFeedback } from './useFeedback';
 import { useQuestionChange } from './useQuestions';
 
@@ -17,23 +17,19 @@ async function regradeQuestions(client, ids) {
 /** Returns `offerRegrade(ids)` for questions whose answer key was corrected; `ids` may be empty. */
 export function useRegradeOffer() {
   const { t } = useTranslation('questions');
-  const { modal } = App.useApp();
-  const { showSuccess, showError } = useFeedback();
+  const confirm = useConfirm();
+  const { showSuccess } = useFeedback();
   const change = useQuestionChange();
   return function offerRegrade(ids) {
     if (ids.length === 0) return;
-    modal.confirm({
-      icon: null,
-      centered: true,
+    confirm({
       title: t('regrade.title'),
-      content: t('regrade.message', { count: ids.length }),
-      okText: t('regrade.action'),
-      cancelText: t('regrade.later'),
-      onOk: () =>
-        change(regradeQuestions, ids).then(
-          (total) => showSuccess(t('regrade.done', total)),
-          showError,
-        ),
+      message: t('regrade.message', { count: ids.length }),
+      actionLabel: t('regrade.action'),
+      cancelLabel: t('regrade.later'),
+      async onConfirm() {
+        showSuccess(t('regrade.done', await change(regradeQuestions, ids)));
+      },
     });
   };
 }

@@ -1,4 +1,4 @@
-import { useLocalizedName } from './useLocalizedName';
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { useSubjects } from './useSubjects';
 
 /** Returns `getSubjectName(code)` for the current language. */

@@ -4,6 +4,7 @@ import { startTransmitter } from '../capture/startTransmitter';
 import { useApiClient } from './useApiClient';
 import { useChange } from './useChange';
 import { useFeedback } from './useFeedback';
+import { useIsMountedRef } from './useIsMountedRef';
 
 const initialHealth = { backlogSeconds: 0, error: null };
 
@@ -20,7 +21,7 @@ export function useTransmission(sessionId) {
   const [health, setHealth] = useState(initialHealth);
   const [refusal, setRefusal] = useState(null);
   const transmitterRef = useRef(null);
-  const isMountedRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
 
   // Signing in again during a class replaces the client.
   const clientRef = useRef(client);
@@ -29,9 +30,7 @@ export function useTransmission(sessionId) {
   }, [client]);
 
   useEffect(() => {
-    isMountedRef.current = true;
     return () => {
-      isMountedRef.current = false;
       transmitterRef.current?.stop();
     };
   }, []);

@@ -5,8 +5,8 @@ import { createQueryClient } from '../api/queryClient';
 import { ConsoleLayout } from '../components/layout/ConsoleLayout';
 import { FullPageSpinner } from '../components/layout/FullPageSpinner';
 import { SessionExpiredDialog } from '../components/layout/SessionExpiredDialog';
-import { ErrorState } from '../components/ui';
 import { useAuth } from '../context/AuthContext';
+import { AccountErrorScreen } from '../screens/signIn/AccountErrorScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { StudentAccountScreen } from '../screens/signIn/StudentAccountScreen';
 
@@ -15,9 +15,7 @@ export function StaffGate() {
   const { token, user, userQuery, isExpired } = useAuth();
   const { pathname, search } = useLocation();
   if (!token || (isExpired && !user)) return <SignInScreen returnPath={pathname + search} />;
-  if (!user && userQuery.isError) {
-    return <ErrorState error={userQuery.error} onRetry={userQuery.refetch} />;
-  }
+  if (!user && userQuery.isError) return <AccountErrorScreen userQuery={userQuery} />;
   if (!user) return <FullPageSpinner />;
   if (user.role === 'student') return <StudentAccountScreen user={user} />;
   return <StaffSession key={user.id} isExpired={isExpired} />;

@@ -23,9 +23,12 @@ function StartPageRedirect() {
   return <Navigate to={startPage.path} replace />;
 }
 
-function createPageRoute({ path, screen, roles }) {
+function createPageRoute({ path, screen, roles, menuPath = path.split('/')[0] }) {
   async function loadScreen() {
-    const screenModule = await screenLoaders[`../screens/${screen}.jsx`]();
+    // If `lazy` rejects on the first page of a visit, the router renders nothing.
+    const screenModule = await screenLoaders[`../screens/${screen}.jsx`]().catch(() => null);
+    if (!screenModule) return { element: <RenderErrorScreen /> };
+
     const Screen = screenModule[screen.split('/').at(-1)];
     return {
       element: (
@@ -35,12 +38,13 @@ function createPageRoute({ path, screen, roles }) {
       ),
     };
   }
-  return { path, lazy: loadScreen, ErrorBoundary: RenderErrorScreen };
+  return { path, handle: { menuPath }, lazy: loadScreen, ErrorBoundary: RenderErrorScreen };
 }
 
 async function loadCallback({ request }) {
   const returnPath = await finishSignIn(new URL(request.url).searchParams);
-  return replace(returnPath);
+  // The router would take a path that starts with two slashes for another host.
+  return replace(returnPath.replace(/^\/+/, '/'));
 }
 
 /** Signing out is a navigation, so that a page with unsaved changes can ask first. */

@@ -16,7 +16,7 @@ export function buildAntTheme({ isDark, colors }) {
     colorError: colors.danger,
   };
   return {
-    // The dark algorithm would darken the tones, which are already chosen for a dark ground.
+    // The dark algorithm would darken the tones, which are already chosen for a dark background.
     algorithm: [baseAlgorithm, (_seed, tokens) => ({ ...tokens, ...toneTokens })],
     token: {
       ...toneTokens,
@@ -55,9 +55,13 @@ export function buildAntTheme({ isDark, colors }) {
         defaultShadow: 'none',
         dangerShadow: 'none',
       },
+      // With the default radius, a checkbox looks like a radio button.
+      Checkbox: { borderRadiusSM: 3, colorBorder: colors.textMuted },
       Form: { labelColor: colors.text, itemMarginBottom: 24, verticalLabelPadding: '0 0 6px' },
       Modal: { titleFontSize: 17 },
+      Radio: { colorBorder: colors.textMuted },
       Segmented: { trackBg: colors.track, itemSelectedBg: colors.raised },
+      Select: { colorTextDisabled: colors.textMuted },
       Skeleton: { gradientFromColor: colors.track, gradientToColor: colors.background },
       Table: {
         headerBg: colors.card,

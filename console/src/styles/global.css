@@ -17,12 +17,14 @@ p {
   margin: 0;
 }
 
+.ant-alert-with-description .ant-alert-title,
 .ant-form-item-label {
   font-weight: 600;
 }
 
 .ant-form .ant-form-item-explain,
 .ant-form .ant-form-item .ant-form-item-extra {
+  padding-top: 3px;
   font-size: 12px;
 }
 

@@ -1,7 +1,9 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Flex, Typography } from 'antd';
 import { useTranslation } from 'react-i18next';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useSubjects } from '../../hooks/useSubjects';
+import { RichTextExcerpt } from '../richText/RichTextExcerpt';
+import { Caption } from '../ui';
 
 /** Names what an entry changed, over those of its details that have a text in `audit:details`. */
 export function AuditTarget({ entry }) {
@@ -15,7 +17,7 @@ export function AuditTarget({ entry }) {
   const ownName = targetName ?? details.title ?? details.stem ?? details.email ?? details.fileName;
   const fallbackName = action.startsWith('user.') ? t('deletedAccount') : targetId;
   const name = ownName || localizeName(details.name) || subjectName || fallbackName;
-  const facts = Object.entries(details)
+  const detailTexts = Object.entries(details)
     .filter(([key, value]) => value !== 0 && i18n.exists(`audit:details.${key}`))
     .map(([key, value]) => t(`details.${key}`, { value: translateValue(value) }));
 
@@ -25,12 +27,16 @@ export function AuditTarget({ entry }) {
 
   return (
     <Flex vertical>
-      <Typography.Text ellipsis title={name}>
-        {name}
-      </Typography.Text>
-      <Typography.Text type="secondary" style={{ fontSize: 12 }}>
-        {[name !== subjectName && subjectName, ...facts].filter(Boolean).join(' · ')}
-      </Typography.Text>
+      {name === details.stem ? (
+        <RichTextExcerpt text={name} />
+      ) : (
+        <Typography.Text ellipsis title={name}>
+          {name}
+        </Typography.Text>
+      )}
+      <Caption>
+        {[name !== subjectName && subjectName, ...detailTexts].filter(Boolean).join(' · ')}
+      </Caption>
     </Flex>
   );
 }

@@ -18,7 +18,7 @@ export function ReplyDialog({ question, onClose }) {
   }
 
   const rules = [
-    { required: true, whitespace: true, message: t('required') },
+    { required: true, whitespace: true },
     { max: maxReplyLength, message: t('replies.tooLong', { maxReplyLength }) },
   ];
   return (

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { createCourse, updateCourse } from '../../api/courseApi';
 import { useCourseChange } from '../../hooks/useCourses';
 import { useFeedback } from '../../hooks/useFeedback';
+import { TitleField } from '../forms/TitleField';
 import { SubjectSelect } from '../questions/SubjectSelect';
 import { FormDialog } from '../ui';
 import styles from './courses.module.css';
 import { CoverInput } from './CoverInput';
 import { TeacherSelect } from './TeacherSelect';
-import { TitleField } from './TitleField';
 
 const productIdPattern = /^\s*[A-Za-z0-9._-]*\s*$/;
 const newCourse = { description: '', priceLabel: '', teachers: [] };

@@ -8,7 +8,7 @@ export function CourseSummary({ course }) {
   const { t } = useTranslation('courses');
   const getSubjectName = useSubjectName();
   const teacherNames = course.teachers.map((teacher) => teacher.displayName);
-  const facts = [
+  const properties = [
     [t('subject'), getSubjectName(course.subject)],
     [t('teachers'), teacherNames.join(' · ') || t('noTeacher')],
     [t('price'), course.priceLabel || t('free')],
@@ -21,8 +21,8 @@ export function CourseSummary({ course }) {
         <CourseCover coverUrl={course.coverUrl} subject={course.subject} width={168} />
         <div className={styles.summaryText}>
           {course.description && <p>{course.description}</p>}
-          <dl className={styles.facts}>
-            {facts.map(([label, value]) => (
+          <dl className={styles.properties}>
+            {properties.map(([label, value]) => (
               <div key={label}>
                 <dt>{label}</dt>
                 <dd>{value}</dd>

@@ -1,9 +1,9 @@
-import { Flex, Table, Typography } from 'antd';
+import { Flex, Typography } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useSubjectName } from '../../hooks/useSubjectName';
-import { Panel } from '../ui';
+import { ListTable, Panel } from '../ui';
 import { CourseCover } from './CourseCover';
 import { PublicationBadge } from './PublicationBadge';
 import { SessionStateBadge } from './SessionStateBadge';
@@ -19,8 +19,8 @@ export function CourseTable({ courses }) {
       <Flex align="center" gap={12}>
         <CourseCover coverUrl={coverUrl} subject={subject} width={80} />
         <Flex vertical>
-          <Link to={`/courses/${id}`}>
-            <strong>{title}</strong>
+          <Link to={`/courses/${id}`} style={{ fontWeight: 600 }}>
+            {title}
           </Link>
           <Typography.Text type="secondary">{names.join(' · ')}</Typography.Text>
         </Flex>
@@ -30,7 +30,7 @@ export function CourseTable({ courses }) {
 
   function renderNextSession({ isLive, nextStartAt }) {
     if (isLive) return <SessionStateBadge state="live" />;
-    return nextStartAt ? formatDate(nextStartAt, 'dateTime') : '—';
+    return nextStartAt ? formatDate(nextStartAt, 'dateTime') : '–';
   }
 
   const columns = [
@@ -54,13 +54,7 @@ export function CourseTable({ courses }) {
   ];
   return (
     <Panel isFlush>
-      <Table
-        rowKey="id"
-        dataSource={courses}
-        columns={columns}
-        pagination={false}
-        scroll={{ x: 860 }}
-      />
+      <ListTable rows={courses} columns={columns} minWidth={860} />
     </Panel>
   );
 }

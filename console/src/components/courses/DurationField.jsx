@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { NumberField } from '../syllabus/NumberField';
+import { NumberField } from '../forms/NumberField';
 
 export function DurationField() {
   const { t } = useTranslation('courses');

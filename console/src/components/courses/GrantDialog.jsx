@@ -1,8 +1,8 @@
-import { Form, Input } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { grantCourse } from '../../api/courseApi';
 import { useCourseChange } from '../../hooks/useCourses';
 import { useFeedback } from '../../hooks/useFeedback';
+import { EmailField } from '../forms/EmailField';
 import { FormDialog } from '../ui';
 
 export function GrantDialog({ courseId, onClose }) {
@@ -23,9 +23,7 @@ export function GrantDialog({ courseId, onClose }) {
       onSubmit={saveGrant}
       onClose={onClose}
     >
-      <Form.Item name="email" label={t('grant.email')} rules={[{ required: true }]}>
-        <Input autoFocus inputMode="email" autoComplete="off" maxLength={254} />
-      </Form.Item>
+      <EmailField label={t('grant.email')} />
     </FormDialog>
   );
 }

@@ -1,8 +1,8 @@
 import { FileTextOutlined } from '@ant-design/icons';
-import { Flex, Table } from 'antd';
+import { Flex } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { Badge, EmptyState, Panel } from '../ui';
+import { Badge, EmptyState, ListTable, Panel } from '../ui';
 import { MaterialMenu } from './MaterialMenu';
 import { MaterialUpload } from './MaterialUpload';
 
@@ -47,13 +47,7 @@ export function MaterialPanel({ course, sessions, materials }) {
             message={t('materials.noneHint')}
           />
         ) : (
-          <Table
-            rowKey="id"
-            dataSource={materials}
-            columns={columns}
-            pagination={false}
-            scroll={{ x: 720 }}
-          />
+          <ListTable rows={materials} columns={columns} />
         )}
       </Panel>
       <MaterialUpload courseId={course.id} sessions={sessions} />

@@ -22,7 +22,9 @@ export function MaterialUpload({ courseId, sessions }) {
   );
   const targetOptions = [
     { value: '', label: t('materials.wholeCourse') },
-    ...sessions.map(({ id, title }) => ({ value: id, label: title })),
+    ...sessions
+      .filter(({ state }) => state !== 'cancelled')
+      .map(({ id, title }) => ({ value: id, label: title })),
   ];
   return (
     <Panel

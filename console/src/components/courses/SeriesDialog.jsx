@@ -1,17 +1,16 @@
 import { DatePicker, Form, Input, TimePicker } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { createSessionSeries } from '../../api/courseApi';
+import { localTimeZone } from '../../domain/timeZone';
 import { useCourseChange } from '../../hooks/useCourses';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useFeedback } from '../../hooks/useFeedback';
+import { maxTitleLength } from '../forms/TitleField';
 import { FormDialog } from '../ui';
 import styles from './courses.module.css';
 import { DurationField } from './DurationField';
-import { maxTitleLength } from './TitleField';
 
 const maxSessionCount = 60;
-
-export const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
 
 function parseTitles(text = '') {
   return text
@@ -52,7 +51,7 @@ export function SeriesDialog({ courseId, onClose }) {
       titles,
       firstDate: values.firstDate.format('YYYY-MM-DD'),
       time: values.time.format('HH:mm'),
-      timeZone,
+      timeZone: localTimeZone,
       durationMin: values.durationMin,
     });
     showSuccess(t('series.done', { count: titles.length }));
@@ -62,7 +61,7 @@ export function SeriesDialog({ courseId, onClose }) {
     <FormDialog
       width={560}
       title={t('series.title')}
-      description={t('sessions.timeZone', { timeZone })}
+      description={t('sessions.timeZone', { timeZone: localTimeZone })}
       submitLabel={t('series.submit')}
       initialValues={{ durationMin: 90 }}
       onSubmit={saveSeries}

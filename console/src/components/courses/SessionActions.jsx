@@ -1,4 +1,3 @@
-import { Flex } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -47,9 +46,9 @@ export function SessionActions({ session }) {
     },
   ].filter(Boolean);
   return (
-    <Flex justify="end" align="center" gap="small">
+    <>
       <RowMenu name={session.title} items={items} />
       {isEditing && <SessionDialog session={session} onClose={() => setIsEditing(false)} />}
-    </Flex>
+    </>
   );
 }

@@ -1,13 +1,13 @@
-import { DatePicker, Form } from 'antd';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { updateSession } from '../../api/courseApi';
 import { useCourseChange } from '../../hooks/useCourses';
 import { useFeedback } from '../../hooks/useFeedback';
+import { DateTimeField } from '../forms/DateTimeField';
+import { TitleField } from '../forms/TitleField';
 import { FormDialog } from '../ui';
 import styles from './courses.module.css';
 import { DurationField } from './DurationField';
-import { TitleField } from './TitleField';
 
 /** Renames a session, and reschedules one that has not started. */
 export function SessionDialog({ session, onClose }) {
@@ -37,9 +37,7 @@ export function SessionDialog({ session, onClose }) {
       <TitleField />
       {isScheduled && (
         <div className={styles.fieldRow}>
-          <Form.Item name="startAt" label={t('sessions.start')} rules={[{ required: true }]}>
-            <DatePicker showTime format="YYYY-MM-DD HH:mm" needConfirm={false} />
-          </Form.Item>
+          <DateTimeField name="startAt" label={t('sessions.start')} />
           <DurationField />
         </div>
       )}

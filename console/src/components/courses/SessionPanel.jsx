@@ -1,12 +1,28 @@
 import { CalendarOutlined, PlusOutlined } from '@ant-design/icons';
-import { Button, Table, Typography } from 'antd';
+import { Button, Typography } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { localTimeZone } from '../../domain/timeZone';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { EmptyState, Panel } from '../ui';
-import { SeriesDialog, timeZone } from './SeriesDialog';
+import { EmptyState, ListTable, Panel } from '../ui';
+import { SeriesDialog } from './SeriesDialog';
 import { SessionActions } from './SessionActions';
 import { SessionStateBadge } from './SessionStateBadge';
+
+function renderTitle({ id, title, state }) {
+  if (state === 'cancelled')
+    return (
+      <Typography.Text strong delete>
+        {title}
+      </Typography.Text>
+    );
+  return (
+    <Link to={`/live/${id}`} style={{ fontWeight: 600 }}>
+      {title}
+    </Link>
+  );
+}
 
 export function SessionPanel({ course, sessions }) {
   const { t } = useTranslation('courses');
@@ -16,11 +32,7 @@ export function SessionPanel({ course, sessions }) {
     {
       title: t('titleLabel'),
       key: 'title',
-      render: ({ title, state }) => (
-        <Typography.Text strong delete={state === 'cancelled'}>
-          {title}
-        </Typography.Text>
-      ),
+      render: renderTitle,
     },
     {
       title: t('sessions.start'),
@@ -44,6 +56,7 @@ export function SessionPanel({ course, sessions }) {
       title: t('actions'),
       key: 'actions',
       align: 'right',
+      width: 88,
       render: (session) => <SessionActions session={session} />,
     },
   ];
@@ -51,7 +64,7 @@ export function SessionPanel({ course, sessions }) {
     <Panel
       isFlush
       title={t('sessions.count', { count: course.sessionCount })}
-      description={t('sessions.timeZone', { timeZone })}
+      description={t('sessions.timeZone', { timeZone: localTimeZone })}
       actions={
         <Button icon={<PlusOutlined aria-hidden />} onClick={() => setIsAdding(true)}>
           {t('series.title')}
@@ -65,13 +78,7 @@ export function SessionPanel({ course, sessions }) {
           message={t('sessions.noneHint')}
         />
       ) : (
-        <Table
-          rowKey="id"
-          dataSource={sessions}
-          columns={columns}
-          pagination={false}
-          scroll={{ x: 720 }}
-        />
+        <ListTable rows={sessions} columns={columns} />
       )}
       {isAdding && <SeriesDialog courseId={course.id} onClose={() => setIsAdding(false)} />}
     </Panel>

@@ -2,9 +2,9 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Select } from 'antd';
 import { useState } from 'react';
 import { fetchUsers } from '../../api/userApi';
+import { teachingRoles } from '../../domain/roles';
 import { useApiClient } from '../../hooks/useApiClient';
 import { getErrorMessage } from '../../locales/errorMessages';
-import { teachers as teachingRoles } from '../../navigation/pages';
 import { Person } from '../ui';
 
 const maxTeacherCount = 10;
@@ -33,7 +33,9 @@ export function TeacherSelect({ currentTeachers, ...selectProps }) {
       maxCount={maxTeacherCount}
       loading={matches.isFetching}
       showSearch={{ filterOption: false, onSearch: setSearch }}
+      // Select clears its text on both events without calling onSearch.
       onSelect={() => setSearch('')}
+      onBlur={() => setSearch('')}
       notFoundContent={matches.isError ? getErrorMessage(matches.error) : undefined}
       options={matches.data}
       fieldNames={{ value: 'id', label: 'displayName' }}

@@ -21,19 +21,19 @@
   overflow-wrap: anywhere;
 }
 
-.facts {
+.properties {
   display: flex;
   flex-wrap: wrap;
   gap: 12px 40px;
   margin: 0;
 }
 
-.facts dt {
+.properties dt {
   color: var(--textMuted);
   font-size: 12px;
 }
 
-.facts dd {
+.properties dd {
   margin: 2px 0 0;
   font-weight: 600;
 }

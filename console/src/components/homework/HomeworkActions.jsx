@@ -10,9 +10,9 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useHomeworkChange } from '../../hooks/useHomework';
 import { useWorkbookDownload } from '../../hooks/useWorkbookDownload';
-import { TitleField } from '../courses/TitleField';
+import { DateTimeField } from '../forms/DateTimeField';
+import { TitleField } from '../forms/TitleField';
 import { FormDialog } from '../ui';
-import { DueDateField } from './DueDateField';
 
 /** `listPath` is where a deletion leads. */
 export function HomeworkActions({ homework: { id, title, dueAt, submittedCount }, listPath }) {
@@ -67,7 +67,7 @@ export function HomeworkActions({ homework: { id, title, dueAt, submittedCount }
           onClose={() => setIsEditing(false)}
         >
           <TitleField />
-          <DueDateField />
+          <DateTimeField name="dueAt" label={t('due')} />
         </FormDialog>
       )}
     </>

@@ -1,11 +1,11 @@
 import { FormOutlined, PlusOutlined } from '@ant-design/icons';
-import { Button, Flex, Table, Typography } from 'antd';
+import { Button, Flex } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useCourseHomework } from '../../hooks/useHomework';
-import { Badge, EmptyState, Panel, QueryState } from '../ui';
+import { Badge, Caption, EmptyState, ListTable, Panel, QueryState } from '../ui';
 import { SetHomeworkDialog } from './SetHomeworkDialog';
 
 export function HomeworkPanel({ course, sessions }) {
@@ -25,9 +25,7 @@ export function HomeworkPanel({ course, sessions }) {
           <Link to={`/homework/${id}`} style={{ fontWeight: 600 }}>
             {title}
           </Link>
-          <Typography.Text type="secondary" style={{ fontSize: 12 }}>
-            {`${sessionTitle} · ${t('questionCount', { count: questionCount })}`}
-          </Typography.Text>
+          <Caption>{`${sessionTitle} · ${t('questionCount', { count: questionCount })}`}</Caption>
         </Flex>
       ),
     },
@@ -80,13 +78,7 @@ export function HomeworkPanel({ course, sessions }) {
           message={t(hasSession ? 'noneHint' : 'noSessionHint')}
         />
       ) : (
-        <Table
-          rowKey="id"
-          dataSource={items}
-          columns={columns}
-          pagination={false}
-          scroll={{ x: 820 }}
-        />
+        <ListTable rows={items} columns={columns} minWidth={820} />
       )}
       {isSetting && (
         <SetHomeworkDialog

@@ -38,12 +38,7 @@ export function MarkForm({ target, answer: { points, comment }, fullPoints, onDi
       onFinish={saving.mutate}
     >
       <Form.Item name="points" label={t('points')} rules={[pointsRule]}>
-        <InputNumber
-          step={0.5}
-          suffix={`/ ${fullPoints}`}
-          controls={false}
-          style={{ width: 140 }}
-        />
+        <InputNumber suffix={`/ ${fullPoints}`} controls={false} style={{ width: 140 }} />
       </Form.Item>
       <Form.Item name="comment" label={t('mark.comment')}>
         <Input.TextArea maxLength={maxCommentLength} autoSize={{ minRows: 3 }} />

@@ -1,8 +1,8 @@
-import { Flex, Progress, Table } from 'antd';
+import { Flex, Progress } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { createPreviewExpander } from '../questions/createPreviewExpander';
 import { QuestionSummary } from '../questions/QuestionSummary';
-import { Badge, Panel } from '../ui';
+import { Badge, ListTable, Panel } from '../ui';
 
 const getMissRate = ({ missedCount, gradedCount }) =>
   gradedCount === 0 ? 0 : missedCount / gradedCount;
@@ -56,14 +56,12 @@ export function MissedQuestions({ subject, questions }) {
   ];
   return (
     <Panel isFlush title={t('missed.title')} description={t('missed.description')}>
-      <Table
-        rowKey="id"
+      <ListTable
         tableLayout="fixed"
-        dataSource={questions.map((question, index) => ({ ...question, number: index + 1 }))}
+        rows={questions.map((question, index) => ({ ...question, number: index + 1 }))}
         columns={columns}
         expandable={createPreviewExpander(({ content }) => content)}
-        pagination={false}
-        scroll={{ x: 900 }}
+        minWidth={900}
       />
     </Panel>
   );

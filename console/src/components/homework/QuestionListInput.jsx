@@ -1,12 +1,13 @@
 import { ArrowUpOutlined, CloseOutlined, EditOutlined, PlusOutlined } from '@ant-design/icons';
-import { Alert, Button, Flex, Modal, Typography } from 'antd';
+import { Alert, Button, Flex, Typography } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePaperQuestionIds } from '../../hooks/usePapers';
 import { QuestionPicker } from '../questions/QuestionPicker';
 import { RichTextExcerpt } from '../richText/RichTextExcerpt';
 import { Badge } from '../ui';
 import { CourseQuestionDialog } from './CourseQuestionDialog';
-import { CourseQuestionTable } from './CourseQuestionTable';
+import { CourseQuestionPicker } from './CourseQuestionPicker';
 import styles from './homework.module.css';
 
 /** A Form.Item control whose value is the chosen questions, in order. */
@@ -14,6 +15,9 @@ export function QuestionListInput({ course, value: questions, onChange }) {
   const { t } = useTranslation('homework');
   const [openSource, setOpenSource] = useState(null);
   const ids = questions.map(({ id }) => id);
+  const paperQuery = usePaperQuestionIds(course.subject);
+  const isInPaper = ({ id }) => paperQuery.data?.includes(id);
+  const paperCount = questions.filter(isInPaper).length;
   const practiceCount = questions.filter((question) => question.inPracticeBank).length;
   const addQuestions = (added) => onChange([...questions, ...added]);
   const closeSource = () => setOpenSource(null);
@@ -28,6 +32,7 @@ export function QuestionListInput({ course, value: questions, onChange }) {
           <RichTextExcerpt text={content.stem} />
         </div>
         {question.inPracticeBank && <Badge tone="warning">{t('inPracticeBank')}</Badge>}
+        {isInPaper(question) && <Badge tone="warning">{t('inMockPaper')}</Badge>}
         <Badge>{t('pointCount', { count: content.points })}</Badge>
         <Button
           type="text"
@@ -45,15 +50,6 @@ export function QuestionListInput({ course, value: questions, onChange }) {
           onClick={() => onChange(questions.toSpliced(index, 1))}
         />
       </li>
-    );
-  }
-
-  function renderAddButton(question) {
-    const isChosen = ids.includes(question.id);
-    return (
-      <Button disabled={isChosen} onClick={() => addQuestions([question])}>
-        {t(isChosen ? 'set.added' : 'set.add')}
-      </Button>
     );
   }
 
@@ -76,6 +72,10 @@ export function QuestionListInput({ course, value: questions, onChange }) {
       {practiceCount > 0 && (
         <Alert showIcon type="warning" title={t('set.practiceWarning', { count: practiceCount })} />
       )}
+      {paperCount > 0 && (
+        <Alert showIcon type="warning" title={t('set.paperWarning', { count: paperCount })} />
+      )}
+      {paperQuery.isError && <Alert showIcon type="error" title={t('set.paperCheckFailed')} />}
       {questions.some(({ content }) => content.passage) && (
         <Alert showIcon type="info" title={t('set.groupNotice')} />
       )}
@@ -88,21 +88,12 @@ export function QuestionListInput({ course, value: questions, onChange }) {
         />
       )}
       {openSource === 'course' && (
-        <Modal
-          open
-          centered
-          width={960}
-          title={t('courseQuestions.title')}
-          footer={
-            <Button type="primary" onClick={closeSource}>
-              {t('set.done')}
-            </Button>
-          }
-          onCancel={closeSource}
-          styles={{ body: { maxHeight: '70vh', overflowY: 'auto' } }}
-        >
-          <CourseQuestionTable course={course} renderAction={renderAddButton} />
-        </Modal>
+        <CourseQuestionPicker
+          course={course}
+          chosenIds={ids}
+          onPick={addQuestions}
+          onClose={closeSource}
+        />
       )}
       {openSource === 'new' && (
         <CourseQuestionDialog

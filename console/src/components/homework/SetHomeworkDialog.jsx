@@ -5,9 +5,9 @@ import { createHomework } from '../../api/homeworkApi';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useHomeworkChange } from '../../hooks/useHomework';
-import { TitleField } from '../courses/TitleField';
+import { DateTimeField } from '../forms/DateTimeField';
+import { TitleField } from '../forms/TitleField';
 import { FormDialog } from '../ui';
-import { DueDateField } from './DueDateField';
 import styles from './homework.module.css';
 import { QuestionListInput } from './QuestionListInput';
 
@@ -53,7 +53,7 @@ export function SetHomeworkDialog({ course, sessions, onClose }) {
             }))}
           />
         </Form.Item>
-        <DueDateField />
+        <DateTimeField name="dueAt" label={t('due')} />
       </div>
       <Form.Item
         name="questionIds"

@@ -7,7 +7,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { EmptyState, FilterSelect, PagedTable, Person } from '../ui';
-import { StateBadge, toneByState } from './StateBadge';
+import { HomeworkStateBadge, toneByState } from './HomeworkStateBadge';
 
 export function StudentTable({ homework }) {
   const { t } = useTranslation('homework');
@@ -41,7 +41,7 @@ export function StudentTable({ homework }) {
       title: t('state'),
       dataIndex: 'state',
       width: 140,
-      render: (state) => <StateBadge state={state} />,
+      render: (state) => <HomeworkStateBadge state={state} />,
     },
     {
       title: t('handedIn'),

@@ -6,7 +6,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { ActionBar, PageHeader, UnsavedChangesGuard } from '../ui';
 import { AnswerPanel } from './AnswerPanel';
 import { MarkForm } from './MarkForm';
-import { StateBadge } from './StateBadge';
+import { HomeworkStateBadge } from './HomeworkStateBadge';
 
 const isWritten = ({ content }) => content.type === 'written';
 
@@ -30,7 +30,7 @@ export function SubmissionReview({ homework, questions, student, answers, nextUn
       <PageHeader
         title={student.displayName}
         parent={{ to: resultsPath, label: homework.title }}
-        badge={<StateBadge state={student.state} />}
+        badge={<HomeworkStateBadge state={student.state} />}
         description={`${student.email} · ${formatDate(student.submittedAt, 'dateTime')}`}
       />
       {rows.map(({ id, number, content, answer }) => (

@@ -106,7 +106,7 @@ export function ImportReview({ subject, listPath, preview, filters, job, onResta
           onClose={() => setFixing(null)}
         />
       )}
-      <UnsavedChangesGuard isDirty={pendingFixCount > 0 || fixing !== null} />
+      <UnsavedChangesGuard isDirty={pendingFixCount > 0} />
       <DiscardDialog
         isOpen={isConfirmingRestart}
         onDiscard={onRestart}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getRowKey } from '../../hooks/useImport';
 import { createPreviewExpander } from '../questions/createPreviewExpander';
 import { QuestionSummary } from '../questions/QuestionSummary';
-import { Badge, EmptyState, PagedTable } from '../ui';
+import { Badge, Caption, EmptyState, PagedTable } from '../ui';
 import { ProblemText } from './ProblemText';
 
 const statusTones = {
@@ -31,9 +31,9 @@ export function ImportRowTable({ subject, fixes, isBusy, onFix, ...tableProps })
     return (
       <Flex vertical>
         <Typography.Text strong>{rowNumber}</Typography.Text>
-        <Typography.Text ellipsis type="secondary" title={sheet} style={{ fontSize: 12 }}>
+        <Caption ellipsis title={sheet}>
           {sheet}
-        </Typography.Text>
+        </Caption>
       </Flex>
     );
   }

@@ -1,11 +1,11 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { previewImport } from '../../api/importApi';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useImport } from '../../hooks/useImport';
 import { useLocalFilters } from '../../hooks/useLocalFilters';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { useSubjects } from '../../hooks/useSubjects';
+import { useSubject } from '../../hooks/useSubjects';
 import { Badge, PageHeader, QueryState } from '../ui';
 import { ImportReview, rowViews } from './ImportReview';
 import { RefusalPanel } from './RefusalPanel';
@@ -18,7 +18,7 @@ export function UploadedFile({ source, onReadAsGbk, onRestart }) {
   const filters = useLocalFilters();
   const job = useImport(source);
   const { uploadId, subject, courseId, encoding, fileName } = source;
-  const subjectName = localizeName(useSubjects().data?.find(({ code }) => code === subject)?.name);
+  const subjectName = localizeName(useSubject(subject)?.name);
   // After the import, only the rejected rows are still of interest.
   const view = rowViews[job.result ? 'rejected' : (filters.values.view ?? 'all')];
   const parameters = {

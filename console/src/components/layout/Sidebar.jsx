@@ -1,7 +1,7 @@
 import { LogoutOutlined } from '@ant-design/icons';
 import { Button, Flex, Tooltip } from 'antd';
 import { useTranslation } from 'react-i18next';
-import { NavLink, useNavigate } from 'react-router';
+import { Link, useMatches, useNavigate } from 'react-router';
 import { useAuth } from '../../context/AuthContext';
 import { getMenuPages, menuGroups } from '../../navigation/pages';
 import { Person } from '../ui';
@@ -13,6 +13,7 @@ export function Sidebar({ onNavigate }) {
   const { t } = useTranslation();
   const { user } = useAuth();
   const navigate = useNavigate();
+  const currentPath = useMatches().at(-1).handle?.menuPath;
   const menuPages = getMenuPages(user.role);
   const groups = menuGroups.filter((group) => menuPages.some((page) => page.group === group));
 
@@ -20,10 +21,16 @@ export function Sidebar({ onNavigate }) {
     return menuPages
       .filter((page) => page.group === group)
       .map(({ path, icon: Icon }) => (
-        <NavLink key={path} to={`/${path}`} className={styles.link} onClick={onNavigate}>
+        <Link
+          key={path}
+          to={`/${path}`}
+          aria-current={path === currentPath ? 'page' : undefined}
+          className={styles.link}
+          onClick={onNavigate}
+        >
           <Icon aria-hidden className={styles.icon} />
           {t(`${path}:title`)}
-        </NavLink>
+        </Link>
       ));
   }
 

@@ -1,26 +1,26 @@
 import { PoweroffOutlined, VideoCameraOutlined } from '@ant-design/icons';
-import { App, Button, Flex } from 'antd';
+import { Button, Flex } from 'antd';
 import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../hooks/useConfirm';
 
 export function BroadcastButtons({ status, capture, transmission }) {
   const { t } = useTranslation('live');
-  const { modal } = App.useApp();
+  const confirm = useConfirm();
   const { phase } = transmission;
   const isLive = status.state === 'live';
-  const start = () => transmission.start(capture.mixer.stream);
+  const startTransmission = () => transmission.start(capture.mixer.stream);
 
-  /** The dialog closes at once, so the upload's progress stays in view. */
-  async function confirmAction(actionName, runAction) {
-    const isConfirmed = await modal.confirm({
+  function confirmAction(actionName, runAction) {
+    confirm({
       title: t(`${actionName}.title`),
-      content: t(`${actionName}.message`),
-      icon: null,
-      centered: true,
-      okText: t(`${actionName}.action`),
-      okButtonProps: { danger: actionName === 'stop' },
-      cancelText: t('cancel'),
+      message: t(`${actionName}.message`),
+      actionLabel: t(`${actionName}.action`),
+      isDanger: actionName === 'stop',
+      // Not awaited: the dialog closes at once, so the upload's progress stays in view.
+      onConfirm() {
+        runAction();
+      },
     });
-    if (isConfirmed) await runAction();
   }
 
   return (
@@ -32,7 +32,7 @@ export function BroadcastButtons({ status, capture, transmission }) {
           icon={<VideoCameraOutlined aria-hidden />}
           disabled={!capture.isReady || !status.isEncoderInstalled}
           loading={phase === 'starting'}
-          onClick={isLive ? start : () => confirmAction('start', start)}
+          onClick={isLive ? startTransmission : () => confirmAction('start', startTransmission)}
         >
           {isLive ? t('resume.action') : t('start.action')}
         </Button>

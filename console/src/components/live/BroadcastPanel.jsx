@@ -7,7 +7,7 @@ import { getErrorMessage } from '../../locales/errorMessages';
 import { Panel, UnsavedChangesGuard } from '../ui';
 import { BroadcastButtons } from './BroadcastButtons';
 import { InputSettings } from './InputSettings';
-import { Preview } from './Preview';
+import { BroadcastPreview } from './BroadcastPreview';
 import { UploadHealth } from './UploadHealth';
 
 export function BroadcastPanel({ sessionId, status }) {
@@ -30,7 +30,10 @@ export function BroadcastPanel({ sessionId, status }) {
       )}
       <Panel>
         <Flex vertical gap="middle">
-          <Preview capture={capture} recordedSeconds={isSending ? status.recordedSeconds : null} />
+          <BroadcastPreview
+            capture={capture}
+            recordedSeconds={isSending ? status.recordedSeconds : null}
+          />
           <Flex wrap justify="space-between" align="center" gap="middle">
             <UploadHealth phase={phase} health={health} isReady={capture.isReady} />
             <BroadcastButtons status={status} capture={capture} transmission={transmission} />

@@ -1,9 +1,9 @@
-import { Button, Flex, Table, Typography } from 'antd';
+import { Button, Flex, Typography } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { SessionStateBadge } from '../courses/SessionStateBadge';
-import { Panel, SubjectIcon } from '../ui';
+import { ListTable, Panel, SubjectIcon } from '../ui';
 
 const pagination = { pageSize: 20, hideOnSinglePage: true, showSizeChanger: false };
 
@@ -52,7 +52,7 @@ export function ClassTable({ sessions }) {
       render: (minutes) => t('list.minutes', { minutes }),
     },
     {
-      title: t('list.state'),
+      title: t('state'),
       dataIndex: 'state',
       width: 150,
       render: (state) => <SessionStateBadge state={state} />,
@@ -61,13 +61,7 @@ export function ClassTable({ sessions }) {
   ];
   return (
     <Panel isFlush>
-      <Table
-        rowKey="id"
-        dataSource={sessions}
-        columns={columns}
-        pagination={pagination}
-        scroll={{ x: 860 }}
-      />
+      <ListTable rows={sessions} columns={columns} pagination={pagination} minWidth={860} />
     </Panel>
   );
 }

@@ -12,7 +12,7 @@ export function InputSettings({ capture }) {
   const { settings, updateSettings, camera, microphone, screen } = capture;
   return (
     <Form layout="vertical" className={styles.settings}>
-      <Form.Item label={t('inputs.layout')}>
+      <Form.Item label={t('inputs.layout')} className={styles.layout}>
         <Segmented
           block
           aria-label={t('inputs.layout')}
@@ -21,13 +21,6 @@ export function InputSettings({ capture }) {
           onChange={(layout) => updateSettings({ layout })}
         />
       </Form.Item>
-      <DeviceField
-        label={t('inputs.microphone')}
-        input={microphone}
-        onChange={(microphoneId) => updateSettings({ microphoneId })}
-      >
-        {microphone.stream && <AudioLevel mixer={capture.mixer} />}
-      </DeviceField>
       {settings.layout !== 'screen' && (
         <DeviceField
           label={t('inputs.camera')}
@@ -46,6 +39,13 @@ export function InputSettings({ capture }) {
           </Button>
         </Form.Item>
       )}
+      <DeviceField
+        label={t('inputs.microphone')}
+        input={microphone}
+        onChange={(microphoneId) => updateSettings({ microphoneId })}
+      >
+        {microphone.stream && <AudioLevel mixer={capture.mixer} />}
+      </DeviceField>
     </Form>
   );
 }

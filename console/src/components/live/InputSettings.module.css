@@ -10,3 +10,7 @@
   min-width: 0;
   margin-bottom: 0;
 }
+
+.layout {
+  grid-column: 1 / -1;
+}

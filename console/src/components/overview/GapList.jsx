@@ -1,7 +1,7 @@
 import { CheckOutlined } from '@ant-design/icons';
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { useTranslation } from 'react-i18next';
 import { listGaps } from '../../domain/syllabus';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { GapBadges } from '../syllabus/GapBadges';
 import { EmptyState, Panel } from '../ui';
 import { SubjectRow } from './SubjectRow';

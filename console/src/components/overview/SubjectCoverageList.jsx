@@ -1,6 +1,6 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { useTranslation } from 'react-i18next';
 import { summarizeCoverage } from '../../domain/syllabus';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { ReadinessBar } from '../syllabus/ReadinessBar';
 import { Panel } from '../ui';
 import { SubjectRow } from './SubjectRow';

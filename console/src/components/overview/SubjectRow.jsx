@@ -1,6 +1,6 @@
 import { Link } from 'react-router';
 import { useAuth } from '../../context/AuthContext';
-import { editors } from '../../navigation/pages';
+import { editingRoles } from '../../domain/roles';
 import { SubjectIcon } from '../ui';
 import styles from './SubjectRow.module.css';
 
@@ -12,7 +12,7 @@ export function SubjectRow({ subjectCode, title, detail, children }) {
       <SubjectIcon code={subjectCode} size={36} />
       <div className={styles.text}>
         <p className={styles.title}>
-          {editors.includes(user.role) ? (
+          {editingRoles.includes(user.role) ? (
             <Link to={`/syllabus/${subjectCode}?show=gaps`}>{title}</Link>
           ) : (
             title

@@ -1,9 +1,9 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Form, Input, Radio } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { createPaper } from '../../api/paperApi';
 import { createPaperContent } from '../../domain/paper';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useBlueprints, usePaperChange } from '../../hooks/usePapers';
 import { useSubjects } from '../../hooks/useSubjects';
 import { SubjectSelect } from '../questions/SubjectSelect';
@@ -19,7 +19,7 @@ export function NewPaperDialog({ onClose }) {
   const subjects = useSubjects().data ?? [];
   const blueprints = useBlueprints().data ?? [];
   const findSubject = (subjectCode) => subjects.find(({ code }) => code === subjectCode);
-  const rules = [{ required: true, whitespace: true, message: t('required') }];
+  const rules = [{ required: true, whitespace: true }];
 
   function listStructures(subject) {
     const options = blueprints.map((blueprint, index) => ({ blueprint, index }));

@@ -1,19 +1,19 @@
 import { PlusOutlined } from '@ant-design/icons';
-import { sumMarks } from '@ashore/common/sumMarks.js';
 import { useMutation } from '@tanstack/react-query';
 import { Button, Flex, Form } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { publishPaper, updatePaper } from '../../api/paperApi';
-import { parseProblemFields, removeNulls, sumSectionPoints } from '../../domain/paper';
+import { findWithheldQuestions, parseProblemFields, removeNulls } from '../../domain/paper';
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePaperChange } from '../../hooks/usePapers';
-import { Badge, UnsavedChangesGuard } from '../ui';
+import { ActionBar, UnsavedChangesGuard } from '../ui';
 import { PaperDetailsPanel } from './PaperDetailsPanel';
 import { PaperProblems } from './PaperProblems';
-import styles from './papers.module.css';
+import { PaperStatus } from './PaperStatus';
 import { SectionPanel } from './SectionPanel';
 import { SectionQuestions } from './SectionQuestions';
+import { WithheldKeysWarning } from './WithheldKeysWarning';
 
 const emptySection = { name: '', type: 'single', points: 1, questions: [] };
 
@@ -43,7 +43,7 @@ export function PaperBuilder({ paper }) {
     },
   });
   const isRefused = saving.error?.code === 'mock_paper_incomplete';
-  const total = sumMarks(content.sections.map(sumSectionPoints));
+  const withheldQuestions = findWithheldQuestions(content.sections, paper.withheldQuestions);
 
   function savePaper(options) {
     // A failed validation shows beside its field.
@@ -61,6 +61,7 @@ export function PaperBuilder({ paper }) {
             content={content}
             sectionIndex={index}
             questions={questions}
+            withheldQuestions={withheldQuestions}
             onLoadQuestions={(added) => setQuestions((known) => [...known, ...added])}
           />
         </SectionPanel>
@@ -83,34 +84,29 @@ export function PaperBuilder({ paper }) {
         <PaperProblems
           problems={isRefused ? parseProblemFields(saving.error.fields) : paper.problems}
         />
+        <WithheldKeysWarning questions={withheldQuestions} />
         <PaperDetailsPanel subjectCode={content.subject} />
         <Form.List name="sections">{renderSections}</Form.List>
-        <div className={styles.saveBar}>
-          <Flex gap="small" align="center" role="status">
-            <strong>{t('marksUsed', { total, fullMarks: content.fullMarks ?? 0 })}</strong>
-            <Badge tone={total === content.fullMarks ? 'success' : 'warning'}>
-              {t(total === content.fullMarks ? 'totalMatches' : 'totalDiffers')}
-            </Badge>
-          </Flex>
-          <Flex gap="small">
+        <ActionBar
+          status={<PaperStatus content={content} withheldCount={withheldQuestions.length} />}
+        >
+          <Button
+            type={paper.published ? 'primary' : 'default'}
+            disabled={!isDirty || saving.isPending}
+            onClick={() => savePaper({ shouldPublish: false })}
+          >
+            {t('save')}
+          </Button>
+          {!paper.published && (
             <Button
-              type={paper.published ? 'primary' : 'default'}
-              disabled={!isDirty || saving.isPending}
-              onClick={() => savePaper({ shouldPublish: false })}
+              type="primary"
+              loading={saving.isPending}
+              onClick={() => savePaper({ shouldPublish: true })}
             >
-              {t('save')}
+              {t('publish')}
             </Button>
-            {!paper.published && (
-              <Button
-                type="primary"
-                loading={saving.isPending}
-                onClick={() => savePaper({ shouldPublish: true })}
-              >
-                {t('publish')}
-              </Button>
-            )}
-          </Flex>
-        </div>
+          )}
+        </ActionBar>
       </Flex>
       <UnsavedChangesGuard isDirty={isDirty} />
     </Form>

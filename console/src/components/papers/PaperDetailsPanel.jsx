@@ -1,7 +1,8 @@
-import { Form, Input, InputNumber, Select } from 'antd';
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
+import { Form, Input, Select } from 'antd';
 import { useTranslation } from 'react-i18next';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { useSubjects } from '../../hooks/useSubjects';
+import { useSubject } from '../../hooks/useSubjects';
+import { NumberField } from '../forms/NumberField';
 import { Panel } from '../ui';
 import { MarksInput } from './MarksInput';
 import styles from './papers.module.css';
@@ -9,15 +10,15 @@ import styles from './papers.module.css';
 export function PaperDetailsPanel({ subjectCode }) {
   const { t } = useTranslation('papers');
   const localizeName = useLocalizedName();
-  const subject = useSubjects().data?.find(({ code }) => code === subjectCode);
-  const required = { required: true, message: t('required') };
+  const subject = useSubject(subjectCode);
+
   return (
     <Panel title={t('details')} description={localizeName(subject?.name)}>
       <div className={styles.fields}>
         <Form.Item
           name="title"
           label={t('paperTitle')}
-          rules={[{ ...required, whitespace: true }]}
+          rules={[{ required: true, whitespace: true }]}
           className={styles.wideField}
         >
           <Input maxLength={100} />
@@ -35,10 +36,8 @@ export function PaperDetailsPanel({ subjectCode }) {
             />
           </Form.Item>
         )}
-        <Form.Item name="durationMin" label={t('duration')} rules={[required]}>
-          <InputNumber min={1} max={360} precision={0} controls={false} style={{ width: '100%' }} />
-        </Form.Item>
-        <Form.Item name="fullMarks" label={t('fullMarks')} rules={[required]}>
+        <NumberField name="durationMin" label={t('duration')} min={1} max={360} />
+        <Form.Item name="fullMarks" label={t('fullMarks')} rules={[{ required: true }]}>
           <MarksInput />
         </Form.Item>
       </div>

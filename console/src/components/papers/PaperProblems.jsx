@@ -1,5 +1,6 @@
 import { Alert } from 'antd';
 import { useTranslation } from 'react-i18next';
+import styles from './papers.module.css';
 
 /** What keeps a paper from being published. Renders nothing when there are no `problems`. */
 export function PaperProblems({ problems }) {
@@ -13,7 +14,7 @@ export function PaperProblems({ problems }) {
       showIcon
       type="warning"
       title={t('problemsTitle')}
-      description={<ul style={{ margin: 0, paddingInlineStart: 18 }}>{items}</ul>}
+      description={<ul className={styles.alertList}>{items}</ul>}
     />
   );
 }

@@ -1,13 +1,14 @@
 import { FieldTimeOutlined } from '@ant-design/icons';
-import { Flex, Typography } from 'antd';
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
+import { Flex } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { fetchPapers } from '../../api/paperApi';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSubjects } from '../../hooks/useSubjects';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { EmptyState, FilterSelect, PagedTable, SubjectIcon } from '../ui';
+import { SubjectFilter } from '../questions/SubjectFilter';
+import { Caption, EmptyState, FilterSelect, PagedTable, SubjectIcon } from '../ui';
 import { PaperMenu } from './PaperMenu';
 import { PaperStateBadge } from './PaperStateBadge';
 
@@ -25,12 +26,10 @@ export function PaperTable({ createButton }) {
       <Flex gap={12} align="center">
         <SubjectIcon code={paper.subject} />
         <Flex vertical>
-          <Link to={`/papers/${paper.id}`} style={{ color: 'inherit', fontWeight: 600 }}>
+          <Link to={`/papers/${paper.id}`} style={{ fontWeight: 600 }}>
             {paper.title}
           </Link>
-          <Typography.Text type="secondary" style={{ fontSize: 12 }}>
-            {localizeName(variant?.name ?? subject?.name)}
-          </Typography.Text>
+          <Caption>{localizeName(variant?.name ?? subject?.name)}</Caption>
         </Flex>
       </Flex>
     );
@@ -57,12 +56,7 @@ export function PaperTable({ createButton }) {
   ];
   const toolbar = (
     <>
-      <FilterSelect
-        filters={filters}
-        name="subject"
-        label={t('subject')}
-        options={subjects.map(({ code, name }) => ({ value: code, label: localizeName(name) }))}
-      />
+      <SubjectFilter filters={filters} />
       <FilterSelect
         filters={filters}
         name="published"

@@ -10,7 +10,7 @@ import { useScoreDistribution } from '../../hooks/usePapers';
 import { EmptyState, Panel, QueryState, StatCard, StatGrid } from '../ui';
 import { CountChart } from '../ui/CountChart';
 
-const statLooks = {
+const cardPropsByField = {
   studentCount: { icon: <TeamOutlined />, tone: 'primary' },
   meanScore: { icon: <BarChartOutlined />, tone: 'english' },
   medianScore: { icon: <LineChartOutlined />, tone: 'maths' },
@@ -43,10 +43,10 @@ export function ScoreDistribution({ paperId }) {
       {(distribution) => (
         <Flex vertical gap={16}>
           <StatGrid>
-            {Object.entries(statLooks).map(([field, look]) => (
+            {Object.entries(cardPropsByField).map(([field, cardProps]) => (
               <StatCard
                 key={field}
-                {...look}
+                {...cardProps}
                 label={t(`scores.${field}`)}
                 value={distribution[field].toLocaleString(i18n.language)}
               />

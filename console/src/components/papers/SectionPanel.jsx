@@ -12,7 +12,7 @@ export function SectionPanel({ sections, index, operations, children }) {
   const { t } = useTranslation('papers');
   const section = sections[index];
   const title = t('sectionNumber', { number: index + 1 });
-  const required = { required: true, message: t('required') };
+
   return (
     <Panel
       title={title}
@@ -28,7 +28,7 @@ export function SectionPanel({ sections, index, operations, children }) {
         <Form.Item
           name={[index, 'name']}
           label={t('sectionName')}
-          rules={[{ ...required, whitespace: true }]}
+          rules={[{ required: true, whitespace: true }]}
           className={styles.wideField}
         >
           <Input maxLength={100} />
@@ -43,7 +43,7 @@ export function SectionPanel({ sections, index, operations, children }) {
             }))}
           />
         </Form.Item>
-        <Form.Item name={[index, 'points']} label={t('marksEach')} rules={[required]}>
+        <Form.Item name={[index, 'points']} label={t('marksEach')} rules={[{ required: true }]}>
           <MarksInput />
         </Form.Item>
         <Form.Item name={[index, 'expectedCount']} label={t('expectedCount')}>

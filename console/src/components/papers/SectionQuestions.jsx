@@ -1,11 +1,14 @@
 import { PlusOutlined } from '@ant-design/icons';
-import { Button, Form } from 'antd';
+import { Button, Flex, Form } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { expandPassageGroups } from '../../api/questionApi';
+import { listQuestionIds } from '../../domain/paper';
+import { useApiClient } from '../../hooks/useApiClient';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useWholeGroups } from '../../hooks/usePapers';
 import { QuestionPicker } from '../questions/QuestionPicker';
 import { QuestionSummary } from '../questions/QuestionSummary';
+import { Badge } from '../ui';
 import { MarksInput } from './MarksInput';
 import { OrderButtons } from './OrderButtons';
 import styles from './papers.module.css';
@@ -14,19 +17,25 @@ import styles from './papers.module.css';
  * The questions of section `sectionIndex` in the form's `content`. `questions` holds the known
  * `{id, content}` of each, and `onLoadQuestions` receives those that the picker adds.
  */
-export function SectionQuestions({ content, sectionIndex, questions, onLoadQuestions }) {
+export function SectionQuestions({
+  content,
+  sectionIndex,
+  questions,
+  withheldQuestions,
+  onLoadQuestions,
+}) {
   const { t } = useTranslation('papers');
   const { showError } = useFeedback();
-  const expandGroups = useWholeGroups();
+  const client = useApiClient();
   const [isPicking, setIsPicking] = useState(false);
   const { subject, sections } = content;
   const section = sections[sectionIndex];
-  const listIds = (items) => items.flatMap((item) => item.questions).map(({ id }) => id);
-  const firstNumber = listIds(sections.slice(0, sectionIndex)).length + 1;
-  const usedIds = listIds(sections);
+  const firstNumber = listQuestionIds(sections.slice(0, sectionIndex)).length + 1;
+  const usedIds = listQuestionIds(sections);
 
   async function addQuestions(pickedQuestions, operations) {
-    const added = (await expandGroups(pickedQuestions)).filter(({ id }) => !usedIds.includes(id));
+    const expandedQuestions = await expandPassageGroups(client, pickedQuestions);
+    const added = expandedQuestions.filter(({ id }) => !usedIds.includes(id));
     onLoadQuestions(added);
     added.forEach(({ id }) => operations.add({ id }));
   }
@@ -37,9 +46,18 @@ export function SectionQuestions({ content, sectionIndex, questions, onLoadQuest
     return (
       <li key={field.key} className={styles.question}>
         <span className={styles.number}>{firstNumber + field.name}</span>
-        <div>
-          {question && <QuestionSummary subjectCode={subject} content={question.content} />}
-        </div>
+        <Flex align="center" justify="space-between" gap="small">
+          {question && (
+            <QuestionSummary
+              subjectCode={subject}
+              content={question.content}
+              to={`/questions/${question.id}`}
+            />
+          )}
+          {withheldQuestions.some(({ questionId }) => questionId === question?.id) && (
+            <Badge tone="warning">{t('withheld.badge')}</Badge>
+          )}
+        </Flex>
         <Form.Item noStyle name={[field.name, 'points']}>
           <MarksInput aria-label={t('marksOf', { name })} placeholder={section.points} />
         </Form.Item>

@@ -28,18 +28,7 @@
   font-variant-numeric: tabular-nums;
 }
 
-.saveBar {
-  position: sticky;
-  bottom: 16px;
-  z-index: 2;
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  gap: 12px;
-  padding: 12px 20px;
-  border: 1px solid var(--border);
-  border-radius: 12px;
-  background: var(--card);
-  box-shadow: 0 4px 16px var(--shadow);
+.alertList {
+  margin: 0;
+  padding-inline-start: 18px;
 }

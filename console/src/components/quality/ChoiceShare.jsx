@@ -1,5 +1,6 @@
 import { Flex, Progress, Typography } from 'antd';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../ui';
 
 /** The share of `studentCount` students who chose `letters`. `tone` names the bar's colour. */
 export function ChoiceShare({ letters, count, studentCount, tone }) {
@@ -15,9 +16,7 @@ export function ChoiceShare({ letters, count, studentCount, tone }) {
         percent={percent}
         strokeColor={`var(--${tone})`}
       />
-      <Typography.Text type="secondary" style={{ fontSize: 12 }}>
-        {t('sample', { choiceCount: count, studentCount })}
-      </Typography.Text>
+      <Caption>{t('sample', { choiceCount: count, studentCount })}</Caption>
     </Flex>
   );
 }

@@ -33,7 +33,9 @@ export function BlankFields({ content, update, missingFields }) {
         <Flex gap={4}>
           <Input
             prefix={
-              <Typography.Text type="secondary">{t('form.blank', { number })}</Typography.Text>
+              <Typography.Text type="secondary" style={{ marginInlineEnd: 8 }}>
+                {t('form.blank', { number })}
+              </Typography.Text>
             }
             aria-label={t('form.blankKey', { number })}
             maxLength={limits.maxBlankLength}

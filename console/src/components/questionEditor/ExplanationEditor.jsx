@@ -9,7 +9,7 @@ import { ConflictDialog } from './ConflictDialog';
 import { EditorLayout } from './EditorLayout';
 import { QuestionHeader } from './QuestionHeader';
 import { SaveBar } from './SaveBar';
-import { TextField } from './TextField';
+import { RichTextField } from './RichTextField';
 
 /** A teacher's page for a question: only the explanation can change. */
 export function ExplanationEditor({ question }) {
@@ -27,7 +27,7 @@ export function ExplanationEditor({ question }) {
       <QuestionHeader title={t('editor.explanationTitle')} question={question} />
       <EditorLayout content={content}>
         <Panel>
-          <TextField
+          <RichTextField
             label={t('sections.explanation')}
             hint={t('form.markupHint')}
             minRows={14}

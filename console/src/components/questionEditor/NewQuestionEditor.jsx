@@ -7,7 +7,7 @@ import { toRequestContent } from '../../domain/question';
 import { listChangedSections } from '../../domain/questionChanges';
 import { useCompletenessCheck } from '../../hooks/useCompletenessCheck';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useListPath } from '../../hooks/useListPath';
+import { useParentLink } from '../../hooks/useParentLink';
 import { useQuestionChange } from '../../hooks/useQuestions';
 import { SubjectSelect } from '../questions/SubjectSelect';
 import { PageHeader } from '../ui';
@@ -23,7 +23,7 @@ export function NewQuestionEditor({ initial }) {
   const { showSuccess } = useFeedback();
   const navigate = useNavigate();
   const location = useLocation();
-  const listPath = useListPath();
+  const parentLink = useParentLink();
   const change = useQuestionChange();
   const [subject, setSubject] = useState(initial.subject);
   const [content, setContent] = useState(initial.content);
@@ -54,13 +54,13 @@ export function NewQuestionEditor({ initial }) {
     });
   }
 
-  async function save() {
+  async function handleSave() {
     if (!checkSubject()) return;
     await openEditor(await createDraft());
     showSuccess(t('editor.draftSaved'));
   }
 
-  async function publish() {
+  async function handlePublish() {
     if (!checkSubject() || !checkComplete()) return;
     const question = await createDraft();
     // The draft is stored even if publishing fails, so a retry must not create another.
@@ -74,7 +74,7 @@ export function NewQuestionEditor({ initial }) {
       <SubjectSelect
         value={subject}
         onChange={changeSubject}
-        placeholder={t('editor.chooseSubject')}
+
         status={showsSubjectError && !subject ? 'error' : undefined}
         style={{ width: 240, marginInlineStart: 12 }}
       />
@@ -82,11 +82,7 @@ export function NewQuestionEditor({ initial }) {
   );
   return (
     <>
-      <PageHeader
-        title={t('new')}
-        parent={{ to: listPath, label: t('title') }}
-        actions={subjectField}
-      />
+      <PageHeader title={t('new')} parent={parentLink} actions={subjectField} />
       <QuestionForm
         subjectCode={subject}
         content={content}
@@ -96,7 +92,7 @@ export function NewQuestionEditor({ initial }) {
         <KeepOutField inPracticeBank={inPracticeBank} onChange={setInPracticeBank} />
       </QuestionForm>
       <SaveBar isDirty={isDirty} status={t('editor.draftHint')}>
-        <SaveButtons canSave={isDirty} canPublish onSave={save} onPublish={publish} />
+        <SaveButtons canSave={isDirty} canPublish onSave={handleSave} onPublish={handlePublish} />
       </SaveBar>
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Panel } from '../ui';
 import { PassageIndexField } from './PassageIndexField';
 import { PassagePicker } from './PassagePicker';
-import { TextField } from './TextField';
+import { RichTextField } from './RichTextField';
 
 /** Writes a new passage, or joins the group of an existing one. */
 export function PassageFields({ subjectCode, content, update }) {
@@ -17,7 +17,7 @@ export function PassageFields({ subjectCode, content, update }) {
   );
   return (
     <Panel title={t('sections.passage')} description={t('passage.optional')} actions={pickButton}>
-      <TextField
+      <RichTextField
         label={t('passage.text')}
         hint={t('passage.clozeHint')}
         minRows={2}

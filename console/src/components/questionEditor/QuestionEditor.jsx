@@ -36,11 +36,11 @@ export function QuestionEditor({ question }) {
     onError: showError,
   });
 
-  async function save() {
+  async function handleSave() {
     if (await draft.save()) showSuccess(t('editor.draftSaved'));
   }
 
-  async function publish() {
+  async function handlePublish() {
     const published = checkComplete() && (await draft.publish());
     if (!published) return;
     showSuccess(t('editor.published'));
@@ -94,8 +94,8 @@ export function QuestionEditor({ question }) {
         <SaveButtons
           canSave={isDirty}
           canPublish={isDirty || question.hasDraft || question.state === 'retired'}
-          onSave={save}
-          onPublish={publish}
+          onSave={handleSave}
+          onPublish={handlePublish}
         />
       </SaveBar>
       {isEditingPassage && (

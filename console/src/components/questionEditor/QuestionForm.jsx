@@ -1,13 +1,14 @@
-import { App, Form, Segmented } from 'antd';
+import { Form, Segmented } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { changeType, isChoice, listMissingFields, questionTypes } from '../../domain/question';
+import { useConfirm } from '../../hooks/useConfirm';
 import { Panel } from '../ui';
 import { BlankFields } from './BlankFields';
 import { DetailFields } from './DetailFields';
 import { EditorLayout } from './EditorLayout';
 import { OptionFields } from './OptionFields';
 import { PassageFields } from './PassageFields';
-import { TextField } from './TextField';
+import { RichTextField } from './RichTextField';
 
 /**
  * The fields of every question shape beside a live preview. It is controlled and saves nothing:
@@ -27,7 +28,7 @@ export function QuestionForm({
   children,
 }) {
   const { t } = useTranslation('questions');
-  const { modal } = App.useApp();
+  const confirm = useConfirm();
   const missingFields = showsErrors ? listMissingFields(content) : [];
   const update = (changes) => onChange({ ...content, ...changes });
   const fieldProps = { content, update, missingFields };
@@ -39,14 +40,11 @@ export function QuestionForm({
       applyType();
       return;
     }
-    modal.confirm({
-      icon: null,
-      centered: true,
+    confirm({
       title: t('form.changeTypeTitle'),
-      content: t('form.changeTypeMessage'),
-      okText: t('form.changeType'),
-      cancelText: t('cancel'),
-      onOk: applyType,
+      message: t('form.changeTypeMessage'),
+      actionLabel: t('form.changeType'),
+      onConfirm: applyType,
     });
   }
 
@@ -62,7 +60,7 @@ export function QuestionForm({
             options={questionTypes.map((value) => ({ value, label: t(`types.${value}`) }))}
           />
         </Form.Item>
-        <TextField
+        <RichTextField
           label={t('sections.stem')}
           value={content.stem}
           onChange={(stem) => update({ stem })}
@@ -71,14 +69,14 @@ export function QuestionForm({
         {isChoice(content.type) && <OptionFields {...fieldProps} />}
         {content.type === 'fill' && <BlankFields {...fieldProps} />}
         {content.type === 'written' && (
-          <TextField
+          <RichTextField
             label={t('form.modelAnswer')}
             value={content.answer[0]}
             onChange={(modelAnswer) => update({ answer: [modelAnswer] })}
             isMissing={missingFields.includes('answer')}
           />
         )}
-        <TextField
+        <RichTextField
           label={t('sections.explanation')}
           value={content.explanation}
           onChange={(explanation) => update({ explanation })}

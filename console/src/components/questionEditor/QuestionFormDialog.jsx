@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompletenessCheck } from '../../hooks/useCompletenessCheck';
 import { useFeedback } from '../../hooks/useFeedback';
+import { UnsavedChangesGuard } from '../ui';
 import { DiscardDialog } from '../ui/DiscardDialog';
 import { QuestionForm } from './QuestionForm';
 
@@ -34,6 +35,7 @@ export function QuestionFormDialog({
   const [originalContent] = useState(initialContent);
   const [content, setContent] = useState(originalContent);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isDirty = content !== originalContent;
   const check = useCompletenessCheck(content);
   const submission = useMutation({
     mutationFn: async () => onSubmit(content),
@@ -51,7 +53,7 @@ export function QuestionFormDialog({
       cancelText={t('cancel')}
       confirmLoading={submission.isPending}
       onOk={() => check.checkComplete() && submission.mutate()}
-      onCancel={() => (content === originalContent ? onClose() : setIsConfirmingDiscard(true))}
+      onCancel={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
       styles={{ body: bodyStyle }}
     >
       {children}
@@ -61,6 +63,7 @@ export function QuestionFormDialog({
         content={content}
         onChange={setContent}
       />
+      <UnsavedChangesGuard isDirty={isDirty} />
       <DiscardDialog
         isOpen={isConfirmingDiscard}
         onDiscard={onClose}

@@ -1,10 +1,10 @@
 import { HistoryOutlined } from '@ant-design/icons';
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Button } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListPath } from '../../hooks/useListPath';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { useSubjects } from '../../hooks/useSubjects';
+import { useParentLink } from '../../hooks/useParentLink';
+import { useSubject } from '../../hooks/useSubjects';
 import { QuestionStateBadges } from '../questions/QuestionStateBadges';
 import { PageHeader } from '../ui';
 import { VersionDrawer } from './VersionDrawer';
@@ -13,8 +13,8 @@ import { VersionDrawer } from './VersionDrawer';
 export function QuestionHeader({ title, question, onRestore, menu }) {
   const { t } = useTranslation('questions');
   const localizeName = useLocalizedName();
-  const listPath = useListPath();
-  const subject = useSubjects().data?.find(({ code }) => code === question.subject);
+  const parentLink = useParentLink();
+  const subject = useSubject(question.subject);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const { id, version } = question;
   const details = [localizeName(subject?.name), version > 0 && t('editor.version', { version })];
@@ -28,7 +28,7 @@ export function QuestionHeader({ title, question, onRestore, menu }) {
     <>
       <PageHeader
         title={title}
-        parent={{ to: listPath, label: t('title') }}
+        parent={parentLink}
         badge={<QuestionStateBadges question={question} />}
         description={details.filter(Boolean).join(' · ')}
         actions={

@@ -4,7 +4,7 @@ import { discardDraft, fetchQuestion, retireQuestion } from '../../api/questionA
 import { useApiClient } from '../../hooks/useApiClient';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useListPath } from '../../hooks/useListPath';
+import { useParentLink } from '../../hooks/useParentLink';
 import { useQuestionChange } from '../../hooks/useQuestions';
 import { RowMenu } from '../ui';
 
@@ -12,7 +12,7 @@ import { RowMenu } from '../ui';
 export function QuestionMenu({ question, onDiscarded }) {
   const { t } = useTranslation('questions');
   const navigate = useNavigate();
-  const listPath = useListPath();
+  const parentLink = useParentLink();
   const client = useApiClient();
   const change = useQuestionChange();
   const confirm = useConfirm();
@@ -22,7 +22,7 @@ export function QuestionMenu({ question, onDiscarded }) {
 
   async function deleteQuestion() {
     await discardDraft(client, question);
-    navigate(listPath, { state: { isSaved: true } });
+    navigate(parentLink.to, { state: { isSaved: true } });
   }
 
   async function revertQuestion() {

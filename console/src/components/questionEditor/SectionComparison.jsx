@@ -1,7 +1,7 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Flex, Typography } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { isChoice, optionLetters } from '../../domain/question';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useSubjects } from '../../hooks/useSubjects';
 import { RichText } from '../richText/RichText';
 import { getToneStyle } from '../ui/toneStyle';

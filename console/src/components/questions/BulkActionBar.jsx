@@ -2,6 +2,7 @@ import { App, Button, Flex, Form, Tooltip, Typography } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeQuestions } from '../../api/questionApi';
+import { useConfirm } from '../../hooks/useConfirm';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useQuestionChange } from '../../hooks/useQuestions';
 import { useRegradeOffer } from '../../hooks/useRegradeOffer';
@@ -14,8 +15,9 @@ const confirmedActions = ['removeFromPractice', 'addToPractice', 'retire', 'publ
 /** Acts on the selected `questions`. Those that could not be changed stay selected. */
 export function BulkActionBar({ questions, onSelect }) {
   const { t } = useTranslation('questions');
-  const { modal, notification } = App.useApp();
-  const { showSuccess, showError } = useFeedback();
+  const { notification } = App.useApp();
+  const confirm = useConfirm();
+  const { showSuccess } = useFeedback();
   const change = useQuestionChange();
   const offerRegrade = useRegradeOffer();
   const [isMoving, setIsMoving] = useState(false);
@@ -43,15 +45,12 @@ export function BulkActionBar({ questions, onSelect }) {
   }
 
   function confirmAction(action) {
-    modal.confirm({
-      icon: null,
-      centered: true,
+    confirm({
       title: t(`bulk.title.${action}`, { count }),
-      content: t(`bulk.message.${action}`),
-      okText: t(`bulk.action.${action}`),
-      okButtonProps: { danger: action === 'retire' },
-      cancelText: t('cancel'),
-      onOk: () => applyAction(action).catch(showError),
+      message: t(`bulk.message.${action}`),
+      actionLabel: t(`bulk.action.${action}`),
+      isDanger: action === 'retire',
+      onConfirm: () => applyAction(action),
     });
   }
 

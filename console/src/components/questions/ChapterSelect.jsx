@@ -1,13 +1,13 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Select } from 'antd';
 import { useTranslation } from 'react-i18next';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { useSubjects } from '../../hooks/useSubjects';
+import { useSubject } from '../../hooks/useSubjects';
 
 /** Chooses the id of a chapter of `subjectCode`. Other props go to Select. */
 export function ChapterSelect({ subjectCode, ...selectProps }) {
   const { t } = useTranslation('questions');
   const localizeName = useLocalizedName();
-  const subject = useSubjects().data?.find(({ code }) => code === subjectCode);
+  const subject = useSubject(subjectCode);
   const options = subject?.chapters.map(({ id, name, parentId }) => ({
     value: id,
     label: localizeName(name),

@@ -4,7 +4,7 @@ import { limits, questionTypes } from '../../domain/question';
 import { FilterSelect, SearchFilter } from '../ui';
 import { ChapterSelect } from './ChapterSelect';
 import { stateTones } from './QuestionStateBadges';
-import { SubjectSelect } from './SubjectSelect';
+import { SubjectFilter } from './SubjectFilter';
 
 /** The yes-or-no filters, which share one select. */
 const flagFilters = {
@@ -53,14 +53,7 @@ export function QuestionFilters({ filters, fixedFilters = {} }) {
   return (
     <>
       <SearchFilter filters={filters} label={t('searchLabel')} />
-      {!fixedFilters.subject && (
-        <SubjectSelect
-          allowClear
-          value={values.subject}
-          onChange={(subject) => update({ subject, chapterId: null })}
-          style={{ width: 140 }}
-        />
-      )}
+      {!fixedFilters.subject && <SubjectFilter filters={filters} />}
       <ChapterSelect
         allowClear
         subjectCode={fixedFilters.subject ?? values.subject}

@@ -39,7 +39,7 @@ export function QuestionPicker({ title, fixedFilters, excludedIds = [], onPick, 
         selection={{
           questions,
           onChange: setQuestions,
-          isDisabled: ({ id }) => excludedIds.includes(id),
+          isAlreadyAdded: ({ id }) => excludedIds.includes(id),
         }}
         empty={<EmptyState title={t('picker.empty')} message={t('picker.emptyHint')} />}
       />

@@ -1,16 +1,18 @@
-import { Flex, Typography } from 'antd';
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
+import { Flex } from 'antd';
 import { useTranslation } from 'react-i18next';
-import { Link, useLocation } from 'react-router';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { useSubjects } from '../../hooks/useSubjects';
+import { Link } from 'react-router';
+import { useParentState } from '../../hooks/useParentLink';
+import { useSubject } from '../../hooks/useSubjects';
 import { RichTextExcerpt } from '../richText/RichTextExcerpt';
+import { Caption } from '../ui';
 
 /** The start of a stem over its subject and chapter. With `to`, the stem is a link. */
 export function QuestionSummary({ subjectCode, content, to }) {
   const { t } = useTranslation('questions');
   const localizeName = useLocalizedName();
-  const { search } = useLocation();
-  const subject = useSubjects().data?.find(({ code }) => code === subjectCode);
+  const parentState = useParentState();
+  const subject = useSubject(subjectCode);
   const chapter = subject?.chapters.find(({ id }) => id === content.chapterId);
   const details = [
     localizeName(subject?.shortName),
@@ -22,15 +24,13 @@ export function QuestionSummary({ subjectCode, content, to }) {
   return (
     <Flex vertical gap={2}>
       {to ? (
-        <Link to={to} state={{ listSearch: search }} style={{ color: 'inherit', fontWeight: 500 }}>
+        <Link to={to} state={parentState} style={{ color: 'inherit', fontWeight: 500 }}>
           {excerpt}
         </Link>
       ) : (
         excerpt
       )}
-      <Typography.Text type="secondary" style={{ fontSize: 12 }}>
-        {details.filter(Boolean).join(' · ')}
-      </Typography.Text>
+      <Caption>{details.filter(Boolean).join(' · ')}</Caption>
     </Flex>
   );
 }

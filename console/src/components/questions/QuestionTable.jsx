@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { fetchQuestions } from '../../api/questionApi';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { PagedTable } from '../ui';
+import { Badge, PagedTable } from '../ui';
 import { createPreviewExpander } from './createPreviewExpander';
 import { QuestionFilters } from './QuestionFilters';
 import { QuestionStateBadges } from './QuestionStateBadges';
@@ -9,7 +9,7 @@ import { QuestionSummary } from './QuestionSummary';
 
 /**
  * The filtered, paged list of questions; a row expands into its preview. `selection`, which is
- * optional, is `{questions, onChange(questions), isDisabled(question)}` and lasts across pages.
+ * optional, is `{questions, onChange(questions), isAlreadyAdded(question)}` and lasts across pages.
  * `hasLinks` links each stem to its editor. Other props go to PagedTable.
  */
 export function QuestionTable({ filters, fixedFilters, selection, hasLinks, ...tableProps }) {
@@ -39,7 +39,12 @@ export function QuestionTable({ filters, fixedFilters, selection, hasLinks, ...t
       title: t('state'),
       key: 'state',
       width: 180,
-      render: (question) => <QuestionStateBadges question={question} />,
+      render: (question) =>
+        selection?.isAlreadyAdded?.(question) ? (
+          <Badge>{t('picker.added')}</Badge>
+        ) : (
+          <QuestionStateBadges question={question} />
+        ),
     },
   ];
   const rowSelection = selection && {
@@ -49,7 +54,7 @@ export function QuestionTable({ filters, fixedFilters, selection, hasLinks, ...t
     onChange: (_ids, selectedQuestions) => selection.onChange(selectedQuestions),
     getCheckboxProps: (question) => ({
       'aria-label': t('selectQuestion', { stem: question.content.stem }),
-      disabled: selection.isDisabled?.(question),
+      disabled: selection.isAlreadyAdded?.(question),
     }),
   };
   return (

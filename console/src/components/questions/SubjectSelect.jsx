@@ -1,6 +1,6 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Select } from 'antd';
 import { useTranslation } from 'react-i18next';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useSubjects } from '../../hooks/useSubjects';
 
 /** Chooses a subject's code. Props go to Select. */
@@ -12,7 +12,7 @@ export function SubjectSelect(selectProps) {
     <Select
       virtual={false}
       aria-label={t('subject')}
-      placeholder={t('subject')}
+      placeholder={t('subjectPlaceholder')}
       loading={subjects.isPending}
       popupMatchSelectWidth={false}
       options={subjects.data?.map(({ code, name }) => ({ value: code, label: localizeName(name) }))}

@@ -3,8 +3,15 @@ import { splitAtLineBreaks } from '@ashore/common/richText/splitAtLineBreaks.js'
 import { Suspense, lazy } from 'react';
 import styles from './RichText.module.css';
 
-// MathJax is large, so it loads with the first formula.
-const Formula = lazy(() => import('./Formula').then((module) => ({ default: module.Formula })));
+const FormulaSource = ({ node }) => node.source;
+
+// MathJax is large, so it loads with the first formula. A failure must not unmount an open editor.
+const Formula = lazy(() =>
+  import('./Formula').then(
+    (module) => ({ default: module.Formula }),
+    () => ({ default: FormulaSource }),
+  ),
+);
 
 /** Text, formulas and cloze blanks. A figure among them is shown as an icon. */
 export function Inlines({ inlines, isDisplayStyle = false, activeBlank }) {
@@ -19,7 +26,7 @@ export function Inlines({ inlines, isDisplayStyle = false, activeBlank }) {
       );
     }
     return (
-      <Suspense key={index} fallback={node.source}>
+      <Suspense key={index} fallback={<span aria-busy>{node.source}</span>}>
         <Formula node={node} isDisplayStyle={isDisplayStyle} />
       </Suspense>
     );

@@ -4,12 +4,13 @@ import { Inlines } from './Inlines';
 import styles from './RichText.module.css';
 
 const maxBlockCount = 4;
+const ellipsis = { type: 'text', text: '…' };
 const space = { type: 'text', text: ' ' };
 
 function listBlockInlines(block) {
   if (block.type === 'paragraph') return block.inlines;
   if (block.type === 'code') return block.code ? [{ type: 'text', text: block.code }] : [];
-  if (block.type === 'table') return block.rows[0].flatMap((cell) => [...cell, space]);
+  if (block.type === 'table') return [ellipsis];
   return [block];
 }
 

@@ -1,13 +1,13 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Checkbox, Form, Select } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { createChapter, updateChapter } from '../../api/syllabusApi';
 import { listChildren } from '../../domain/syllabus';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useSyllabusChange } from '../../hooks/useSyllabus';
+import { NumberField } from '../forms/NumberField';
 import { FormDialog } from '../ui';
 import { NameFields } from './NameFields';
-import { NumberField } from './NumberField';
 
 /** Edits `chapter`, or adds one when it has no `id`. */
 export function ChapterDialog({ subject, chapter, onClose }) {

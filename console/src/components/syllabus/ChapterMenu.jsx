@@ -1,10 +1,10 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { deleteChapter, reorderChapters } from '../../api/syllabusApi';
 import { getMovedSiblingIds } from '../../domain/syllabus';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useSyllabusChange } from '../../hooks/useSyllabus';
 import { RowMenu } from '../ui';
 

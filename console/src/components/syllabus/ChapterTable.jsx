@@ -1,9 +1,9 @@
-import { Flex, Table } from 'antd';
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
+import { Flex } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { listLeafChapters } from '../../domain/syllabus';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { Badge } from '../ui';
+import { Badge, ListTable } from '../ui';
 import { ChapterMenu } from './ChapterMenu';
 import { GapBadges } from './GapBadges';
 
@@ -61,13 +61,5 @@ export function ChapterTable({ subject, chapters, minQuestionCount, onEdit }) {
       render: (chapter) => <ChapterMenu subject={subject} chapter={chapter} onEdit={onEdit} />,
     },
   ];
-  return (
-    <Table
-      rowKey="id"
-      columns={columns}
-      dataSource={chapters}
-      pagination={false}
-      scroll={{ x: 820 }}
-    />
-  );
+  return <ListTable columns={columns} rows={chapters} minWidth={820} />;
 }

@@ -13,7 +13,7 @@ export function NameFields({ path, label, autoFocus = false }) {
           key={language}
           name={[...path, language]}
           label={t(`inLanguage.${language}`, { label })}
-          rules={[{ required: true, whitespace: true, message: t('required') }]}
+          rules={[{ required: true, whitespace: true }]}
           style={{ flex: 1 }}
         >
           <Input lang={language} maxLength={maxNameLength} autoFocus={autoFocus && index === 0} />

@@ -1,7 +1,7 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Form, Select } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { FormDialog } from '../ui';
 import { NameFields } from './NameFields';
 

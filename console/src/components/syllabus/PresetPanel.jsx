@@ -1,11 +1,11 @@
-import { Flex, Table, Typography } from 'antd';
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
+import { Flex, Typography } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { replacePresets } from '../../api/syllabusApi';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useSyllabusChange } from '../../hooks/useSyllabus';
-import { Badge, Panel, RowMenu } from '../ui';
+import { Badge, ListTable, Panel, RowMenu } from '../ui';
 import { PresetDialog } from './PresetDialog';
 
 const tracks = ['academic', 'professional'];
@@ -82,13 +82,7 @@ export function PresetPanel({ subject, subjects, presets }) {
   ];
   return (
     <Panel isFlush title={t('presets.title')} description={t('presets.description')}>
-      <Table
-        rowKey="track"
-        columns={columns}
-        dataSource={rows}
-        pagination={false}
-        scroll={{ x: 640 }}
-      />
+      <ListTable rowKey="track" columns={columns} rows={rows} minWidth={640} />
       {editedRow && (
         <PresetDialog
           preset={editedRow}

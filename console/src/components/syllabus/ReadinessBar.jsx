@@ -1,5 +1,6 @@
-import { Progress, Typography } from 'antd';
+import { Progress } from 'antd';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../ui';
 
 /** `coverage` is the result of summarizeCoverage. */
 export function ReadinessBar({ coverage }) {
@@ -8,9 +9,7 @@ export function ReadinessBar({ coverage }) {
   const label = t('readyChapters', { readyChapterCount, count: chapterCount });
   return (
     <div style={{ width: 170, lineHeight: 1 }}>
-      <Typography.Text type="secondary" style={{ fontSize: 12 }}>
-        {label}
-      </Typography.Text>
+      <Caption>{label}</Caption>
       <Progress
         aria-label={label}
         size="small"

@@ -4,10 +4,10 @@ import { useNavigate } from 'react-router';
 import { createSubject, updateSubject } from '../../api/syllabusApi';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSyllabusChange } from '../../hooks/useSyllabus';
+import { NumberField } from '../forms/NumberField';
 import { FormDialog } from '../ui';
 import { CodeField } from './CodeField';
 import { NameFields } from './NameFields';
-import { NumberField } from './NumberField';
 import { TargetScoreFields } from './TargetScoreFields';
 import { VariantFields } from './VariantFields';
 

@@ -1,9 +1,9 @@
-import { Flex, Table, Typography } from 'antd';
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
+import { Flex } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { summarizeCoverage } from '../../domain/syllabus';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { Badge, SubjectIcon } from '../ui';
+import { Badge, Caption, ListTable, SubjectIcon } from '../ui';
 import { ReadinessBar } from './ReadinessBar';
 
 export function SubjectTable({ subjects }) {
@@ -23,9 +23,7 @@ export function SubjectTable({ subjects }) {
           <Link to={code} style={{ fontWeight: 600 }}>
             {localizeName(name)}
           </Link>
-          <Typography.Text type="secondary" style={{ fontSize: 12 }}>
-            {[code, ...variantNames].join(' · ')}
-          </Typography.Text>
+          <Caption>{[code, ...variantNames].join(' · ')}</Caption>
         </Flex>
       </Flex>
     );
@@ -57,13 +55,5 @@ export function SubjectTable({ subjects }) {
       render: (coverage) => <ReadinessBar coverage={coverage} />,
     },
   ];
-  return (
-    <Table
-      rowKey="code"
-      columns={columns}
-      dataSource={rows}
-      pagination={false}
-      scroll={{ x: 820 }}
-    />
-  );
+  return <ListTable rowKey="code" columns={columns} rows={rows} minWidth={820} />;
 }

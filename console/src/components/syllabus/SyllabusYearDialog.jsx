@@ -1,11 +1,11 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Alert, Form, Select } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { startSyllabusYear } from '../../api/syllabusApi';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useSyllabusChange } from '../../hooks/useSyllabus';
+import { NumberField } from '../forms/NumberField';
 import { FormDialog } from '../ui';
-import { NumberField } from './NumberField';
 
 export function SyllabusYearDialog({ subject, onClose }) {
   const { t } = useTranslation('syllabus');

@@ -1,6 +1,6 @@
 import { Flex, Form } from 'antd';
 import { useTranslation } from 'react-i18next';
-import { NumberField } from './NumberField';
+import { NumberField } from '../forms/NumberField';
 
 const tiers = ['top', 'key', 'regular'];
 const maxFullMarks = 1000;

@@ -15,6 +15,7 @@
   margin: 4px auto 0;
   color: var(--textMuted);
   overflow-wrap: anywhere;
+  text-wrap: balance;
 }
 
 .action {

@@ -1,11 +1,13 @@
 export { ActionBar } from './ActionBar';
 export { Badge } from './Badge';
+export { Caption } from './Caption';
 export { CardGrid } from './CardGrid';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FilterSelect } from './FilterSelect';
 export { FormDialog } from './FormDialog';
 export { IconCircle } from './IconCircle';
+export { ListTable } from './ListTable';
 export { PagedTable } from './PagedTable';
 export { PageHeader } from './PageHeader';
 export { Panel } from './Panel';

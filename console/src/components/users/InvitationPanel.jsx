@@ -1,6 +1,6 @@
 import { MailOutlined } from '@ant-design/icons';
 import { useQuery } from '@tanstack/react-query';
-import { Flex, Table, Typography } from 'antd';
+import { Flex, Typography } from 'antd';
 import { useTranslation } from 'react-i18next';
 import { fetchInvitations, revokeInvitation } from '../../api/userApi';
 import { useApiClient } from '../../hooks/useApiClient';
@@ -9,7 +9,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useInvite } from '../../hooks/useInvite';
-import { EmptyState, IconCircle, Panel, QueryState, RowMenu } from '../ui';
+import { EmptyState, IconCircle, ListTable, Panel, QueryState, RowMenu } from '../ui';
 import { RoleBadge } from './RoleBadge';
 
 export function InvitationPanel() {
@@ -94,13 +94,7 @@ export function InvitationPanel() {
     >
       {(items) => (
         <Panel isFlush>
-          <Table
-            rowKey="id"
-            columns={columns}
-            dataSource={items}
-            pagination={false}
-            scroll={{ x: 720 }}
-          />
+          <ListTable columns={columns} rows={items} />
         </Panel>
       )}
     </QueryState>

@@ -1,11 +1,10 @@
-import { Form, Input, Radio } from 'antd';
+import { Form, Radio } from 'antd';
 import { useTranslation } from 'react-i18next';
+import { staffRoles } from '../../domain/roles';
 import { useInvite } from '../../hooks/useInvite';
-import { staff } from '../../navigation/pages';
+import { EmailField } from '../forms/EmailField';
 import { FormDialog } from '../ui';
 import { RoleField } from './RoleField';
-
-const maxEmailLength = 254;
 
 export function InviteDialog({ onClose }) {
   const { t, i18n } = useTranslation('users');
@@ -20,10 +19,8 @@ export function InviteDialog({ onClose }) {
       onSubmit={invite}
       onClose={onClose}
     >
-      <Form.Item name="email" label={t('email')} rules={[{ required: true }]}>
-        <Input autoFocus inputMode="email" autoComplete="off" maxLength={maxEmailLength} />
-      </Form.Item>
-      <RoleField roles={staff} />
+      <EmailField label={t('email')} />
+      <RoleField roles={staffRoles} />
       <Form.Item name="language" label={t('invite.language')}>
         <Radio.Group aria-label={t('invite.language')} options={languageOptions} />
       </Form.Item>

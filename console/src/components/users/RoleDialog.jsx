@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { setUserRole } from '../../api/userApi';
+import { staffRoles } from '../../domain/roles';
 import { useChange } from '../../hooks/useChange';
 import { useFeedback } from '../../hooks/useFeedback';
-import { staff } from '../../navigation/pages';
 import { FormDialog } from '../ui';
 import { RoleField } from './RoleField';
 
@@ -24,7 +24,7 @@ export function RoleDialog({ user, onClose }) {
       onSubmit={saveRole}
       onClose={onClose}
     >
-      <RoleField roles={['student', ...staff]} />
+      <RoleField roles={['student', ...staffRoles]} />
     </FormDialog>
   );
 }

@@ -14,6 +14,7 @@ export function CourseScreen() {
   const { t } = useTranslation('courses');
   const isAdmin = useAuth().user.role === 'admin';
   const query = useCourse(useParams().courseId);
+  const parentLink = { to: '/courses', label: t('title') };
   const [searchParams, setSearchParams] = useSearchParams();
   const activeTab = courseTabs.find(({ key }) => key === searchParams.get('tab')) ?? courseTabs[0];
 
@@ -22,7 +23,7 @@ export function CourseScreen() {
     return (
       <>
         <PageHeader
-          parent={{ to: '/courses', label: t('title') }}
+          parent={parentLink}
           title={course.title}
           badge={<PublicationBadge course={course} />}
           actions={isAdmin && <CourseActions course={course} />}
@@ -43,5 +44,10 @@ export function CourseScreen() {
   }
 
   if (query.error?.isTransient === false) return <UnavailablePageScreen reason="notFound" />;
-  return <QueryState query={query}>{renderCourse}</QueryState>;
+  return (
+    <>
+      {!query.data && <PageHeader title={t('course')} parent={parentLink} />}
+      <QueryState query={query}>{renderCourse}</QueryState>
+    </>
+  );
 }

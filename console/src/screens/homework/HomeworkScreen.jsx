@@ -63,5 +63,12 @@ export function HomeworkScreen() {
     );
   }
 
-  return <QueryState query={query}>{renderResults}</QueryState>;
+  return (
+    <>
+      {!query.data && (
+        <PageHeader title={t('title')} parent={{ to: '/courses', label: t('courses:title') }} />
+      )}
+      <QueryState query={query}>{renderResults}</QueryState>
+    </>
+  );
 }

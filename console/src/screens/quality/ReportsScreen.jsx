@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { fetchReports, setReportResolved } from '../../api/qualityApi';
 import { ChangeButton } from '../../components/quality/ChangeButton';
 import { createQuestionColumn } from '../../components/quality/createQuestionColumn';
-import { SubjectFilter } from '../../components/quality/SubjectFilter';
-import { Badge, EmptyState, PagedTable, PageHeader } from '../../components/ui';
+import { SubjectFilter } from '../../components/questions/SubjectFilter';
+import { Badge, Caption, EmptyState, PagedTable, PageHeader } from '../../components/ui';
 import { useChange } from '../../hooks/useChange';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -35,9 +35,7 @@ export function ReportsScreen() {
     return (
       <Flex vertical>
         <Typography.Text ellipsis>{reporterName}</Typography.Text>
-        <Typography.Text type="secondary" style={{ fontSize: 12 }}>
-          {formatDate(createdAt, 'timestamp')}
-        </Typography.Text>
+        <Caption>{formatDate(createdAt, 'timestamp')}</Caption>
       </Flex>
     );
   }
@@ -68,7 +66,7 @@ export function ReportsScreen() {
     createQuestionColumn(t('question')),
     { title: t('problem'), key: 'problem', width: '32%', render: renderProblem },
     { title: t('reporter'), key: 'reporter', width: 170, render: renderReporter },
-    { title: t('action'), key: 'action', width: 130, render: renderAction },
+    { title: t('actions'), key: 'actions', align: 'right', width: 130, render: renderAction },
   ];
   return (
     <>

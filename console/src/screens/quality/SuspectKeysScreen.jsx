@@ -4,7 +4,7 @@ import { confirmAnswerKey, fetchSuspectKeys } from '../../api/qualityApi';
 import { ChangeButton } from '../../components/quality/ChangeButton';
 import { ChoiceShare } from '../../components/quality/ChoiceShare';
 import { createQuestionColumn } from '../../components/quality/createQuestionColumn';
-import { SubjectFilter } from '../../components/quality/SubjectFilter';
+import { SubjectFilter } from '../../components/questions/SubjectFilter';
 import { EmptyState, PagedTable, PageHeader } from '../../components/ui';
 import { useChange } from '../../hooks/useChange';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -44,8 +44,9 @@ export function SuspectKeysScreen() {
       ),
     },
     {
-      title: t('action'),
-      key: 'action',
+      title: t('actions'),
+      key: 'actions',
+      align: 'right',
       width: 160,
       render: ({ questionId, statistics }) => (
         <ChangeButton

@@ -4,20 +4,18 @@ import { ExplanationEditor } from '../../components/questionEditor/ExplanationEd
 import { QuestionEditor } from '../../components/questionEditor/QuestionEditor';
 import { PageHeader, QueryState } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
-import { useListPath } from '../../hooks/useListPath';
+import { editingRoles } from '../../domain/roles';
+import { useParentLink } from '../../hooks/useParentLink';
 import { useQuestion } from '../../hooks/useQuestions';
-import { editors } from '../../navigation/pages';
 
 export function QuestionScreen() {
   const { t } = useTranslation('questions');
-  const listPath = useListPath();
+  const parentLink = useParentLink();
   const query = useQuestion(useParams().id);
-  const Editor = editors.includes(useAuth().user.role) ? QuestionEditor : ExplanationEditor;
+  const Editor = editingRoles.includes(useAuth().user.role) ? QuestionEditor : ExplanationEditor;
   return (
     <>
-      {!query.data && (
-        <PageHeader title={t('question')} parent={{ to: listPath, label: t('title') }} />
-      )}
+      {!query.data && <PageHeader title={t('question')} parent={parentLink} />}
       <QueryState query={query}>
         {(question) => <Editor key={question.id} question={question} />}
       </QueryState>

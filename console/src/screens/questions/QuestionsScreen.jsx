@@ -2,31 +2,30 @@ import { DownloadOutlined, PlusOutlined, UploadOutlined } from '@ant-design/icon
 import { Button } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocation, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 import { exportQuestions } from '../../api/questionApi';
 import { BulkActionBar } from '../../components/questions/BulkActionBar';
 import { questionFilterNames } from '../../components/questions/QuestionFilters';
 import { QuestionTable } from '../../components/questions/QuestionTable';
 import { EmptyState, PageHeader } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
+import { editingRoles } from '../../domain/roles';
+import { useParentState } from '../../hooks/useParentLink';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { useWorkbookDownload } from '../../hooks/useWorkbookDownload';
-import { editors } from '../../navigation/pages';
 
 export function QuestionsScreen() {
   const { t } = useTranslation('questions');
   const navigate = useNavigate();
-  const { search } = useLocation();
-  const canEdit = editors.includes(useAuth().user.role);
+  const parentState = useParentState();
+  const canEdit = editingRoles.includes(useAuth().user.role);
   const filters = useUrlFilters(questionFilterNames);
   const download = useWorkbookDownload(exportQuestions, filters.values, t('exportFileName'));
   const [selectedQuestions, setSelectedQuestions] = useState([]);
   const { subject = '', chapterId = '' } = filters.values;
 
   function openNewQuestion() {
-    navigate(`new?${new URLSearchParams({ subject, chapterId })}`, {
-      state: { listSearch: search },
-    });
+    navigate(`new?${new URLSearchParams({ subject, chapterId })}`, { state: parentState });
   }
 
   const actions = (

@@ -1,3 +1,4 @@
+import { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
 import { Button } from 'antd';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { SubjectDialog } from '../../components/syllabus/SubjectDialog';
 import { SubjectSummary } from '../../components/syllabus/SubjectSummary';
 import { SyllabusYearDialog } from '../../components/syllabus/SyllabusYearDialog';
 import { Badge, PageHeader, QueryState } from '../../components/ui';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useSyllabus } from '../../hooks/useSyllabus';
 import { UnavailablePageScreen } from '../error/UnavailablePageScreen';
 
@@ -18,6 +18,7 @@ export function SubjectScreen() {
   const localizeName = useLocalizedName();
   const syllabus = useSyllabus();
   const [openDialog, setOpenDialog] = useState(null);
+  const parentLink = { to: '/syllabus', label: t('title') };
   const closeDialog = () => setOpenDialog(null);
 
   function renderSubject({ subjects, presets, minQuestionCount }) {
@@ -27,7 +28,7 @@ export function SubjectScreen() {
     return (
       <>
         <PageHeader
-          parent={{ to: '/syllabus', label: t('title') }}
+          parent={parentLink}
           title={localizeName(subject.name)}
           badge={<Badge tone="primary">{t('yearBadge', { year: subject.syllabusYear })}</Badge>}
           description={[t(`categories.${subject.category}`), ...variantNames].join(' · ')}
@@ -53,5 +54,10 @@ export function SubjectScreen() {
     );
   }
 
-  return <QueryState query={syllabus}>{renderSubject}</QueryState>;
+  return (
+    <>
+      {!syllabus.data && <PageHeader title={t('subject')} parent={parentLink} />}
+      <QueryState query={syllabus}>{renderSubject}</QueryState>
+    </>
+  );
 }

@@ -16,6 +16,7 @@ import (
 	"ashore/internal/account"
 	"ashore/internal/account/locales"
 	"ashore/internal/apperror"
+	"ashore/internal/console"
 	"ashore/internal/httpserver"
 )
 
@@ -70,6 +71,11 @@ func chooseLanguage(request *http.Request) string {
 // HasFlow reports whether the page can link to sign-in. A page opened from mail cannot.
 func (p *page) HasFlow() bool {
 	return p.flow != nil
+}
+
+// IsConsoleFlow reports whether signing in returns to the staff console.
+func (p *page) IsConsoleFlow() bool {
+	return p.HasFlow() && p.flow.redirectURI.Path == console.CallbackPath
 }
 
 // Link returns path with the language and the flow.

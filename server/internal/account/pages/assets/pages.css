@@ -109,6 +109,7 @@ h1 {
   padding-top: 48px;
   padding-bottom: 24px;
   text-align: center;
+  text-wrap: balance;
 }
 .icon {
   width: 72px;

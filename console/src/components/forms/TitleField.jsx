@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 export const maxTitleLength = 100;
 
-/** The first field of a course's or a session's form. */
+/** The `title` of a course, session or homework, as the first field of its dialog. */
 export function TitleField() {
-  const { t } = useTranslation('courses');
+  const { t } = useTranslation();
   return (
     <Form.Item name="title" label={t('titleLabel')} rules={[{ required: true, whitespace: true }]}>
       <Input autoFocus maxLength={maxTitleLength} autoComplete="off" />

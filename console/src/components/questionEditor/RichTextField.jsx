@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RichTextInput } from '../richText/RichTextInput';
 
 /** A labelled RichTextInput. Other props go to the input. */
-export function TextField({ label, hint, isMissing, ...inputProps }) {
+export function RichTextField({ label, hint, isMissing, ...inputProps }) {
   const { t } = useTranslation();
   const id = useId();
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 /** A required number. A value outside `min` to `max` gets an error, where InputNumber would clamp it. */
 export function NumberField({ min, max, precision = 0, suffix, ...itemProps }) {
-  const { t } = useTranslation('syllabus');
+  const { t } = useTranslation();
   const rules = [
     { required: true, type: 'number', min, max, message: t('numberRange', { min, max }) },
   ];

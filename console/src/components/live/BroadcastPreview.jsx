@@ -8,7 +8,7 @@ function formatClock(seconds) {
 }
 
 /** Shows what students would see. `recordedSeconds` is null unless this tab is sending. */
-export function Preview({ capture, recordedSeconds }) {
+export function BroadcastPreview({ capture, recordedSeconds }) {
   const { t } = useTranslation('live');
   const videoRef = useRef(null);
   const { mixer, hasPicture } = capture;

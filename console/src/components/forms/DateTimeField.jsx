@@ -1,10 +1,9 @@
 import { DatePicker, Form } from 'antd';
-import { useTranslation } from 'react-i18next';
 
-export function DueDateField() {
-  const { t } = useTranslation('homework');
+/** A required date and time, whose value is a Day.js object. */
+export function DateTimeField({ name, label }) {
   return (
-    <Form.Item name="dueAt" label={t('due')} rules={[{ required: true }]}>
+    <Form.Item name={name} label={label} rules={[{ required: true }]}>
       <DatePicker
         showTime
         format="YYYY-MM-DD HH:mm"

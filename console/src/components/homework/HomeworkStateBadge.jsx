@@ -8,7 +8,7 @@ export const toneByState = {
   late: 'warning',
 };
 
-export function StateBadge({ state }) {
+export function HomeworkStateBadge({ state }) {
   const { t } = useTranslation('homework');
   return <Badge tone={toneByState[state]}>{t(`states.${state}`)}</Badge>;
 }

@@ -1,1 +1,0 @@
-export { useLocalizedName } from '@ashore/common/locales/useLocalizedName.js';
