@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { getServerUrl, startServer } from '@ashore/dev/stack/server.mjs';
+import { createTemporaryDeployment } from '@ashore/dev/stack/temporaryServer.mjs';
 import { readMailLink } from '../../support/mail.js';
+import { test } from '../visit.js';
 
 const flowQuery = new URLSearchParams({
   redirectUri: 'ashore://auth',
@@ -38,6 +41,13 @@ async function openMailLink({ page, stack, email }) {
   await page.goto(await readMailLink(stack.inboxUrl, email));
 }
 
+async function requestResetWithoutMail({ page, cleanups }) {
+  const { settings, remove } = await createTemporaryDeployment();
+  const server = await startServer(settings, test.info().outputPath('server.log'));
+  cleanups.push(() => server.stop(), remove);
+  await page.goto(`${getServerUrl(settings)}/auth/forgot-password?${flowQuery}`);
+}
+
 export const hostedScreens = [
   {
     name: 'hosted',
@@ -45,6 +55,7 @@ export const hostedScreens = [
     views: {
       'wrong-password': [({ page }) => submitForm(page, { email: createEmail(), password })],
       register: [openPage('/auth/register')],
+      'invalid-fields': [({ page }) => submitForm(page, { email: 'lin', password: 'short' })],
       'confirm-email': [
         ({ page }) => submitForm(page, { displayName: 'Lin', email: createEmail(), password }),
       ],
@@ -55,6 +66,7 @@ export const hostedScreens = [
       'expired-link': [openMailLink],
       invitation: [inviteTeacher, openMailLink],
       'invitation-accepted': [({ page }) => submitForm(page, { displayName: 'Wang', password })],
+      'mail-disabled': [requestResetWithoutMail],
       terms: [openPage('/terms')],
       privacy: [openPage('/privacy')],
     },
