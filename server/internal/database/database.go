@@ -12,7 +12,6 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	gormlogger "gorm.io/gorm/logger"
 
 	"ashore/internal/config"
 )
@@ -20,7 +19,6 @@ import (
 const (
 	connectTimeout        = 10 * time.Second
 	connectionMaxIdleTime = 5 * time.Minute
-	slowQueryThreshold    = time.Second
 )
 
 // Open connects with a bounded pool. Unique and foreign key violations become
@@ -34,12 +32,7 @@ func Open(ctx context.Context, settings config.Database, logger *slog.Logger) (*
 		// A use case that writes more than once opens its own transaction.
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
-		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
-			LogLevel:                  gormlogger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			ParameterizedQueries:      true,
-			IgnoreRecordNotFoundError: true,
-		}),
+		Logger:                 newQueryLogger(logger),
 	})
 }
 
@@ -71,11 +64,4 @@ func openPool(ctx context.Context, settings config.Database) (*sql.DB, error) {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
 	return pool, nil
-}
-
-func init() {
-	// DB.Scan logs through GORM's recorder, which ignores ParameterizedQueries.
-	gormlogger.RecorderParamsFilter = func(_ context.Context, query string, _ ...any) (string, []any) {
-		return query, nil
-	}
 }
