@@ -17,13 +17,6 @@ import (
 
 const maxQuestionCount = 200
 
-// PaperDetail is a paper with the latest versions of its questions and its problems.
-type PaperDetail struct {
-	Paper
-	Problems  []Problem
-	questions questionsByID
-}
-
 // GetPaper returns any paper, published or not.
 func (s *Service) GetPaper(ctx context.Context, paperID uuid.UUID) (PaperDetail, error) {
 	db := s.db.WithContext(ctx)
@@ -145,45 +138,4 @@ func requirePublishable(db *gorm.DB, paper Paper) error {
 		refusal.Fields[problem.getField()] = problem.Code
 	}
 	return refusal
-}
-
-func (p Problem) getField() string {
-	switch {
-	case p.QuestionNumber > 0:
-		return fmt.Sprintf("questions.%d", p.QuestionNumber-1)
-	case p.SectionNumber > 0:
-		return fmt.Sprintf("sections.%d", p.SectionNumber-1)
-	default:
-		return "fullMarks"
-	}
-}
-
-func loadPaperDetail(db *gorm.DB, paper Paper) (PaperDetail, error) {
-	questions, err := loadLatestQuestions(db, paper.Sections)
-	if err != nil {
-		return PaperDetail{}, err
-	}
-	groupSizes, err := countPassageQuestions(db, questions)
-	return PaperDetail{Paper: paper, Problems: findProblems(paper, questions, groupSizes), questions: questions}, err
-}
-
-// countPassageQuestions returns the number of published questions on each passage of questions.
-func countPassageQuestions(db *gorm.DB, questions questionsByID) (map[uuid.UUID]int, error) {
-	var passageIDs []uuid.UUID
-	for _, question := range questions {
-		if passageID := question.Content.ComputePassageID(question.SubjectCode); passageID != nil {
-			passageIDs = append(passageIDs, *passageID)
-		}
-	}
-	groupSizes := map[uuid.UUID]int{}
-	if len(passageIDs) == 0 {
-		return groupSizes, nil
-	}
-	var memberPassageIDs []uuid.UUID
-	err := db.Model(&bank.Question{}).Where("passage_id IN ? AND state = ? AND course_id IS NULL", passageIDs, bank.StatePublished).
-		Pluck("passage_id", &memberPassageIDs).Error
-	for _, passageID := range memberPassageIDs {
-		groupSizes[passageID]++
-	}
-	return groupSizes, err
 }

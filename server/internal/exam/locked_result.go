@@ -14,6 +14,9 @@ import (
 	"ashore/internal/practice"
 )
 
+// scoredColumns are the columns that change when a result is scored.
+var scoredColumns = []string{"state", "answers", "self_marks", "score", "self_marked_score", "is_ranked", "submitted_at"}
+
 // lockedResult is a result inside the transaction that scores it.
 type lockedResult struct {
 	Result
@@ -78,13 +81,6 @@ func (r *lockedResult) saveConflictingSubmission(submission Submission, now time
 		return insertion.Error
 	}
 	return retake.saveScore()
-}
-
-func (r *Result) setCorrect(questionID uuid.UUID, isCorrect bool) {
-	if answer, exists := r.Answers[questionID]; exists {
-		answer.Correct = isCorrect
-		r.Answers[questionID] = answer
-	}
 }
 
 // buildAttempts returns an attempt for each answered objective question and each marked written

@@ -1,6 +1,8 @@
 package exam
 
 import (
+	"fmt"
+
 	"github.com/google/uuid"
 
 	"ashore/internal/bank"
@@ -11,6 +13,17 @@ type Problem struct {
 	Code           string
 	SectionNumber  int
 	QuestionNumber int
+}
+
+func (p Problem) getField() string {
+	switch {
+	case p.QuestionNumber > 0:
+		return fmt.Sprintf("questions.%d", p.QuestionNumber-1)
+	case p.SectionNumber > 0:
+		return fmt.Sprintf("sections.%d", p.SectionNumber-1)
+	default:
+		return "fullMarks"
+	}
 }
 
 // questionsByID holds one version of each question of a paper.

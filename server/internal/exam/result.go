@@ -10,6 +10,7 @@ import (
 	"ashore/internal/apperror"
 	"ashore/internal/bank"
 	"ashore/internal/sliceutil"
+	"ashore/internal/timeutil"
 )
 
 // gracePeriod is how long after the deadline the server waits for a submission.
@@ -115,7 +116,7 @@ func (r *Result) mergeAnswers(answers []Answer, now time.Time) error {
 		if _, err := findItem(items, answer.QuestionID); err != nil {
 			return err
 		}
-		answer.AnsweredAt = minTime(answer.AnsweredAt, now)
+		answer.AnsweredAt = timeutil.ClampToNow(answer.AnsweredAt, now)
 		isSuperseded := answer.AnsweredAt.Before(r.Answers[answer.QuestionID].AnsweredAt)
 		if !isSuperseded && !answer.AnsweredAt.After(r.DeadlineAt) {
 			r.Answers[answer.QuestionID] = answer
@@ -127,11 +128,14 @@ func (r *Result) mergeAnswers(answers []Answer, now time.Time) error {
 // submit ends an open or closed result. A timeout on a device that holds no answer only closes it,
 // so that the device on which the student worked can still submit.
 func (r *Result) submit(submission Submission, now time.Time) error {
-	if len(submission.Answers) == 0 && !minTime(submission.SubmittedAt, now).Before(r.DeadlineAt) {
-		r.close()
-		return nil
+	submittedAt := timeutil.ClampToNow(submission.SubmittedAt, now)
+	if !submittedAt.Before(r.DeadlineAt) {
+		if len(submission.Answers) == 0 {
+			r.close()
+			return nil
+		}
+		submittedAt = r.DeadlineAt
 	}
-	submittedAt := minTime(submission.SubmittedAt, minTime(r.DeadlineAt, now))
 	if submittedAt.Before(r.StartedAt) {
 		submittedAt = r.StartedAt
 	}
@@ -179,6 +183,13 @@ func (r *Result) mergeSelfMark(questionID uuid.UUID, mark SelfMark) error {
 	return nil
 }
 
+func (r *Result) setCorrect(questionID uuid.UUID, isCorrect bool) {
+	if answer, exists := r.Answers[questionID]; exists {
+		answer.Correct = isCorrect
+		r.Answers[questionID] = answer
+	}
+}
+
 // computeSectionScores returns the score of each section, self-marked ones included.
 func (r *Result) computeSectionScores() []Points {
 	scores := make([]Points, len(r.Sections))
@@ -201,11 +212,4 @@ func (r *Result) updateScores() {
 			r.Score += score
 		}
 	}
-}
-
-func minTime(first, second time.Time) time.Time {
-	if first.Before(second) {
-		return first
-	}
-	return second
 }

@@ -2,7 +2,6 @@ package practice
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,8 +10,8 @@ import (
 	"ashore/internal/api"
 	"ashore/internal/apperror"
 	"ashore/internal/auth"
-	"ashore/internal/bank"
 	"ashore/internal/sliceutil"
+	"ashore/internal/timeutil"
 )
 
 const defaultTimeZone = "Asia/Shanghai"
@@ -83,8 +82,8 @@ func (h *Handler) GetProgress(ctx context.Context, request api.GetProgressReques
 	if request.Params.TimeZone != nil {
 		timeZone = *request.Params.TimeZone
 	}
-	location, err := time.LoadLocation(timeZone)
-	if err != nil || location == time.Local {
+	location, err := timeutil.LoadLocation(timeZone)
+	if err != nil {
 		return nil, apperror.InvalidField("invalid_request", "timeZone", "must be an IANA time zone")
 	}
 	days, err := h.service.ListStudyDays(ctx, auth.CurrentUser(ctx).ID, location)
@@ -123,42 +122,4 @@ func (h *Handler) RegradeQuestion(ctx context.Context, request api.RegradeQuesti
 		return nil, err
 	}
 	return api.RegradeQuestion200JSONResponse(counts), nil
-}
-
-func fromAPIAttempt(input api.AttemptInput) Attempt {
-	return Attempt{
-		ID:              input.ID,
-		QuestionID:      input.QuestionID,
-		QuestionVersion: input.QuestionVersion,
-		Context:         AttemptContext(input.Context),
-		IsRedo:          input.IsRedo,
-		// PostgreSQL cannot store NUL, and one pasted NUL must not fail the whole batch.
-		Response:          sliceutil.Map(input.Response, strings.NewReplacer("\x00", "").Replace),
-		SelfMarkedCorrect: input.SelfMarkedCorrect,
-		SelfMarkedPoints:  input.SelfMarkedPoints,
-		At:                input.At,
-	}
-}
-
-func toAPIResult(result Result) api.AttemptResult {
-	status := api.AttemptResultStatusAccepted
-	if result.RefusalCode != "" {
-		status = api.AttemptResultStatusRefused
-	}
-	return api.AttemptResult{ID: result.AttemptID, Status: status, Correct: result.Correct, Code: result.RefusalCode}
-}
-
-func toAPIWrongItem(entry NotebookEntry) api.WrongItem {
-	if entry.LastRedoAt != nil {
-		entry.LastRedoAt = new(entry.LastRedoAt.UTC())
-	}
-	return api.WrongItem{
-		QuestionID:       entry.QuestionID,
-		TimesWrong:       entry.TimesWrong,
-		LastWrongAt:      entry.LastWrongAt.UTC(),
-		LastRedoAt:       entry.LastRedoAt,
-		Mastered:         entry.Mastered,
-		CorrectRedoCount: entry.CorrectRedoCount,
-		Question:         bank.ToAPIQuestion(entry.PublishedQuestion),
-	}
 }

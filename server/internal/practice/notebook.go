@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ashore/internal/bank"
+	"ashore/internal/timeutil"
 )
 
 // NotebookEntry is a notebook item with the latest version of its question.
@@ -38,9 +39,7 @@ func (s *Service) ListNotebook(ctx context.Context, userID uuid.UUID) ([]Noteboo
 // RecordNotebookEvent stores a deletion or a mark once for its id. The event is kept even if there
 // is no item, because the attempt that it follows may still be on another device.
 func (s *Service) RecordNotebookEvent(ctx context.Context, event NotebookEvent) error {
-	if now := s.now(); event.At.After(now) {
-		event.At = now
-	}
+	event.At = timeutil.ClampToNow(event.At, s.now())
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := lockUsers(tx, event.UserID); err != nil {
 			return err
