@@ -104,13 +104,18 @@ func (c Content) Summarize(subjectCode string) Summary {
 		PassageID:      c.ComputePassageID(subjectCode),
 		HasExplanation: c.Explanation != "",
 		SearchText:     foldSearchText(c.Stem),
-		MatchKey:       computeDigest([]any{subjectCode, c.Passage, c.Stem, c.Options}),
+		MatchKey:       c.ComputeMatchKey(subjectCode),
 		ContentHash:    computeDigest(c),
 	}
 	if c.ExamYear != 0 {
 		summary.ExamYear = &c.ExamYear
 	}
 	return summary
+}
+
+// ComputeMatchKey returns Summary.MatchKey. The content need not be normalized.
+func (c Content) ComputeMatchKey(subjectCode string) uuid.UUID {
+	return computeDigest([]any{subjectCode, normalizeText(c.Passage), normalizeText(c.Stem), normalizeTexts(c.Options)})
 }
 
 // ComputePassageID returns the id of the question's group, or nil if it has no passage. The id is

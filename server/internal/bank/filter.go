@@ -1,28 +1,41 @@
 package bank
 
 import (
+	"encoding/json"
 	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ashore/internal/api"
 )
 
 // QuestionFilter selects questions for a staff list or an export. A nil field matches everything.
 // Questions that belong to a course never match.
 type QuestionFilter struct {
-	SubjectCode *string
+	SubjectCode *string `json:"subject"`
 	// ChapterID matches the chapter and its children.
-	ChapterID      *uuid.UUID
-	Type           *QuestionType
-	State          *State
-	ExamYear       *int
-	SyllabusYear   *int
-	PassageID      *uuid.UUID
-	HasDraft       *bool
-	HasExplanation *bool
-	InPracticeBank *bool
+	ChapterID      *uuid.UUID    `json:"chapterId"`
+	Type           *QuestionType `json:"type"`
+	State          *State        `json:"state"`
+	ExamYear       *int          `json:"examYear"`
+	SyllabusYear   *int          `json:"syllabusYear"`
+	PassageID      *uuid.UUID    `json:"passageId"`
+	HasDraft       *bool         `json:"hasDraft"`
+	HasExplanation *bool         `json:"hasExplanation"`
+	InPracticeBank *bool         `json:"inPracticeBank"`
 	// Search holds a question's id, or terms that must all occur in its stem, in any case or width.
-	Search *string
+	Search *string `json:"search"`
+}
+
+// FromAPIFilter reads the filter that the list and the export share. Their generated parameter
+// types differ, so the fields are matched by their JSON names.
+func FromAPIFilter[Params api.ListStaffQuestionsParams | api.ExportQuestionsParams](params Params) (filter QuestionFilter, err error) {
+	encoded, err := json.Marshal(params)
+	if err == nil {
+		err = json.Unmarshal(encoded, &filter)
+	}
+	return filter, err
 }
 
 // Apply adds the filter's conditions to a query that includes the table questions.

@@ -2,16 +2,21 @@ package bank
 
 import (
 	"encoding/json"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
+
+	"ashore/internal/database"
 )
 
-// publishBatchSize bounds the memory that one statement's parameters take.
-const publishBatchSize = 1000
+// publishBatchSize is the number of versions in one statement. The database is idle while the first
+// batch is encoded, so a batch is small.
+const publishBatchSize = 200
 
 // NewVersion is normalized, valid content for an existing question, or for a new one under an id
 // from NewQuestionID.
@@ -40,27 +45,57 @@ func NewQuestionID() uuid.UUID {
 // published, a retired question stays retired, and a pending draft is left as it is. tx must be a
 // transaction; a caller that reads questions first calls LockSubject before it reads.
 func PublishVersions(tx *gorm.DB, publication Publication) error {
+	var insertion errgroup.Group
 	for batch := range slices.Chunk(publication.Versions, publishBatchSize) {
-		if err := publishBatch(tx, publication, batch); err != nil {
-			return fmt.Errorf("publish %d versions in subject %q: %w", len(batch), publication.SubjectCode, err)
+		// This batch is encoded while the database inserts the previous one.
+		rows, err := encodeVersions(publication.SubjectCode, batch)
+		if err := errors.Join(insertion.Wait(), err); err != nil {
+			return err
 		}
+		insertion.Go(func() error { return insertVersions(tx, publication, rows) })
 	}
-	return nil
+	return insertion.Wait()
 }
 
-const publishBatchSQL = `
+// versionRow is a NewVersion in the form that is stored.
+type versionRow struct {
+	Summary
+	questionID     uuid.UUID
+	content        json.RawMessage
+	derivedAnswers json.RawMessage
+}
+
+func encodeVersions(subjectCode string, versions []NewVersion) ([]versionRow, error) {
+	rows := make([]versionRow, len(versions))
+	for index, version := range versions {
+		content, contentErr := json.Marshal(version.Content)
+		derivedAnswers, answersErr := json.Marshal(version.Content.DeriveAnswers())
+		if err := errors.Join(contentErr, answersErr); err != nil {
+			return nil, fmt.Errorf("encode question %s: %w", version.QuestionID, err)
+		}
+		rows[index] = versionRow{
+			Summary: version.Content.Summarize(subjectCode), questionID: version.QuestionID,
+			content: content, derivedAnswers: derivedAnswers,
+		}
+	}
+	return rows, nil
+}
+
+const insertVersionsSQL = `
 WITH input AS (
-    SELECT * FROM unnest($1::uuid[], $2::jsonb[], $3::jsonb[], $4::uuid[], $5::text[], $6::integer[],
-                         $7::uuid[], $8::boolean[], $9::text[], $10::uuid[], $11::uuid[])
+    SELECT * FROM unnest(CAST(@ids AS uuid[]), CAST(@contents AS jsonb[]), CAST(@derivedAnswers AS jsonb[]),
+        CAST(@chapterIDs AS uuid[]), CAST(@types AS text[]), CAST(@examYears AS integer[]),
+        CAST(@passageIDs AS uuid[]), CAST(@hasExplanations AS boolean[]), CAST(@searchTexts AS text[]),
+        CAST(@matchKeys AS uuid[]), CAST(@contentHashes AS uuid[]))
     WITH ORDINALITY AS input (id, content, derived_answers, chapter_id, type, exam_year,
                               passage_id, has_explanation, search_text, match_key, content_hash, ordinal)
 ), saved AS (
     INSERT INTO questions (id, subject_code, state, version, revision, in_practice_bank, course_id,
                            syllabus_year, sync_sequence, chapter_id, type, exam_year, passage_id,
                            has_explanation, search_text, match_key, content_hash, updated_at)
-    SELECT id, $12, 'published', 1, 1, $13::uuid IS NULL, $13,
-           (SELECT syllabus_year FROM subjects WHERE code = $12), $14::bigint + ordinal, chapter_id, type,
-           exam_year, passage_id, has_explanation, search_text, match_key, content_hash, $15
+    SELECT id, @subjectCode, 'published', 1, 1, CAST(@courseID AS uuid) IS NULL, @courseID,
+           (SELECT syllabus_year FROM subjects WHERE code = @subjectCode), @previousSequence + ordinal,
+           chapter_id, type, exam_year, passage_id, has_explanation, search_text, match_key, content_hash, @at
     FROM input ORDER BY ordinal
     ON CONFLICT (id) DO UPDATE SET
         state = CASE questions.state WHEN 'retired' THEN 'retired' ELSE 'published' END,
@@ -73,26 +108,31 @@ WITH input AS (
     RETURNING id, version, syllabus_year
 )
 INSERT INTO question_versions (question_id, version, content, derived_answers, syllabus_year, published_at, published_by)
-SELECT id, version, content, derived_answers, syllabus_year, $15, $16::uuid FROM saved JOIN input USING (id)`
+SELECT id, version, content, derived_answers, syllabus_year, @at, @publisherID FROM saved JOIN input USING (id)`
 
-func publishBatch(tx *gorm.DB, publication Publication, batch []NewVersion) error {
-	var columns versionColumns
-	for _, version := range batch {
-		if err := columns.appendVersion(publication.SubjectCode, version); err != nil {
-			return err
-		}
-	}
-	previousSequence, err := reserveSyncSequences(tx, publication.SubjectCode, len(batch))
+func insertVersions(tx *gorm.DB, publication Publication, rows []versionRow) error {
+	previousSequence, err := reserveSyncSequences(tx, publication.SubjectCode, len(rows))
 	if err != nil {
 		return err
 	}
-	// The statement bypasses GORM's builder, which would expand each array into a list of values.
-	_, err = tx.Statement.ConnPool.ExecContext(tx.Statement.Context, publishBatchSQL,
-		columns.ids, columns.contents, columns.derivedAnswers, columns.chapterIDs, columns.types,
-		columns.examYears, columns.passageIDs, columns.hasExplanations, columns.searchTexts,
-		columns.matchKeys, columns.contentHashes,
-		publication.SubjectCode, publication.CourseID, previousSequence, publication.At, publication.PublisherID)
-	return err
+	return tx.Exec(insertVersionsSQL, map[string]any{
+		"ids":              database.Column(rows, func(r versionRow) uuid.UUID { return r.questionID }),
+		"contents":         database.Column(rows, func(r versionRow) json.RawMessage { return r.content }),
+		"derivedAnswers":   database.Column(rows, func(r versionRow) json.RawMessage { return r.derivedAnswers }),
+		"chapterIDs":       database.Column(rows, func(r versionRow) uuid.UUID { return r.ChapterID }),
+		"types":            database.Column(rows, func(r versionRow) string { return string(r.Type) }),
+		"examYears":        database.Column(rows, func(r versionRow) *int { return r.ExamYear }),
+		"passageIDs":       database.Column(rows, func(r versionRow) *uuid.UUID { return r.PassageID }),
+		"hasExplanations":  database.Column(rows, func(r versionRow) bool { return r.HasExplanation }),
+		"searchTexts":      database.Column(rows, func(r versionRow) string { return r.SearchText }),
+		"matchKeys":        database.Column(rows, func(r versionRow) uuid.UUID { return r.MatchKey }),
+		"contentHashes":    database.Column(rows, func(r versionRow) uuid.UUID { return r.ContentHash }),
+		"subjectCode":      publication.SubjectCode,
+		"courseID":         publication.CourseID,
+		"previousSequence": previousSequence,
+		"at":               publication.At,
+		"publisherID":      publication.PublisherID,
+	}).Error
 }
 
 // reserveSyncSequences locks the subject, reserves count sequence values and returns the value
@@ -102,40 +142,4 @@ func reserveSyncSequences(tx *gorm.DB, subjectCode string, count int) (int64, er
 	err := tx.Raw(`UPDATE subjects SET sync_sequence = sync_sequence + ? WHERE code = ? RETURNING sync_sequence`,
 		count, subjectCode).Scan(&lastSequence).Error
 	return lastSequence - int64(count), err
-}
-
-// versionColumns holds a batch as one array per column. pgx encodes [16]byte directly, but a
-// uuid.UUID through its text form.
-type versionColumns struct {
-	ids, chapterIDs, matchKeys, contentHashes [][16]byte
-	passageIDs                                []*[16]byte
-	contents, derivedAnswers                  []json.RawMessage
-	types, searchTexts                        []string
-	examYears                                 []*int
-	hasExplanations                           []bool
-}
-
-func (c *versionColumns) appendVersion(subjectCode string, version NewVersion) error {
-	content, err := json.Marshal(version.Content)
-	if err != nil {
-		return err
-	}
-	derivedAnswers, err := json.Marshal(version.Content.DeriveAnswers())
-	if err != nil {
-		return err
-	}
-	summary := version.Content.Summarize(subjectCode)
-
-	c.ids = append(c.ids, version.QuestionID)
-	c.contents = append(c.contents, content)
-	c.derivedAnswers = append(c.derivedAnswers, derivedAnswers)
-	c.chapterIDs = append(c.chapterIDs, summary.ChapterID)
-	c.types = append(c.types, string(summary.Type))
-	c.examYears = append(c.examYears, summary.ExamYear)
-	c.passageIDs = append(c.passageIDs, (*[16]byte)(summary.PassageID))
-	c.hasExplanations = append(c.hasExplanations, summary.HasExplanation)
-	c.searchTexts = append(c.searchTexts, summary.SearchText)
-	c.matchKeys = append(c.matchKeys, summary.MatchKey)
-	c.contentHashes = append(c.contentHashes, summary.ContentHash)
-	return nil
 }

@@ -8,6 +8,9 @@ import (
 	"gorm.io/gorm"
 )
 
+// stateBatchSize bounds the parameters of one statement.
+const stateBatchSize = 1000
+
 // SetState retires or reinstates published questions of one subject. The caller holds LockSubject.
 func SetState(tx *gorm.DB, subjectCode string, ids []uuid.UUID, state State, at time.Time) error {
 	return updateForSync(tx, subjectCode, ids, at, map[string]any{"state": state})
@@ -32,7 +35,7 @@ WHERE questions.id = numbered.id`
 func updateForSync(tx *gorm.DB, subjectCode string, ids []uuid.UUID, at time.Time, columns map[string]any) error {
 	columns["revision"] = gorm.Expr("revision + 1")
 	columns["updated_at"] = at
-	for batch := range slices.Chunk(ids, publishBatchSize) {
+	for batch := range slices.Chunk(ids, stateBatchSize) {
 		previousSequence, err := reserveSyncSequences(tx, subjectCode, len(batch))
 		if err != nil {
 			return err

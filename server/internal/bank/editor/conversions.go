@@ -8,22 +8,6 @@ import (
 	"ashore/internal/sliceutil"
 )
 
-func fromAPIFilter(params api.ListStaffQuestionsParams) bank.QuestionFilter {
-	return bank.QuestionFilter{
-		SubjectCode:    params.Subject,
-		ChapterID:      params.ChapterID,
-		Type:           (*bank.QuestionType)(params.Type),
-		State:          (*bank.State)(params.State),
-		ExamYear:       params.ExamYear,
-		SyllabusYear:   params.SyllabusYear,
-		PassageID:      params.PassageID,
-		HasDraft:       params.HasDraft,
-		HasExplanation: params.HasExplanation,
-		InPracticeBank: params.InPracticeBank,
-		Search:         params.Search,
-	}
-}
-
 func toAPIQuestion(question Question) api.StaffQuestion {
 	content := question.GetContent()
 	return api.StaffQuestion{

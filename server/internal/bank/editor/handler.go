@@ -25,7 +25,11 @@ func NewHandler(service *Service) *Handler {
 // ListStaffQuestions handles GET /staff/questions.
 func (h *Handler) ListStaffQuestions(ctx context.Context, request api.ListStaffQuestionsRequestObject) (api.ListStaffQuestionsResponseObject, error) {
 	page := database.Page{Number: request.Params.Page, Size: request.Params.PageSize}
-	questions, totalCount, err := h.service.ListQuestions(ctx, fromAPIFilter(request.Params), page)
+	filter, err := bank.FromAPIFilter(request.Params)
+	if err != nil {
+		return nil, err
+	}
+	questions, totalCount, err := h.service.ListQuestions(ctx, filter, page)
 	if err != nil {
 		return nil, err
 	}

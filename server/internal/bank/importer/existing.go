@@ -2,12 +2,12 @@ package importer
 
 import (
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ashore/internal/bank"
+	"ashore/internal/database"
 )
 
 // existingQuestion is what matching needs of a stored question, without its body.
@@ -46,7 +46,7 @@ func findExistingQuestions(db *gorm.DB, scope importScope, ids, matchKeys []uuid
 		WHERE id IN (SELECT id FROM unnest(CAST(@IDs AS uuid[])) AS id)
 		   OR `+isInScopeSQL+` AND match_key IN (SELECT key FROM unnest(CAST(@MatchKeys AS uuid[])) AS key)
 		ORDER BY state = 'retired', number`,
-		scope.withArguments(map[string]any{"IDs": formatUUIDArray(ids), "MatchKeys": formatUUIDArray(matchKeys)}),
+		scope.withArguments(map[string]any{"IDs": database.Array(ids), "MatchKeys": database.Array(matchKeys)}),
 	).Scan(&questions).Error
 	if err != nil {
 		return nil, fmt.Errorf("find existing questions: %w", err)
@@ -65,7 +65,7 @@ func loadContents(db *gorm.DB, ids []uuid.UUID) (map[uuid.UUID]bank.Content, err
 		Content bank.Content `gorm:"serializer:json"`
 	}
 	err := queryCurrentContent(db).Select("id, "+currentContentSQL+" AS content").
-		Where("id = ANY(CAST(? AS uuid[]))", formatUUIDArray(ids)).Scan(&rows).Error
+		Where("id = ANY(?)", database.Array(ids)).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load the content of %d questions: %w", len(ids), err)
 	}
@@ -86,8 +86,8 @@ func findGroupMembers(db *gorm.DB, scope importScope, passageIDs []uuid.UUID) ([
 	var members []groupMember
 	err := queryCurrentContent(db).
 		Select("id, passage_id, CAST("+currentContentSQL+" ->> 'passageIndex' AS integer) AS passage_index").
-		Where("passage_id = ANY(CAST(@PassageIDs AS uuid[])) AND "+isInScopeSQL,
-			scope.withArguments(map[string]any{"PassageIDs": formatUUIDArray(passageIDs)})).
+		Where("passage_id = ANY(@PassageIDs) AND "+isInScopeSQL,
+			scope.withArguments(map[string]any{"PassageIDs": database.Array(passageIDs)})).
 		Scan(&members).Error
 	if err != nil {
 		return nil, fmt.Errorf("find the questions of %d passages: %w", len(passageIDs), err)
@@ -98,10 +98,4 @@ func findGroupMembers(db *gorm.DB, scope importScope, passageIDs []uuid.UUID) ([
 func (s importScope) withArguments(arguments map[string]any) map[string]any {
 	arguments["SubjectCode"], arguments["CourseID"] = s.SubjectCode, s.CourseID
 	return arguments
-}
-
-// formatUUIDArray returns an array literal. GORM would expand a slice into one parameter per
-// element, and PostgreSQL takes at most 65,535.
-func formatUUIDArray(ids []uuid.UUID) string {
-	return "{" + strings.Join(uuid.UUIDs(ids).Strings(), ",") + "}"
 }

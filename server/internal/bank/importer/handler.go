@@ -1,10 +1,8 @@
 package importer
 
 import (
-	"bytes"
 	"context"
 	"errors"
-	"mime"
 	"time"
 
 	"github.com/google/uuid"
@@ -123,67 +121,6 @@ func (h *Handler) importUpload(ctx context.Context, uploadID uuid.UUID, request 
 
 	request.ImporterID, request.At = &userID, h.now()
 	return Import(ctx, h.db, h.store, request)
-}
-
-// DownloadImportTemplate handles GET /staff/import-template.
-func (h *Handler) DownloadImportTemplate(ctx context.Context, request api.DownloadImportTemplateRequestObject) (api.DownloadImportTemplateResponseObject, error) {
-	subject, err := bank.FindSubject(h.db.WithContext(ctx), request.Params.Subject)
-	if err != nil {
-		return nil, err
-	}
-	content, err := BuildTemplate(subject, auth.CurrentUser(ctx).Language)
-	if err != nil {
-		return nil, err
-	}
-	download := toDownload(content, "ashore-template-"+subject.Code+".xlsx")
-	return api.DownloadImportTemplate200ApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse{
-		WorkbookApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse: download,
-	}, nil
-}
-
-// ExportQuestions handles GET /staff/question-export.
-func (h *Handler) ExportQuestions(ctx context.Context, request api.ExportQuestionsRequestObject) (api.ExportQuestionsResponseObject, error) {
-	if err := h.openFiles.Acquire(ctx, 1); err != nil {
-		return nil, err
-	}
-	defer h.openFiles.Release(1)
-
-	content, err := Export(h.db.WithContext(ctx), h.store, toFilter(request.Params), auth.CurrentUser(ctx).Language)
-	if err != nil {
-		return nil, err
-	}
-	download := toDownload(content, "ashore-questions-"+h.now().Format(time.DateOnly)+".xlsx")
-	return api.ExportQuestions200ApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse{
-		WorkbookApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse: download,
-	}, nil
-}
-
-func toFilter(params api.ExportQuestionsParams) bank.QuestionFilter {
-	return bank.QuestionFilter{
-		SubjectCode:    params.Subject,
-		ChapterID:      params.ChapterID,
-		Type:           (*bank.QuestionType)(params.Type),
-		State:          (*bank.State)(params.State),
-		ExamYear:       params.ExamYear,
-		SyllabusYear:   params.SyllabusYear,
-		PassageID:      params.PassageID,
-		HasDraft:       params.HasDraft,
-		HasExplanation: params.HasExplanation,
-		InPracticeBank: params.InPracticeBank,
-		Search:         params.Search,
-	}
-}
-
-type workbookResponse = api.WorkbookApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse
-
-func toDownload(content *bytes.Buffer, fileName string) workbookResponse {
-	return workbookResponse{
-		Body:          content,
-		ContentLength: int64(content.Len()),
-		Headers: api.WorkbookResponseHeaders{
-			ContentDisposition: mime.FormatMediaType("attachment", map[string]string{"filename": fileName}),
-		},
-	}
 }
 
 func toEncoding(encoding *api.ImportEncoding) table.Encoding {

@@ -58,8 +58,7 @@ func resolveChapters(rows []*RowResult, chapters []bank.Chapter) {
 func matchRows(db *gorm.DB, scope importScope, rows []*RowResult) error {
 	var ids, matchKeys []uuid.UUID
 	for _, row := range rows {
-		identity := bank.Content{Passage: row.Content.Passage, Stem: row.Content.Stem, Options: row.Content.Options}
-		row.matchKey = identity.Normalize().Summarize(scope.SubjectCode).MatchKey
+		row.matchKey = row.Content.ComputeMatchKey(scope.SubjectCode)
 		matchKeys = append(matchKeys, row.matchKey)
 		if row.QuestionID != uuid.Nil {
 			ids = append(ids, row.QuestionID)

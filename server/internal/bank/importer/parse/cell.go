@@ -25,6 +25,9 @@ var (
 	damagedCommandReplacer = strings.NewReplacer("\b", `\b`, "\f", `\f`)
 )
 
+// wpsPictureFormula is what remains of a WPS picture in a CSV file or a cell pasted as text.
+const wpsPictureFormula = `DISPIMG("ID_`
+
 const monthNames = `(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)`
 
 func (r *Row) getCell(field Field) table.Cell {
@@ -45,6 +48,9 @@ func (r *Row) isExported() bool {
 func (r *Row) readText(field Field) string {
 	cell := r.getCell(field)
 	text := strings.TrimSpace(cell.Text)
+	if strings.Contains(text, wpsPictureFormula) {
+		r.Reject(field, problem.New(problem.PictureMissing, nil))
+	}
 	if text != "" && !r.isExported() {
 		if text[0] == '#' && spreadsheetErrorPattern.MatchString(text) {
 			r.Reject(field, problem.ForValue(problem.CellIsError, text))
@@ -53,6 +59,9 @@ func (r *Row) readText(field Field) string {
 	}
 	if cell.Details == nil {
 		return text
+	}
+	if cell.Details.IsError {
+		r.Reject(field, problem.ForValue(problem.CellIsError, text))
 	}
 	if cell.Details.IsDate && (isAnswerField(field) || !fullChineseDatePattern.MatchString(text)) {
 		r.Reject(field, problem.ForValue(problem.CellIsDate, text))

@@ -27,14 +27,18 @@ func (r *Row) appendPictures(field Field, text string, pictures [][]byte) string
 // checkPictureColumns rejects a row whose picture would be lost.
 func (r *Row) checkPictureColumns() {
 	for index, cell := range r.cells.Cells {
-		if cell.Details == nil || len(cell.Details.Pictures) == 0 {
+		if cell.Details == nil {
 			continue
+		}
+		column := Field(r.header.getColumnName(index))
+		if cell.Details.IsPictureMissing {
+			r.Reject(column, problem.New(problem.PictureMissing, nil))
 		}
 		isInTextColumn := slices.ContainsFunc(pictureFields, func(field Field) bool {
 			return r.header.has(field) && r.header.columnIndexes[field] == index
 		})
-		if !isInTextColumn {
-			r.Reject(Field(r.header.getColumnName(index)), problem.New(problem.PictureMisplaced, nil))
+		if len(cell.Details.Pictures) > 0 && !isInTextColumn {
+			r.Reject(column, problem.New(problem.PictureMisplaced, nil))
 		}
 	}
 }

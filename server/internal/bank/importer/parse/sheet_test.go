@@ -87,6 +87,7 @@ func TestParseText_RejectsABadRowWithItsColumnAndCause(t *testing.T) {
 		{"单选,Q,1,2-Jan,,A,,", problem.CellIsDate, "选项B"},
 		{"填空,Q,,,,1.23457E+11,,", problem.CellLostDigits, "答案"},
 		{"填空,Q,,,,#NAME?,,", problem.CellIsError, "答案"},
+		{`填空,Q,,,,"=DISPIMG(""ID_1A"",1)",,`, problem.PictureMissing, "答案"},
 		{"单选,Q,x,y,,A,NaN,", problem.PointsInvalid, "分值"},
 		{"单选,Q,x,y,,A,,去年", problem.YearInvalid, "年份"},
 		{"填空,Q,,,,(0,1),,", problem.TooManyCells, ""},
@@ -199,4 +200,20 @@ func TestParseWorkbook_RejectsADateAnswerButKeepsAFullDateOption(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, problem.CellIsDate, document.Rows[0].Error.Code)
 	assert.Nil(t, document.Rows[1].Error)
+}
+
+func TestParseWorkbook_RejectsACellWhosePictureIsLost(t *testing.T) {
+	for expected, cell := range map[problem.Code]table.Cell{
+		problem.CellIsError:    {Text: "#VALUE!", Details: &table.CellDetails{IsError: true}},
+		problem.PictureMissing: {Details: &table.CellDetails{IsPictureMissing: true}},
+	} {
+		sheet := newSheet("Sheet1", "questionId,stem,answer,figure", "01a30097-dea3-7572-8ab1-900dea9e466c,Q,1,")
+		sheet.Rows[1].Cells[3] = cell
+
+		document, err := parseWorkbook(table.Workbook{Sheets: []table.Sheet{sheet}})
+
+		require.NoError(t, err)
+		require.NotNil(t, document.Rows[0].Error)
+		assert.Equal(t, expected, document.Rows[0].Error.Code)
+	}
 }

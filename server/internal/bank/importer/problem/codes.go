@@ -22,6 +22,7 @@ const (
 	CellIsError         Code = "cell_is_error"
 	CellLostDigits      Code = "cell_lost_digits"
 	PictureMisplaced    Code = "picture_misplaced"
+	PictureMissing      Code = "picture_missing"
 	PictureUnsupported  Code = "picture_unsupported"
 	IDInvalid           Code = "id_invalid"
 	IDElsewhere         Code = "id_elsewhere"
@@ -79,6 +80,7 @@ var messages = map[Code]string{
 	CellIsError:         "The cell holds the spreadsheet error {value}. Format the cell as Text and type it again.",
 	CellLostDigits:      "Excel shortened a long number to \"{value}\". Format the cell as Text and type it again.",
 	PictureMisplaced:    "A picture is outside the passage, stem, option and explanation cells. Move its top left corner into the cell that it belongs to.",
+	PictureMissing:      "The cell refers to a WPS picture that the file does not hold. Insert the picture again and save as XLSX.",
 	PictureUnsupported:  "The picture must be a PNG, JPEG, GIF or WebP file of at most {limit} MB and 25 megapixels.",
 	IDInvalid:           "\"{value}\" is not a question id. Leave the cell empty for a new question.",
 	IDElsewhere:         "Question {value} belongs to another subject or course. Leave the cell empty to import a copy.",

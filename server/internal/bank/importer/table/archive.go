@@ -2,14 +2,10 @@ package table
 
 import (
 	"archive/zip"
-	"bufio"
-	"bytes"
 	"encoding/xml"
 	"errors"
-	"io"
 	"io/fs"
 	"path"
-	"regexp"
 	"strconv"
 	"strings"
 
@@ -23,29 +19,10 @@ const (
 )
 
 // archive reads the parts of a workbook that excelize offers only by loading a whole sheet into
-// memory: row counts, merged ranges and picture anchors.
+// memory: row counts, merged ranges, cell types and picture anchors.
 type archive struct {
 	*zip.ReadCloser
 }
-
-// partSummary is the result of one fast pass over a worksheet or the shared strings.
-type partSummary struct {
-	// rowCount counts the rows that hold a value. The last of them starts at lastRowOffset.
-	rowCount      int
-	lastRowOffset int64
-	mergedRanges  []string
-	// hasScripts means that some text is formatted as superscript or subscript.
-	hasScripts bool
-}
-
-// anchoredPicture is a floating picture and the cell under its top left corner.
-type anchoredPicture struct {
-	rowNumber   int
-	columnIndex int
-	data        []byte
-}
-
-var mergedRangePattern = regexp.MustCompile(`mergeCell ref="([A-Z]+\d+:[A-Z]+\d+)"`)
 
 func (a archive) checkContents() error {
 	var unzippedBytes uint64
@@ -112,97 +89,4 @@ func (a archive) readSheetParts() (map[string]string, error) {
 		}
 	}
 	return parts, err
-}
-
-// summarizePart scans a part in chunks that end with endTag, without parsing its XML.
-func (a archive) summarizePart(name, endTag string) (partSummary, error) {
-	var summary partSummary
-	file, err := a.Open(name)
-	if err != nil {
-		return summary, err
-	}
-	defer func() { _ = file.Close() }()
-
-	scanner := bufio.NewScanner(file)
-	scanner.Buffer(make([]byte, 1<<20), MaxUnzippedBytes)
-	scanner.Split(func(data []byte, isAtEOF bool) (int, []byte, error) {
-		if chunk, _, found := bytes.Cut(data, []byte(endTag)); found {
-			return len(chunk) + len(endTag), chunk, nil
-		}
-		if isAtEOF {
-			return 0, data, bufio.ErrFinalToken
-		}
-		return 0, nil, nil
-	})
-	var offset int64
-	for scanner.Scan() && summary.rowCount <= maxRawRowCount {
-		chunk := scanner.Bytes()
-		if bytes.Contains(chunk, []byte("</v>")) || bytes.Contains(chunk, []byte("</is>")) {
-			summary.rowCount++
-			summary.lastRowOffset = offset
-		}
-		offset += int64(len(chunk) + len(endTag))
-		summary.hasScripts = summary.hasScripts || bytes.Contains(chunk, []byte(`vertAlign val="su`))
-		for _, match := range mergedRangePattern.FindAllSubmatch(chunk, -1) {
-			summary.mergedRanges = append(summary.mergedRanges, string(match[1]))
-		}
-	}
-	return summary, scanner.Err()
-}
-
-// readMedia returns the content of every embedded image, by part name.
-func (a archive) readMedia() (map[string][]byte, error) {
-	media := map[string][]byte{}
-	for _, file := range a.File {
-		if !strings.HasPrefix(file.Name, mediaDirectory) || file.FileInfo().IsDir() {
-			continue
-		}
-		reader, err := file.Open()
-		if err != nil {
-			return nil, err
-		}
-		data, err := io.ReadAll(reader)
-		if err = errors.Join(err, reader.Close()); err != nil {
-			return nil, err
-		}
-		media[file.Name] = data
-	}
-	return media, nil
-}
-
-// readPictures returns the floating pictures of a worksheet part.
-func (a archive) readPictures(sheetPart string, media map[string][]byte) ([]anchoredPicture, error) {
-	sheetTargets, err := a.readRelationships(sheetPart)
-	if err != nil {
-		return nil, err
-	}
-	for _, target := range sheetTargets {
-		if strings.HasPrefix(target, "xl/drawings/") && path.Ext(target) == ".xml" {
-			return a.readDrawing(target, media)
-		}
-	}
-	return nil, nil
-}
-
-func (a archive) readDrawing(drawingPart string, media map[string][]byte) ([]anchoredPicture, error) {
-	var drawing struct {
-		Anchors []struct {
-			ColumnIndex int `xml:"from>col"`
-			RowIndex    int `xml:"from>row"`
-			Image       struct {
-				RelationshipID string `xml:"embed,attr"`
-			} `xml:"pic>blipFill>blip"`
-		} `xml:",any"`
-	}
-	if err := a.decodePart(drawingPart, &drawing); err != nil {
-		return nil, err
-	}
-	targets, err := a.readRelationships(drawingPart)
-	var pictures []anchoredPicture
-	for _, anchor := range drawing.Anchors {
-		if data, ok := media[targets[anchor.Image.RelationshipID]]; ok {
-			pictures = append(pictures, anchoredPicture{anchor.RowIndex + 1, anchor.ColumnIndex, data})
-		}
-	}
-	return pictures, err
 }

@@ -14,6 +14,24 @@ func (s *Sheet) searchRows(number int) (index int, found bool) {
 	})
 }
 
+// ensureCell returns the cell at a position, adding its row when that is empty.
+func (s *Sheet) ensureCell(position cellPosition) *Cell {
+	index, found := s.searchRows(position.rowNumber)
+	if !found {
+		s.Rows = slices.Insert(s.Rows, index, Row{Number: position.rowNumber})
+	}
+	return s.Rows[index].ensureCell(position.columnIndex)
+}
+
+// ensureNamedCell is ensureCell for a name such as "B3".
+func (s *Sheet) ensureNamedCell(name string) (*Cell, error) {
+	columnNumber, rowNumber, err := excelize.CellNameToCoordinates(name)
+	if err != nil {
+		return nil, err
+	}
+	return s.ensureCell(cellPosition{rowNumber: rowNumber, columnIndex: columnNumber - 1}), nil
+}
+
 // ensureCell returns the cell at index, extending the row when it is shorter.
 func (r *Row) ensureCell(index int) *Cell {
 	index = min(max(index, 0), maxColumnCount-1)
@@ -23,11 +41,16 @@ func (r *Row) ensureCell(index int) *Cell {
 	return &r.Cells[index]
 }
 
-func (c *Cell) addPicture(data []byte) {
-	if c.Details == nil {
-		c.Details = &CellDetails{}
+// markErrorCells tells an error value from text that reads the same, such as an option "#N/A".
+func markErrorCells(sheet *Sheet, cellNames []string) error {
+	for _, name := range cellNames {
+		cell, err := sheet.ensureNamedCell(name)
+		if err != nil {
+			return err
+		}
+		cell.Details = &CellDetails{IsError: true}
 	}
-	c.Details.Pictures = append(c.Details.Pictures, data)
+	return nil
 }
 
 // fillMergedRanges repeats a cell that is merged downwards, such as a passage or a chapter, in
@@ -50,96 +73,6 @@ func fillMergedRanges(sheet *Sheet, mergedRanges []string) error {
 		cell := sheet.Rows[firstIndex].GetCell(columnNumber - 1)
 		for index := firstIndex + 1; index < len(sheet.Rows) && sheet.Rows[index].Number <= lastRowNumber; index++ {
 			*sheet.Rows[index].ensureCell(columnNumber - 1) = cell
-		}
-	}
-	return nil
-}
-
-func attachFloatingPictures(sheet *Sheet, pictures []anchoredPicture) {
-	for _, picture := range pictures {
-		index, found := sheet.searchRows(picture.rowNumber)
-		if !found {
-			sheet.Rows = slices.Insert(sheet.Rows, index, Row{Number: picture.rowNumber})
-		}
-		sheet.Rows[index].ensureCell(picture.columnIndex).addPicture(picture.data)
-	}
-}
-
-// attachCellPictures reads pictures placed in a cell, whose value is a DISPIMG formula in WPS
-// and #VALUE! in Excel.
-func attachCellPictures(file *excelize.File, sheet *Sheet) error {
-	return visitCells(sheet, func(name string, cell *Cell) error {
-		if cell.Text != "#VALUE!" && !strings.Contains(cell.Text, "DISPIMG(") {
-			return nil
-		}
-		pictures, err := file.GetPictures(sheet.Name, name)
-		for _, picture := range pictures {
-			if picture.InsertType != excelize.PictureInsertTypePlaceOverCells {
-				cell.Text = ""
-				cell.addPicture(picture.File)
-			}
-		}
-		return err
-	})
-}
-
-// applyScripts rewrites text formatted as superscript or subscript, which would otherwise turn
-// 2³ into 23.
-func applyScripts(file *excelize.File, sheet *Sheet) error {
-	return visitCells(sheet, func(name string, cell *Cell) error {
-		runs, err := file.GetCellRichText(sheet.Name, name)
-		if err != nil || len(runs) < 2 {
-			return err
-		}
-		var text strings.Builder
-		for _, run := range runs {
-			if run.Font != nil {
-				run.Text = formatScript(run.Text, run.Font.VertAlign)
-			}
-			text.WriteString(run.Text)
-		}
-		cell.Text = text.String()
-		return nil
-	})
-}
-
-const scriptCharacters = "0123456789+-=()n "
-
-var scripts = map[string]struct {
-	characters  []rune
-	texOperator string
-}{
-	"superscript": {[]rune("⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁼⁽⁾ⁿ "), "^"},
-	"subscript":   {[]rune("₀₁₂₃₄₅₆₇₈₉₊₋₌₍₎ₙ "), "_"},
-}
-
-// formatScript uses Unicode's script characters where they exist, and a formula otherwise.
-func formatScript(text, verticalAlignment string) string {
-	script, ok := scripts[verticalAlignment]
-	if !ok {
-		return text
-	}
-	if strings.Trim(text, scriptCharacters) != "" {
-		return `\({}` + script.texOperator + "{" + text + `}\)`
-	}
-	return strings.Map(func(character rune) rune {
-		return script.characters[strings.IndexRune(scriptCharacters, character)]
-	}, text)
-}
-
-func visitCells(sheet *Sheet, visit func(name string, cell *Cell) error) error {
-	for _, row := range sheet.Rows {
-		for index := range row.Cells {
-			if row.Cells[index].Text == "" {
-				continue
-			}
-			name, err := excelize.CoordinatesToCellName(index+1, row.Number)
-			if err != nil {
-				return err
-			}
-			if err := visit(name, &row.Cells[index]); err != nil {
-				return err
-			}
 		}
 	}
 	return nil

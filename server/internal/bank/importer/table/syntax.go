@@ -21,10 +21,27 @@ func (a archive) checkSharedStrings() error {
 	return nil
 }
 
-// checkSheet returns the first syntax error in a worksheet of which excelize read readRowCount
-// non-empty rows. When those are all its rows, an error can only be in the last one or after it.
-func (a archive) checkSheet(part string, summary partSummary, readRowCount int) error {
-	if readRowCount != summary.rowCount || summary.lastRowOffset == 0 {
+// checkRowCount returns the first syntax error in a worksheet, unless excelize has read all its
+// non-empty rows. An error can then only be in the last row or after it.
+func (a archive) checkRowCount(part string, summary partSummary, readRowCount int) error {
+	if readRowCount == summary.rowCount {
+		return nil
+	}
+	return a.decodePart(part, &struct{}{})
+}
+
+// checkSheetEnds returns the first syntax error in or after the last non-empty row of a worksheet.
+func (r *workbookReader) checkSheetEnds() error {
+	for _, part := range r.sheetParts {
+		if err := r.archive.checkFromOffset(part, r.summaries[part].lastRowOffset); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (a archive) checkFromOffset(part string, rowOffset int64) error {
+	if rowOffset == 0 {
 		return a.decodePart(part, &struct{}{})
 	}
 	file, err := a.Open(part)
@@ -32,7 +49,7 @@ func (a archive) checkSheet(part string, summary partSummary, readRowCount int) 
 		return err
 	}
 	defer func() { _ = file.Close() }()
-	if _, err := io.CopyN(io.Discard, file, summary.lastRowOffset); err != nil {
+	if _, err := io.CopyN(io.Discard, file, rowOffset); err != nil {
 		return err
 	}
 	return xml.NewDecoder(io.MultiReader(strings.NewReader("<worksheet><sheetData>"), file)).Decode(&struct{}{})

@@ -22,8 +22,8 @@ const (
 	malformedRow = `<row><c t="str"><v>a</v></c><c t="str"><v>b & c</v></c></row>`
 )
 
-// writeWorkbookWithPart returns the path of a one-cell workbook whose named part holds content.
-func writeWorkbookWithPart(t *testing.T, name, content string) string {
+// writeWorkbookWithParts returns the path of a one-cell workbook with parts added or replaced.
+func writeWorkbookWithParts(t *testing.T, contentByName map[string]string) string {
 	t.Helper()
 	file := excelize.NewFile()
 	require.NoError(t, file.SetCellStr(sheetName, "A1", "a"))
@@ -36,7 +36,9 @@ func writeWorkbookWithPart(t *testing.T, name, content string) string {
 		require.NoError(t, err)
 		parts[part.Name] = &fstest.MapFile{Data: data}
 	}
-	parts[name].Data = []byte(content)
+	for name, content := range contentByName {
+		parts[name] = &fstest.MapFile{Data: []byte(content)}
+	}
 	return writeArchive(t, func(writer *zip.Writer) error { return writer.AddFS(parts) })
 }
 
@@ -49,7 +51,7 @@ func TestReadWorkbook_RefusesASheetWithASyntaxError(t *testing.T) {
 		"truncated":       sheetStart + validRow + strings.TrimSuffix(validRow, "</row>"),
 	} {
 		t.Run(name, func(t *testing.T) {
-			_, err := ReadWorkbook(writeWorkbookWithPart(t, sheetPart, content))
+			_, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{sheetPart: content}))
 
 			requireProblem(t, problem.WorkbookDamaged, err)
 		})
@@ -61,7 +63,7 @@ func TestReadWorkbook_RefusesSharedStringsWithASyntaxError(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			content := `<sst><si><t>a & b</t></si></sst>` + strings.Repeat(" ", paddingBytes)
 
-			_, err := ReadWorkbook(writeWorkbookWithPart(t, sharedStringsPart, content))
+			_, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{sharedStringsPart: content}))
 
 			requireProblem(t, problem.WorkbookDamaged, err)
 		})
@@ -71,7 +73,7 @@ func TestReadWorkbook_RefusesSharedStringsWithASyntaxError(t *testing.T) {
 func TestReadWorkbook_AcceptsARowWhoseValueIsEmpty(t *testing.T) {
 	content := sheetStart + validRow + `<row><c t="str"><v></v></c></row>` + validRow + sheetEnd
 
-	actual, err := ReadWorkbook(writeWorkbookWithPart(t, sheetPart, content))
+	actual, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{sheetPart: content}))
 
 	require.NoError(t, err)
 	assert.Len(t, actual.Sheets[0].Rows, 2)

@@ -56,7 +56,11 @@ type CellDetails struct {
 	IsDate bool
 	// RoundedText is the display of a number whose format hides digits; Text has all of them.
 	RoundedText string
-	Pictures    [][]byte
+	// IsError means that the cell stores an error value, such as #NAME?, and not that text.
+	IsError bool
+	// IsPictureMissing means that the cell refers to a picture that the workbook does not hold.
+	IsPictureMissing bool
+	Pictures         [][]byte
 }
 
 // IsEmpty reports whether the cell has neither text nor a picture.

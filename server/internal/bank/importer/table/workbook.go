@@ -55,6 +55,7 @@ func readWorkbook(path string) (Workbook, error) {
 	}
 	var syntaxCheck errgroup.Group
 	syntaxCheck.Go(reader.archive.checkSharedStrings)
+	syntaxCheck.Go(reader.checkSheetEnds)
 	sheets, err := reader.readSheets(path)
 	return Workbook{Sheets: sheets, Media: slices.Collect(maps.Values(reader.media))}, errors.Join(err, syntaxCheck.Wait())
 }
@@ -128,23 +129,23 @@ func (r *workbookReader) readSheet(name string) (Sheet, error) {
 		return Sheet{}, err
 	}
 	part := r.sheetParts[name]
-	if err := r.archive.checkSheet(part, r.summaries[part], len(sheet.Rows)); err != nil {
+	summary := r.summaries[part]
+	if err := r.archive.checkRowCount(part, summary, len(sheet.Rows)); err != nil {
 		return Sheet{}, err
 	}
-	if r.summaries[part].hasScripts || r.summaries[sharedStringsPart].hasScripts {
+	if summary.hasScripts || r.summaries[sharedStringsPart].hasScripts {
 		if err := applyScripts(r.file, &sheet); err != nil {
 			return Sheet{}, err
 		}
 	}
-	if len(r.media) > 0 {
-		pictures, err := r.archive.readPictures(part, r.media)
-		if err != nil {
-			return Sheet{}, err
-		}
-		if err := attachCellPictures(r.file, &sheet); err != nil {
-			return Sheet{}, err
-		}
-		attachFloatingPictures(&sheet, pictures)
+	if err := markErrorCells(&sheet, summary.errorCellNames); err != nil {
+		return Sheet{}, err
 	}
-	return sheet, fillMergedRanges(&sheet, r.summaries[part].mergedRanges)
+	if err := r.attachCellPictures(&sheet, summary); err != nil {
+		return Sheet{}, err
+	}
+	if err := r.attachFloatingPictures(&sheet, part); err != nil {
+		return Sheet{}, err
+	}
+	return sheet, fillMergedRanges(&sheet, summary.mergedRanges)
 }

@@ -3,8 +3,6 @@ package table
 import (
 	"archive/zip"
 	"bytes"
-	"image"
-	"image/png"
 	"os"
 	"path/filepath"
 	"testing"
@@ -111,18 +109,6 @@ func TestReadWorkbook_KeepsSuperscriptsAndSubscripts(t *testing.T) {
 	}))
 
 	assert.Equal(t, `2³+a\({}_{k}\)`, readFirstSheet(t, file).Rows[0].Cells[0].Text)
-}
-
-func TestReadWorkbook_AttachesAPictureToItsCell(t *testing.T) {
-	var picture bytes.Buffer
-	require.NoError(t, png.Encode(&picture, image.NewGray(image.Rect(0, 0, 2, 2))))
-	file := excelize.NewFile()
-	require.NoError(t, file.AddPictureFromBytes(sheetName, "B3", &excelize.Picture{Extension: ".png", File: picture.Bytes()}))
-
-	row := readFirstSheet(t, file).Rows[0]
-
-	assert.Equal(t, 3, row.Number)
-	assert.Equal(t, [][]byte{picture.Bytes()}, row.Cells[1].Details.Pictures)
 }
 
 func TestReadWorkbook_RefusesTooManyRows(t *testing.T) {
