@@ -2,15 +2,13 @@ package chat
 
 import (
 	"context"
-	"errors"
 	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ashore/internal/api"
-	"ashore/internal/course"
-	"ashore/internal/media"
+	"ashore/internal/database"
 )
 
 // NoLimit makes ListChanges return every change.
@@ -29,10 +27,7 @@ func selectMessages(db *gorm.DB) *gorm.DB {
 func getMessage(db *gorm.DB, messageID uuid.UUID) (Message, error) {
 	var message Message
 	err := selectMessages(db).Take(&message, "id = ?", messageID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Message{}, errMessageNotFound
-	}
-	return message, err
+	return message, database.ReplaceNotFound(err, errMessageNotFound)
 }
 
 // listHistory returns the latest messages before a sequence number, oldest first.
@@ -61,27 +56,4 @@ func (s *Service) ListChanges(ctx context.Context, sessionID uuid.UUID, after in
 	err := selectMessages(s.db.WithContext(ctx)).Where("session_id = ? AND change_sequence > ?", sessionID, after).
 		Order("change_sequence").Limit(limit).Find(&messages).Error
 	return messages, err
-}
-
-// Head is a session and the sequence number of its chat's latest change.
-type Head struct {
-	course.Session
-	Sequence int64
-}
-
-// GetHead returns a session's Head without an access check, or course.ErrSessionNotFound.
-func (s *Service) GetHead(ctx context.Context, sessionID uuid.UUID) (Head, error) {
-	var head Head
-	result := s.db.WithContext(ctx).Raw(`
-		SELECT sessions.*, coalesce(sequence, 0) AS sequence
-		FROM sessions LEFT JOIN chat_counters ON session_id = id WHERE id = ?`, sessionID).Scan(&head)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return Head{}, course.ErrSessionNotFound
-	}
-	return head, result.Error
-}
-
-// ListAccess returns each holder's current access, with one query.
-func (s *Service) ListAccess(ctx context.Context, holders []media.Holder) ([]course.HolderAccess, error) {
-	return course.ListHolderAccess(s.db.WithContext(ctx), holders, s.now())
 }

@@ -77,7 +77,7 @@ func (s *Service) SendMessage(ctx context.Context, user auth.User, sessionID uui
 		if err != nil && !errors.Is(err, errMessageNotFound) {
 			return err
 		}
-		if err := checkMaySend(tx, message, session); err != nil {
+		if err := requireSendPermission(tx, message, session); err != nil {
 			return err
 		}
 		message.Sequence, message.ChangeSequence = sequence, sequence
@@ -89,7 +89,7 @@ func (s *Service) SendMessage(ctx context.Context, user auth.User, sessionID uui
 	return message, err
 }
 
-func checkMaySend(tx *gorm.DB, message Message, session course.Session) error {
+func requireSendPermission(tx *gorm.DB, message Message, session course.Session) error {
 	if isClosed(session, message.SentAt) {
 		return errClosed
 	}

@@ -2,12 +2,12 @@ package gateway
 
 import (
 	"context"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
-	"ashore/internal/apperror"
-	"ashore/internal/course"
 	"ashore/internal/media"
 )
 
@@ -19,32 +19,25 @@ const (
 	AccessJobInterval = 30 * time.Second
 )
 
-var errTokenRevoked = apperror.Unauthenticated("unauthenticated", "the token has expired or been revoked")
-
-// getRefusal returns nil if holder may stay connected. Its CourseID is uuid.Nil before a join.
-func getRefusal(holder media.Holder, access course.HolderAccess) error {
-	if !access.IsSignedIn {
-		return errTokenRevoked
+// requireToken refuses an event whose token ended since the socket connected, even if no notice
+// has arrived yet.
+func requireToken(handle eventHandler) eventHandler {
+	return func(ctx context.Context, c *connection, payload any) (any, error) {
+		refusals, err := c.gateway.options.Service.ListRefusals(ctx, []media.Holder{{AuthSessionID: c.user.AuthSessionID}})
+		if err != nil {
+			return nil, err
+		}
+		if refusals[0] != nil {
+			return nil, refusals[0]
+		}
+		return handle(ctx, c, payload)
 	}
-	if holder.CourseID != uuid.Nil && !access.IsOwned && !access.IsTeaching {
-		return course.ErrNotOwned
-	}
-	return nil
-}
-
-func (c *connection) requireAccess(ctx context.Context, courseID uuid.UUID) (isHost bool, err error) {
-	holder := media.Holder{AuthSessionID: c.user.AuthSessionID, CourseID: courseID}
-	accesses, err := c.gateway.options.Service.ListAccess(ctx, []media.Holder{holder})
-	if err != nil {
-		return false, err
-	}
-	return accesses[0].IsTeaching, getRefusal(holder, accesses[0])
 }
 
 // CheckAllAccess disconnects this replica's sockets that have lost their token or their course.
 // The library authenticates a socket only once.
 func (g *Gateway) CheckAllAccess(ctx context.Context) error {
-	return g.checkAccess(ctx, g.takeUncheckedConnections(true))
+	return g.checkAccess(ctx, g.listConnections())
 }
 
 // runAccessChecks checks the sockets of the users that notices name.
@@ -55,16 +48,22 @@ func (g *Gateway) runAccessChecks(ctx context.Context) {
 			return
 		case <-g.accessSignal:
 		}
-		if err := g.checkAccess(ctx, g.takeUncheckedConnections(false)); err != nil && ctx.Err() == nil {
+		if err := g.checkAccess(ctx, g.takeUncheckedConnections()); err != nil && ctx.Err() == nil {
 			g.options.Logger.Error("check the access of chat connections", "error", err)
 		}
 	}
 }
 
-func (g *Gateway) takeUncheckedConnections(includesAll bool) []*connection {
+func (g *Gateway) listConnections() []*connection {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
-	includesAll = includesAll || g.uncheckedUserIDs[uuid.Nil]
+	return slices.Collect(maps.Keys(g.connections))
+}
+
+func (g *Gateway) takeUncheckedConnections() []*connection {
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+	includesAll := g.uncheckedUserIDs[uuid.Nil]
 	var connections []*connection
 	for c := range g.connections {
 		if includesAll || g.uncheckedUserIDs[c.user.ID] {
@@ -89,15 +88,13 @@ func (g *Gateway) checkAccess(ctx context.Context, connections []*connection) er
 	}
 	ctx, cancel := context.WithTimeout(ctx, operationTimeout)
 	defer cancel()
-	accesses, err := g.options.Service.ListAccess(ctx, holders)
+	refusals, err := g.options.Service.ListRefusals(ctx, holders)
 	if err != nil {
 		return err
 	}
 	for index, c := range connections {
-		if refusal := getRefusal(holders[index], accesses[index]); refusal != nil {
-			c.close()
-			c.sendFrame(encodeFrame("revoked", g.toAPIError(refusal)))
-			c.socket.Disconnect(false)
+		if refusals[index] != nil {
+			c.revoke(refusals[index])
 		}
 	}
 	return nil

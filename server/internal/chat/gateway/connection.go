@@ -2,16 +2,12 @@ package gateway
 
 import (
 	"context"
-	"strings"
 	"sync"
 	"time"
 
-	"github.com/google/uuid"
-	"github.com/zishang520/socket.io/servers/engine/v3"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
 	"ashore/internal/auth"
-	"ashore/internal/chat"
 )
 
 // closeDelay gives the last packets time to leave before the transport closes.
@@ -21,7 +17,7 @@ const closeDelay = time.Second
 type connection struct {
 	gateway   *Gateway
 	socket    *socket.Socket
-	transport engine.Socket
+	transport *transport
 	user      auth.User
 
 	// mutex is held during a join, so an access check sees the room that the join was allowed.
@@ -54,58 +50,16 @@ func (g *Gateway) authenticateSocket(client *socket.Socket, next func(*socket.Ex
 }
 
 func (g *Gateway) acceptSocket(client *socket.Socket) {
-	c := &connection{gateway: g, socket: client, transport: client.Conn(), user: client.Data().(auth.User)}
+	c := &connection{gateway: g, socket: client, transport: client.Conn().Transport().(*transport), user: client.Data().(auth.User)}
 	g.mutex.Lock()
 	g.connections[c] = struct{}{}
 	g.mutex.Unlock()
 
 	c.registerEvents()
 	_ = client.On("disconnect", func(...any) { go c.close() })
-	if c.transport.ReadyState() != "open" {
+	if client.Conn().ReadyState() != "open" {
 		c.close() // It closed before the listener was added.
 	}
-}
-
-func (c *connection) sendFrame(encoded frame) {
-	c.transport.Write(strings.NewReader(string(encoded)), nil, nil)
-}
-
-type joinRequest struct {
-	SessionID      uuid.UUID `json:"sessionId"`
-	AcceptsBatches bool      `json:"acceptsBatches"`
-}
-
-type joinResponse struct {
-	// Sequence is where live events begin. History that is fetched afterwards covers the rest.
-	Sequence int64       `json:"sequence"`
-	IsHost   bool        `json:"isHost"`
-	Mutes    []chat.Mute `json:"mutes"`
-}
-
-// joinRoom costs three indexed reads and no write, so that a whole class can reconnect at once.
-func (c *connection) joinRoom(ctx context.Context, request joinRequest) (any, error) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	service := c.gateway.options.Service
-	head, err := service.GetHead(ctx, request.SessionID)
-	if err != nil {
-		return nil, err
-	}
-	isHost, err := c.requireAccess(ctx, head.CourseID)
-	if err != nil {
-		return nil, err
-	}
-	mutes, err := service.ListMutes(ctx, head.ID, c.user.ID, isHost)
-	if err != nil {
-		return nil, err
-	}
-	if c.isClosed {
-		return nil, errNotJoined
-	}
-	c.leaveRoom()
-	c.room = c.gateway.acquireRoom(head)
-	sequence := c.room.addMember(c, membership{isHost: isHost, acceptsBatches: request.AcceptsBatches})
-	return joinResponse{Sequence: sequence, IsHost: isHost, Mutes: mutes}, nil
 }
 
 // leaveRoom requires c.mutex.
@@ -124,6 +78,13 @@ func (c *connection) getRoom() *room {
 	return c.room
 }
 
+// revoke tells the client why it lost access, and disconnects it.
+func (c *connection) revoke(refusal error) {
+	c.close()
+	c.transport.sendFrame(encodeFrame("revoked", c.gateway.toAPIError(refusal)))
+	c.socket.Disconnect(false)
+}
+
 // close may be called more than once.
 func (c *connection) close() {
 	c.mutex.Lock()
@@ -136,5 +97,5 @@ func (c *connection) close() {
 	c.gateway.mutex.Lock()
 	delete(c.gateway.connections, c)
 	c.gateway.mutex.Unlock()
-	time.AfterFunc(closeDelay, func() { c.transport.Close(true) })
+	time.AfterFunc(closeDelay, func() { c.socket.Conn().Close(true) })
 }

@@ -30,9 +30,10 @@ type Options struct {
 
 // Gateway holds this replica's connections and rooms.
 type Gateway struct {
-	options   Options
-	server    *socket.Server
-	replicaID uuid.UUID
+	options         Options
+	server          *socket.Server
+	replicaID       uuid.UUID
+	admissionLoader *admissionLoader
 	// ctx ends when Run returns, which stops the rooms and the requests in flight.
 	ctx    context.Context
 	cancel context.CancelFunc
@@ -52,6 +53,7 @@ func New(options Options) *Gateway {
 		options: options, server: newSocketServer(), replicaID: uuid.New(), ctx: ctx, cancel: cancel,
 		rooms: map[uuid.UUID]*room{}, connections: map[*connection]struct{}{},
 		uncheckedUserIDs: map[uuid.UUID]bool{}, accessSignal: newSignal(),
+		admissionLoader: newAdmissionLoader(ctx, options.Service),
 	}
 	gateway.server.Use(gateway.authenticateSocket)
 	_ = gateway.server.On("connection", func(args ...any) { gateway.acceptSocket(args[0].(*socket.Socket)) })
@@ -120,19 +122,5 @@ func (g *Gateway) releaseRoom(room *room) {
 	if room.referenceCount == 0 {
 		delete(g.rooms, room.sessionID)
 		room.stop()
-	}
-}
-
-// signal wakes one goroutine. Raising it several times before the goroutine wakes counts once.
-type signal chan struct{}
-
-func newSignal() signal {
-	return make(signal, 1)
-}
-
-func (s signal) raise() {
-	select {
-	case s <- struct{}{}:
-	default:
 	}
 }

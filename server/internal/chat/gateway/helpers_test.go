@@ -111,7 +111,7 @@ type acknowledgement struct {
 	Mutes    []chat.Mute
 }
 
-func (r replica) dial(token string) *socketClient {
+func (r replica) dial(token any) *socketClient {
 	connection, response, err := websocket.DefaultDialer.Dial(r.url, map[string][]string{"Origin": {"https://app.test"}})
 	require.NoError(r.t, err)
 	require.NoError(r.t, response.Body.Close())

@@ -44,11 +44,11 @@ type room struct {
 	// viewerReports, by replica id, belongs to the room's goroutine.
 	viewerReports map[uuid.UUID]viewerReport
 
-	// mutex guards the rest. Only the room's goroutine writes cursor, stateFrame and sentViewerCount.
+	// mutex guards the rest. Only the room's goroutine writes cursor, sessionState and sentViewerCount.
 	mutex           sync.Mutex
 	members         map[*connection]membership
 	cursor          int64
-	stateFrame      frame
+	sessionState    sessionStatePayload
 	sentViewerCount int
 }
 
@@ -58,7 +58,7 @@ func startRoom(gateway *Gateway, head chat.Head) *room {
 		gateway: gateway, sessionID: head.ID, courseID: head.CourseID, stop: stop,
 		changeSignal: newSignal(), notices: make(chan chat.Notice, noticeQueueLength),
 		viewerReports: map[uuid.UUID]viewerReport{}, members: map[*connection]membership{},
-		cursor: head.Sequence, stateFrame: encodeSessionState(head.Session),
+		cursor: head.Sequence, sessionState: toSessionState(head.Session),
 	}
 	r.changeSignal.raise() // Notices had no room to reach since head was read.
 	go r.run(ctx)
@@ -70,12 +70,12 @@ func (r *room) addMember(c *connection, membership membership) int64 {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	r.members[c] = membership
-	c.sendFrame(r.stateFrame)
+	c.transport.sendFrame(encodeSessionState(r.sessionState))
 	viewerCount := r.sentViewerCount
 	if !membership.isHost {
 		viewerCount = max(viewerCount, 1) // The first student is not counted until the next poll.
 	}
-	c.sendFrame(encodeViewerCount(viewerCount))
+	c.transport.sendFrame(encodeViewerCount(viewerCount))
 	return r.cursor
 }
 
@@ -139,9 +139,9 @@ func (r *room) sendChanges(ctx context.Context) (wasBatched bool, err error) {
 
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	if stateFrame := encodeSessionState(head.Session); stateFrame != r.stateFrame {
-		r.stateFrame = stateFrame
-		r.broadcastFrame(stateFrame)
+	if sessionState := toSessionState(head.Session); sessionState != r.sessionState {
+		r.sessionState = sessionState
+		r.broadcastFrame(encodeSessionState(sessionState))
 	}
 	if len(changes) == 0 {
 		return false, nil
@@ -165,15 +165,15 @@ func (r *room) broadcastEvents(events []event, isBatched bool) {
 			frames = batchedFrames
 		}
 		for _, encoded := range frames {
-			c.sendFrame(encoded)
+			c.transport.sendFrame(encoded)
 		}
 	}
 }
 
 // broadcastFrame requires r.mutex.
-func (r *room) broadcastFrame(encoded frame) {
+func (r *room) broadcastFrame(encoded *frame) {
 	for c := range r.members {
-		c.sendFrame(encoded)
+		c.transport.sendFrame(encoded)
 	}
 }
 
@@ -186,14 +186,13 @@ func (r *room) handleNotice(notice chat.Notice) {
 	}
 }
 
-// sendMute tells the hosts and the student, and nobody else.
 func (r *room) sendMute(mute chat.Mute) {
 	encoded := encodeFrame("muted", mute)
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	for c, membership := range r.members {
-		if membership.isHost || c.user.ID == mute.UserID {
-			c.sendFrame(encoded)
+		if mute.IsVisibleTo(c.user.ID, membership.isHost) {
+			c.transport.sendFrame(encoded)
 		}
 	}
 }

@@ -1,75 +1,77 @@
 package gateway
 
 import (
-	"sync/atomic"
-	"time"
+	"sync"
 
-	"github.com/gin-gonic/gin"
-	"github.com/zishang520/socket.io/parsers/socket/v3/parser"
-	"github.com/zishang520/socket.io/servers/engine/v3"
-	"github.com/zishang520/socket.io/servers/socket/v3"
+	"github.com/gorilla/websocket"
+	"github.com/zishang520/socket.io/parsers/engine/v3/packet"
+	"github.com/zishang520/socket.io/servers/engine/v3/transports"
 	"github.com/zishang520/socket.io/v3/pkg/types"
-	"golang.org/x/time/rate"
 )
 
-const (
-	// maxIncomingBytes fits 500 characters even when each is escaped as a surrogate pair.
-	maxIncomingBytes = 16 << 10
-	connectTimeout   = 20 * time.Second
+// MaxQueuedFrames bounds the memory of a client that has stopped reading. Queued broadcasts share
+// their bytes with the rest of the room.
+const MaxQueuedFrames = 500
 
-	// MaxQueuedPackets bounds the memory of a client that has stopped reading. Queued broadcasts
-	// share their bytes with the rest of the room.
-	MaxQueuedPackets = 1000
-
-	// MaxIncomingBurst and incomingPacketsPerSecond bound the library's queue of received events.
-	MaxIncomingBurst         = 100
-	incomingPacketsPerSecond = 20
-)
-
-func newSocketServer() *socket.Server {
-	options := socket.DefaultServerOptions()
-	options.SetTransports(types.NewSet(socket.WebSocket))
-	options.SetMaxHttpBufferSize(maxIncomingBytes)
-	options.SetConnectTimeout(connectTimeout)
-	// The handshake carries a token and no cookie, so another origin gains nothing, as with HTTP.
-	options.SetCors(&types.Cors{Origin: true})
-	return socket.NewServer(nil, options)
+// transportBuilder makes the library use a transport for each WebSocket.
+type transportBuilder struct {
+	transports.WebSocketBuilder
 }
 
-func newUpgradeHandler(server *socket.Server) gin.HandlerFunc {
-	handler := server.ServeHandler(nil)
-	_ = server.Engine().On("connection", func(args ...any) { limitQueues(args[0].(engine.Socket)) })
-	return gin.WrapH(handler)
+// New implements transports.TransportCtor.
+func (*transportBuilder) New(ctx *types.HttpContext) transports.Transport {
+	t := &transport{webSocket: ctx.Websocket, frames: make(chan *frame, MaxQueuedFrames), closed: make(chan struct{})}
+	_ = t.webSocket.Once("close", func(...any) { close(t.closed) })
+	t.Websocket = transports.NewWebSocket(ctx)
+	go t.writeFrames()
+	return t
 }
 
-// limitQueues closes a connection that floods the server or does not read. The library limits
-// neither queue.
-func limitQueues(transport engine.Socket) {
-	// The listeners run under the library's locks, so closing needs its own goroutine.
-	closeTransport := func() { go transport.Close(true) }
+// transport is the library's WebSocket transport with a bounded write queue of encoded frames.
+// The library's own queue has no bound, and for each recipient it starts a goroutine, copies the
+// packet and splits it into writes of 1 KB.
+type transport struct {
+	transports.Websocket
+	webSocket *types.WebSocketConn
+	frames    chan *frame
+	closed    chan struct{}
+	abortOnce sync.Once
+}
 
-	limiter := rate.NewLimiter(incomingPacketsPerSecond, MaxIncomingBurst)
-	_ = transport.On("packet", func(...any) {
-		if !limiter.Allow() {
-			closeTransport()
+// Send queues the library's own packets: handshakes, heartbeats and acknowledgements.
+func (t *transport) Send(packets []*packet.Packet) {
+	for _, enginePacket := range packets {
+		t.sendFrame(encodePacket(enginePacket))
+	}
+	t.Emit("drain") // The library keeps a record of each Send until this event.
+}
+
+// sendFrame never blocks. It closes the connection if the queue is full.
+func (t *transport) sendFrame(encoded *frame) {
+	select {
+	case t.frames <- encoded:
+	default:
+		t.abort()
+	}
+}
+
+// abort closes the connection on another goroutine, since the caller may hold the library's locks.
+func (t *transport) abort() {
+	t.abortOnce.Do(func() { go t.webSocket.Close() })
+}
+
+func (t *transport) writeFrames() {
+	defer t.abort()
+	// When a handshake fails, the library writes a close frame, and a concurrent write panics.
+	defer func() { _ = recover() }()
+	for {
+		select {
+		case <-t.closed:
+			return
+		case encoded := <-t.frames:
+			if t.webSocket.WriteMessage(websocket.TextMessage, encoded.data) != nil {
+				return
+			}
 		}
-	})
-
-	// The library drains its queue only once the previous write has completed.
-	var queuedCount atomic.Int32
-	_ = transport.On("drain", func(...any) { queuedCount.Store(0) })
-	_ = transport.On("packetCreate", func(...any) {
-		if queuedCount.Add(1) == MaxQueuedPackets {
-			closeTransport()
-		}
-	})
-}
-
-// frame is an encoded event. Encoding it once for a whole room, and writing it to each transport
-// directly, avoids the library's broadcast, which allocates 8 KB for each recipient.
-type frame string
-
-func encodeFrame(eventName string, payload any) frame {
-	packet := &parser.Packet{Type: parser.EVENT, Data: []any{eventName, payload}}
-	return frame(parser.NewEncoder().Encode(packet)[0].String())
+	}
 }

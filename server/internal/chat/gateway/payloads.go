@@ -27,13 +27,17 @@ type changePayload struct {
 	Message   api.ChatMessage `json:"message"`
 }
 
-func encodeSessionState(session course.Session) frame {
-	return encodeFrame("session_state", sessionStatePayload{
+func toSessionState(session course.Session) sessionStatePayload {
+	return sessionStatePayload{
 		SessionID: session.ID, State: session.State, StartAt: session.StartAt.UTC(), IsReplayMissing: session.IsReplayMissing,
-	})
+	}
 }
 
-func encodeViewerCount(count int) frame {
+func encodeSessionState(sessionState sessionStatePayload) *frame {
+	return encodeFrame("session_state", sessionState)
+}
+
+func encodeViewerCount(count int) *frame {
 	return encodeFrame("viewer_count", map[string]int{"count": count})
 }
 
@@ -64,8 +68,8 @@ func listEvents(changes []chat.Message, cursor int64) []event {
 }
 
 // encodeEvents returns a frame for each event or, if isBatched, for each run of messages.
-func encodeEvents(events []event, isBatched bool) []frame {
-	var frames []frame
+func encodeEvents(events []event, isBatched bool) []*frame {
+	var frames []*frame
 	var batch []api.ChatMessage
 	flushBatch := func() {
 		for chunk := range slices.Chunk(batch, maxBatchLength) {
