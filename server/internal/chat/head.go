@@ -31,7 +31,7 @@ func (s *Service) GetHead(ctx context.Context, sessionID uuid.UUID) (Head, error
 // getHeadsBySessionID leaves out the sessions that do not exist.
 func getHeadsBySessionID(db *gorm.DB, sessionIDs []uuid.UUID) (map[uuid.UUID]Head, error) {
 	var heads []Head
-	if err := selectHeads(db).Find(&heads, "id IN ?", sessionIDs).Error; err != nil {
+	if err := selectHeads(db).Find(&heads, "id = ANY(?)", database.Array(sessionIDs)).Error; err != nil {
 		return nil, err
 	}
 	headsBySessionID := make(map[uuid.UUID]Head, len(heads))

@@ -58,7 +58,7 @@ func getMutesBySessionID(db *gorm.DB, sessionIDs []uuid.UUID) (map[uuid.UUID][]M
 	}
 	err := db.Table("chat_mutes").Joins("JOIN users ON users.id = user_id").
 		Select("session_id, user_id, display_name, true AS is_muted").Order("display_name").
-		Find(&rows, "session_id IN ?", sessionIDs).Error
+		Find(&rows, "session_id = ANY(?)", database.Array(sessionIDs)).Error
 	if err != nil {
 		return nil, err
 	}

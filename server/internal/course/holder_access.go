@@ -2,12 +2,13 @@ package course
 
 import (
 	"context"
-	"encoding/json"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ashore/internal/auth"
+	"ashore/internal/database"
 	"ashore/internal/media"
 )
 
@@ -20,26 +21,20 @@ type HolderAccess struct {
 
 // ListHolderAccess is GetAccess for many tokens with one query, in the order of holders.
 func ListHolderAccess(db *gorm.DB, holders []media.Holder, now time.Time) ([]HolderAccess, error) {
-	pairs := make([][2]string, len(holders))
-	for index, holder := range holders {
-		pairs[index] = [2]string{holder.AuthSessionID.String(), holder.CourseID.String()}
-	}
-	encodedPairs, err := json.Marshal(pairs)
-	if err != nil {
-		return nil, err
-	}
+	authSessionIDs := database.Column(holders, func(holder media.Holder) uuid.UUID { return holder.AuthSessionID })
+	courseIDs := database.Column(holders, func(holder media.Holder) uuid.UUID { return holder.CourseID })
 	var accesses []HolderAccess
-	err = db.Raw(`
+	err := db.Raw(`
 		SELECT users.id IS NOT NULL AS is_signed_in,
 			coalesce(entitlements.active, false) AS is_owned,
 			coalesce(users.role = ? OR (users.role = ? AND teachers.user_id IS NOT NULL), false) AS is_teaching
-		FROM jsonb_array_elements(?::jsonb) WITH ORDINALITY AS holders (pair, position)
-		LEFT JOIN auth_sessions ON auth_sessions.id = (pair->>0)::uuid AND auth_sessions.expires_at > ?
+		FROM unnest(?::uuid[], ?::uuid[]) WITH ORDINALITY AS holders (auth_session_id, course_id, position)
+		LEFT JOIN auth_sessions ON auth_sessions.id = holders.auth_session_id AND auth_sessions.expires_at > ?
 		LEFT JOIN users ON users.id = auth_sessions.user_id
-		LEFT JOIN entitlements ON entitlements.user_id = users.id AND entitlements.course_id = (pair->>1)::uuid
-		LEFT JOIN course_teachers teachers ON teachers.user_id = users.id AND teachers.course_id = (pair->>1)::uuid
+		LEFT JOIN entitlements ON entitlements.user_id = users.id AND entitlements.course_id = holders.course_id
+		LEFT JOIN course_teachers teachers ON teachers.user_id = users.id AND teachers.course_id = holders.course_id
 		ORDER BY holders.position`,
-		auth.RoleAdmin, auth.RoleTeacher, string(encodedPairs), now).Scan(&accesses).Error
+		auth.RoleAdmin, auth.RoleTeacher, authSessionIDs, courseIDs, now).Scan(&accesses).Error
 	return accesses, err
 }
 
