@@ -41,8 +41,10 @@ async function fetchChanges(client, sessionId, cursor) {
  * @param {number | null} cursor The sequence number up to which the state is complete.
  * @param {{isHost: boolean, sequence: number}} room The acknowledgement of `join`.
  */
-export function fetchMissedHistory(client, sessionId, cursor, room) {
-  return cursor === null || room.sequence - cursor > maxCatchUpCount
-    ? fetchLatest(client, sessionId, room)
-    : fetchChanges(client, sessionId, cursor);
+export async function fetchMissedHistory(client, sessionId, cursor, room) {
+  if (cursor === null || room.sequence - cursor > maxCatchUpCount) {
+    return fetchLatest(client, sessionId, room);
+  }
+  if (room.sequence === cursor) return (state) => state;
+  return fetchChanges(client, sessionId, cursor);
 }

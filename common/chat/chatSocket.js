@@ -3,6 +3,11 @@ import { io } from 'socket.io-client';
 import { ApiError } from '../api/ApiError.js';
 import { requestTimeoutMs } from '../api/client.js';
 
+const firstRetryDelayMs = 4000;
+const maxRetryDelayMs = 16_000;
+/** Each delay varies by this fraction, so that clients that failed together do not retry together. */
+const jitterFraction = 0.5;
+
 /** Refusals that connecting again cannot change. */
 const finalErrorCodes = [
   'unauthenticated',
@@ -15,9 +20,14 @@ export const isFinalError = (error) => finalErrorCodes.includes(error.code);
 
 export const createNetworkError = (message) => new ApiError({ code: 'network', message });
 
+/** The delay before joining again after `failureCount` failed joins in a row. */
+export function getRetryDelayMs(failureCount) {
+  const delayMs = Math.min(firstRetryDelayMs * 2 ** (failureCount - 1), maxRetryDelayMs);
+  return delayMs * (1 + jitterFraction * (2 * Math.random() - 1));
+}
+
 /**
- * Returns a socket that has not connected yet. Its backoff is randomised, so that the viewers of a
- * restarted server do not all return in the same instant.
+ * Returns a socket that has not connected yet. It reconnects by itself when its connection breaks.
  *
  * @param {object} options
  * @param {string} options.baseUrl
@@ -31,6 +41,7 @@ export function createChatSocket({ baseUrl, getToken, openSocket = io }) {
     autoConnect: false,
     reconnectionDelay: 1000,
     reconnectionDelayMax: 10_000,
+    randomizationFactor: jitterFraction,
     auth: async (sendAuth) => sendAuth({ token: await getToken() }),
   });
 }

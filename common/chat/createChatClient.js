@@ -1,7 +1,13 @@
 import { ApiError } from '../api/ApiError.js';
 import { fetchMessages } from '../api/chatApi.js';
 import { fetchMissedHistory } from './chatHistory.js';
-import { createChatSocket, createNetworkError, isFinalError, sendRequest } from './chatSocket.js';
+import {
+  createChatSocket,
+  createNetworkError,
+  getRetryDelayMs,
+  isFinalError,
+  sendRequest,
+} from './chatSocket.js';
 import {
   applyMute,
   initialChatState,
@@ -11,8 +17,6 @@ import {
   setPendingMessage,
   trimMessages,
 } from './chatState.js';
-
-const minRetryDelayMs = 2000;
 
 /**
  * One session's chat: the connection, its state and the actions on it. It does nothing until
@@ -31,6 +35,8 @@ export function createChatClient({ sessionId, client, createId, ...socketOptions
   let cursor = null;
   /** Changes with every connection and disconnection, which makes a join in flight obsolete. */
   let connectionIndex = 0;
+  /** The failures since the last successful join. */
+  let failureCount = 0;
   let retryTimer;
 
   function setState(nextState) {
@@ -54,9 +60,9 @@ export function createChatClient({ sessionId, client, createId, ...socketOptions
   function handleFailure(error) {
     disconnect();
     assignState({ connectionState: isFinalError(error) ? 'refused' : 'reconnecting', error });
-    if (!isFinalError(error)) {
-      retryTimer = setTimeout(connect, minRetryDelayMs * (1 + 2 * Math.random()));
-    }
+    if (isFinalError(error)) return;
+    failureCount += 1;
+    retryTimer = setTimeout(connect, getRetryDelayMs(failureCount));
   }
 
   async function joinRoom() {
@@ -67,6 +73,7 @@ export function createChatClient({ sessionId, client, createId, ...socketOptions
       const applyHistory = await fetchMissedHistory(client, sessionId, cursor, room);
       if (joinIndex !== connectionIndex) return;
       cursor = room.sequence;
+      failureCount = 0;
       setState({
         ...applyHistory(state),
         connectionState: 'connected',
