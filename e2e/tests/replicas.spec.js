@@ -3,6 +3,8 @@ import { queryDatabase } from '@ashore/dev/stack/database.mjs';
 import { startDemoBroadcast } from '@ashore/dev/stack/live.mjs';
 import { expect } from '@playwright/test';
 import { addDays } from 'date-fns';
+import { createOwners } from '../../bench/support/createOwners.js';
+import { startAudience } from '../support/audience.js';
 import { test } from '../support/replicas.js';
 
 const getPlaylistPath = async ({ api }, session) =>
@@ -59,6 +61,18 @@ test('a revocation ends the chat on the other process', async ({
   await expect.poll(() => studentChat.getState().error?.code).toBe('course_not_owned');
 });
 
+test('signing out ends the chat on the other process', async ({
+  classroom: { student },
+  startReplica,
+  joinChat,
+}) => {
+  const studentChat = await joinChat(await startReplica(), student);
+
+  await student.api.delete('/auth/session');
+
+  await expect.poll(() => studentChat.getState().error?.code).toBe('unauthenticated');
+});
+
 test('two processes that start together mail each notice once', async ({
   classroom: { teacherReplica, teacher, session },
   startReplica,
@@ -107,4 +121,30 @@ test('a class goes on when the viewers’ process is killed', async ({
     .toBeGreaterThan(segmentNumber + 1);
   await broadcast.stop();
   await expect.poll(() => studentChat.getState().sessionState).toBe('replay_ready');
+});
+
+test('5,000 clients that reconnect at once recover on the other process', async ({
+  classroom: { teacherReplica, teacher, session },
+  settings,
+  startReplica,
+  joinChat,
+}) => {
+  test.slow();
+  const tokens = await createOwners(settings, session.courseId, 5000);
+  const [viewerReplica, teacherChat] = await Promise.all([
+    startReplica(),
+    joinChat(teacherReplica, teacher),
+  ]);
+  const audience = await startAudience({
+    sessionId: session.id,
+    tokens,
+    firstUrl: viewerReplica.url,
+    fallbackUrl: teacherReplica.url,
+  });
+
+  await viewerReplica.stop('SIGKILL');
+  await audience.waitForReconnection();
+  await teacherChat.actions.sendMessage({ text: 'Welcome back', isQuestion: false });
+
+  await expect.poll(() => audience.countRecipients('Welcome back')).toBe(tokens.length);
 });

@@ -177,6 +177,18 @@ func TestCloseOverdueResults_ScoresSavedAnswersAfterTwoMinutes(t *testing.T) {
 	assert.Len(t, listWrongItems(f.student), 1)
 }
 
+func TestCloseOverdueResults_ClosesAResultOnceFromConcurrentReplicas(t *testing.T) {
+	f := newFixture(t)
+	exam := startExam(f.student, f.publishSingles(1))
+	exam.saveAnswers(exam.buildAnswer(0, 0, "B"))
+	f.setMinute(durationMin + 2)
+
+	runConcurrently(4, func() { f.RunJob(closingJob) })
+
+	assert.Equal(t, 1, countAttempts(f.student))
+	assert.Equal(t, 1, listWrongItems(f.student)[0].TimesWrong)
+}
+
 func TestSubmitMockExam_MergesAnOfflineSubmissionIntoAClosedResult(t *testing.T) {
 	f := newFixture(t)
 	paper := f.publishSingles(3)
