@@ -6,8 +6,8 @@ export async function fetchQuestionNotes(client) {
   return data.items;
 }
 
-export async function saveQuestionNote(client, { questionId, text, isFavourite, at }) {
-  await client.patch(`/me/notes/${questionId}`, { text, isFavourite, at });
+export async function saveQuestionNote(client, { questionId, text, baseText, isFavourite, at }) {
+  await client.patch(`/me/notes/${questionId}`, { text, baseText, isFavourite, at });
 }
 
 /** @returns {Promise<Schemas['QuestionStatistics'] | null>} Null until enough students answer. */

@@ -16,7 +16,8 @@ const overlay = {
 
 /**
  * The user's notes and favourites, unsent changes included. `saveNote(questionId, {text?,
- * isFavourite?})` resolves once the change is stored, and rejects if it could not be.
+ * baseText?, isFavourite?})` resolves once the change is stored, and rejects if it could not be.
+ * `baseText` is what `text` was edited from, so that the server keeps any text that differs.
  */
 export function useQuestionNotes() {
   const enqueue = useEnqueue();

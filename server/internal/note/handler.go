@@ -34,6 +34,9 @@ func (h *Handler) SaveQuestionNote(ctx context.Context, request api.SaveQuestion
 	if request.Body.Text != nil {
 		change.Text = new(database.CleanText(*request.Body.Text))
 	}
+	if request.Body.BaseText != nil {
+		change.BaseText = new(database.CleanText(*request.Body.BaseText))
+	}
 	if err := h.service.SaveNote(ctx, auth.CurrentUser(ctx).ID, request.QuestionID, change); err != nil {
 		return nil, err
 	}

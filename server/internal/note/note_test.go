@@ -55,6 +55,46 @@ func TestSaveQuestionNote_DoesNotRestoreAnEmptiedNote(t *testing.T) {
 	assert.Empty(t, listNotes(f.student))
 }
 
+func TestSaveQuestionNote_KeepsTextThatTheEditorHadNotSeen(t *testing.T) {
+	f := newFixture(t)
+	type edit struct{ baseText, text string }
+	testCases := []struct {
+		name     string
+		edits    []edit
+		expected string
+	}{
+		{"an edit of the stored text replaces it", []edit{{"tablet", "phone"}}, "phone"},
+		{"an edit of other text is appended", []edit{{"", "phone"}}, "tablet\n\nphone"},
+		{"a retry is appended once", []edit{{"", "phone"}, {"", "phone"}}, "tablet\n\nphone"},
+		{"a second edit replaces the first", []edit{{"", "phone"}, {"phone", "phone 2"}}, "tablet\n\nphone 2"},
+		{"a deletion removes only its own text", []edit{{"", "phone"}, {"phone", ""}}, "tablet"},
+		{"a deletion of outdated text removes nothing", []edit{{"outdated", ""}}, "tablet"},
+	}
+	for _, testCase := range testCases {
+		t.Run(testCase.name, func(t *testing.T) {
+			f.saveNote(1, apitest.JSON{"text": "tablet"}).RequireStatus(http.StatusNoContent)
+
+			for _, edit := range testCase.edits {
+				f.saveNote(2, apitest.JSON{"baseText": edit.baseText, "text": edit.text}).RequireStatus(http.StatusNoContent)
+			}
+
+			assert.Equal(t, testCase.expected, listNotes(f.student)[0].Text)
+		})
+	}
+}
+
+func TestSaveQuestionNote_RefusesAnOversizedMerge(t *testing.T) {
+	f := newFixture(t)
+	appendText := func(character string) *apitest.Response {
+		return f.saveNote(0, apitest.JSON{"baseText": "", "text": strings.Repeat(character, 2000)})
+	}
+	for _, character := range []string{"一", "二", "三", "四"} {
+		appendText(character).RequireStatus(http.StatusNoContent)
+	}
+
+	appendText("五").RequireError(http.StatusConflict, "note_too_long")
+}
+
 func TestSaveQuestionNote_ClampsAFutureTime(t *testing.T) {
 	f := newFixture(t)
 

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"ashore/internal/bank"
 	"ashore/internal/timeutil"
@@ -22,13 +23,6 @@ type QuestionNote struct {
 	TextAt      *time.Time
 	IsFavourite bool
 	FavouriteAt *time.Time
-}
-
-// Change sets those fields of a note that are not nil, as of At.
-type Change struct {
-	Text        *string
-	IsFavourite *bool
-	At          time.Time
 }
 
 // Service holds the use cases of notes.
@@ -52,30 +46,24 @@ func (s *Service) ListNotes(ctx context.Context, userID uuid.UUID) ([]QuestionNo
 	return notes, err
 }
 
-// SaveNote applies each field of change unless a later change has set it.
+// SaveNote applies change to a user's note on a question, creating the note if there is none.
 func (s *Service) SaveNote(ctx context.Context, userID, questionID uuid.UUID, change Change) error {
 	change.At = timeutil.ClampToNow(change.At, s.now())
-	note := QuestionNote{UserID: userID, QuestionID: questionID}
-	if change.Text != nil {
-		note.Text, note.TextAt = *change.Text, &change.At
-	}
-	if change.IsFavourite != nil {
-		note.IsFavourite, note.FavouriteAt = *change.IsFavourite, &change.At
-	}
-	err := s.db.WithContext(ctx).Exec(mergeNoteSQL, note).Error
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		note := QuestionNote{UserID: userID, QuestionID: questionID}
+		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&note).Error; err != nil {
+			return err
+		}
+		if err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&note).Error; err != nil {
+			return err
+		}
+		if err := note.applyChange(change); err != nil {
+			return err
+		}
+		return tx.Save(&note).Error
+	})
 	if errors.Is(err, gorm.ErrForeignKeyViolated) {
 		return bank.ErrQuestionNotFound
 	}
 	return err
 }
-
-const mergeNoteSQL = `
-INSERT INTO question_notes AS stored (user_id, question_id, text, text_at, is_favourite, favourite_at)
-VALUES (@UserID, @QuestionID, @Text, @TextAt, @IsFavourite, @FavouriteAt)
-ON CONFLICT (user_id, question_id) DO UPDATE SET
-	text = CASE WHEN excluded.text_at >= coalesce(stored.text_at, '-infinity')
-		THEN excluded.text ELSE stored.text END,
-	text_at = greatest(stored.text_at, excluded.text_at),
-	is_favourite = CASE WHEN excluded.favourite_at >= coalesce(stored.favourite_at, '-infinity')
-		THEN excluded.is_favourite ELSE stored.is_favourite END,
-	favourite_at = greatest(stored.favourite_at, excluded.favourite_at)`

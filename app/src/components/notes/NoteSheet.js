@@ -11,16 +11,20 @@ export function NoteSheet({ questionId, onClose }) {
   const { t } = useTranslation('notes');
   const { getNote, saveNote } = useQuestionNotes();
   const savedText = getNote(questionId).text;
-  const [draftText, setDraftText] = useState(null);
-  const text = (draftText ?? savedText).trim();
-  const hasEdits = text !== savedText;
+  // The first keystroke fixes `baseText`, because a sync may change `savedText` during the edit.
+  const [draft, setDraft] = useState(null);
+  const { baseText, typedText } = draft ?? { baseText: savedText, typedText: savedText };
+  const text = typedText.trim();
+  const hasEdits = text !== baseText;
+  // A note merged from two devices may exceed the limit, and `maxLength` would truncate it.
+  const isTooLong = text.length > maxNoteLength;
   return (
     <DraftSheet
       title={t(savedText ? 'editNote' : 'addNote')}
       submitLabel={t(hasEdits && !text ? 'deleteNote' : 'common:save')}
-      canSubmit={hasEdits}
+      canSubmit={hasEdits && !isTooLong}
       hasEdits={hasEdits}
-      onSubmit={() => saveNote(questionId, { text })}
+      onSubmit={() => saveNote(questionId, { text, baseText })}
       onClose={onClose}
     >
       <TextField
@@ -29,9 +33,9 @@ export function NoteSheet({ questionId, onClose }) {
         label={t('myNote')}
         hint={t('noteHint')}
         placeholder={t('notePlaceholder')}
-        maxLength={maxNoteLength}
-        value={draftText ?? savedText}
-        onChangeText={setDraftText}
+        error={isTooLong && t('noteTooLong', { maxNoteLength })}
+        value={typedText}
+        onChangeText={(value) => setDraft({ baseText, typedText: value })}
       />
     </DraftSheet>
   );

@@ -1,6 +1,7 @@
 import { buildQuestion, createFakeServer } from '@ashore/dev/fakeServer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { changeAppState } from '../../testing/device';
 import { openTab, press, renderApp } from '../../testing/renderApp';
 
 const question = buildQuestion();
@@ -62,6 +63,22 @@ test('a note and a star made offline survive a restart and are sent on reconnect
 
   const expected = { questionId: question.id, text: '先泰勒展开', isFavourite: true };
   await waitFor(() => expect(server.state.notes).toEqual([expected]));
+});
+
+test('a note that syncs during an edit is not sent as its base, so the server keeps it', async () => {
+  const { server } = await startPractice();
+  await answerWrongly();
+  await typeNote('From the phone');
+  server.state.notes = [{ questionId: question.id, text: 'From the tablet', isFavourite: false }];
+  await changeAppState('active');
+  await screen.findByText('From the tablet', { includeHiddenElements: true });
+
+  await press('Save');
+
+  const findChange = () => server.requests.find(({ route }) => route.startsWith('PATCH /me/notes'));
+  await waitFor(() =>
+    expect(findChange().body).toMatchObject({ text: 'From the phone', baseText: '' }),
+  );
 });
 
 test('closing an edited note asks first', async () => {
