@@ -1,4 +1,5 @@
 import notebookCases from '@ashore/common/testdata/notebookCases.json';
+import fc from 'fast-check';
 
 import { applyNotebookEvents, groupBySubject } from './notebook';
 
@@ -23,4 +24,58 @@ test('groups by subject in the given order, the most overdue first', () => {
     { subject: 'maths', items: [items[1], items[2]] },
     { subject: 'dropped', items: [items[0]] },
   ]);
+});
+
+describe('properties', () => {
+  const assertProperty = (...args) => fc.assert(fc.property(...args), { seed: 1 });
+  // Few distinct times, so that ties are common. The result is in `(at, id)` order.
+  const eventLists = fc
+    .array(
+      fc.record({
+        kind: fc.constantFrom('attempt', 'attempt', 'attempt', 'delete', 'mark'),
+        questionId: fc.constantFrom('a', 'b'),
+        correct: fc.boolean(),
+        isRedo: fc.boolean(),
+        mastered: fc.boolean(),
+      }),
+      { maxLength: 24, size: 'max' },
+    )
+    .map((events) =>
+      events.map((event, index) => ({
+        ...event,
+        id: `event-${100 + index}`,
+        at: new Date(Math.floor(index / 3) * 1000).toISOString(),
+      })),
+    );
+  const shuffle = (events) => fc.shuffledSubarray(events, { minLength: events.length });
+
+  test('the order of delivery does not matter', () => {
+    const pairs = eventLists.chain((events) => fc.tuple(fc.constant(events), shuffle(events)));
+    assertProperty(pairs, ([events, shuffledEvents]) => {
+      expect(applyNotebookEvents([], shuffledEvents)).toEqual(applyNotebookEvents([], events));
+    });
+  });
+
+  test('a snapshot with the later events overlaid equals a replay of all events', () => {
+    assertProperty(eventLists, fc.nat(24), (events, syncedCount) => {
+      const snapshot = applyNotebookEvents([], events.slice(0, syncedCount));
+
+      const actual = applyNotebookEvents(snapshot, events.slice(syncedCount));
+
+      expect(actual).toEqual(applyNotebookEvents([], events));
+    });
+  });
+
+  test('timesWrong counts the wrong attempts since the last deletion', () => {
+    assertProperty(eventLists, (events) => {
+      const ownEvents = events.filter(({ questionId }) => questionId === 'a');
+      const expected = ownEvents
+        .slice(ownEvents.findLastIndex(({ kind }) => kind === 'delete') + 1)
+        .filter(({ kind, correct }) => kind === 'attempt' && !correct).length;
+
+      const item = applyNotebookEvents([], events).find(({ questionId }) => questionId === 'a');
+
+      expect(item?.timesWrong ?? 0).toBe(expected);
+    });
+  });
 });

@@ -222,7 +222,7 @@ describe('full storage', () => {
   test('another failure to store a page does not trim the subject', async () => {
     const device = await openSyncedDevice(buildQuestions(1));
     device.server.state.questions.push(buildQuestion({ id: 'added' }));
-    jest.spyOn(device.bank, 'applyChanges').mockRejectedValueOnce(new Error('locked'));
+    jest.spyOn(device.bank, 'applyPage').mockRejectedValueOnce(new Error('locked'));
     await device.bankSync.sync([maths]);
 
     await device.bankSync.sync([maths]);
