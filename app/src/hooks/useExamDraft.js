@@ -3,18 +3,17 @@ import { useEffect, useEffectEvent } from 'react';
 import { showErrorToast } from '../components/ui';
 import { useUserData } from '../context/UserDataContext';
 import { createDraft, mergeAnswers, setDraftResponse, toggleDraftFlag } from '../domain/exam';
-import { queueSubmission } from '../storage/examRequests';
 import { useObservable } from './useObservable';
+import { useSubmitExam } from './useSubmitExam';
 
 /** The state and actions of an open `result`. Every change is stored as it is made. */
 export function useExamDraft(result) {
-  const userData = useUserData();
-  const { exams, clock } = userData;
+  const { exams, clock } = useUserData();
+  const submitExam = useSubmitExam(result.id);
   const draft = useObservable(exams, () => exams.getDraft(result.id)) ?? createDraft(result);
-  const showError = (error) => showErrorToast(error);
-  const updateDraft = (change) => exams.updateDraft(result.id, change).catch(showError);
+  const updateDraft = (change) => exams.updateDraft(result.id, change).catch(showErrorToast);
 
-  const openDraft = useEffectEvent(() => exams.ensureDraft(result).catch(showError));
+  const openDraft = useEffectEvent(() => exams.ensureDraft(result).catch(showErrorToast));
   useEffect(() => {
     openDraft();
   }, []);
@@ -30,6 +29,6 @@ export function useExamDraft(result) {
       ),
     toggleFlag: (questionId) => updateDraft((current) => toggleDraftFlag(current, questionId)),
     goToQuestion: (index) => updateDraft((current) => ({ ...current, index })),
-    submit: () => queueSubmission(userData, result.id).catch(showError),
+    submit: () => submitExam().catch(showErrorToast),
   };
 }

@@ -6,7 +6,7 @@ import { resultOverlay } from '../storage/examRequests';
 import { fetchSnapshot, useCachedQuery } from './useCachedQuery';
 import { mockResultsKey } from './useMockResults';
 
-const getResultKey = (resultId) => ['mockResult', resultId];
+export const getMockResultKey = (resultId) => ['mockResult', resultId];
 const getQuestionsKey = (resultId) => ['mockQuestions', resultId];
 
 /** Stores a fetched result's questions and figures, and returns the rest for its snapshot. */
@@ -22,7 +22,7 @@ async function storeQuestions({ exams, figures, queryClient }, { questions, ...r
 export function useMockResult(resultId) {
   const userData = useUserData();
   const query = useCachedQuery({
-    queryKey: getResultKey(resultId),
+    queryKey: getMockResultKey(resultId),
     fetchData: async (client) => storeQuestions(userData, await fetchMockResult(client, resultId)),
     overlay: resultOverlay,
   });
@@ -49,7 +49,7 @@ export function useStartMockExam() {
       const snapshot = await fetchSnapshot(userData, { overlay: resultOverlay }, async (client) =>
         storeQuestions(userData, await startMockExam(client, paperId)),
       );
-      const queryKey = getResultKey(snapshot.data.id);
+      const queryKey = getMockResultKey(snapshot.data.id);
       queryClient.setQueryData(queryKey, { ...snapshot, queryKey });
       queryClient.invalidateQueries({ queryKey: mockResultsKey });
       return snapshot.data.id;

@@ -24,16 +24,20 @@ export async function queueAnswers({ exams, queue }, resultId) {
   await exams.updateDraft(resultId, (current) => markAnswersQueued(current, answers));
 }
 
-/** Queues the submission with every answer of the draft, and only then drops the draft. */
+/**
+ * Queues the submission with every answer of the draft, and only then drops the draft. Resolves to
+ * the submission, or to undefined if there is no draft.
+ */
 export async function queueSubmission({ exams, queue, clock, refresh }, resultId) {
   const draft = exams.getDraft(resultId);
-  if (!draft) return;
+  if (!draft) return undefined;
   const at = getEventTime(draft, clock.getSteadyTimeMs());
   const submission = { id: randomUUID(), resultId, answers: draft.answers, at };
   await queue.enqueue(examSubmissionRequest, submission);
   await exams.removeDraft(resultId);
   // The score, the rank and the notebook all change on the server.
   refresh();
+  return submission;
 }
 
 function applyRequest(result, { kind, payload }) {

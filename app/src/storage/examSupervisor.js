@@ -1,19 +1,19 @@
 import { fetchCurrentUser } from '@ashore/common/api/accountApi.js';
 
 import { getRemainingSeconds } from '../domain/exam.js';
-import { queueAnswers, queueSubmission } from './examRequests.js';
+import { queueAnswers } from './examRequests.js';
 
 const deadlineCheckIntervalMs = 500;
 const batchIntervalMs = 10_000;
 
 /**
- * Sends one draft's answers in batches and submits it at the deadline, whichever screen is open.
+ * Sends one draft's answers in batches and calls `submitExam` at the deadline, whichever screen is open.
  *
  * The steady clock ignores the device's clock but may stand still while the phone sleeps. So on
  * launch and on `resume` the server is asked for the time before the deadline is checked, and only
  * if it cannot be reached does the device's clock measure the time spent away.
  */
-export function startExamSupervisor(userData, resultId) {
+export function startExamSupervisor(userData, resultId, submitExam) {
   const { exams, clock, client } = userData;
   let suspension = { serverTimeMs: clock.now().getTime(), deviceTimeMs: Date.now() };
   let pendingClockCheckCount = 0;
@@ -28,7 +28,7 @@ export function startExamSupervisor(userData, resultId) {
     if (!draft || isSubmitting || pendingClockCheckCount > 0) return;
     if (getRemainingSeconds(draft.deadlineAt, clock.getSteadyTimeMs()) > 0) return;
     isSubmitting = true;
-    await queueSubmission(userData, resultId).catch(logFailure);
+    await submitExam().catch(logFailure);
     isSubmitting = false;
   }
 

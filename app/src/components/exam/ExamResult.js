@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUserData } from '../../context/UserDataContext';
 import { gradeExam, listTrendResults } from '../../domain/examScore';
-import { useCompletePlanTask } from '../../hooks/useCompletePlanTask';
 import { useMockResults } from '../../hooks/useMockResults';
 import { useObservable } from '../../hooks/useObservable';
 import { hasUnsentRequest } from '../../storage/examRequests';
@@ -33,21 +31,12 @@ export function ExamResult({ result, questions }) {
   const trendResults = listTrendResults(useMockResults().results, gradedResult);
   const previous = trendResults.at(-2);
 
-  const completePlanTask = useCompletePlanTask();
-  const tickPaperTask = useEffectEvent(() => {
-    if (result.answers.length === 0) return;
-    completePlanTask({ kind: 'paper', subject: result.subject }, new Date(result.submittedAt));
-  });
-  useEffect(() => {
-    tickPaperTask();
-  }, [result.id]);
-
   const listIndexes = (status) =>
     items.filter((item) => item.status === status).map((item) => item.index);
   const unmarkedIndexes = listIndexes('unmarked');
   const wrongIndexes = listIndexes('wrong');
   const isComparable = unmarkedIndexes.length === 0 && previous?.fullMarks === result.fullMarks;
-  const hasRunOutOfTime = Date.parse(result.submittedAt) >= Date.parse(result.deadlineAt);
+  const isAutoSubmitted = Date.parse(result.submittedAt) >= Date.parse(result.deadlineAt);
   const openReview = (params) =>
     navigation.navigate('MockReview', { resultId: result.id, ...params });
 
@@ -81,7 +70,7 @@ export function ExamResult({ result, questions }) {
       onRefresh={refresh}
     >
       {isWaitingToSend && <Banner icon="cloud-upload-outline" message={t('result.unsent')} />}
-      {hasRunOutOfTime && (
+      {isAutoSubmitted && (
         <Banner tone="primary" icon="timer-outline" message={t('result.autoSubmitted')} />
       )}
       <ResultHeadline result={gradedResult} previous={isComparable ? previous : undefined} />

@@ -51,7 +51,7 @@ test('a practice that was skipped ticks nothing', async () => {
   expect(server.state.planTicks).toEqual({});
 });
 
-test('submitting a paper ticks its task', async () => {
+async function submitPaper() {
   const server = createFakeServer({ mockPapers: [buildMockPaper(questions)] });
   scheduleTask(server, { kind: 'paper' });
   await renderApp({ server });
@@ -63,8 +63,28 @@ test('submitting a paper ticks its task', async () => {
   await press('Answer sheet');
   await press('Submit paper');
   await press('Submit now');
+  return server;
+}
+
+test('submitting a paper ticks its task', async () => {
+  const server = await submitPaper();
 
   await waitForTick(server);
+});
+
+test('reopening a paper’s result leaves its unticked task alone', async () => {
+  const server = await submitPaper();
+  await press('Close');
+  await press('Back');
+  await press(/Mock paper/, 'checkbox');
+  await waitFor(() => expect(server.state.planTicks.task.done).toBe(false));
+
+  await press(/^Mock paper/);
+  await press(/^Mock 1/);
+  await press(/5 \/ 5$/);
+  await screen.findByRole('heading', { name: 'Mock 1' });
+
+  expect(server.requests.filter(({ route }) => route === 'PUT /plan-tasks/:id')).toHaveLength(2);
 });
 
 test('watching a replay to its end ticks its task', async () => {
