@@ -1082,6 +1082,9 @@ paths:
       operationId: saveQuestionNote
       summary: Set a note's text, its favourite flag or both. For each, the latest
         `at` wins.
+      description: With `baseText`, text that differs from it is kept above the new
+        text, whatever `at` is. A merged note of over 10,000 characters gets 409
+        `note_too_long`.
       x-roles:
         - student
         - teacher
@@ -1107,6 +1110,10 @@ paths:
                   type: string
                   maxLength: 2000
                   description: Empty text removes the note.
+                baseText:
+                  type: string
+                  maxLength: 10000
+                  description: The text that `text` was edited from.
                 isFavourite:
                   type: boolean
                 at:
