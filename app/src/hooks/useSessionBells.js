@@ -1,12 +1,6 @@
 import { showErrorToast } from '../components/ui';
 import { useServices } from '../context/ServicesContext';
-import {
-  fitLeadTime,
-  isCourseEnabled,
-  isUpcoming,
-  resolveSessionReminder,
-} from '../domain/reminder';
-import { toSessionTarget } from '../domain/timetable';
+import { fitLeadTime, isCourseEnabled, resolveSessionReminder } from '../domain/reminder';
 import { useReminderActions } from './useReminderActions';
 
 /**
@@ -30,7 +24,8 @@ export function useSessionBells(list, now) {
   }
 
   return function getBell(session) {
-    if (!isUpcoming(toSessionTarget(session), now)) return null;
+    // A teacher may go live before `startAt`.
+    if (session.state !== 'scheduled' || new Date(session.startAt) <= now) return null;
     const reminder = resolveSessionReminder(list, session);
     function toggle() {
       haptics.notifySelection();

@@ -93,6 +93,14 @@ describe('a bell', () => {
   });
 });
 
+test('a class that went live early opens from the grid', async () => {
+  await renderTimetable({ sessions: [buildSessionAt(10, { state: 'live' })] });
+
+  await press(/^Wed 2 Jun, 10:00, Limits and continuity/);
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});
+
 describe('a course switch', () => {
   test('covers a session that is added later', async () => {
     const { notifier, server } = await renderTimetable();
