@@ -3,20 +3,11 @@ import { format, isValid, parse } from 'date-fns';
 
 const inputs = {
   date: { type: 'date', pattern: 'yyyy-MM-dd' },
-  time: { type: 'time', pattern: 'HH:mm' },
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
 };
 
 /** Stands in for the native picker with the browser's own input, shown under the field. */
-export function BrowserDateTimePicker({
-  label,
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-  themeName,
-  onChange,
-}) {
+export function BrowserDateTimePicker({ label, mode, value, themeName, onChange }) {
   const { colors } = useTheme();
   const { type, pattern } = inputs[mode];
 
@@ -32,8 +23,6 @@ export function BrowserDateTimePicker({
       type={type}
       aria-label={label}
       defaultValue={format(value, pattern)}
-      min={minimumDate && format(minimumDate, pattern)}
-      max={maximumDate && format(maximumDate, pattern)}
       onChange={handleChange}
       style={{
         padding: 14,

@@ -18,16 +18,8 @@ import { UserDataContext } from './UserDataContext';
  * @param {{http, keyValueStore, figureStore, files, connectivity}} props.services
  * @param {(error: import('@ashore/common/api/ApiError.js').ApiError) => void} props.onUnauthorized Receives the
  *   first 401; `error.code` is `unauthenticated` or `account_deleted`.
- * @param {import('react').ReactNode} [props.fallback] Shown while storage is read.
  */
-export function UserDataProvider({
-  services,
-  userId,
-  token,
-  onUnauthorized,
-  fallback = null,
-  children,
-}) {
+export function UserDataProvider({ services, userId, token, onUnauthorized, children }) {
   const { http, keyValueStore, figureStore, files, connectivity } = services;
   const [opened, setOpened] = useState(null);
   const reportUnauthorized = useEffectEvent(onUnauthorized);
@@ -78,7 +70,7 @@ export function UserDataProvider({
     };
   }, [keyValueStore, figureStore, files, http, connectivity, userId, token]);
 
-  if (opened?.token !== token) return fallback;
+  if (opened?.token !== token) return null;
   // Storage could not be read. Continuing with an empty queue would overwrite the stored one.
   if (opened.error) throw opened.error;
   return (

@@ -66,7 +66,7 @@ export function listWeakestChapters(items) {
 }
 
 /** A result whose submission the server has not scored yet has `isPending`. */
-export function isScored(result) {
+function isScored(result) {
   return result.state !== 'open' && !result.isPending;
 }
 

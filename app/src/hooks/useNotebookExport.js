@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { typesetFormula } from '../components/richText/inlineMetrics';
 import { useServices } from '../context/ServicesContext';
+import { listFigureNames } from '../domain/questionFigures';
 import { orderByPassage } from '../domain/questionSelection';
-import { buildNotebookHtml, listFigureNames } from '../utils/buildNotebookHtml';
+import { buildNotebookHtml } from '../utils/buildNotebookHtml';
 import { useBank } from './useBank';
 import { useClock } from './useClock';
 import { useDateFormat } from './useDateFormat';

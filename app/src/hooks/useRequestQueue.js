@@ -1,7 +1,6 @@
 import { useUserData } from '../context/UserDataContext';
 import { attemptRequest } from '../storage/requestKinds';
 import { isRefused, isUnsent } from '../storage/requestQueue';
-import { useEnqueue } from './useEnqueue';
 import { useObservable } from './useObservable';
 
 function getQueueState({ isFlushing, pauseError, unsentCount, refusedCount }) {
@@ -16,13 +15,11 @@ function getQueueState({ isFlushing, pauseError, unsentCount, refusedCount }) {
  */
 export function useRequestQueue() {
   const { queue, refresh } = useUserData();
-  const enqueue = useEnqueue();
   const { requests, isFlushing, pauseError } = useObservable(queue);
   const unsentRequests = requests.filter(isUnsent);
   const unsentCount = unsentRequests.length;
   const refusedCount = unsentRequests.filter(isRefused).length;
   return {
-    enqueue,
     syncNow: refresh,
     discardRefused: queue.discardRefused,
     unsentCount,

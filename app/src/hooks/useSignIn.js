@@ -20,7 +20,7 @@ export function useSignIn() {
     );
   }
 
-  /** `unusedGrant` is a code that the server has not judged yet; it saves retyping the password. */
+  /** `unusedGrant` is a code that the server has not redeemed or refused; it saves retyping the password. */
   async function runSignIn(unusedGrant) {
     hideToast();
     setIsSigningIn(true);
@@ -31,8 +31,8 @@ export function useSignIn() {
         await startSession(await createSession(createApiClient(http), grant));
       }
     } catch (error) {
-      const isUnjudged = error.isTransient && error.status !== 401;
-      showErrorToast(error, () => runSignIn(isUnjudged ? grant : undefined));
+      const isGrantUsable = error.isTransient && error.status !== 401;
+      showErrorToast(error, () => runSignIn(isGrantUsable ? grant : undefined));
     } finally {
       setIsSigningIn(false);
     }

@@ -1,7 +1,7 @@
 import { useUserData } from '../context/UserDataContext';
 import { queueSubmission } from '../storage/examRequests';
+import { getMockResultKey } from '../storage/mockResultQuery';
 import { useCompletePlanTask } from './useCompletePlanTask';
-import { getMockResultKey } from './useMockResult';
 
 /** Returns `submitExam()`, which queues the exam's draft and ticks that day's paper in the plan. */
 export function useSubmitExam(resultId) {

@@ -2,10 +2,8 @@ import { getDateInZone } from '../domain/calendarDate';
 import { useNow } from './useNow';
 import { useProfile } from './useProfile';
 
-const updateIntervalMs = 60_000;
-
 /** Today's calendar date in `timeZone`, which defaults to the profile's. */
 export function useToday(timeZone) {
   const profile = useProfile().data;
-  return getDateInZone(useNow(updateIntervalMs), timeZone ?? profile?.timeZone);
+  return getDateInZone(useNow(), timeZone ?? profile?.timeZone);
 }

@@ -13,18 +13,15 @@ function openDialog(options) {
 }
 
 /** Android has no combined picker, so `datetime` asks for the date and then for the time. */
-async function pickDate({ mode, ...options }) {
-  if (mode !== 'datetime') {
-    return openDialog({ ...options, mode });
-  }
-  const date = await openDialog({ ...options, mode: 'date' });
-  return date && openDialog({ mode: 'time', value: date });
+async function pickDate({ mode, value }) {
+  const date = await openDialog({ mode: 'date', value });
+  return date && mode === 'datetime' ? openDialog({ mode: 'time', value: date }) : date;
 }
 
 /** Android's dialog, which opens on mount. iOS uses DateTimePicker.ios.js. */
-export function DateTimePicker({ mode, value, minimumDate, maximumDate, onChange, onClose }) {
+export function DateTimePicker({ mode, value, onChange, onClose }) {
   const showDialog = useEffectEvent(async () => {
-    const date = await pickDate({ mode, value, minimumDate, maximumDate });
+    const date = await pickDate({ mode, value });
     onClose();
     if (date) {
       onChange(date);

@@ -1,5 +1,4 @@
-import { listInlines } from '@ashore/common/richText/parseRichText.js';
-
+import { listFigureNames } from '../domain/questionFigures.js';
 import { createMutex } from '../utils/createMutex.js';
 import { readLargeValue, writeLargeValue } from './largeValue.js';
 import { textListSchema } from './sharedSchemas.js';
@@ -7,14 +6,6 @@ import { cachePrefix } from './userStore.js';
 
 const pendingKey = `${cachePrefix}figures/pending`;
 const batchSize = 4;
-
-function listFigureNames({ stem, options, answer = [], explanation = '', passage }) {
-  return [stem, ...options, ...answer, explanation, passage?.text ?? '']
-    .filter((text) => text.includes('/figures/'))
-    .flatMap(listInlines)
-    .filter((inline) => inline.type === 'figure')
-    .map((figure) => figure.name);
-}
 
 /**
  * Downloads the figures of synced questions for offline use. The names are stored first, so a
@@ -48,7 +39,7 @@ export function createFigurePrefetcher(store, figureStore) {
 
   return {
     async addQuestions(questions) {
-      const names = questions.flatMap(listFigureNames);
+      const names = listFigureNames(questions);
       if (names.length === 0) return;
       await updatePendingNames((pending) => [...new Set([...pending, ...names])]);
     },

@@ -1,6 +1,4 @@
 import { buildCourse, buildSession, createFakeServer } from '@ashore/dev/fakeServer';
-import { Platform } from 'react-native';
-import { pressBackButton } from './device';
 import { openTab, press, renderApp } from './renderApp';
 
 /** The fields of a session with a 90-minute replay. */
@@ -27,9 +25,4 @@ export async function openSession(server) {
   const app = await renderApp({ server });
   await navigateToSession();
   return app;
-}
-
-/** Presses Android's back button, or on iOS the screen's own. */
-export function goBack() {
-  return Platform.OS === 'android' ? pressBackButton() : press('Back');
 }

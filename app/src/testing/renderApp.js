@@ -1,7 +1,9 @@
 import { createFakeServer, fixedToken } from '@ashore/dev/fakeServer';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '../../App';
 import { createSessionStore } from '../storage/sessionStore';
+import { pressBackButton } from './device';
 import { createTestServices } from './services';
 
 async function launchApp(services) {
@@ -45,4 +47,9 @@ export async function press(name, role = 'button') {
 /** Opens a tab by its label. React Navigation gives tabs a different role on each platform. */
 export async function openTab(label) {
   await userEvent.press(await screen.findByLabelText(label));
+}
+
+/** Presses Android's back button, or on iOS the screen's own. */
+export function goBack() {
+  return Platform.OS === 'android' ? pressBackButton() : press('Back');
 }

@@ -1,4 +1,3 @@
-import { listInlines } from '@ashore/common/richText/parseRichText';
 import escapeHtml from 'escape-html';
 
 import { getOptionLetter } from '../domain/question';
@@ -34,20 +33,6 @@ const styleSheet = `
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 const renderRow = (label, html) => `<div class="row"><b>${label}.</b><div>${html}</div></div>`;
-
-/** The names of the figures that `questions` show, each once. */
-export function listFigureNames(questions) {
-  const inlines = questions
-    .flatMap(({ passage, stem, options, answer, explanation }) => [
-      passage?.text ?? '',
-      stem,
-      explanation,
-      ...options,
-      ...answer,
-    ])
-    .flatMap(listInlines);
-  return [...new Set(inlines.filter(({ type }) => type === 'figure').map(({ name }) => name))];
-}
 
 /**
  * Resolves to a printable page: the questions, then their answers from a new sheet.

@@ -1,7 +1,8 @@
 import { typesetTex } from '@ashore/common/tex/typesetTex';
 import { buildQuestion } from '@ashore/dev/fakeServer';
 
-import { buildNotebookHtml, listFigureNames } from './buildNotebookHtml';
+import { listFigureNames } from '../domain/questionFigures';
+import { buildNotebookHtml } from './buildNotebookHtml';
 
 const labels = { language: 'en', title: 'Title', subtitle: '', answers: 'Answers', note: 'Note' };
 const figureName = `${'a'.repeat(64)}.png`;

@@ -8,8 +8,7 @@ import {
 } from '@ashore/dev/fakeServer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { changeAppState } from '../../testing/device';
-import { goBack } from '../../testing/openSession';
-import { press, renderApp } from '../../testing/renderApp';
+import { goBack, press, renderApp } from '../../testing/renderApp';
 
 const buildMessages = (count) =>
   Array.from({ length: count }, (_, index) => buildMessage(index + 1));

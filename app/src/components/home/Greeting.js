@@ -7,8 +7,6 @@ import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../styles';
 import { IconButton, LargeTitle } from '../ui';
 
-const updateIntervalMs = 60_000;
-
 function getPartOfDay(hour) {
   if (hour >= 5 && hour < 12) return 'morning';
   return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
@@ -19,7 +17,7 @@ export function Greeting({ today }) {
   const navigation = useNavigation();
   const formatDate = useDateFormat();
   const { user } = useAuth();
-  const partOfDay = getPartOfDay(useNow(updateIntervalMs).getHours());
+  const partOfDay = getPartOfDay(useNow().getHours());
 
   return (
     <LargeTitle

@@ -8,8 +8,6 @@ import { useRefreshCourses } from '../../hooks/useRefreshCourses';
 import { Card, EmptyState, IconCircle, ListCard, ListRow, SkeletonList } from '../ui';
 import { NextClassCard } from './NextClassCard';
 
-const selectionIntervalMs = 60_000;
-
 /** Home's next class, or why there is none. */
 export function NextClass() {
   const { t } = useTranslation('courses');
@@ -17,7 +15,7 @@ export function NextClass() {
   const refreshCourses = useRefreshCourses();
   const coursesQuery = useCourses();
   const sessionsQuery = useOwnedSessions();
-  const now = useNow(selectionIntervalMs);
+  const now = useNow();
   const session = findNextSession(sessionsQuery.data ?? [], now);
   const openCourses = () => navigation.navigate('Courses');
 

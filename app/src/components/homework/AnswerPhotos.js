@@ -24,7 +24,6 @@ export function AnswerPhotos({ answer: { questionId, photos }, upload, onDelete 
     mutationFn: (photoId) => onDelete(photoId),
     onError: (error) => showErrorToast(error),
     onSettled: () => setPhotoIdToRemove(null),
-    networkMode: 'always',
   });
   if (!upload && photos.length === 0) return null;
 

@@ -3,7 +3,6 @@ import { getDisplayState } from '../../domain/homework';
 import { useNow } from '../../hooks/useNow';
 import { Badge } from '../ui';
 
-const refreshIntervalMs = 60_000;
 const looks = {
   not_started: { tone: 'neutral' },
   draft: { tone: 'warning' },
@@ -14,6 +13,6 @@ const looks = {
 
 export function HomeworkBadge({ homework }) {
   const { t } = useTranslation('homework');
-  const state = getDisplayState(homework, useNow(refreshIntervalMs));
+  const state = getDisplayState(homework, useNow());
   return <Badge {...looks[state]} label={t(`state.${state}`)} />;
 }

@@ -5,13 +5,11 @@ import { useNow } from '../../hooks/useNow';
 import { Banner, IconCircle, ListCard, ListRow } from '../ui';
 import { HomeworkReminderRow } from './HomeworkReminderRow';
 
-const refreshIntervalMs = 60_000;
-
 /** The due date, size and reminder of homework that is not submitted. */
 export function HomeworkBriefing({ homework }) {
   const { t } = useTranslation('homework');
   const formatDate = useDateFormat();
-  const now = useNow(refreshIntervalMs);
+  const now = useNow();
   const isOverdue = getDisplayState(homework, now) === 'overdue';
   return (
     <>

@@ -31,7 +31,6 @@ export function HomeworkRunner({ query, initialIndex }) {
   const upload = useMutation({
     mutationFn: ({ questionId, file }) => query.addPhoto(questionId, file),
     onError: (error) => showErrorToast(error),
-    networkMode: 'always',
   });
   const { homework, questions } = query.data;
   const question = questions[index];

@@ -12,7 +12,6 @@ export function SubmitDialog({ visible, answers, onSubmit, onClose }) {
   const submission = useMutation({
     mutationFn: onSubmit,
     onSuccess: onClose,
-    networkMode: 'always',
   });
   const blankCount = answers.filter((answer) => !isAnswered(answer)).length;
 

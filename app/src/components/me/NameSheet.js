@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../context/AuthContext';
 import { displayNameSchema, maxDisplayNameLength } from '../../domain/displayName';
 import { useAccount } from '../../hooks/useAccount';
 import { getErrorMessage } from '../../locales/errorMessages';
-import { BottomSheet, Button, ConfirmDialog, TextField } from '../ui';
+import { FormSheet } from '../forms/FormSheet';
+import { Button, TextField } from '../ui';
 
 export function NameSheet({ onClose }) {
   const { t } = useTranslation('me');
   const { displayName } = useAuth().user;
   const { updateAccount } = useAccount();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { displayName },
     resolver: zodResolver(displayNameSchema),
@@ -31,10 +30,11 @@ export function NameSheet({ onClose }) {
   });
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title={t('name.sheetTitle')}
-      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      hasEdits={formState.isDirty}
+      discardMessage={t('name.discardMessage')}
+      onClose={onClose}
       footer={<Button label={t('save')} loading={formState.isSubmitting} onPress={saveName} />}
     >
       <TextField
@@ -48,16 +48,6 @@ export function NameSheet({ onClose }) {
         autoComplete="name"
         enterKeyHint="done"
       />
-      <ConfirmDialog
-        visible={isConfirmingDiscard}
-        destructive
-        title={t('profile:discard.title')}
-        message={t('name.discardMessage')}
-        confirmLabel={t('profile:discard.confirm')}
-        cancelLabel={t('profile:discard.cancel')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </BottomSheet>
+    </FormSheet>
   );
 }

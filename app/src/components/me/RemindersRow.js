@@ -6,14 +6,12 @@ import { useReminders } from '../../hooks/useReminders';
 import { useReminderSources } from '../../hooks/useReminderSources';
 import { ListRow } from '../ui';
 
-const updateIntervalMs = 60_000;
-
 export function RemindersRow() {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
   const list = useReminders().data;
   const { targetsByType } = useReminderSources();
-  const now = useNow(updateIntervalMs);
+  const now = useNow();
   const reminderCount = list ? listOwnReminders(list, targetsByType, now).length : 0;
   return (
     <ListRow

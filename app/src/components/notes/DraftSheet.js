@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ConfirmDialog, showErrorToast } from '../ui';
+import { FormSheet } from '../forms/FormSheet';
+import { Button, showErrorToast } from '../ui';
 
 /** A sheet with one action, which asks before it discards edits and stays open if `onSubmit` fails. */
 export function DraftSheet({
@@ -14,7 +15,6 @@ export function DraftSheet({
   children,
 }) {
   const { t } = useTranslation('notes');
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   async function submit() {
@@ -24,25 +24,16 @@ export function DraftSheet({
   }
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title={title}
-      onClose={hasEdits ? () => setIsConfirmingDiscard(true) : onClose}
+      hasEdits={hasEdits}
+      discardMessage={t('discardMessage')}
+      onClose={onClose}
       footer={
         <Button label={submitLabel} disabled={!canSubmit} loading={isSubmitting} onPress={submit} />
       }
     >
       {children}
-      <ConfirmDialog
-        destructive
-        visible={isConfirmingDiscard}
-        title={t('profile:discard.title')}
-        message={t('discardMessage')}
-        confirmLabel={t('profile:discard.confirm')}
-        cancelLabel={t('profile:discard.cancel')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </BottomSheet>
+    </FormSheet>
   );
 }

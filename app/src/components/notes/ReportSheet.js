@@ -5,7 +5,7 @@ import { maxReportCommentLength, reportReasons } from '../../domain/questionNote
 import { useEnqueue } from '../../hooks/useEnqueue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { questionReportRequest } from '../../storage/requestKinds';
-import { ChipGroup } from '../reminders/ChipGroup';
+import { ChipGroup } from '../forms/ChipGroup';
 import { showToast, TextField } from '../ui';
 import { DraftSheet } from './DraftSheet';
 

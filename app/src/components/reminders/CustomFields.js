@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { maxTitleLength } from '../../domain/reminderForm';
+import { ChipGroup } from '../forms/ChipGroup';
 import { DateTimeField, TextField } from '../ui';
-import { ChipGroup } from './ChipGroup';
 
 const repeats = ['none', 'daily', 'weekly'];
 

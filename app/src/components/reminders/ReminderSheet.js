@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,8 @@ import { isUpcoming, leadRulesByType } from '../../domain/reminder';
 import { createReminderSchema, toFormValues, toReminder } from '../../domain/reminderForm';
 import { useReminderActions } from '../../hooks/useReminderActions';
 import { spacing } from '../../styles';
-import { BottomSheet, Button, ConfirmDialog, SegmentedControl, showErrorToast } from '../ui';
+import { FormSheet } from '../forms/FormSheet';
+import { Button, SegmentedControl, showErrorToast } from '../ui';
 import { CustomFields } from './CustomFields';
 import { DeleteReminderButton } from './DeleteReminderButton';
 import { TargetFields } from './TargetFields';
@@ -16,7 +16,6 @@ import { TargetFields } from './TargetFields';
 export function ReminderSheet({ edited, list, targetsByType, now, onClose }) {
   const { t } = useTranslation('reminders');
   const { saveReminder } = useReminderActions();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, handleSubmit, setValue, clearErrors, formState } = useForm({
     defaultValues: toFormValues(edited?.reminder, now),
     resolver: zodResolver(createReminderSchema(targetsByType, () => new Date())),
@@ -41,10 +40,11 @@ export function ReminderSheet({ edited, list, targetsByType, now, onClose }) {
   );
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title={t(edited ? 'form.editTitle' : 'add')}
-      onClose={hasEdits ? () => setIsConfirmingDiscard(true) : onClose}
+      hasEdits={hasEdits}
+      discardMessage={t('form.discardMessage')}
+      onClose={onClose}
       footer={
         <View style={styles.actions}>
           {edited && <DeleteReminderButton resolved={edited} list={list} onDeleted={onClose} />}
@@ -76,17 +76,7 @@ export function ReminderSheet({ edited, list, targetsByType, now, onClose }) {
           fixedTarget={edited?.target}
         />
       )}
-      <ConfirmDialog
-        visible={isConfirmingDiscard}
-        destructive
-        title={t('profile:discard.title')}
-        message={t('form.discardMessage')}
-        confirmLabel={t('profile:discard.confirm')}
-        cancelLabel={t('profile:discard.cancel')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

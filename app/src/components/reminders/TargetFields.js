@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { leadRulesByType } from '../../domain/reminder';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useReminderLabels } from '../../hooks/useReminderLabels';
+import { ChipGroup } from '../forms/ChipGroup';
 import { Banner, ListRow, SelectField, TextField } from '../ui';
-import { ChipGroup } from './ChipGroup';
 
 /** The fields of a live or homework reminder. An edit keeps its `fixedTarget`. */
 export function TargetFields({ control, type, targets, fixedTarget }) {

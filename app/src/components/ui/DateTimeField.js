@@ -8,22 +8,11 @@ import { FieldButton } from './FieldButton';
 
 const modes = {
   date: { icon: 'calendar-month-outline', pattern: 'fullDate' },
-  time: { icon: 'clock-outline', pattern: 'time' },
   datetime: { icon: 'clock-outline', pattern: 'dateTime' },
 };
 
-/** A field over the platform's picker. `value` is a Date; `mode` is date, time or datetime. */
-export function DateTimeField({
-  label,
-  value,
-  onChange,
-  mode = 'date',
-  minimumDate,
-  maximumDate,
-  error,
-  hint,
-  style,
-}) {
+/** A field over the platform's picker. `value` is a Date; `mode` is date or datetime. */
+export function DateTimeField({ label, value, onChange, mode = 'date', error, hint, style }) {
   const { t, i18n } = useTranslation();
   const { DateTimePicker } = useServices();
   const theme = useTheme();
@@ -45,8 +34,6 @@ export function DateTimeField({
           label={label}
           mode={mode}
           value={value ?? new Date()}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
           language={i18n.language}
           themeName={theme.name}
           onChange={onChange}

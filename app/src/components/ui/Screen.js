@@ -21,7 +21,6 @@ export function Screen({
   onRefresh,
   scrollable = true,
   background = 'background',
-  scrollRef,
   contentStyle,
   children,
 }) {
@@ -50,7 +49,6 @@ export function Screen({
       {header}
       {scrollable ? (
         <ScrollView
-          ref={scrollRef}
           testID="screen-scroll"
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

@@ -1,8 +1,7 @@
 import { buildCourse, buildMaterial, buildSession, createFakeServer } from '@ashore/dev/fakeServer';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { changeAppState, pressBackButton, windowMetrics } from '../../testing/device';
-import { openTab, press, renderApp } from '../../testing/renderApp';
+import { changeAppState, windowMetrics } from '../../testing/device';
+import { goBack, openTab, press, renderApp } from '../../testing/renderApp';
 
 const freeFields = { productId: undefined, priceLabel: '' };
 
@@ -109,7 +108,7 @@ describe('an owned course', () => {
   it('returns to the list on the back button', async () => {
     await openCourse({ isOwned: true });
 
-    await (Platform.OS === 'android' ? pressBackButton() : press('Back'));
+    await goBack();
 
     expect(await screen.findByRole('radio', { name: 'Specialised' })).toBeOnTheScreen();
   });

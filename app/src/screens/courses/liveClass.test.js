@@ -2,8 +2,8 @@ import { buildCourse } from '@ashore/dev/fakeServer';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
 import { changeAppState, openKeyboard, windowMetrics } from '../../testing/device';
-import { createSessionServer, goBack, openSession } from '../../testing/openSession';
-import { press } from '../../testing/renderApp';
+import { createSessionServer, openSession } from '../../testing/openSession';
+import { goBack, press } from '../../testing/renderApp';
 import { failVideo, findPlayer, loadVideo, queryVideo } from '../../testing/video';
 
 const linkRoute = 'POST /sessions/:id/playback-link';

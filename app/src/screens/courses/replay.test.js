@@ -3,12 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { changeAppState } from '../../testing/device';
 import {
   createSessionServer,
-  goBack,
   navigateToSession,
   openSession,
   replayFields,
 } from '../../testing/openSession';
-import { openTab, press, renderApp } from '../../testing/renderApp';
+import { goBack, openTab, press, renderApp } from '../../testing/renderApp';
 import { failVideo, findPlayer, loadVideo, playUntil, queryVideo } from '../../testing/video';
 
 const savedPosition = { seconds: 1930, at: '2026-06-01T02:00:00Z' };

@@ -17,9 +17,9 @@ import {
   showErrorToast,
 } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useStartMockExam } from '../../hooks/useMockResult';
 import { useMockResults } from '../../hooks/useMockResults';
 import { useRefresh } from '../../hooks/useRefresh';
+import { useStartMockExam } from '../../hooks/useStartMockExam';
 import { spacing } from '../../styles';
 
 const ruleIcons = {

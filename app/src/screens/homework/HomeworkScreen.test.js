@@ -7,9 +7,8 @@ import {
 } from '@ashore/dev/fakeServer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
-import { Platform } from 'react-native';
-import { changeAppState, openKeyboard, pressBackButton, windowMetrics } from '../../testing/device';
-import { openTab, press, renderApp } from '../../testing/renderApp';
+import { changeAppState, openKeyboard, windowMetrics } from '../../testing/device';
+import { goBack, openTab, press, renderApp } from '../../testing/renderApp';
 
 const questions = [
   buildQuestion(),
@@ -106,7 +105,7 @@ describe('a draft', () => {
     const { stored } = await openWrittenQuestion();
     fireEvent.changeText(screen.getByLabelText('Your answer'), 'By induction');
 
-    await (Platform.OS === 'android' ? pressBackButton() : press('Back'));
+    await goBack();
 
     await waitFor(() => expect(stored.answers[1].response).toEqual(['By induction']));
   });

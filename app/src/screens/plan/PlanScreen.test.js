@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { pressBackButton } from '../../testing/device';
-import { press, renderApp } from '../../testing/renderApp';
+import { goBack, press, renderApp } from '../../testing/renderApp';
 
 const studyCheckbox = /^Done: Study: Dialectics/;
 
@@ -96,7 +95,7 @@ test('regenerating offline fails with a retry and keeps the plan', async () => {
 test('going back leads to Home', async () => {
   await openPlan();
 
-  await (Platform.OS === 'android' ? pressBackButton() : press('Back'));
+  await goBack();
 
   expect(await screen.findByRole('heading', { name: 'Today’s tasks' })).toBeOnTheScreen();
 });

@@ -1,14 +1,10 @@
 import { buildProfile, createFakeServer } from '@ashore/dev/fakeServer';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
-import { Platform } from 'react-native';
-import { pressBackButton } from '../../testing/device';
-import { press, renderApp } from '../../testing/renderApp';
+import { goBack, press, renderApp } from '../../testing/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-const goBack = () => (Platform.OS === 'android' ? pressBackButton() : press('Back'));
 
 /** Opens the form from Home, as a student whose exam date has passed. */
 async function openEditProfile() {

@@ -1,9 +1,8 @@
 import { createFakeServer } from '@ashore/dev/fakeServer';
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
-import { Platform } from 'react-native';
-import { changeAppState, pressBackButton } from '../../testing/device';
-import { press, renderApp } from '../../testing/renderApp';
+import { changeAppState } from '../../testing/device';
+import { goBack, press, renderApp } from '../../testing/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -131,7 +130,7 @@ test('going back returns to the previous step with its answers', async () => {
   await press('Next');
   await screen.findByText('Where are you now?');
 
-  await (Platform.OS === 'android' ? pressBackButton() : press('Back'));
+  await goBack();
 
   expect(await screen.findByRole('radio', { name: 'Top' })).toBeChecked();
 });

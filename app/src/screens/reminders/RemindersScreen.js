@@ -22,15 +22,13 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { useReminders } from '../../hooks/useReminders';
 import { useReminderSources } from '../../hooks/useReminderSources';
 
-const updateIntervalMs = 60_000;
-
 export function RemindersScreen() {
   const { t } = useTranslation('reminders');
   const refresh = useRefresh();
   const { data: list, isLoading, isError, error } = useReminders();
   const { targetsByType, isLoading: areTargetsLoading } = useReminderSources();
   const { requestPermission } = useNotificationPermission();
-  const now = useNow(updateIntervalMs);
+  const now = useNow();
   // Null while the sheet is closed; `edited` is undefined for a new reminder.
   const [sheet, setSheet] = useState(null);
   const openNewReminder = () => setSheet({ edited: undefined });

@@ -11,14 +11,12 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { emptyReminderList, useReminders } from '../../hooks/useReminders';
 import { spacing } from '../../styles';
 
-const updateIntervalMs = 60_000;
-
 export function TimetableScreen({ navigation }) {
   const { t } = useTranslation('timetable');
   const refresh = useRefresh();
   const sessionsQuery = useOwnedSessions();
   const remindersQuery = useReminders();
-  const now = useNow(updateIntervalMs);
+  const now = useNow();
   const [pickedDate, setPickedDate] = useState(null);
   const sessions = sessionsQuery.data;
 

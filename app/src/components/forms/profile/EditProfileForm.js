@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toFormValues } from '../../../domain/profileForm';
 import { useProfileForm } from '../../../hooks/useProfileForm';
-import { ConfirmDialog, showToast } from '../../ui';
+import { showToast } from '../../ui';
+import { DiscardDialog } from '../DiscardDialog';
 import { ProfileForm } from './ProfileForm';
 
 /** Edits `profile` and closes its screen once saved. Leaving with unsaved changes asks first. */
@@ -36,14 +37,10 @@ export function EditProfileForm({ profile, catalogue }) {
   return (
     <>
       <ProfileForm profileForm={profileForm} catalogue={catalogue} submitLabel={t('save')} />
-      <ConfirmDialog
-        destructive
+      <DiscardDialog
         visible={blockedAction !== null}
-        title={t('discard.title')}
         message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        onConfirm={discardChanges}
+        onDiscard={discardChanges}
         onCancel={() => setBlockedAction(null)}
       />
     </>
