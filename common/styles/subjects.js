@@ -1,13 +1,13 @@
-const subjectLooks = {
+const subjectAppearances = {
   politics: { tone: 'politics', icon: 'bank-outline' },
   english: { tone: 'english', icon: 'translate' },
   maths: { tone: 'maths', icon: 'sigma' },
   'cs-408': { tone: 'specialised', icon: 'chip' },
 };
 
-const defaultLook = { tone: 'specialised', icon: 'school-outline' };
+const defaultAppearance = { tone: 'specialised', icon: 'school-outline' };
 
 /** Returns `{tone, icon}` for a subject code; spread it into `IconCircle`. */
-export function getSubjectLook(subjectCode) {
-  return subjectLooks[subjectCode] ?? defaultLook;
+export function getSubjectAppearance(subjectCode) {
+  return subjectAppearances[subjectCode] ?? defaultAppearance;
 }

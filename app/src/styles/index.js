@@ -1,5 +1,5 @@
 export { radii, sizes, spacing, transitionDurationMs } from '@ashore/common/styles/metrics.js';
-export { getSubjectLook } from '@ashore/common/styles/subjects.js';
+export { getSubjectAppearance } from '@ashore/common/styles/subjects.js';
 export { useFontScale, useIsLargeText } from './fontScale';
 export { createThemedStyles, useTheme } from './theme';
 export {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useOwnedSessions } from '../../hooks/useOwnedSessions';
 import { useSessionLabels } from '../../hooks/useSessionLabels';
-import { getSubjectLook } from '../../styles';
+import { getSubjectAppearance } from '../../styles';
 import {
   EmptyState,
   ErrorState,
@@ -54,7 +54,7 @@ export function TaughtSessions() {
         {group.map((session) => (
           <ListRow
             key={session.id}
-            leading={<IconCircle {...getSubjectLook(session.subject)} />}
+            leading={<IconCircle {...getSubjectAppearance(session.subject)} />}
             title={session.title}
             subtitle={`${getTiming(session)}\n${session.courseTitle}`}
             onPress={() => openSession(session)}

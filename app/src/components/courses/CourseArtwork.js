@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import {
   createThemedStyles,
-  getSubjectLook,
+  getSubjectAppearance,
   radii,
   transitionDurationMs,
   useTheme,
@@ -16,7 +16,7 @@ export function CourseArtwork({ subject, coverUrl, iconSize = 40, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { http } = useServices();
-  const { tone, icon } = getSubjectLook(subject);
+  const { tone, icon } = getSubjectAppearance(subject);
   return (
     <LinearGradient
       aria-hidden

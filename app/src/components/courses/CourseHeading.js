@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasCourseAccess } from '../../domain/course';
-import { getSubjectLook, spacing } from '../../styles';
+import { getSubjectAppearance, spacing } from '../../styles';
 import { Badge, IconCircle, Text } from '../ui';
 import { CourseProgress } from './CourseProgress';
 import { CourseStatus } from './CourseStatus';
@@ -9,7 +9,7 @@ import { CourseStatus } from './CourseStatus';
 /** What the course is, who teaches it and, for an owner, how much of it they have watched. */
 export function CourseHeading({ course }) {
   const { t } = useTranslation('courses');
-  const { tone } = getSubjectLook(course.subject);
+  const { tone } = getSubjectAppearance(course.subject);
   const facts = [
     t('sessionCount', { count: course.sessionCount }),
     t('hourCount', { count: Math.round(course.totalMinutes / 30) / 2 }),

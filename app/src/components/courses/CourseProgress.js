@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getSubjectLook, spacing } from '../../styles';
+import { getSubjectAppearance, spacing } from '../../styles';
 import { ProgressBar, Text } from '../ui';
 
 /** The sessions watched, as a bar and a count. */
@@ -12,7 +12,7 @@ export function CourseProgress({ course, style }) {
       <ProgressBar
         progress={completedCount / Math.max(sessionCount, 1)}
         label={t('progress', { completedCount, sessionCount })}
-        tone={getSubjectLook(course.subject).tone}
+        tone={getSubjectAppearance(course.subject).tone}
         style={styles.bar}
       />
       <Text aria-hidden variant="caption" color="textMuted" tabular>

@@ -5,7 +5,7 @@ import { spacing } from '../../styles';
 import { formatByteCount } from '../../utils/formatByteCount';
 import { Icon, IconButton, IconCircle, ListRow } from '../ui';
 
-const looksByExtension = {
+const appearancesByExtension = {
   pdf: { icon: 'file-pdf-box', tone: 'danger' },
   docx: { icon: 'file-word-box', tone: 'primary' },
   pptx: { icon: 'file-powerpoint-box', tone: 'warning' },
@@ -22,7 +22,7 @@ export function MaterialRow({ material, isLocked }) {
   const file = useMaterialFile(material);
   const { title, extension, byteCount } = material;
   const description = `${extension.toUpperCase()} · ${formatByteCount(byteCount)}`;
-  const rowProps = { title, leading: <IconCircle {...looksByExtension[extension]} /> };
+  const rowProps = { title, leading: <IconCircle {...appearancesByExtension[extension]} /> };
 
   if (isLocked) {
     return (

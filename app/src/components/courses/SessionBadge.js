@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui';
 
-const looksByState = {
+const appearancesByState = {
   scheduled: { tone: 'neutral' },
   live: { tone: 'danger', icon: 'access-point' },
   ended: { tone: 'neutral' },
@@ -11,5 +11,5 @@ const looksByState = {
 
 export function SessionBadge({ state }) {
   const { t } = useTranslation('courses');
-  return <Badge {...looksByState[state]} label={t(`state.${state}`)} />;
+  return <Badge {...appearancesByState[state]} label={t(`state.${state}`)} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useSessionLabels } from '../../hooks/useSessionLabels';
-import { getSubjectLook } from '../../styles';
+import { getSubjectAppearance } from '../../styles';
 import { IconCircle, ListCard, ListRow, Text } from '../ui';
 
 /** A session's title, its time and the way to its course. */
@@ -24,7 +24,7 @@ export function SessionSummary({ session, course }) {
           subtitle={`${getTimeRange(session)} · ${duration}`}
         />
         <ListRow
-          leading={<IconCircle {...getSubjectLook(session.subject)} />}
+          leading={<IconCircle {...getSubjectAppearance(session.subject)} />}
           title={session.courseTitle}
           subtitle={course?.teachers.map(({ displayName }) => displayName).join(t('nameSeparator'))}
           onPress={() =>

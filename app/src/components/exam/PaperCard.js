@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { countQuestions } from '../../domain/exam';
 import { findBestResult, getTotalScore } from '../../domain/examScore';
-import { getSubjectLook, spacing } from '../../styles';
+import { getSubjectAppearance, spacing } from '../../styles';
 import { Badge, Card, Decoration, Icon, IconCircle, Text } from '../ui';
 
 function getStateBadge(t, results, isOpen) {
@@ -35,7 +35,7 @@ export function PaperCard({ paper, results, isOpen }) {
       style={styles.card}
     >
       <Decoration>
-        <IconCircle {...getSubjectLook(paper.subject)} size={44} />
+        <IconCircle {...getSubjectAppearance(paper.subject)} size={44} />
       </Decoration>
       <View style={styles.text}>
         <Text variant="row">{paper.title}</Text>

@@ -3,7 +3,7 @@ import { getDisplayState } from '../../domain/homework';
 import { useNow } from '../../hooks/useNow';
 import { Badge } from '../ui';
 
-const looks = {
+const appearances = {
   not_started: { tone: 'neutral' },
   draft: { tone: 'warning' },
   overdue: { tone: 'danger', icon: 'alert-circle-outline' },
@@ -14,5 +14,5 @@ const looks = {
 export function HomeworkBadge({ homework }) {
   const { t } = useTranslation('homework');
   const state = getDisplayState(homework, useNow());
-  return <Badge {...looks[state]} label={t(`state.${state}`)} />;
+  return <Badge {...appearances[state]} label={t(`state.${state}`)} />;
 }

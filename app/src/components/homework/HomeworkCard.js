@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isSubmitted } from '../../domain/homework';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useOpenHomework } from '../../hooks/useOpenHomework';
-import { getSubjectLook, spacing } from '../../styles';
+import { getSubjectAppearance, spacing } from '../../styles';
 import { Card, Decoration, Icon, IconCircle, Text } from '../ui';
 import { HomeworkBadge } from './HomeworkBadge';
 
@@ -17,7 +17,7 @@ export function HomeworkCard({ homework, showsCourse = false }) {
   return (
     <Card onPress={() => openHomework(id)} style={styles.card}>
       <Decoration>
-        <IconCircle icon="clipboard-edit-outline" tone={getSubjectLook(subject).tone} />
+        <IconCircle icon="clipboard-edit-outline" tone={getSubjectAppearance(subject).tone} />
       </Decoration>
       <View style={styles.text}>
         <Text variant="row">{title}</Text>

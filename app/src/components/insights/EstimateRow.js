@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { minEstimateAnswerCount } from '../../domain/scoreEstimate';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { getSubjectLook, spacing } from '../../styles';
+import { getSubjectAppearance, spacing } from '../../styles';
 import { ScoreRangeBar } from '../charts/ScoreRangeBar';
 import { Decoration, IconCircle, Text, TextColumn } from '../ui';
 
@@ -11,7 +11,7 @@ import { Decoration, IconCircle, Text, TextColumn } from '../ui';
 export function EstimateRow({ insights: { subject, estimate, answerCount }, targetTier }) {
   const { t } = useTranslation('insights');
   const name = useLocalizedName()(subject.label);
-  const look = getSubjectLook(subject.code);
+  const appearance = getSubjectAppearance(subject.code);
   const { fullMarks } = subject;
   const target = subject.targetScores[targetTier];
   const score = estimate?.score ?? '–';
@@ -30,7 +30,7 @@ export function EstimateRow({ insights: { subject, estimate, answerCount }, targ
       style={styles.row}
     >
       <Decoration>
-        <IconCircle {...look} size={36} />
+        <IconCircle {...appearance} size={36} />
       </Decoration>
       <View style={styles.body}>
         <View style={styles.line}>
@@ -41,7 +41,12 @@ export function EstimateRow({ insights: { subject, estimate, answerCount }, targ
             <Text variant="section">{score}</Text> / {fullMarks}
           </Text>
         </View>
-        <ScoreRangeBar estimate={estimate} target={target} fullMarks={fullMarks} tone={look.tone} />
+        <ScoreRangeBar
+          estimate={estimate}
+          target={target}
+          fullMarks={fullMarks}
+          tone={appearance.tone}
+        />
         <View style={styles.line}>
           <TextColumn>
             <Text variant="caption" color="textMuted">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { recentYearCount } from '../../domain/examTrends';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { getSubjectLook } from '../../styles';
+import { getSubjectAppearance } from '../../styles';
 import { SubjectChips } from '../bank/SubjectChips';
 import { Badge, Button, Text } from '../ui';
 import { ExplainedCard } from './ExplainedCard';
@@ -47,7 +47,7 @@ export function ExamTrendsCard({ insights, initialSubjectCode }) {
             earlierShare !== null && t('trends.earlier', { percent: toPercent(earlierShare) })
           }
           progress={recentShare}
-          tone={getSubjectLook(subject.code).tone}
+          tone={getSubjectAppearance(subject.code).tone}
         />
       ))}
       {examinedChapters.length === 0 && <Text>{t('bank:papers.none')}</Text>}

@@ -5,7 +5,7 @@ import { useRequestQueue } from '../../hooks/useRequestQueue';
 import { BottomSheet, Button, EmptyState, ListRow } from '../ui';
 import { DiscardRefusedButton } from './DiscardRefusedButton';
 
-const statusLooks = {
+const statusAppearances = {
   synced: { icon: 'cloud-check-outline', tone: 'success' },
   syncing: { icon: 'cloud-sync-outline', tone: 'primary' },
   waiting: { icon: 'cloud-upload-outline', tone: 'warning' },
@@ -32,7 +32,7 @@ export function SyncRow() {
   return (
     <>
       <ListRow
-        icon={statusLooks[status].icon}
+        icon={statusAppearances[status].icon}
         title={t('sync.title')}
         value={statusTitle}
         onPress={() => setIsOpen(true)}
@@ -49,7 +49,7 @@ export function SyncRow() {
         }
       >
         <EmptyState
-          {...statusLooks[status]}
+          {...statusAppearances[status]}
           title={statusTitle}
           message={t(`sync.${status}.message`)}
         />

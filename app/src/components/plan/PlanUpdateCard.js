@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { needsRegeneration } from '../../domain/planUpdate';
 import { usePlanUpdate } from '../../hooks/usePlanUpdate';
 import { useTaskLabels } from '../../hooks/useTaskLabels';
-import { getSubjectLook, spacing } from '../../styles';
+import { getSubjectAppearance, spacing } from '../../styles';
 import { Badge, Button, Card, IconCircle, Text } from '../ui';
 
 function listOtherReasons({ missedDayCount, weakChapterIds }, t) {
@@ -39,7 +39,7 @@ export function PlanUpdateCard({ plan, today }) {
             {update.levelChanges.map((change) => (
               <Badge
                 key={change.subject}
-                tone={getSubjectLook(change.subject).tone}
+                tone={getSubjectAppearance(change.subject).tone}
                 label={t('update.level', { ...change, subject: getSubjectName(change.subject) })}
               />
             ))}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findPhase } from '../../domain/plan';
 import { useTaskLabels } from '../../hooks/useTaskLabels';
-import { getSubjectLook } from '../../styles';
+import { getSubjectAppearance } from '../../styles';
 import { ExplainedCard } from '../insights/ExplainedCard';
 import { MeterRow } from '../insights/MeterRow';
 import { Text } from '../ui';
@@ -21,7 +21,7 @@ export function StrategyCard({ plan, today }) {
           value={t('strategy.dailyMinutes', share)}
           caption={t('strategy.inputs', share)}
           progress={share.percent / 100}
-          tone={getSubjectLook(share.subject).tone}
+          tone={getSubjectAppearance(share.subject).tone}
         />
       ))}
       {phase && <Text color="textMuted">{t(`strategy.phases.${phase.name}`)}</Text>}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatSeconds } from '../../domain/studyTimer';
 import { useStudyTimer } from '../../hooks/useStudyTimer';
 import { useTaskLabels } from '../../hooks/useTaskLabels';
-import { getSubjectLook, spacing } from '../../styles';
+import { getSubjectAppearance, spacing } from '../../styles';
 import { BottomSheet, Button, ProgressRing, Text } from '../ui';
 
 const maxRingFontScale = 1.2;
@@ -41,7 +41,7 @@ export function StudyTimerSheet({ task, onDone, onClose }) {
         <ProgressRing
           size={184}
           strokeWidth={10}
-          color={getSubjectLook(task.subject).tone}
+          color={getSubjectAppearance(task.subject).tone}
           progress={progress}
           label={`${remainingTime} ${status}`}
         >

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useTaskLabels } from '../../hooks/useTaskLabels';
-import { createThemedStyles, getSubjectLook, spacing } from '../../styles';
+import { createThemedStyles, getSubjectAppearance, spacing } from '../../styles';
 import { IconButton, IconCircle, ListRow } from '../ui';
 
 export function TaskRow({ task, onOpen, onToggle }) {
@@ -16,7 +16,7 @@ export function TaskRow({ task, onOpen, onToggle }) {
       subtitle={subtitle}
       titleLineCount={2}
       titleStyle={task.done && styles.doneTitle}
-      leading={<IconCircle {...getSubjectLook(task.subject)} />}
+      leading={<IconCircle {...getSubjectAppearance(task.subject)} />}
       onPress={onOpen && (() => onOpen(task))}
       trailing={
         <IconButton

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../locales/errorMessages';
 import { Banner } from '../ui';
 
-const statusLooks = {
+const statusAppearances = {
   pending: { tone: 'warning', icon: 'clock-outline' },
   confirmed: { tone: 'success', icon: 'check-circle-outline' },
   refused: { tone: 'danger', icon: 'alert-circle-outline' },
@@ -15,5 +15,5 @@ export function OrderNotice({ order }) {
     order.status === 'refused'
       ? getErrorMessage({ code: order.errorCode })
       : t(`notice.${order.status}`);
-  return <Banner {...statusLooks[order.status]} message={message} />;
+  return <Banner {...statusAppearances[order.status]} message={message} />;
 }

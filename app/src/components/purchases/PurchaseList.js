@@ -5,7 +5,7 @@ import { useOrders } from '../../hooks/useOrders';
 import { EmptyState } from '../ui';
 import { PurchaseCard } from './PurchaseCard';
 
-const badgeLooks = {
+const badgeAppearances = {
   owned: { tone: 'success', icon: 'check' },
   revoked: { tone: 'neutral', icon: 'cash-refund' },
   pending: { tone: 'warning', icon: 'clock-outline' },
@@ -18,7 +18,7 @@ export function PurchaseList({ purchases }) {
   const { t } = useTranslation('purchases');
   const formatDate = useDateFormat();
   const courses = useCourses().data ?? [];
-  const getBadge = (status) => ({ ...badgeLooks[status], label: t(`status.${status}`) });
+  const getBadge = (status) => ({ ...badgeAppearances[status], label: t(`status.${status}`) });
 
   const orderCards = useOrders().flatMap(({ productId, status }) => {
     const course = courses.find((other) => other.productId === productId && !other.isOwned);

@@ -4,7 +4,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../styles';
 import { Icon, Text, Touchable } from '../ui';
 
-const looks = {
+const appearances = {
   unanswered: { fill: 'card', border: 'border', text: 'textMuted' },
   answered: { fill: 'primarySoft', border: 'primarySoft', text: 'primaryText' },
   unmarked: {
@@ -27,7 +27,7 @@ const minWidthForSixColumns = 360;
  * Numbered circles that open their questions.
  *
  * @param {object} props
- * @param {{index: number, status: keyof typeof looks, isFlagged?: boolean}[]} props.cells
+ * @param {{index: number, status: keyof typeof appearances, isFlagged?: boolean}[]} props.cells
  * @param {number} [props.currentIndex]
  * @param {(index: number) => void} props.onSelect
  */
@@ -41,7 +41,7 @@ export function AnswerGrid({ cells, currentIndex, onSelect }) {
   return (
     <View style={styles.grid}>
       {cells.map(({ index, status, isFlagged }) => {
-        const look = looks[status];
+        const appearance = appearances[status];
         const isCurrent = index === currentIndex;
         return (
           <View key={index} style={[styles.column, { width: columnWidth }]}>
@@ -54,17 +54,20 @@ export function AnswerGrid({ cells, currentIndex, onSelect }) {
               onPress={() => onSelect(index)}
               style={[
                 styles.circle,
-                { backgroundColor: colors[look.fill], borderColor: colors[look.border] },
+                {
+                  backgroundColor: colors[appearance.fill],
+                  borderColor: colors[appearance.border],
+                },
                 isCurrent && styles.current,
               ]}
             >
-              <Text variant="label" color={look.text} maxFontSizeMultiplier={1.4} tabular>
+              <Text variant="label" color={appearance.text} maxFontSizeMultiplier={1.4} tabular>
                 {index + 1}
               </Text>
               {isFlagged && <Icon name="flag" size={18} color="warning" style={styles.flag} />}
-              {look.icon && (
+              {appearance.icon && (
                 <View style={styles.mark}>
-                  <Icon name={look.icon} size={15} color={look.text} />
+                  <Icon name={appearance.icon} size={15} color={appearance.text} />
                 </View>
               )}
             </Touchable>

@@ -8,9 +8,9 @@ import { createThemedStyles, radii, spacing, transitionDurationMs } from '../../
 import { RichText } from '../richText/RichText';
 import { Icon, Text } from '../ui';
 
-const correctLook = { icon: 'check-circle', tone: 'success' };
-const wrongLook = { icon: 'close-circle', tone: 'danger' };
-const ungradedLook = { icon: 'lightbulb-on-outline', tone: 'primary' };
+const correctAppearance = { icon: 'check-circle', tone: 'success' };
+const wrongAppearance = { icon: 'close-circle', tone: 'danger' };
+const ungradedAppearance = { icon: 'lightbulb-on-outline', tone: 'primary' };
 
 const popAnimation = {
   animationName: {
@@ -24,17 +24,20 @@ const popAnimation = {
 function getVerdict(t, question, { correct, selfMarkedPoints, isSelfMarking }) {
   const letters = question.options.length > 0 && question.answer.join('');
   if (correct === undefined) {
-    if (isSelfMarking) return { ...ungradedLook, title: t('feedback.compare') };
+    if (isSelfMarking) return { ...ungradedAppearance, title: t('feedback.compare') };
     const title = letters ? t('feedback.answerIs', { letters }) : t('notAnswered');
-    return { ...ungradedLook, title };
+    return { ...ungradedAppearance, title };
   }
-  const look = correct ? correctLook : wrongLook;
+  const appearance = correct ? correctAppearance : wrongAppearance;
   if (selfMarkedPoints !== undefined) {
     const title = t('feedback.selfMarked', { points: selfMarkedPoints, total: question.points });
-    return { ...look, title };
+    return { ...appearance, title };
   }
-  if (correct) return { ...look, title: t('feedback.correct') };
-  return { ...look, title: letters ? t('feedback.wrongChoice', { letters }) : t('feedback.wrong') };
+  if (correct) return { ...appearance, title: t('feedback.correct') };
+  return {
+    ...appearance,
+    title: letters ? t('feedback.wrongChoice', { letters }) : t('feedback.wrong'),
+  };
 }
 
 function listKeySections(t, { type, answer }) {

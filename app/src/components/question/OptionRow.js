@@ -7,7 +7,7 @@ import { RichText } from '../richText/RichText';
 import { describeRichText } from '../richText/inlineMetrics';
 import { Icon, Text, Touchable } from '../ui';
 
-const looks = {
+const appearances = {
   idle: { border: 'border', fill: 'card', letterFill: 'card', letter: 'textMuted' },
   selected: { border: 'primary', fill: 'primarySoft', letterFill: 'primary', letter: 'onPrimary' },
   correct: { border: 'success', fill: 'successSoft', letterFill: 'success', letter: 'onPrimary' },
@@ -23,8 +23,8 @@ export function OptionRow({ letter, text, isMulti, isSelected, state, onPress })
   const { t } = useTranslation('question');
   const description = useMemo(() => describeRichText(text), [text]);
   const letterSize = letterInset + typography.label.lineHeight * useFontScale();
-  const look = looks[state];
-  const borderColor = colors[look.border];
+  const appearance = appearances[state];
+  const borderColor = colors[appearance.border];
   const verdict = gradedStates.includes(state) ? `, ${t(`option.${state}`)}` : '';
   return (
     <Touchable
@@ -35,7 +35,7 @@ export function OptionRow({ letter, text, isMulti, isSelected, state, onPress })
       onPress={onPress}
       style={[
         styles.row,
-        { borderColor, backgroundColor: colors[look.fill] },
+        { borderColor, backgroundColor: colors[appearance.fill] },
         !onPress && styles.readOnly,
       ]}
     >
@@ -47,11 +47,11 @@ export function OptionRow({ letter, text, isMulti, isSelected, state, onPress })
             width: letterSize,
             height: letterSize,
             borderColor,
-            backgroundColor: colors[look.letterFill],
+            backgroundColor: colors[appearance.letterFill],
           },
         ]}
       >
-        <Text variant="label" color={look.letter}>
+        <Text variant="label" color={appearance.letter}>
           {letter}
         </Text>
       </View>

@@ -5,7 +5,7 @@ import { spacing, useTheme } from '../../styles';
 import { Field, Icon, Text } from '../ui';
 import { useFieldBoxStyles } from '../ui/Field';
 
-const looks = {
+const appearances = {
   correct: { tone: 'success', icon: 'check' },
   wrong: { tone: 'danger', icon: 'close' },
 };
@@ -15,7 +15,7 @@ export function SubmittedText({ label, text, status }) {
   const { t } = useTranslation('question');
   const { colors } = useTheme();
   const boxStyles = useFieldBoxStyles();
-  const look = looks[status];
+  const appearance = appearances[status];
   const isBlank = text.trim() === '';
   const shownText = isBlank ? t('notAnswered') : text;
   return (
@@ -23,17 +23,20 @@ export function SubmittedText({ label, text, status }) {
       <View
         accessible
         role="group"
-        aria-label={look ? `${shownText}, ${t(`option.${status}`)}` : shownText}
+        aria-label={appearance ? `${shownText}, ${t(`option.${status}`)}` : shownText}
         style={[
           boxStyles.box,
           styles.box,
-          look && { borderColor: colors[look.tone], backgroundColor: colors[`${look.tone}Soft`] },
+          appearance && {
+            borderColor: colors[appearance.tone],
+            backgroundColor: colors[`${appearance.tone}Soft`],
+          },
         ]}
       >
         <Text variant="input" color={isBlank ? 'neutralText' : 'text'} style={styles.text}>
           {shownText}
         </Text>
-        {look && <Icon name={look.icon} size={22} color={look.tone} />}
+        {appearance && <Icon name={appearance.icon} size={22} color={appearance.tone} />}
       </View>
     </Field>
   );

@@ -4,7 +4,7 @@ import { toSessionTarget } from '../../domain/timetable';
 import { useOwnedSessions } from '../../hooks/useOwnedSessions';
 import { useReminderActions } from '../../hooks/useReminderActions';
 import { useReminderLabels } from '../../hooks/useReminderLabels';
-import { getSubjectLook } from '../../styles';
+import { getSubjectAppearance } from '../../styles';
 import { IconCircle, ListCard, ListRow, SectionHeader, showErrorToast, Switch } from '../ui';
 
 function listCourses(sessions, now) {
@@ -36,7 +36,7 @@ export function CourseSwitches({ list, now }) {
         {courses.map(({ id, title, subject, upcomingCount }) => (
           <ListRow
             key={id}
-            leading={<IconCircle {...getSubjectLook(subject)} />}
+            leading={<IconCircle {...getSubjectAppearance(subject)} />}
             title={title}
             subtitle={t('courses.upcoming', { count: upcomingCount })}
             trailing={

@@ -3,7 +3,7 @@ import { useReminderActions } from '../../hooks/useReminderActions';
 import { useReminderLabels } from '../../hooks/useReminderLabels';
 import { IconCircle, ListRow, showErrorToast, Switch } from '../ui';
 
-const looksByType = {
+const appearancesByType = {
   live: { icon: 'access-point', tone: 'danger' },
   homework: { icon: 'clipboard-edit-outline', tone: 'warning' },
   custom: { icon: 'alarm', tone: 'primary' },
@@ -16,11 +16,13 @@ export function ReminderRow({ resolved, now, onPress }) {
   const { saveReminder } = useReminderActions();
   const { reminder, target, nextFireAt } = resolved;
   const title = target?.title ?? reminder.title;
-  const look = looksByType[reminder.type];
+  const appearance = appearancesByType[reminder.type];
 
   return (
     <ListRow
-      leading={<IconCircle icon={look.icon} tone={nextFireAt ? look.tone : 'neutral'} />}
+      leading={
+        <IconCircle icon={appearance.icon} tone={nextFireAt ? appearance.tone : 'neutral'} />
+      }
       title={title}
       subtitle={getSchedule(resolved, now)}
       onPress={onPress}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useReminderLabels } from '../../hooks/useReminderLabels';
 import { useSessionLabels } from '../../hooks/useSessionLabels';
-import { getSubjectLook, spacing, useIsLargeText } from '../../styles';
+import { getSubjectAppearance, spacing, useIsLargeText } from '../../styles';
 import { SessionBadge } from '../courses/SessionBadge';
 import { IconButton, IconCircle, ListRow } from '../ui';
 
@@ -18,7 +18,7 @@ export function DaySessionRow({ session, bell }) {
 
   return (
     <ListRow
-      leading={<IconCircle {...getSubjectLook(session.subject)} />}
+      leading={<IconCircle {...getSubjectAppearance(session.subject)} />}
       title={session.title}
       subtitle={`${getTimeRange(session)} · ${detail}`}
       value={!bell && isLargeText ? t(`courses:state.${session.state}`) : undefined}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useSubjectName } from '../../hooks/useSubjectName';
-import { getSubjectLook } from '../../styles';
+import { getSubjectAppearance } from '../../styles';
 import { GridBlock } from './GridBlock';
 
 const iconsByState = { live: 'access-point', replay_ready: 'play-circle-outline' };
@@ -35,13 +35,13 @@ export function SessionBlock({ block, startHour, getBell, onSelectDay }) {
   }
 
   const bell = getBell(session);
-  const look = { tone: getSubjectLook(session.subject).tone, text: subjectName };
+  const appearance = { tone: getSubjectAppearance(session.subject).tone, text: subjectName };
   const label = `${time}, ${session.title}`;
   if (!bell) {
     return (
       <GridBlock
         {...frame}
-        {...look}
+        {...appearance}
         icon={iconsByState[session.state] ?? 'clock-outline'}
         aria-label={label}
         onPress={() => openSession(session)}
@@ -51,7 +51,7 @@ export function SessionBlock({ block, startHour, getBell, onSelectDay }) {
   return (
     <GridBlock
       {...frame}
-      {...look}
+      {...appearance}
       icon={bell.isOn ? 'bell' : 'bell-outline'}
       role="switch"
       aria-checked={bell.isOn}

@@ -1,4 +1,4 @@
-import { getSubjectLook } from '@ashore/common/styles/subjects.js';
+import { getSubjectAppearance } from '@ashore/common/styles/subjects.js';
 import { serverUrl } from '../../api/serverUrl';
 import { SubjectIcon } from '../ui';
 import { getToneStyle } from '../ui/toneStyle';
@@ -10,7 +10,7 @@ export function CourseCover({ coverUrl, subject, width }) {
     return <img className={styles.cover} style={{ width }} src={serverUrl + coverUrl} alt="" />;
   }
   return (
-    <div className={styles.cover} style={{ width, ...getToneStyle(getSubjectLook(subject).tone) }}>
+    <div className={styles.cover} style={{ width, ...getToneStyle(getSubjectAppearance(subject).tone) }}>
       <SubjectIcon code={subject} size={width / 2} />
     </div>
   );

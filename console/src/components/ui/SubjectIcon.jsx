@@ -5,7 +5,7 @@ import {
   ReadOutlined,
   TranslationOutlined,
 } from '@ant-design/icons';
-import { getSubjectLook } from '@ashore/common/styles/subjects.js';
+import { getSubjectAppearance } from '@ashore/common/styles/subjects.js';
 import { IconCircle } from './IconCircle';
 
 const icons = {
@@ -18,7 +18,7 @@ const icons = {
 export function SubjectIcon({ code, size }) {
   const Icon = icons[code] ?? ReadOutlined;
   return (
-    <IconCircle tone={getSubjectLook(code).tone} size={size}>
+    <IconCircle tone={getSubjectAppearance(code).tone} size={size}>
       <Icon />
     </IconCircle>
   );

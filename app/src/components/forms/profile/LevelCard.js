@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPaperName, levels } from '../../../domain/profileForm';
 import { useLocalizedName } from '../../../hooks/useLocalizedName';
-import { getSubjectLook, spacing, useIsLargeText } from '../../../styles';
+import { getSubjectAppearance, spacing, useIsLargeText } from '../../../styles';
 import { Badge, Card, IconCircle, ListRow, SegmentedControl } from '../../ui';
 
 export function LevelCard({ paper, subject, onChange }) {
   const { t } = useTranslation('profile');
   const name = useLocalizedName()(getPaperName(subject, paper.variant));
-  const look = getSubjectLook(subject.code);
+  const appearance = getSubjectAppearance(subject.code);
 
   const isLargeText = useIsLargeText();
   const levelName = t(`levels.${paper.level}`);
@@ -17,13 +17,15 @@ export function LevelCard({ paper, subject, onChange }) {
       <ListRow
         title={name}
         subtitle={t('marks', { fullMarks: subject.fullMarks })}
-        leading={<IconCircle {...look} />}
+        leading={<IconCircle {...appearance} />}
         value={isLargeText ? levelName : undefined}
-        trailing={!isLargeText && <Badge tone={look.tone} label={levelName} style={styles.badge} />}
+        trailing={
+          !isLargeText && <Badge tone={appearance.tone} label={levelName} style={styles.badge} />
+        }
       />
       <SegmentedControl
         label={t('level.group', { name })}
-        tone={look.tone}
+        tone={appearance.tone}
         options={levels.map((level) => ({
           value: level,
           label: String(level),

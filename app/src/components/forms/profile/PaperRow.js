@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocalizedName } from '../../../hooks/useLocalizedName';
-import { getSubjectLook, spacing } from '../../../styles';
+import { getSubjectAppearance, spacing } from '../../../styles';
 import { IconButton, IconCircle, ListRow, SegmentedControl } from '../../ui';
 
 export function PaperRow({ paper, subject, tier, onChange, onRemove }) {
@@ -19,7 +19,7 @@ export function PaperRow({ paper, subject, tier, onChange, onRemove }) {
             ? t('target.targetScore', { score: targetScores[tier], fullMarks })
             : t('marks', { fullMarks })
         }
-        leading={<IconCircle {...getSubjectLook(subject.code)} />}
+        leading={<IconCircle {...getSubjectAppearance(subject.code)} />}
         trailing={
           <IconButton
             icon="close"
