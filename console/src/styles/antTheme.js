@@ -10,7 +10,8 @@ export function buildAntTheme({ isDark, colors }) {
   const toneTokens = {
     colorPrimary: colors.primary,
     colorInfo: colors.primary,
-    colorLink: colors.primary,
+    colorLink: colors.primaryText,
+    colorLinkHover: colors.primaryText,
     colorSuccess: colors.success,
     colorWarning: colors.warning,
     colorError: colors.danger,

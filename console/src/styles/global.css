@@ -17,6 +17,10 @@ p {
   margin: 0;
 }
 
+.ant-app main a:hover {
+  text-decoration: underline;
+}
+
 .ant-alert-with-description .ant-alert-title,
 .ant-form-item-label {
   font-weight: 600;

@@ -7,6 +7,9 @@ import { Brand } from './Brand';
 import styles from './ConsoleLayout.module.css';
 import { Sidebar } from './Sidebar';
 
+/** The router gives every full page load the key `default`, so those would share one position. */
+const getScrollKey = ({ key, pathname }) => (key === 'default' ? pathname : key);
+
 /** The frame of every page. A page's top-level elements are stacked with a gap between them. */
 export function ConsoleLayout() {
   const { t } = useTranslation();
@@ -50,7 +53,7 @@ export function ConsoleLayout() {
       <main ref={mainRef} tabIndex={-1} className={styles.main}>
         <Outlet />
       </main>
-      <ScrollRestoration />
+      <ScrollRestoration getKey={getScrollKey} />
     </div>
   );
 }

@@ -39,7 +39,7 @@ export function QuestionPreview({ content, showsAnswer = true }) {
   return (
     <div className={styles.question}>
       {passage && (
-        <div className={styles.passage}>
+        <div className={styles.passage} tabIndex={0}>
           <p className={styles.label}>{t('preview.position', { number: passageIndex ?? 1 })}</p>
           <RichText text={passage} activeBlank={passageIndex ?? 1} />
         </div>
