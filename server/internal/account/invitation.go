@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"crypto/rand"
-	"errors"
 	"net/url"
 	"time"
 
@@ -121,12 +120,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, token, displayName, pass
 		if _, err := deleteInvitation(tx, "token_hash = ?", invitation.TokenHash); err != nil {
 			return err
 		}
-		err := insertUser(tx, user)
-		if errors.Is(err, errEmailTaken) {
-			// The form has no email field to show a field error beside.
-			return apperror.Conflict(errEmailTaken.Code, errEmailTaken.Message)
-		}
-		if err != nil {
+		if err := insertVerifiedUser(tx, user); err != nil {
 			return err
 		}
 		entry := audit.Entry{ActorID: &user.ID, Action: "invitation.accept", At: user.CreatedAt}

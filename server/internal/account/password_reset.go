@@ -32,7 +32,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, emailInput, clientIP
 	if err := s.countAttempt(ctx, requestsByAddress, getNetwork(clientIP)); err != nil {
 		return err
 	}
-	if err := s.countAttempt(ctx, mailsByEmail, email); err != nil {
+	if err := s.countAttempt(ctx, resetMailsByEmail, email); err != nil {
 		return err
 	}
 	defer s.options.Outbox.TriggerSend()
@@ -61,7 +61,7 @@ func (s *Service) GetPasswordResetUser(ctx context.Context, token string) (User,
 
 // ResetPassword consumes a reset token, sets the password and revokes every token of the user.
 // Opening the link proves the email, so it is confirmed too.
-func (s *Service) ResetPassword(ctx context.Context, token, password string) error {
+func (s *Service) ResetPassword(ctx context.Context, token, password, clientIP string) error {
 	user, err := s.GetPasswordResetUser(ctx, token)
 	if err != nil {
 		return err
@@ -81,6 +81,9 @@ func (s *Service) ResetPassword(ctx context.Context, token, password string) err
 		}
 		if result.RowsAffected == 0 {
 			return errResetLinkExpired
+		}
+		if err := s.saveSignInNetwork(tx, user.ID, clientIP); err != nil {
+			return err
 		}
 		return replacePassword(tx, user, passwordHash)
 	})

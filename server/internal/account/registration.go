@@ -42,13 +42,21 @@ func (s *Service) IsMailEnabled() bool {
 	return s.options.Outbox.IsEnabled()
 }
 
-// RegisterWithoutMail creates an unconfirmed student, for a server that has no mail.
+// RegisterWithoutMail creates an unconfirmed student, for a server that has no mail. It cannot
+// hide that an email is taken, so it limits how often it says so.
 func (s *Service) RegisterWithoutMail(ctx context.Context, input NewUser, clientIP string) (User, error) {
 	user, err := s.buildStudent(ctx, input, clientIP)
 	if err != nil {
 		return User{}, err
 	}
-	return user, insertUser(s.db(ctx), user)
+	network := getNetwork(clientIP)
+	if err := s.countAttempt(ctx, takenEmailsByAddress, network); err != nil {
+		return User{}, err
+	}
+	if err := insertUser(s.db(ctx), user); err != nil {
+		return User{}, err
+	}
+	return user, s.uncountAttempt(ctx, takenEmailsByAddress, network)
 }
 
 // StartRegistration mails a confirmation code and returns the registration's token. The result is
@@ -112,7 +120,7 @@ func (s *Service) ConfirmRegistration(ctx context.Context, token, codeInput stri
 		CreatedAt:      s.options.Now(),
 	}
 	return user, s.db(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := insertUser(tx, user); err != nil {
+		if err := insertVerifiedUser(tx, user); err != nil {
 			return err
 		}
 		return tx.Delete(&registration{}, "email = ?", user.Email).Error
@@ -140,7 +148,7 @@ func (s *Service) getConfirmationCode(token string) string {
 }
 
 func (s *Service) sendConfirmation(ctx context.Context, token string, pending registration) error {
-	if err := s.countAttempt(ctx, mailsByEmail, pending.Email); err != nil {
+	if err := s.countAttempt(ctx, registrationMailsByEmail, pending.Email); err != nil {
 		return err
 	}
 	pending.ExpiresAt = s.options.Now().Add(registrationLifetime)

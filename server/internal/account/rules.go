@@ -27,10 +27,14 @@ var (
 	emailValidator = validator.New()
 )
 
-// parseEmail returns the stored form of an address. A Chinese keyboard types "＠" and "。".
-func parseEmail(input string) (string, error) {
+// NormalizeEmail returns the stored form of an address. A Chinese keyboard types "＠" and "。".
+func NormalizeEmail(input string) string {
 	email := strings.ToLower(strings.TrimSpace(width.Fold.String(input)))
-	email = strings.ReplaceAll(email, "。", ".")
+	return strings.ReplaceAll(email, "。", ".")
+}
+
+func parseEmail(input string) (string, error) {
+	email := NormalizeEmail(input)
 	if emailValidator.Var(email, "max=254,printascii,email") != nil {
 		return "", errEmailInvalid
 	}

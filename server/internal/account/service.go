@@ -86,8 +86,10 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 		if err := audit.AnonymizeUser(tx, user.ID, user.Email); err != nil {
 			return err
 		}
-		if err := tx.Delete(&registration{}, "email = ?", user.Email).Error; err != nil {
-			return err
+		for _, model := range []any{&registration{}, &Invitation{}} {
+			if err := tx.Delete(model, "email = ?", user.Email).Error; err != nil {
+				return err
+			}
 		}
 		return tx.Delete(&user).Error
 	})
@@ -100,7 +102,7 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 
 // DeleteExpiredRows deletes the sessions, codes, links and counters that can no longer be used.
 func (s *Service) DeleteExpiredRows(ctx context.Context) error {
-	for _, model := range []any{&authSession{}, &authCode{}, &passwordReset{}, &registration{}, &Invitation{}, &authThrottle{}} {
+	for _, model := range []any{&authSession{}, &authCode{}, &passwordReset{}, &registration{}, &Invitation{}, &authThrottle{}, &signInNetwork{}} {
 		if err := s.db(ctx).Delete(model, "expires_at <= ?", s.options.Now()).Error; err != nil {
 			return err
 		}

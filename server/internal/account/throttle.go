@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"encoding/hex"
-	"net/netip"
 	"time"
 
 	"gorm.io/gorm"
@@ -28,9 +27,14 @@ var (
 	signInsByEmail           = rateLimit{name: "sign-in-email", maxAttempts: 50, window: throttleWindow}
 	signInsByAddress         = rateLimit{name: "sign-in-address", maxAttempts: 500, window: throttleWindow}
 	confirmationsByEmail     = rateLimit{name: "confirmation-email", maxAttempts: 10, window: throttleWindow}
-	mailsByEmail             = rateLimit{name: "mail-email", maxAttempts: 3, window: throttleWindow}
-	// requestsByAddress counts registrations and requests for mail.
-	requestsByAddress = rateLimit{name: "request-address", maxAttempts: 300, window: throttleWindow}
+	// The two kinds of mail are counted apart, so that whoever exhausts resetMailsByEmail has sent
+	// the owner a valid link.
+	registrationMailsByEmail = rateLimit{name: "registration-mail-email", maxAttempts: 3, window: throttleWindow}
+	resetMailsByEmail        = rateLimit{name: "reset-mail-email", maxAttempts: 3, window: throttleWindow}
+	// requestsByAddress counts registrations and requests for mail. It admits a large class at once.
+	requestsByAddress = rateLimit{name: "request-address", maxAttempts: 2000, window: throttleWindow}
+	// takenEmailsByAddress bounds what registration without mail reveals.
+	takenEmailsByAddress = rateLimit{name: "taken-email-address", maxAttempts: 50, window: throttleWindow}
 
 	errTooManyAttempts = apperror.TooManyRequests("too_many_attempts", "too many attempts; try again in 15 minutes")
 )
@@ -75,13 +79,4 @@ func (s *Service) clearAttempts(ctx context.Context, limit rateLimit, subject st
 
 func (s *Service) getThrottleKey(limit rateLimit, subject string) string {
 	return hex.EncodeToString(computeMAC(s.options.SecretKey, limit.name, subject))
-}
-
-// getNetwork reduces an IPv6 address to its /64, all of which one subscriber controls.
-func getNetwork(clientIP string) string {
-	address, err := netip.ParseAddr(clientIP)
-	if err != nil || address.Unmap().Is4() {
-		return clientIP
-	}
-	return netip.PrefixFrom(address, 64).Masked().String()
 }

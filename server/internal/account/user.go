@@ -65,6 +65,15 @@ func insertUser(tx *gorm.DB, user User) error {
 	return err
 }
 
+// insertVerifiedUser is insertUser for a form without an email field to show a field error beside.
+func insertVerifiedUser(tx *gorm.DB, user User) error {
+	err := insertUser(tx, user)
+	if errors.Is(err, errEmailTaken) {
+		return apperror.Conflict(errEmailTaken.Code, errEmailTaken.Message)
+	}
+	return err
+}
+
 // findUserByEmail takes an address from parseEmail.
 func findUserByEmail(tx *gorm.DB, email string) (user User, isFound bool, err error) {
 	result := tx.Limit(1).Find(&user, "email = ?", email)

@@ -14,6 +14,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ashore/internal/account"
+	"ashore/internal/apitest"
+	"ashore/internal/auth"
 	"ashore/internal/billing"
 	"ashore/internal/homework"
 	"ashore/internal/reminder"
@@ -33,7 +35,7 @@ func (f *fixture) fillRemainingTables() {
 	f.sendSample("suspendUser")
 	f.sendSample("reinstateUser")
 	f.student = f.SignIn(user)
-	_, err = f.Accounts.IssueCode(ctx, user, codeChallenge)
+	_, err = f.Accounts.IssueCode(ctx, user, codeChallenge, "")
 	require.NoError(f.t, err)
 	postForm(f.Server, account.ForgotPasswordPath, url.Values{"email": {user.Email}}).RequireStatus(http.StatusOK)
 	postForm(f.Server, registerURL, url.Values{"email": {user.Email}, "displayName": {"Lin"}, "password": {password}}).
@@ -63,9 +65,25 @@ func TestDeleteAccount_LeavesNoRowOfTheUser(t *testing.T) {
 	}
 }
 
+func TestDeleteAccount_LeavesNoRowOfAStaffMember(t *testing.T) {
+	f := newFixture(t)
+	f.fillRemainingTables()
+	f.sendSample("updateCourse")
+	f.sendSample("saveChatReply")
+	f.CreateUser(auth.RoleAdmin) // The only admin cannot be deleted.
+
+	for _, client := range []*apitest.Client{f.course.Teacher, f.admin} {
+		client.Delete("/me").RequireStatus(http.StatusNoContent)
+
+		for _, value := range []string{client.User.ID.String(), client.User.Email} {
+			assert.Empty(t, f.findRows(value), "rows that hold %s of the %s", value, client.User.Role)
+		}
+	}
+}
+
 func TestDeleteAccount_LeavesNoFileOfTheUser(t *testing.T) {
 	f := newFixture(t)
-	const staffFileCount, photoCount = 2, 2 // The staff uploaded a material and an import.
+	const staffFileCount, photoCount = 3, 2 // The staff uploaded a figure, a material and an import.
 	require.Len(t, f.ListMediaFiles(), staffFileCount+photoCount)
 
 	f.deleteStudent()

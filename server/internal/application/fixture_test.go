@@ -2,6 +2,7 @@ package application_test
 
 import (
 	"net/http"
+	"path"
 	"testing"
 	"time"
 
@@ -11,10 +12,12 @@ import (
 	"ashore/internal/api"
 	"ashore/internal/apitest"
 	"ashore/internal/auth"
+	"ashore/internal/bank"
 	"ashore/internal/bank/banktest"
+	"ashore/internal/billing/billingtest"
 	"ashore/internal/chat"
-	"ashore/internal/course"
 	"ashore/internal/course/coursetest"
+	"ashore/internal/quality"
 )
 
 type object = apitest.JSON
@@ -33,13 +36,20 @@ type fixture struct {
 	paperID, draftPaperID, openResultID, submittedResultID      uuid.UUID
 	taskID, reminderID, reportID, importID, invitationID        uuid.UUID
 
+	stores                 billingtest.Stores
+	emptyChapterID         uuid.UUID
+	topChapterIDs          []uuid.UUID
+	signInCode, figureName string
+
 	t *testing.T
 }
 
 func newFixture(t *testing.T, options ...apitest.Option) *fixture {
 	t.Parallel()
-	server := apitest.NewServer(t, options...)
-	f := &fixture{Server: server, t: t, course: coursetest.CreateCourse(t, server), admin: server.CreateUser(auth.RoleAdmin)}
+	stores := billingtest.NewStores(t)
+	server := apitest.NewServer(t, append(options, stores.Configure)...)
+	server.Live.Close() // A chunk starts no encoder, which would share the test's transaction.
+	f := &fixture{Server: server, t: t, stores: stores, course: coursetest.CreateCourse(t, server), admin: server.CreateUser(auth.RoleAdmin)}
 	f.student = server.CreateUser(auth.RoleStudent)
 	f.reminderID, f.reportID = uuid.New(), uuid.New()
 	f.addQuestions()
@@ -48,6 +58,10 @@ func newFixture(t *testing.T, options ...apitest.Option) *fixture {
 	f.addMockExams()
 	f.addStudyRecords()
 	f.invitationID = f.createResource("createInvitation")
+	f.RunJob(quality.RefreshJob)
+	var err error
+	f.signInCode, err = f.Accounts.IssueCode(t.Context(), f.student.User, codeChallenge, "")
+	require.NoError(t, err)
 	return f
 }
 
@@ -66,6 +80,9 @@ func decodeSuccess[T any](response *apitest.Response) T {
 
 func (f *fixture) addQuestions() {
 	f.chapterID = banktest.FindChapter(f.t, f.DB, "Matrices").ID
+	f.emptyChapterID = banktest.FindChapter(f.t, f.DB, "Vectors").ID
+	require.NoError(f.t, f.DB.Model(&bank.Chapter{}).Where("subject_code = 'maths' AND parent_id IS NULL").Pluck("id", &f.topChapterIDs).Error)
+	f.figureName = path.Base(decodeSuccess[api.Figure](f.sendSample("uploadFigure")).URL)
 	f.singleID = banktest.Publish(f.t, f.DB, banktest.NewSingle("Pick one", "B"))
 	f.writtenID = banktest.Publish(f.t, f.DB, banktest.NewWritten("Prove it"))
 	reading := banktest.NewSingle("What follows?", "A")
@@ -80,8 +97,7 @@ func (f *fixture) addCourseContent() {
 	f.sendSample("grantCourse")
 	f.sessionID = f.course.AddSession(apitest.StartTime.Add(time.Hour)).ID
 	f.liveSessionID = f.course.AddSession(apitest.StartTime.Add(-time.Hour)).ID
-	_, err := course.TransitionSession(f.DB, f.liveSessionID, course.StateLive, apitest.StartTime)
-	require.NoError(f.t, err)
+	f.course.Teacher.Put("/staff/sessions/"+f.liveSessionID.String()+"/broadcast", nil).RequireStatus(http.StatusNoContent)
 	message, err := f.Chat.SendMessage(f.t.Context(), toUser(f.student), f.liveSessionID, chat.Draft{Text: "Why?", IsQuestion: true})
 	require.NoError(f.t, err)
 	f.messageID = message.ID

@@ -50,14 +50,12 @@ func listChildFields(parent field, parentValue any) []field {
 	}
 	switch current := parentValue.(type) {
 	case object:
-		for _, part := range append(openapi3.SchemaRefs{{Value: parent.schema}}, parent.schema.AllOf...) {
-			for key, property := range part.Value.Properties {
-				addChild(key, property.Value, current[key], func(value any) any {
-					edited := maps.Clone(current)
-					edited[key] = value
-					return edited
-				})
-			}
+		for key, property := range listProperties(parent.schema, current) {
+			addChild(key, property.Value, current[key], func(value any) any {
+				edited := maps.Clone(current)
+				edited[key] = value
+				return edited
+			})
 		}
 	case []any:
 		// The added nil stands for the first item of an empty array.
@@ -67,6 +65,20 @@ func listChildFields(parent field, parentValue any) []field {
 		})
 	}
 	return fields
+}
+
+// listProperties returns the declared properties of schema, or for a map the keys of value.
+func listProperties(schema *openapi3.Schema, value object) openapi3.Schemas {
+	properties := openapi3.Schemas{}
+	for _, part := range append(openapi3.SchemaRefs{{Value: schema}}, schema.AllOf...) {
+		maps.Copy(properties, part.Value.Properties)
+	}
+	if valueSchema := schema.AdditionalProperties.Schema; valueSchema != nil {
+		for key := range value {
+			properties[key] = valueSchema
+		}
+	}
+	return properties
 }
 
 func buildNestedArray(depth int) json.RawMessage {
@@ -149,8 +161,9 @@ func (f *fixture) assertAcceptsOrNamesField(text string) {
 			actual := f.sendInput(target.withValue(text))
 
 			assert.NotEqual(f.t, http.StatusInternalServerError, actual.Code, "%s, %s", sample.id, target.name)
-			if actual.Code >= http.StatusBadRequest && len(listRefusedFields(actual)) == 0 {
-				// Some samples are refused for another cause, such as a receipt without a store's signature.
+			isUnknownPath := actual.Code == http.StatusNotFound && strings.Contains(sample.path, "{"+target.name+"}")
+			if actual.Code >= http.StatusBadRequest && len(listRefusedFields(actual)) == 0 && !isUnknownPath {
+				// A sample that takes only ids may be refused for another cause.
 				assert.Equal(f.t, f.sendInput(sample).Code, actual.Code, "%s, %s: %s", sample.id, target.name, actual.Body)
 			}
 		}
@@ -161,9 +174,23 @@ func TestOperations_AcceptEmojiOrNameTheField(t *testing.T) {
 	newTransactionFixture(t).assertAcceptsOrNamesField("上岸👩\u200d🎓")
 }
 
-// An operation that receives work done offline removes NUL characters, because a refusal would lose it.
 func TestOperations_AcceptNULOrNameTheField(t *testing.T) {
 	newTransactionFixture(t).assertAcceptsOrNamesField("a\x00b")
+}
+
+// A refusal would lose work done offline.
+func TestOfflineWrites_RemoveNULFromTypedText(t *testing.T) {
+	f := newTransactionFixture(t)
+
+	for operationID, name := range map[string]string{
+		"saveHomeworkAnswer": "response.0", "submitHomework": "answers.0.response.0", "saveReminder": "title",
+		"saveMockAnswers": "answers.0.response.0", "submitAttempts": "attempts.0.response.0", "saveQuestionNote": "text",
+	} {
+		fields := listFields(f.buildSample(loadOperations()[operationID]))
+		target := fields[slices.IndexFunc(fields, func(candidate field) bool { return candidate.name == name })]
+
+		assert.Less(t, f.sendInput(target.withValue("a\x00b")).Code, http.StatusBadRequest, operationID)
+	}
 }
 
 func TestOperations_HandleExtremeValues(t *testing.T) {
@@ -229,14 +256,10 @@ func TestUploads_HandleUnusualFileNames(t *testing.T) {
 // The other tests reach a handler only through a sample that the handler accepts.
 func TestSamples_AreAccepted(t *testing.T) {
 	f := newTransactionFixture(t)
-	// These need a sign-in code, a store's signature, a video, statistics or the ids of all sibling chapters.
-	refusedIDs := []string{
-		"createAuthSession", "verifyReceipt", "receiveAppStoreNotification", "storeRecordingChunk", "uploadReplay",
-		"confirmAnswerKey", "reorderChapters",
-	}
+	isNotID := func(target field) bool { return target.schema.Format != "uuid" }
 
 	for _, sample := range f.listSamples() {
-		if sample.body != nil && !slices.Contains(refusedIDs, sample.id) {
+		if slices.ContainsFunc(listFields(sample), isNotID) || sample.body != nil {
 			actual := f.sendInput(sample)
 
 			assert.Less(t, actual.Code, http.StatusBadRequest, "%s: %s", sample.id, actual.Body)

@@ -49,7 +49,7 @@ func TestCourseOperations_RefuseTeacherOfAnotherCourse(t *testing.T) {
 	outsider := coursetest.CreateCourse(t, f.Server).Teacher
 
 	for _, sample := range f.listSamples() {
-		takesCourse := courseParameterPattern.MatchString(sample.path) || sample.id == "createHomework" || sample.id == "confirmImport"
+		takesCourse := courseParameterPattern.MatchString(sample.path) || slices.Contains([]string{"createHomework", "previewImport", "confirmImport"}, sample.id)
 		if sample.admitsRole(auth.RoleTeacher) && takesCourse && !slices.Contains(openOperationIDs, sample.id) {
 			f.assertAdmitsOnly(f.getCaller(sample.operation), outsider, sample)
 		}

@@ -74,11 +74,7 @@ func (f *fixture) recordResponses() []recordedResponse {
 
 // recordReplay uploads a one-second replay and returns the response to its playback link.
 func (f *fixture) recordReplay() recordedResponse {
-	arguments := strings.Fields("-v error -f lavfi -i color=size=64x64:duration=1 -c:v libx264 -pix_fmt yuv420p -f matroska pipe:1")
-	video, err := exec.Command("ffmpeg", arguments...).Output()
-	require.NoError(f.t, err)
-	upload := f.buildSample(loadOperations()["uploadReplay"]).withBody(file{"replay.mkv", video})
-	f.course.Teacher.Do(upload.encode(f.t)).RequireStatus(http.StatusNoContent)
+	f.sendSample("uploadReplay")
 
 	link := decodeSuccess[struct{ URL string }](f.sendSample("createPlaybackLink"))
 	response := f.student.Get(link.URL).RequireStatus(http.StatusOK)

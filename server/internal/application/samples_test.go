@@ -2,10 +2,14 @@ package application_test
 
 import (
 	"fmt"
+	"os/exec"
 	"strings"
+	"sync"
 	"time"
 
 	"ashore/internal/apitest"
+	"ashore/internal/billing/billingtest"
+	"ashore/internal/sliceutil"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -15,7 +19,8 @@ import (
 func (f *fixture) buildSample(target operation) request {
 	sample := request{operation: target, parameterValues: map[string]string{}}
 	for _, parameter := range target.parameters {
-		if parameter.Value.Required {
+		// A teacher must give the optional courseId of a preview.
+		if parameter.Value.Required || (target.id == "previewImport" && parameter.Value.Name == "courseId") {
 			sample.parameterValues[parameter.Value.Name] = fmt.Sprint(f.getParameterValue(target, parameter.Value.Name))
 		}
 	}
@@ -30,7 +35,7 @@ func (f *fixture) buildSample(target operation) request {
 func (f *fixture) getParameterValue(target operation, name string) any {
 	values := object{
 		"code": "maths", "subject": "maths", "timeZone": "Asia/Shanghai", "dayCount": 7, "revision": 1, "chunkIndex": 0,
-		"at": f.Clock.Now().Format(time.RFC3339), "name": "missing.png", "recordingId": uuid.New(),
+		"at": f.Clock.Now().Format(time.RFC3339), "name": f.figureName, "recordingId": uuid.New(),
 
 		"courseId": f.course.ID, "sessionId": f.sessionID, "materialId": f.materialID, "messageId": f.messageID,
 		"homeworkId": f.openHomeworkID, "photoId": f.photoID, "questionId": f.writtenID, "userId": f.student.User.ID,
@@ -40,8 +45,9 @@ func (f *fixture) getParameterValue(target operation, name string) any {
 		"questions/{id}": f.singleID, "passages/{id}": f.passageID, "question-reports/{id}": f.reportID,
 		"wrong-items/{questionId}": f.singleID, "questions/{questionId}": f.courseQuestionID,
 
+		"confirmAnswerKey.questionId": f.singleID, "deleteChapter.id": f.emptyChapterID,
 		"updateSubject.code": "cs-408", "replacePresets.code": "cs-408",
-		"startMockExam.paperId": f.paperID, "saveMockSelfMark.resultId": f.submittedResultID,
+		"storeRecordingChunk.sessionId": f.liveSessionID, "startMockExam.paperId": f.paperID, "saveMockSelfMark.resultId": f.submittedResultID,
 		"getHomeworkSubmission.homeworkId": f.submittedHomeworkID, "markHomeworkAnswer.homeworkId": f.submittedHomeworkID,
 	}
 	prefix, _, _ := strings.Cut(target.path, "/{"+name+"}")
@@ -59,7 +65,8 @@ func (f *fixture) getParameterValue(target operation, name string) any {
 func (f *fixture) buildBodies() object {
 	now := f.Clock.Now()
 	name := object{"en": "Name", "zh": "名称"}
-	receipt := object{"store": "google_play", "data": "{}", "signature": "c2lnbmF0dXJl"}
+	receipt := f.buildReceipt()
+	notification := object{"notificationType": "TEST", "signedDate": now.UnixMilli()}
 	toggle := object{"enabled": true, "at": now}
 	mockAnswers := []any{object{"questionId": f.writtenID, "response": []any{"A proof"}, "answeredAt": now}}
 	course := object{
@@ -81,14 +88,14 @@ func (f *fixture) buildBodies() object {
 	picture := file{"picture.png", apitest.EncodePNG(f.t)}
 
 	return object{
-		"createAuthSession": object{"code": "unknown", "codeVerifier": codeVerifier},
+		"createAuthSession": object{"code": f.signInCode, "codeVerifier": codeVerifier},
 		"updateCurrentUser": object{"displayName": "Lin"},
 		"setUserRole":       object{"role": "editor"},
 		"createInvitation":  object{"email": uuid.NewString() + "@example.com", "role": "editor", "language": "en"},
 
 		"verifyReceipt":               receipt,
 		"restorePurchases":            object{"receipts": []any{receipt}},
-		"receiveAppStoreNotification": object{"signedPayload": "a.b.c"},
+		"receiveAppStoreNotification": object{"signedPayload": f.stores.Chain.SignPayload(f.t, notification)},
 
 		"saveProfile": object{
 			"targetTier": "top", "track": "academic", "specialSubject": "cs-408", "examDate": "2026-06-20", "hoursPerDay": 6,
@@ -114,8 +121,8 @@ func (f *fixture) buildBodies() object {
 		"savePlaybackPosition": object{"seconds": 10, "at": now},
 		"saveChatReply":        object{"text": "By definition."},
 		"uploadMaterial":       file{"notes.pdf", []byte("%PDF-1.7\n%%EOF\n")},
-		"uploadReplay":         file{"replay.mp4", []byte("not a video")},
-		"storeRecordingChunk":  []byte("not a video"),
+		"uploadReplay":         file{"replay.mp4", encodeVideo()},
+		"storeRecordingChunk":  []byte(webmSignature),
 
 		"createHomework":       object{"sessionId": f.sessionID, "title": "Limits", "dueAt": tomorrow, "questionIds": []any{f.writtenID}},
 		"updateHomework":       object{"title": "Limits", "dueAt": tomorrow},
@@ -154,6 +161,25 @@ func (f *fixture) buildBodies() object {
 		"startSyllabusYear": object{"syllabusYear": 2030, "retiredChapterIds": []any{f.chapterID}},
 		"createChapter":     chapter,
 		"updateChapter":     chapter,
-		"reorderChapters":   object{"ids": []any{f.chapterID}},
+		"reorderChapters":   object{"ids": sliceutil.Map(f.topChapterIDs, func(id uuid.UUID) any { return id })},
 	}
 }
+
+func (f *fixture) buildReceipt() object {
+	signed := f.stores.Chain.SignPayload(f.t, object{
+		"originalTransactionId": "1000", "bundleId": billingtest.AppID, "environment": "Production",
+		"productId": *f.course.ProductID, "signedDate": apitest.StartTime.UnixMilli(),
+	})
+	return object{"store": "app_store", "data": signed}
+}
+
+const webmSignature = "\x1a\x45\xdf\xa3"
+
+var encodeVideo = sync.OnceValue(func() []byte {
+	arguments := "-v error -f lavfi -i color=s=16x16:r=5 -t 1 -c:v libx264 -pix_fmt yuv420p -movflags empty_moov -f mp4 pipe:1"
+	content, err := exec.Command("ffmpeg", strings.Fields(arguments)...).Output()
+	if err != nil {
+		panic(fmt.Errorf("run ffmpeg: %w", err))
+	}
+	return content
+})

@@ -56,10 +56,12 @@ func RunChange(ctx context.Context, db *gorm.DB, action string, at time.Time, ch
 }
 
 // AnonymizeUser removes a deleted user's id and email from the entries about that user. The
-// entries stay, and a target that was the user becomes the nil UUID.
+// entries stay, and the id becomes the nil UUID as a target or in a list.
 func AnonymizeUser(tx *gorm.DB, userID uuid.UUID, email string) error {
 	return tx.Exec(`
-		UPDATE audit_entries SET target_id = replace(target_id, @userID, @nilID), details = details - 'userId' - 'email'
-		WHERE target_id = @userID OR details ->> 'userId' = @userID OR details ->> 'email' = @email`,
+		UPDATE audit_entries SET
+			target_id = replace(target_id, @userID, @nilID),
+			details = replace((details - 'userId' - 'email')::text, @userID, @nilID)::jsonb
+		WHERE target_id = @userID OR strpos(details::text, @userID) > 0 OR details ->> 'email' = @email`,
 		map[string]any{"userID": userID.String(), "nilID": uuid.Nil.String(), "email": email}).Error
 }

@@ -13,6 +13,8 @@ import (
 	"ashore/internal/audit"
 	"ashore/internal/auth"
 	"ashore/internal/bank/banktest"
+	"ashore/internal/course/coursetest"
+	"ashore/internal/sliceutil"
 )
 
 func listEntries(server *apitest.Server, query string) api.AuditEntryPage {
@@ -69,4 +71,48 @@ func TestListAuditEntries_KeepsAnEntryWithoutItsDeletedAuthor(t *testing.T) {
 	editor.Delete("/me").RequireStatus(http.StatusNoContent)
 
 	assert.Nil(t, listEntries(server, "?action=question.").Items[0].ActorID)
+}
+
+func TestListAuditEntries_AppliesEachFilterAndPages(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	editorID := server.CreateUser(auth.RoleEditor).User.ID
+	for _, entry := range []audit.Entry{
+		{ActorID: &editorID, Action: "subject.create", TargetID: "law"},
+		{ActorID: &editorID, Action: "subject.update", TargetID: "maths"},
+		{Action: "chapter.create", TargetID: "maths"},
+	} {
+		require.NoError(t, audit.Record(server.DB, entry))
+	}
+
+	for query, expectedIDs := range map[string][]int64{
+		"":                               {3, 2, 1},
+		"actorId=" + editorID.String():   {2, 1},
+		"targetId=maths":                 {3, 2},
+		"targetId=maths&action=subject.": {2},
+		"action=%25":                     {},
+		"page=2&pageSize=2":              {1},
+	} {
+		actualIDs := sliceutil.Map(listEntries(server, "?"+query).Items, func(entry api.AuditEntry) int64 { return entry.ID })
+
+		assert.Equal(t, expectedIDs, actualIDs, query)
+	}
+}
+
+func TestListAuditEntries_NamesATargetThatIsAUserOrACourse(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	course := coursetest.CreateCourse(t, server)
+	for _, entry := range []audit.Entry{
+		{Action: "subject.update", TargetID: "maths"},
+		{Action: "user.suspend", TargetID: uuid.Nil.String()},
+		{Action: "user.suspend", TargetID: course.Teacher.User.ID.String()},
+		{Action: "course.publish", TargetID: course.ID.String()},
+	} {
+		require.NoError(t, audit.Record(server.DB, entry))
+	}
+
+	actual := sliceutil.Map(listEntries(server, "").Items, func(entry api.AuditEntry) *string { return entry.TargetName })
+
+	assert.Equal(t, []*string{&course.Title, &course.Teacher.User.DisplayName, nil, nil}, actual)
 }

@@ -1,6 +1,7 @@
 package bank_test
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -59,9 +60,18 @@ func TestDeriveForms_ReturnsNothingWhenInDoubt(t *testing.T) {
 }
 
 func FuzzDeriveForms(f *testing.F) {
-	f.Add(`$\frac{2\sqrt{3}}{\pi^2}$.`)
-	f.Add(`(0.5, √2]`)
+	for _, key := range []string{
+		`$\frac{2\sqrt{3}}{\pi^2}$.`, `(0.5, √2]`, `10⁻³`, `$\left[0,+\infty\right)$`, `\(\dfrac12\)`, `-0.125`, `$x^$`, `2 和 5`,
+		"$" + strings.Repeat(`\sqrt{(`, 140) + "$",
+	} {
+		f.Add(key)
+	}
+
 	f.Fuzz(func(t *testing.T, key string) {
-		assert.NotContains(t, bank.DeriveForms(key), "")
+		answerKey := buildAnswerKey(bank.Content{Type: bank.TypeFill, Answer: []string{key}})
+
+		for _, form := range answerKey.AcceptedAnswers[0][min(1, len(answerKey.AcceptedAnswers[0])):] {
+			assert.True(t, bank.GradeResponse(answerKey, bank.Response{Values: []string{form}}), "%q", form)
+		}
 	})
 }

@@ -70,7 +70,7 @@ func (v *appStoreVerifier) verifyTransaction(signedTransaction string) (Transact
 	payload, err := v.verifyPayload(signedTransaction)
 	switch {
 	case err != nil:
-		return Transaction{}, err
+		return Transaction{}, newInvalidReceiptError(err.Error())
 	case payload.OriginalTransactionID == "":
 		return Transaction{}, newInvalidReceiptError("it has no originalTransactionId")
 	case payload.BundleID != v.bundleID:
@@ -100,7 +100,7 @@ func (v *appStoreVerifier) verifyPayload(jws string) (appStorePayload, error) {
 		return leaf.PublicKey, nil
 	}
 	if _, err := jwt.ParseWithClaims(jws, &payload, getKey, jwt.WithValidMethods([]string{"ES256"})); err != nil {
-		return appStorePayload{}, newInvalidReceiptError(err.Error())
+		return appStorePayload{}, err
 	}
 	return payload, nil
 }

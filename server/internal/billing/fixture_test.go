@@ -1,9 +1,6 @@
 package billing_test
 
 import (
-	"crypto/rsa"
-	"crypto/x509"
-	"encoding/base64"
 	"maps"
 	"net/http"
 	"testing"
@@ -13,72 +10,55 @@ import (
 
 	"ashore/internal/api"
 	"ashore/internal/apitest"
-	"ashore/internal/application"
 	"ashore/internal/auth"
-	"ashore/internal/config"
+	"ashore/internal/billing/billingtest"
 	"ashore/internal/course"
 	"ashore/internal/course/coursetest"
 )
 
-const (
-	appID      = "app.ashore"
-	verifyPath = "/entitlements/verify"
-)
+const verifyPath = "/entitlements/verify"
 
 // fixture is a server that trusts both stores, with a paid course and a student who has not bought it.
 type fixture struct {
-	t         *testing.T
-	server    *apitest.Server
-	course    coursetest.Fixture
-	student   *apitest.Client
-	appleRoot *certifiedKey
-	chain     appleChain
-	googleKey *rsa.PrivateKey
+	billingtest.Stores
+	t       *testing.T
+	server  *apitest.Server
+	course  coursetest.Fixture
+	student *apitest.Client
 }
 
 func newFixture(t *testing.T, options ...apitest.Option) *fixture {
 	t.Parallel()
-	googleKey, err := getGoogleKey()
-	require.NoError(t, err)
-	publicKey, err := x509.MarshalPKIXPublicKey(googleKey.Public())
-	require.NoError(t, err)
-	root := issueCertificate(t, nil, "root", unrelatedOID)
-	configureStores := func(dependencies *application.Dependencies) {
-		dependencies.Config.AppStore = config.AppStore{BundleID: appID, RootCertificate: root.encodeCertificate()}
-		dependencies.Config.GooglePlay = config.GooglePlay{PackageName: appID, PublicKey: base64.StdEncoding.EncodeToString(publicKey)}
-	}
-	server := apitest.NewServer(t, append([]apitest.Option{configureStores}, options...)...)
-	return &fixture{
-		t: t, server: server, course: coursetest.CreateCourse(t, server), student: server.CreateUser(auth.RoleStudent),
-		appleRoot: root, chain: issueChain(t, root, intermediateOID, leafOID), googleKey: googleKey,
-	}
+	stores := billingtest.NewStores(t)
+	server := apitest.NewServer(t, append([]apitest.Option{stores.Configure}, options...)...)
+	return &fixture{Stores: stores, t: t, server: server, course: coursetest.CreateCourse(t, server), student: server.CreateUser(auth.RoleStudent)}
 }
 
 // buildAppleReceipt signs the student's purchase of the course, with changes applied to its payload.
 func (f *fixture) buildAppleReceipt(changes apitest.JSON) api.Receipt {
 	payload := apitest.JSON{
-		"originalTransactionId": "1000", "transactionId": "1000", "bundleId": appID, "environment": "Production",
+		"originalTransactionId": "1000", "transactionId": "1000", "bundleId": billingtest.AppID, "environment": "Production",
 		"productId": *f.course.ProductID, "appAccountToken": f.student.User.ID,
 		"originalPurchaseDate": apitest.StartTime.UnixMilli(), "signedDate": apitest.StartTime.UnixMilli(),
 	}
 	maps.Copy(payload, changes)
-	return api.Receipt{Store: "app_store", Data: f.chain.signPayload(f.t, payload)}
+	return api.Receipt{Store: "app_store", Data: f.Chain.SignPayload(f.t, payload)}
 }
 
 // buildGoogleReceipt is buildAppleReceipt for Google Play.
 func (f *fixture) buildGoogleReceipt(changes apitest.JSON) api.Receipt {
 	payload := apitest.JSON{
-		"purchaseToken": "token-1", "packageName": appID, "purchaseState": 0, "productId": *f.course.ProductID,
+		"purchaseToken": "token-1", "packageName": billingtest.AppID, "purchaseState": 0, "productId": *f.course.ProductID,
 		"obfuscatedAccountId": f.student.User.ID, "purchaseTime": apitest.StartTime.UnixMilli(),
 	}
 	maps.Copy(payload, changes)
-	return signGoogleReceipt(f.t, f.googleKey, payload)
+	return billingtest.SignGoogleReceipt(f.t, f.GoogleKey, payload)
 }
 
 func (f *fixture) sendNotification(notificationType string, receipt api.Receipt) *apitest.Response {
-	signedPayload := f.chain.signPayload(f.t, apitest.JSON{
+	signedPayload := f.Chain.SignPayload(f.t, apitest.JSON{
 		"notificationType": notificationType, "signedDate": apitest.StartTime.UnixMilli(),
-		"data": apitest.JSON{"bundleId": appID, "environment": "Production", "signedTransactionInfo": receipt.Data},
+		"data": apitest.JSON{"bundleId": billingtest.AppID, "environment": "Production", "signedTransactionInfo": receipt.Data},
 	})
 	return f.server.NewClient().Post("/app-store/notifications", apitest.JSON{"signedPayload": signedPayload})
 }

@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"ashore/internal/apperror"
 	"ashore/internal/course"
 )
 
@@ -18,7 +19,7 @@ func (s *Service) ApplyAppStoreNotification(ctx context.Context, signedPayload s
 	}
 	notification, err := appStore.verifyPayload(signedPayload)
 	if err != nil {
-		return err
+		return apperror.InvalidField(codeReceiptInvalid, "signedPayload", err.Error())
 	}
 	if notification.NotificationType != "REFUND" && notification.NotificationType != "REVOKE" {
 		return nil

@@ -11,6 +11,7 @@ import (
 	"ashore/internal/api"
 	"ashore/internal/apitest"
 	"ashore/internal/auth"
+	"ashore/internal/billing/billingtest"
 )
 
 func (f *fixture) refundReceipt(receipt api.Receipt) {
@@ -53,7 +54,7 @@ func TestNotification_IgnoresOtherTypes(t *testing.T) {
 
 func TestNotification_RefusesAnotherSigner(t *testing.T) {
 	f, receipt := newPurchasedFixture(t)
-	f.chain = issueChain(t, issueCertificate(t, nil, "root", unrelatedOID), intermediateOID, leafOID)
+	f.Chain = billingtest.IssueChain(t, billingtest.IssueCertificate(t, nil, "root", billingtest.UnrelatedOID), billingtest.IntermediateOID, billingtest.LeafOID)
 
 	f.sendNotification("REFUND", receipt).RequireError(http.StatusBadRequest, "receipt_invalid")
 

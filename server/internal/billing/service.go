@@ -157,10 +157,11 @@ func createPurchase(tx *gorm.DB, userID uuid.UUID, transaction Transaction) (*Pu
 
 // requireNoOtherBuyer refuses an accountToken that names another user who still exists.
 func requireNoOtherBuyer(tx *gorm.DB, userID uuid.UUID, accountToken string) error {
-	if isUserID := uuid.Validate(accountToken) == nil; !isUserID {
+	buyerID, err := uuid.Parse(accountToken)
+	if isUserID := err == nil; !isUserID {
 		return nil
 	}
-	return refuseIfAny(tx.Model(&account.User{}).Where("id = ? AND id <> ?", accountToken, userID), errOtherAccount)
+	return refuseIfAny(tx.Model(&account.User{}).Where("id = ? AND id <> ?", buyerID, userID), errOtherAccount)
 }
 
 func requireNotRevoked(tx *gorm.DB, transaction Transaction) error {

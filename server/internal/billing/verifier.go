@@ -5,10 +5,12 @@ import (
 	"ashore/internal/config"
 )
 
+const codeReceiptInvalid = "receipt_invalid"
+
 var errStoreNotConfigured = apperror.Unavailable("store_not_configured", "the server has no key for this store")
 
 func newInvalidReceiptError(reason string) error {
-	return apperror.Invalid("receipt_invalid", "the receipt is invalid: "+reason)
+	return apperror.InvalidField(codeReceiptInvalid, "data", reason)
 }
 
 // Verifier checks what the stores sign. A store without settings has a nil field.

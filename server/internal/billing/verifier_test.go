@@ -4,35 +4,43 @@ import (
 	"crypto/rand"
 	"crypto/rsa"
 	"encoding/base64"
+	"encoding/json"
 	"net/http"
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"ashore/internal/api"
 	"ashore/internal/apitest"
+	"ashore/internal/apperror"
 	"ashore/internal/application"
 	"ashore/internal/billing"
+	"ashore/internal/billing/billingtest"
 	"ashore/internal/config"
 )
 
 func TestVerifyAppleReceipt_RefusesAnotherChain(t *testing.T) {
-	for name, buildChain := range map[string]func(*fixture) appleChain{
-		"another root": func(f *fixture) appleChain {
-			return issueChain(f.t, issueCertificate(f.t, nil, "root", unrelatedOID), intermediateOID, leafOID)
+	for name, buildChain := range map[string]func(*fixture) billingtest.AppleChain{
+		"another root": func(f *fixture) billingtest.AppleChain {
+			return billingtest.IssueChain(f.t, billingtest.IssueCertificate(f.t, nil, "root", billingtest.UnrelatedOID), billingtest.IntermediateOID, billingtest.LeafOID)
 		},
-		"leaf without its extension":         func(f *fixture) appleChain { return issueChain(f.t, f.appleRoot, intermediateOID, unrelatedOID) },
-		"intermediate without its extension": func(f *fixture) appleChain { return issueChain(f.t, f.appleRoot, unrelatedOID, leafOID) },
-		"two certificates":                   func(f *fixture) appleChain { return f.chain[:2] },
-		"leaf issued by the root": func(f *fixture) appleChain {
-			return appleChain{issueCertificate(f.t, f.appleRoot, "leaf", leafOID), f.chain[1], f.appleRoot}
+		"leaf without its extension": func(f *fixture) billingtest.AppleChain {
+			return billingtest.IssueChain(f.t, f.AppleRoot, billingtest.IntermediateOID, billingtest.UnrelatedOID)
+		},
+		"intermediate without its extension": func(f *fixture) billingtest.AppleChain {
+			return billingtest.IssueChain(f.t, f.AppleRoot, billingtest.UnrelatedOID, billingtest.LeafOID)
+		},
+		"two certificates": func(f *fixture) billingtest.AppleChain { return f.Chain[:2] },
+		"leaf issued by the root": func(f *fixture) billingtest.AppleChain {
+			return billingtest.AppleChain{billingtest.IssueCertificate(f.t, f.AppleRoot, "leaf", billingtest.LeafOID), f.Chain[1], f.AppleRoot}
 		},
 	} {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
-			f.chain = buildChain(f)
+			f.Chain = buildChain(f)
 
 			f.assertInvalid(f.buildAppleReceipt(nil))
 		})
@@ -123,7 +131,7 @@ func TestVerifyGoogleReceipt_RefusesAnotherKey(t *testing.T) {
 	f := newFixture(t)
 	otherKey, err := rsa.GenerateKey(rand.Reader, 2048)
 	require.NoError(t, err)
-	f.googleKey = otherKey
+	f.GoogleKey = otherKey
 
 	f.assertInvalid(f.buildGoogleReceipt(nil))
 }
@@ -147,9 +155,9 @@ func TestVerifyReceipt_GrantsNothingWithoutConfiguredStore(t *testing.T) {
 func TestNewVerifier_NamesTheInvalidSetting(t *testing.T) {
 	for name, settings := range map[string]config.Config{
 		"APP_STORE_BUNDLE_ID":        {AppStore: config.AppStore{RootCertificate: "AAAA"}},
-		"APP_STORE_ROOT_CERTIFICATE": {AppStore: config.AppStore{BundleID: appID}},
+		"APP_STORE_ROOT_CERTIFICATE": {AppStore: config.AppStore{BundleID: billingtest.AppID}},
 		"GOOGLE_PLAY_PACKAGE_NAME":   {GooglePlay: config.GooglePlay{PublicKey: "AAAA"}},
-		"GOOGLE_PLAY_PUBLIC_KEY":     {GooglePlay: config.GooglePlay{PackageName: appID, PublicKey: "AAAA"}},
+		"GOOGLE_PLAY_PUBLIC_KEY":     {GooglePlay: config.GooglePlay{PackageName: billingtest.AppID, PublicKey: "AAAA"}},
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := billing.NewVerifier(settings.AppStore, settings.GooglePlay)
@@ -157,4 +165,35 @@ func TestNewVerifier_NamesTheInvalidSetting(t *testing.T) {
 			assert.ErrorContains(t, err, name)
 		})
 	}
+}
+
+func FuzzVerifyReceipt(f *testing.F) {
+	stores := billingtest.NewStores(f)
+	server := apitest.NewServer(f, stores.Configure)
+	verifier, err := billing.NewVerifier(server.Config.AppStore, server.Config.GooglePlay)
+	require.NoError(f, err)
+	service := billing.NewService(server.DB, server.Now, verifier, server.Courses)
+	f.Add(`{"originalTransactionId":"1","purchaseToken":"1","purchaseState":0,"productId":"unknown"}`)
+	f.Add(`{"originalTransactionId":"1","purchaseToken":"1","purchaseState":0,"obfuscatedAccountId":"urn:uuid:` + uuid.Nil.String() + `"}`)
+	f.Add(`{"signedDate":1e300,"purchaseState":[],"revocationDate":"never"}`)
+
+	// No course exists, so every payload must be refused, whether it is signed or sent as it is.
+	f.Fuzz(func(t *testing.T, text string) {
+		payload := apitest.JSON{
+			"bundleId": billingtest.AppID, "packageName": billingtest.AppID, "environment": "Production", "signedDate": apitest.StartTime.UnixMilli(),
+		}
+		if json.Unmarshal([]byte(text), &payload) != nil || strings.Contains(text, `\u0000`) {
+			payload = nil
+		}
+		google := billingtest.SignGoogleReceipt(t, stores.GoogleKey, payload)
+
+		for _, receipt := range []billing.Receipt{
+			{Store: billing.StoreApple, Data: text},
+			{Store: billing.StoreApple, Data: stores.Chain.SignPayload(t, payload)},
+			{Store: billing.StoreGoogle, Data: google.Data, Signature: *google.Signature},
+		} {
+			_, err := service.RedeemReceipt(t.Context(), uuid.Nil, receipt)
+			assert.ErrorAs(t, err, new(*apperror.Error))
+		}
+	})
 }

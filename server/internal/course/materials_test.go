@@ -97,6 +97,16 @@ func TestMaterialLink_ServesAttachmentWithoutBearerToken(t *testing.T) {
 	assert.Equal(t, "attachment; filename*=utf-8''%E8%AE%B2%E4%B9%89.pdf", actual.Header().Get("Content-Disposition"))
 }
 
+func TestMaterialLink_NeverServesHTML(t *testing.T) {
+	f := createFixture(t)
+	response := f.uploadMaterial(f.Teacher, "", "page.html", "\xFF\xD8\xFF<html><script></script></html>")
+
+	actual := f.download(getLinkURL(f.Teacher, apitest.Decode[api.Material](response, http.StatusCreated))).Header()
+
+	assert.Equal(t, "image/jpeg", actual.Get("Content-Type"))
+	assert.Equal(t, "nosniff", actual.Get("X-Content-Type-Options"))
+}
+
 func TestMaterialLink_ServesRange(t *testing.T) {
 	f := createFixture(t)
 	request := httptest.NewRequest(http.MethodGet, getLinkURL(f.AddOwner(), f.addMaterial()), nil)

@@ -2,7 +2,12 @@ package database
 
 import "strings"
 
-// CleanText trims typed text and removes NUL, which PostgreSQL cannot store.
+// RemoveNUL removes the one character that PostgreSQL cannot store.
+func RemoveNUL(text string) string {
+	return strings.ReplaceAll(text, "\x00", "")
+}
+
+// CleanText trims typed text and removes NUL.
 func CleanText(text string) string {
-	return strings.TrimSpace(strings.ReplaceAll(text, "\x00", ""))
+	return strings.TrimSpace(RemoveNUL(text))
 }

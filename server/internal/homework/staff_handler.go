@@ -2,12 +2,12 @@ package homework
 
 import (
 	"context"
-	"time"
 
 	"ashore/internal/api"
 	"ashore/internal/apperror"
 	"ashore/internal/bank"
 	"ashore/internal/database"
+	"ashore/internal/timeutil"
 )
 
 // ListCourseHomework handles GET /staff/courses/{courseId}/homework.
@@ -68,7 +68,7 @@ func (h *Handler) MarkHomeworkAnswer(ctx context.Context, request api.MarkHomewo
 
 // ExportHomeworkScores handles GET /staff/homework/{homeworkId}/export.
 func (h *Handler) ExportHomeworkScores(ctx context.Context, request api.ExportHomeworkScoresRequestObject) (api.ExportHomeworkScoresResponseObject, error) {
-	location, err := time.LoadLocation(request.Params.TimeZone)
+	location, err := timeutil.LoadLocation(request.Params.TimeZone)
 	if err != nil {
 		return nil, apperror.InvalidField("invalid_request", "timeZone", "is not an IANA time zone")
 	}

@@ -10,6 +10,7 @@ import (
 
 	"ashore/internal/api"
 	"ashore/internal/bank"
+	"ashore/internal/database"
 	"ashore/internal/practice"
 	"ashore/internal/sliceutil"
 	"ashore/internal/timeutil"
@@ -88,7 +89,7 @@ func (s *Service) SaveAnswer(ctx context.Context, id, questionID uuid.UUID, resp
 			return bank.ErrQuestionNotFound
 		}
 		draft := current.newAnswer(questionID)
-		draft.Response, draft.SavedAt = response, timeutil.ClampToNow(at, s.now())
+		draft.Response, draft.SavedAt = sliceutil.Map(response, database.RemoveNUL), timeutil.ClampToNow(at, s.now())
 		return tx.Clauses(clause.OnConflict{
 			UpdateAll: true,
 			Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("homework_answers.saved_at <= excluded.saved_at")}},
@@ -116,7 +117,7 @@ func (s *Service) SubmitHomework(ctx context.Context, id uuid.UUID, finalAnswers
 			if err != nil {
 				return err
 			}
-			answers[index].Response = final.Response
+			answers[index].Response = sliceutil.Map(final.Response, database.RemoveNUL)
 		}
 		current.SubmittedAt, current.IsLate = &now, now.After(homework.DueAt)
 		if err := gradeAnswers(tx, current, questions, answers); err != nil {

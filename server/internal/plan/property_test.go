@@ -3,6 +3,9 @@ package plan
 import (
 	"fmt"
 	"testing"
+	"time"
+
+	"ashore/internal/propertytest"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -25,13 +28,18 @@ func drawInput(t *rapid.T) Input {
 			Chapters:     buildChapters(rapid.SliceOfN(rapid.IntRange(1, 50), 0, 30).Draw(t, "chapterWeights")...),
 		})
 	}
+	for _, subject := range input.Subjects {
+		for _, chapter := range subject.Chapters[:min(len(subject.Chapters), rapid.IntRange(0, 3).Draw(t, "weakChapterCount"))] {
+			input.WeakChapterIDs = append(input.WeakChapterIDs, chapter.ID)
+		}
+	}
 	return input
 }
 
 // checkProperty runs verify on the schedules of random valid inputs.
 func checkProperty(t *testing.T, verify func(t *rapid.T, input Input, schedule Schedule)) {
 	t.Helper()
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		input := drawInput(t)
 		schedule, err := GeneratePlan(input)
 		require.NoError(t, err)
@@ -70,6 +78,28 @@ func TestGeneratePlan_SplitsDailyMinutesExactlyByWeight(t *testing.T) {
 				expected := float64(total*(6-subject.Level)*subject.FullMarks) / weightSum
 				require.InDelta(t, expected, actual[subject.Code], 1)
 			}
+		}
+	})
+}
+
+func TestGeneratePlan_FillsTheDayAroundSessionsAndPapers(t *testing.T) {
+	propertytest.Check(t, func(t *rapid.T) {
+		input := drawInput(t)
+		input.ExamDate = addDays(input.Today, rapid.IntRange(1, 30).Draw(t, "shortDayCount"))
+		input.Subjects[0].HasPapers = true
+		sessionMinutesByDate := map[time.Time]int{}
+		for _, minutes := range rapid.SliceOfN(rapid.IntRange(1, 480), 0, 10).Draw(t, "sessionMinutes") {
+			date := addDays(input.Today, rapid.IntRange(0, 3).Draw(t, "sessionDay"))
+			input.Sessions = append(input.Sessions, Session{ID: uuid.New(), Subject: "subject-0", Date: date, Minutes: minutes})
+			sessionMinutesByDate[date] += minutes
+		}
+
+		schedule, err := GeneratePlan(input)
+
+		require.NoError(t, err)
+		for _, day := range schedule.Days {
+			_, actual := sumMinutesBySubject(day)
+			require.Equal(t, max(input.HoursPerDay*60, sessionMinutesByDate[day.Date]), actual)
 		}
 	})
 }

@@ -16,6 +16,7 @@ import (
 	"ashore/internal/apitest"
 	"ashore/internal/auth"
 	"ashore/internal/practice"
+	"ashore/internal/propertytest"
 )
 
 func TestReplayEvents_MatchesTheSharedCases(t *testing.T) {
@@ -91,7 +92,7 @@ func TestDeleteCurrentUser_ErasesAttemptsAndTheNotebook(t *testing.T) {
 
 func TestNotebook_DoesNotDependOnDeliveryOrder(t *testing.T) {
 	f := newFixture(t)
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		student := f.CreateUser(auth.RoleStudent)
 		devices := []*apitest.Client{student, f.SignIn(student.User)}
 		events := rapid.SliceOfN(generateEvent(f.questionID), 1, 8).Draw(t, "events")

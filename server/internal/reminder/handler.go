@@ -2,13 +2,13 @@ package reminder
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 
 	"ashore/internal/api"
 	"ashore/internal/apperror"
 	"ashore/internal/auth"
+	"ashore/internal/database"
 	"ashore/internal/sliceutil"
 )
 
@@ -58,8 +58,9 @@ func (h *Handler) DeleteReminder(ctx context.Context, request api.DeleteReminder
 
 // SetCourseReminder handles PUT /courses/{courseId}/reminder.
 func (h *Handler) SetCourseReminder(ctx context.Context, request api.SetCourseReminderRequestObject) (api.SetCourseReminderResponseObject, error) {
-	setting := CourseReminder{UserID: auth.CurrentUser(ctx).ID, CourseID: request.CourseID, Enabled: request.Body.Enabled, At: request.Body.At}
-	if err := h.service.SetCourseReminder(ctx, setting); err != nil {
+	user := auth.CurrentUser(ctx)
+	setting := CourseReminder{UserID: user.ID, CourseID: request.CourseID, Enabled: request.Body.Enabled, At: request.Body.At}
+	if err := h.service.SetCourseReminder(ctx, user, setting); err != nil {
 		return nil, err
 	}
 	return api.SetCourseReminder204Response{}, nil
@@ -91,7 +92,7 @@ func fromAPIReminder(userID, id uuid.UUID, input api.ReminderInput) (Reminder, e
 	}
 	reminder.FireAt = input.FireAt
 	if input.Title != nil {
-		reminder.Title = strings.TrimSpace(*input.Title)
+		reminder.Title = database.CleanText(*input.Title)
 	}
 	return reminder, nil
 }

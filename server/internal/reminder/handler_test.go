@@ -13,6 +13,7 @@ import (
 
 	"ashore/internal/api"
 	"ashore/internal/apitest"
+	"ashore/internal/auth"
 	"ashore/internal/reminder"
 )
 
@@ -152,6 +153,25 @@ func TestSetCourseReminder_RefusesAnUnknownCourse(t *testing.T) {
 	f := newFixture(t)
 
 	f.student.Put("/courses/"+uuid.NewString()+"/reminder", api.ReminderSwitch{At: getTime(0)}).RequireError(http.StatusNotFound, "course_not_found")
+}
+
+func TestSetCourseReminder_RefusesAnUnpublishedCourse(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.DB.Model(&f.course.Course).Update("published", false).Error)
+
+	actual := f.CreateUser(auth.RoleStudent).Put("/courses/"+f.course.ID.String()+"/reminder", api.ReminderSwitch{At: getTime(0)})
+
+	actual.RequireError(http.StatusNotFound, "course_not_found")
+}
+
+func TestSetCourseReminder_AcceptsAFormerOwnerOfAnUnpublishedCourse(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.DB.Model(&f.course.Course).Update("published", false).Error)
+	f.updateStudent("UPDATE entitlements SET active = false WHERE user_id = ?")
+
+	f.setCourseReminder(false)
+
+	assert.Len(t, f.listReminders().Courses, 1)
 }
 
 func TestListReminders_ReturnsTheSwitches(t *testing.T) {

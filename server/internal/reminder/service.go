@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/apperror"
+	"ashore/internal/auth"
 	"ashore/internal/course"
 	"ashore/internal/mail"
 	"ashore/internal/timeutil"
@@ -110,12 +111,16 @@ func (s *Service) DeleteReminder(ctx context.Context, userID, id uuid.UUID, at t
 		userID, id, timeutil.ClampToNow(at, s.now())).Error
 }
 
-// SetCourseReminder stores a course's switch, or returns course.ErrCourseNotFound. Ownership is
-// checked when a reminder is due, so a write that was queued before a refund is still accepted.
-func (s *Service) SetCourseReminder(ctx context.Context, setting CourseReminder) error {
+// SetCourseReminder stores a course's switch. It returns course.ErrCourseNotFound for a course that
+// is hidden from user, unless user once owned it: the write may have been queued before a refund.
+// Ownership is checked when a reminder is due.
+func (s *Service) SetCourseReminder(ctx context.Context, user auth.User, setting CourseReminder) error {
 	db := s.db.WithContext(ctx)
 	var courseCount int64
-	if err := db.Model(&course.Course{}).Where("id = ?", setting.CourseID).Count(&courseCount).Error; err != nil {
+	err := db.Model(&course.Course{}).Where("id = ?", setting.CourseID).
+		Where("published OR id IN (SELECT course_id FROM entitlements WHERE user_id = ?) OR id IN (?)", user.ID, course.SelectTaughtCourseIDs(db, user)).
+		Count(&courseCount).Error
+	if err != nil {
 		return err
 	}
 	if courseCount == 0 {

@@ -116,6 +116,16 @@ func TestInvitation_DoesNotChangeAnAccountRegisteredSince(t *testing.T) {
 	assert.Contains(t, actual.Body.String(), "already has an account")
 }
 
+func TestInvitation_IsDeletedWithAnAccountOfItsEmail(t *testing.T) {
+	t.Parallel()
+	b := newBrowser(t)
+	admin, _ := b.inviteEditor()
+
+	b.createStudent(password).Delete("/me").RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, listInvitations(admin))
+}
+
 func TestCreateInvitation_RefusesAnExistingAccount(t *testing.T) {
 	t.Parallel()
 	b := newBrowser(t)

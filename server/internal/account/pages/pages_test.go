@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ashore/internal/account"
 )
@@ -51,14 +52,59 @@ func TestPages_AllowFormsToRedirectToTheApp(t *testing.T) {
 	assert.Contains(t, actual, "form-action 'self' ashore:")
 }
 
+// listPagePaths returns the paths of the hosted pages that accept method.
+func (b *browser) listPagePaths(method string) []string {
+	var paths []string
+	for _, route := range b.Router.Routes() {
+		if route.Method == method && strings.Contains(route.Handler, "account/pages") && !strings.Contains(route.Path, "/assets/") {
+			paths = append(paths, route.Path)
+		}
+	}
+	require.NotEmpty(b.t, paths)
+	return paths
+}
+
 func TestPages_RefuseCrossSitePost(t *testing.T) {
 	t.Parallel()
 	b := newBrowser(t)
 	b.createStudent(password)
-	request := b.buildPost(signInURL, buildCredentials(email, password))
-	request.Header.Set("Sec-Fetch-Site", "cross-site")
 
-	b.NewClient().Do(request).RequireStatus(http.StatusForbidden)
+	for _, path := range b.listPagePaths(http.MethodPost) {
+		// A browser without Sec-Fetch-Site still sends Origin.
+		for name, value := range map[string]string{"Sec-Fetch-Site": "cross-site", "Origin": "https://other.example"} {
+			request := b.buildPost(path+flowQuery, buildCredentials(email, password))
+			request.Header.Set(name, value)
+
+			assert.Equal(t, http.StatusForbidden, b.NewClient().Do(request).Code, "%s with %s", path, name)
+		}
+	}
+}
+
+func TestPages_ForbidInlineScriptsAndFraming(t *testing.T) {
+	t.Parallel()
+	b := newBrowser(t)
+
+	for _, path := range b.listPagePaths(http.MethodGet) {
+		actual := b.get(path + flowQuery).Header().Get("Content-Security-Policy")
+
+		assert.Regexp(t, "^default-src 'none';.* script-src 'self';.* frame-ancestors 'none';", actual, path)
+	}
+}
+
+func TestPages_HandleNULAndEmojiInEveryField(t *testing.T) {
+	t.Parallel()
+	b := newBrowser(t)
+
+	for _, path := range b.listPagePaths(http.MethodPost) {
+		for _, name := range []string{"email", "displayName", "password", "token", "code"} {
+			for _, text := range []string{"correct\x00horse", "\xff", "👩\u200d🎓"} {
+				form := buildRegistrationForm()
+				form.Set(name, text)
+
+				assert.Less(t, b.post(path+flowQuery, form).Code, http.StatusInternalServerError, "%s, %q in %s", path, text, name)
+			}
+		}
+	}
 }
 
 func TestPages_RefuseOversizedForm(t *testing.T) {

@@ -29,7 +29,7 @@ func (h *handler) showResetPassword(p *page) {
 }
 
 func (h *handler) submitResetPassword(p *page) {
-	if err := h.accounts.ResetPassword(p.getContext(), p.getToken(), p.getPosted("password")); err != nil {
+	if err := h.accounts.ResetPassword(p.getContext(), p.getToken(), p.getPosted("password"), p.c.ClientIP()); err != nil {
 		h.renderResetPassword(p, err)
 		return
 	}

@@ -74,7 +74,7 @@ func TestResetPassword_StopsASignInThatCheckedTheOldPassword(t *testing.T) {
 	userBeforeReset := b.createStudent(password).User
 	b.resetPassword()
 
-	_, err := b.Accounts.IssueCode(t.Context(), userBeforeReset, codeChallenge)
+	_, err := b.Accounts.IssueCode(t.Context(), userBeforeReset, codeChallenge, "")
 
 	assert.ErrorContains(t, err, "password is incorrect")
 }

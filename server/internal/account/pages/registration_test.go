@@ -146,6 +146,17 @@ func TestConfirmEmail_RefusesSecondUse(t *testing.T) {
 	b.submitCode(confirmURL, code).RequireStatus(http.StatusNotFound)
 }
 
+func TestConfirmEmail_ExplainsThatTheEmailWasTakenMeanwhile(t *testing.T) {
+	t.Parallel()
+	b := newBrowser(t)
+	confirmURL := b.startRegistration()
+	b.createStudent(password)
+
+	actual := b.submitCode(confirmURL, b.receiveMail().Code).RequireStatus(http.StatusConflict)
+
+	assert.Contains(t, actual.Body.String(), "already has an account")
+}
+
 func TestResendConfirmation_MailsTheSameCode(t *testing.T) {
 	t.Parallel()
 	b := newBrowser(t)

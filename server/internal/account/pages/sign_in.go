@@ -21,7 +21,7 @@ func (h *handler) submitSignIn(p *page) {
 
 // redirectToClient ends the flow with a one-time code for user.
 func (h *handler) redirectToClient(p *page, user account.User) {
-	code, err := h.accounts.IssueCode(p.getContext(), user, p.flow.codeChallenge)
+	code, err := h.accounts.IssueCode(p.getContext(), user, p.flow.codeChallenge, p.c.ClientIP())
 	if err != nil {
 		p.renderError(err)
 		return

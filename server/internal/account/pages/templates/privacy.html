@@ -14,7 +14,7 @@
   <h2>设备上的数据</h2>
   <p>为了离线学习，题库、计划和错题本会保存在你的设备上。这些网页不使用 Cookie。</p>
   <h2>账号安全</h2>
-  <p>为防止他人猜测密码，我们会按邮箱和 IP 地址的哈希值统计尝试次数，计数在 1 小时内删除。</p>
+  <p>为防止他人猜测密码，我们会按邮箱和 IP 地址的哈希值统计尝试次数，计数在 1 小时内删除。为避免他人输错密码影响你登录，你登录时所用 IP 地址的哈希值会保存 90 天。</p>
   <h2>更正与删除</h2>
   <p>你可以在“我的”页面修改资料或注销账号。注销后，你的资料、答题记录、计划和提醒会立即删除，无法恢复。</p>
   {{else}}
@@ -27,7 +27,7 @@
   <h2>On your device</h2>
   <p>The question bank, your plan and your notebook are kept on your device so that you can study offline. These pages set no cookies.</p>
   <h2>Security</h2>
-  <p>To stop password guessing, we count attempts by a hash of the email address and of the IP address. The counts are deleted within an hour.</p>
+  <p>To stop password guessing, we count attempts by a hash of the email address and of the IP address. The counts are deleted within an hour. We keep a hash of each IP address that you sign in from for 90 days, so that someone else’s guesses do not lock you out.</p>
   <h2>Changing and deleting</h2>
   <p>You can change your profile or delete your account under Me. Deleting erases your profile, answers, plan and reminders at once, and cannot be undone.</p>
   {{end}}
