@@ -48,8 +48,12 @@ export function loadQuestions(subjectCode, language) {
 
 /** Returns the questions of `subjectCode` in `language` as CSV text for `ashore import-questions`. */
 export function buildQuestionCsv(subjectCode, language) {
-  const rows = loadQuestions(subjectCode, language).map(buildImportRow);
-  return stringify(rows, { header: true, columns: importColumns });
+  return formatQuestionCsv(loadQuestions(subjectCode, language));
+}
+
+/** Returns `questions`, in the shape that loadQuestions returns, as CSV text. */
+export function formatQuestionCsv(questions) {
+  return stringify(questions.map(buildImportRow), { header: true, columns: importColumns });
 }
 
 function listFiles(directory, extension) {

@@ -16,6 +16,7 @@ export function Skeleton({ width = '100%', height = 14, radius = 7, style }) {
   return (
     <Animated.View
       aria-hidden
+      testID="skeleton"
       style={[
         { width, height, borderRadius: radius, backgroundColor: colors.track },
         pulseStyle,
