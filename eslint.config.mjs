@@ -5,8 +5,10 @@ import globals from 'globals';
 
 const testFiles = ['**/*.test.{js,jsx}', '**/testing/**'];
 const devImports = { group: ['@ashore/dev', '**/dev/**'], message: 'dev/ is not shipped.' };
+// Metro bundles every module that an index file exports.
+const dateFnsIndex = { name: 'date-fns', message: 'Import each function from date-fns/<name>.' };
 
-/** Forbids imports from dev/ and from the named directories of app/src. */
+/** Forbids imports from dev/, from the index of date-fns, and from the named directories of app/src. */
 function restrictImports(files, forbiddenDirectories = []) {
   const patterns = forbiddenDirectories.map((directory) => ({
     regex: `^(\\.\\./)+${directory}(/|$)`,
@@ -15,7 +17,12 @@ function restrictImports(files, forbiddenDirectories = []) {
   return {
     files,
     ignores: testFiles,
-    rules: { 'no-restricted-imports': ['error', { patterns: [devImports, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [dateFnsIndex], patterns: [devImports, ...patterns] },
+      ],
+    },
   };
 }
 

@@ -1,5 +1,8 @@
 // A calendar date is a `yyyy-MM-dd` string, so dates compare with `<` and carry no time zone.
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 export const daysPerWeek = 7;
 

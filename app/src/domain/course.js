@@ -1,4 +1,5 @@
-import { addMinutes, differenceInSeconds } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 const secondsPerHour = 3600;
 const secondsPerDay = 24 * secondsPerHour;

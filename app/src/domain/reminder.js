@@ -1,4 +1,6 @@
-import { addDays, differenceInCalendarDays, subMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import { daysPerWeek } from './calendarDate';
 
 /** @typedef {import('@ashore/common/apiTypes').components['schemas']['Reminder']} Reminder */

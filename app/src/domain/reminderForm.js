@@ -1,4 +1,7 @@
-import { addHours, startOfHour, startOfMinute, subMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { subMinutes } from 'date-fns/subMinutes';
 import { z } from 'zod';
 import { buildTargetReminder, leadRulesByType } from './reminder';
 

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { compareByNextFire, periodDaysByRepeat } from './reminder';
 
 /** iOS silently drops pending notifications beyond this. */

@@ -1,5 +1,7 @@
 // The grid is in the device's wall-clock time, so a day with a DST change lines up with the rest.
-import { isSameDay, parseISO, startOfISOWeek } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { daysPerWeek, shiftDate, toCalendarDate } from './calendarDate';
 import { getSessionEnd } from './course';
 

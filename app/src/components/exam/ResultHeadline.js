@@ -1,5 +1,5 @@
 import { sumMarks } from '@ashore/common/sumMarks.js';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { useTranslation } from 'react-i18next';
 import { buildTargetReminder, fitLeadTime } from '../../domain/reminder';
 import { useDateFormat } from '../../hooks/useDateFormat';

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { countDays, toCalendarDate } from '../../../domain/calendarDate';
