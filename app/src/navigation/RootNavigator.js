@@ -2,13 +2,14 @@ import { useEffect } from 'react';
 import { showErrorToast } from '../components/ui';
 import { useAuth } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
-import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { reconcileNotifications } from '../services/reconcileNotifications';
 import { SignedInNavigator } from './SignedInNavigator';
 import { Stack } from './Stack';
 import { TeacherNavigator } from './TeacherNavigator';
 
-const signedOutRoutes = [{ name: 'SignIn', component: SignInScreen }];
+const signedOutRoutes = [
+  { name: 'SignIn', getComponent: () => require('../screens/signIn/SignInScreen').SignInScreen },
+];
 
 export function RootNavigator() {
   const { user } = useAuth();

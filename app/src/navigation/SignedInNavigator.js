@@ -3,14 +3,18 @@ import { StudyDataPrefetcher } from '../components/sync/StudyDataPrefetcher';
 import { useAccountSync } from '../hooks/useAccountSync';
 import { useOrderDelivery } from '../hooks/useOrderDelivery';
 import { useProfile } from '../hooks/useProfile';
-import { OnboardingScreen } from '../screens/profile/OnboardingScreen';
 import { ProfileLoadingScreen } from '../screens/profile/ProfileLoadingScreen';
 import { stackRoutes } from './routes';
 import { Stack } from './Stack';
 import { Tabs } from './Tabs';
 
 const loadingRoutes = [{ name: 'ProfileLoading', component: ProfileLoadingScreen }];
-const onboardingRoutes = [{ name: 'Onboarding', component: OnboardingScreen }];
+const onboardingRoutes = [
+  {
+    name: 'Onboarding',
+    getComponent: () => require('../screens/profile/OnboardingScreen').OnboardingScreen,
+  },
+];
 const readyRoutes = [{ name: 'Tabs', component: Tabs }, ...stackRoutes];
 const historyAfterOnboarding = ['Tabs', 'Plan'];
 

@@ -24,7 +24,7 @@ function createNavigationTheme({ isDark, colors }) {
 }
 
 /**
- * A root stack over `routes: [{name, component, options?}]`. It starts at the first route, or with
+ * A root stack over `routes: [{name, component or getComponent}]`. It starts at the first route, or with
  * `initialRouteNames` as its history.
  */
 export function Stack({ routes, initialRouteNames }) {

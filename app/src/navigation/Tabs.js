@@ -44,11 +44,11 @@ export function Tabs() {
     <>
       <ReminderRunner />
       <Navigator screenOptions={screenOptions}>
-        {tabRoutes.map(({ name, component, icon, selectedIcon }) => (
+        {tabRoutes.map(({ name, getComponent, icon, selectedIcon }) => (
           <Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{
               title: getLabel(name),
               tabBarAccessibilityLabel: t(`tabs.${name}`),

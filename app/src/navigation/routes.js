@@ -1,68 +1,109 @@
-import { QuestionBankScreen } from '../screens/bank/QuestionBankScreen';
-import { CourseScreen } from '../screens/courses/CourseScreen';
-import { CoursesScreen } from '../screens/courses/CoursesScreen';
-import { SessionScreen } from '../screens/courses/SessionScreen';
-import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
-import { MockBriefingScreen } from '../screens/exam/MockBriefingScreen';
-import { MockExamScreen } from '../screens/exam/MockExamScreen';
-import { MockPapersScreen } from '../screens/exam/MockPapersScreen';
-import { MockReviewScreen } from '../screens/exam/MockReviewScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { HomeworkListScreen } from '../screens/homework/HomeworkListScreen';
-import { HomeworkQuestionsScreen } from '../screens/homework/HomeworkQuestionsScreen';
-import { HomeworkScreen } from '../screens/homework/HomeworkScreen';
-import { InsightsScreen } from '../screens/insights/InsightsScreen';
-import { MeScreen } from '../screens/me/MeScreen';
-import { NotebookScreen } from '../screens/notebook/NotebookScreen';
-import { SavedQuestionsScreen } from '../screens/notes/SavedQuestionsScreen';
-import { PlanScreen } from '../screens/plan/PlanScreen';
-import { PracticeScreen } from '../screens/practice/PracticeScreen';
-import { PracticeSummaryScreen } from '../screens/practice/PracticeSummaryScreen';
-import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
-import { PurchasesScreen } from '../screens/purchases/PurchasesScreen';
-import { RemindersScreen } from '../screens/reminders/RemindersScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
-import { TimetableScreen } from '../screens/timetable/TimetableScreen';
+// A screen's modules are evaluated when it first opens, and not at launch.
 
 /** The tabs, in order. A tab's label is `tabs.<name>` in the common namespace. */
 export const tabRoutes = [
-  { name: 'Home', component: HomeScreen, icon: 'home-outline', selectedIcon: 'home' },
+  {
+    name: 'Home',
+    getComponent: () => require('../screens/home/HomeScreen').HomeScreen,
+    icon: 'home-outline',
+    selectedIcon: 'home',
+  },
   {
     name: 'Courses',
-    component: CoursesScreen,
+    getComponent: () => require('../screens/courses/CoursesScreen').CoursesScreen,
     icon: 'play-box-multiple-outline',
     selectedIcon: 'play-box-multiple',
   },
   {
     name: 'QuestionBank',
-    component: QuestionBankScreen,
+    getComponent: () => require('../screens/bank/QuestionBankScreen').QuestionBankScreen,
     icon: 'book-open-page-variant-outline',
     selectedIcon: 'book-open-page-variant',
   },
-  { name: 'Me', component: MeScreen, icon: 'account-outline', selectedIcon: 'account' },
+  {
+    name: 'Me',
+    getComponent: () => require('../screens/me/MeScreen').MeScreen,
+    icon: 'account-outline',
+    selectedIcon: 'account',
+  },
 ];
 
 /** The screens that open above the tabs. Each draws its own Header. */
 export const stackRoutes = [
-  { name: 'EditProfile', component: EditProfileScreen },
-  { name: 'Purchases', component: PurchasesScreen },
-  { name: 'Plan', component: PlanScreen },
-  { name: 'Course', component: CourseScreen },
-  { name: 'Session', component: SessionScreen },
-  { name: 'Downloads', component: DownloadsScreen },
-  { name: 'Timetable', component: TimetableScreen },
-  { name: 'Reminders', component: RemindersScreen },
-  { name: 'HomeworkList', component: HomeworkListScreen },
-  { name: 'HomeworkQuestions', component: HomeworkQuestionsScreen },
-  { name: 'Homework', component: HomeworkScreen },
-  { name: 'Notebook', component: NotebookScreen },
-  { name: 'Insights', component: InsightsScreen },
-  { name: 'SavedQuestions', component: SavedQuestionsScreen },
-  { name: 'Search', component: SearchScreen },
-  { name: 'Practice', component: PracticeScreen },
-  { name: 'PracticeSummary', component: PracticeSummaryScreen },
-  { name: 'MockPapers', component: MockPapersScreen },
-  { name: 'MockBriefing', component: MockBriefingScreen },
-  { name: 'MockExam', component: MockExamScreen },
-  { name: 'MockReview', component: MockReviewScreen },
+  {
+    name: 'EditProfile',
+    getComponent: () => require('../screens/profile/EditProfileScreen').EditProfileScreen,
+  },
+  {
+    name: 'Purchases',
+    getComponent: () => require('../screens/purchases/PurchasesScreen').PurchasesScreen,
+  },
+  { name: 'Plan', getComponent: () => require('../screens/plan/PlanScreen').PlanScreen },
+  { name: 'Course', getComponent: () => require('../screens/courses/CourseScreen').CourseScreen },
+  {
+    name: 'Session',
+    getComponent: () => require('../screens/courses/SessionScreen').SessionScreen,
+  },
+  {
+    name: 'Downloads',
+    getComponent: () => require('../screens/downloads/DownloadsScreen').DownloadsScreen,
+  },
+  {
+    name: 'Timetable',
+    getComponent: () => require('../screens/timetable/TimetableScreen').TimetableScreen,
+  },
+  {
+    name: 'Reminders',
+    getComponent: () => require('../screens/reminders/RemindersScreen').RemindersScreen,
+  },
+  {
+    name: 'HomeworkList',
+    getComponent: () => require('../screens/homework/HomeworkListScreen').HomeworkListScreen,
+  },
+  {
+    name: 'HomeworkQuestions',
+    getComponent: () =>
+      require('../screens/homework/HomeworkQuestionsScreen').HomeworkQuestionsScreen,
+  },
+  {
+    name: 'Homework',
+    getComponent: () => require('../screens/homework/HomeworkScreen').HomeworkScreen,
+  },
+  {
+    name: 'Notebook',
+    getComponent: () => require('../screens/notebook/NotebookScreen').NotebookScreen,
+  },
+  {
+    name: 'Insights',
+    getComponent: () => require('../screens/insights/InsightsScreen').InsightsScreen,
+  },
+  {
+    name: 'SavedQuestions',
+    getComponent: () => require('../screens/notes/SavedQuestionsScreen').SavedQuestionsScreen,
+  },
+  { name: 'Search', getComponent: () => require('../screens/search/SearchScreen').SearchScreen },
+  {
+    name: 'Practice',
+    getComponent: () => require('../screens/practice/PracticeScreen').PracticeScreen,
+  },
+  {
+    name: 'PracticeSummary',
+    getComponent: () => require('../screens/practice/PracticeSummaryScreen').PracticeSummaryScreen,
+  },
+  {
+    name: 'MockPapers',
+    getComponent: () => require('../screens/exam/MockPapersScreen').MockPapersScreen,
+  },
+  {
+    name: 'MockBriefing',
+    getComponent: () => require('../screens/exam/MockBriefingScreen').MockBriefingScreen,
+  },
+  {
+    name: 'MockExam',
+    getComponent: () => require('../screens/exam/MockExamScreen').MockExamScreen,
+  },
+  {
+    name: 'MockReview',
+    getComponent: () => require('../screens/exam/MockReviewScreen').MockReviewScreen,
+  },
 ];
