@@ -1,4 +1,4 @@
-import { compareByDueTime } from './reviewSchedule.js';
+import { sortByDueTime } from './reviewSchedule.js';
 
 export const redoCountForMastery = 2;
 
@@ -70,7 +70,7 @@ export function applyNotebookEvents(items, events) {
  * @returns {{subject: string, items: NotebookItem[]}[]}
  */
 export function groupBySubject(items, subjectOrder) {
-  const sortedItems = [...items].sort(compareByDueTime);
+  const sortedItems = sortByDueTime(items);
   return [...new Set([...subjectOrder, ...sortedItems.map((item) => item.subject)])]
     .map((subject) => ({ subject, items: sortedItems.filter((item) => item.subject === subject) }))
     .filter((group) => group.items.length > 0);

@@ -1,7 +1,7 @@
 import { computeChapterRates } from './chapterRates.js';
 import { collectEvidence } from './mastery.js';
 import { questionTypes } from './question.js';
-import { compareByDueTime } from './reviewSchedule.js';
+import { sortByDueTime } from './reviewSchedule.js';
 
 export const practiceSize = 20;
 
@@ -120,10 +120,10 @@ export function selectQuestionIds({
 
 /** Lists the unmastered notebook questions, of `subject` if given, the most overdue first. */
 export function listUnmasteredIds(notebookItems, subject) {
-  return notebookItems
-    .filter((item) => !item.mastered && (!subject || item.subject === subject))
-    .sort(compareByDueTime)
-    .map((item) => item.questionId);
+  const items = notebookItems.filter(
+    (item) => !item.mastered && (!subject || item.subject === subject),
+  );
+  return sortByDueTime(items).map((item) => item.questionId);
 }
 
 /** Adds the children of each of `chapterIds`. */

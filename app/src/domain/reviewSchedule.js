@@ -10,9 +10,12 @@ function getDueTimeMs({ lastWrongAt, lastRedoAt }) {
   return Date.parse(lastWrongAt) + daysAfterMistake * dayMs;
 }
 
-/** Orders notebook items so that the most overdue comes first. */
-export function compareByDueTime(first, second) {
-  return getDueTimeMs(first) - getDueTimeMs(second);
+/** Returns notebook items with the most overdue first. Each item's date is parsed once. */
+export function sortByDueTime(items) {
+  return items
+    .map((item) => ({ item, dueTimeMs: getDueTimeMs(item) }))
+    .sort((first, second) => first.dueTimeMs - second.dueTimeMs)
+    .map(({ item }) => item);
 }
 
 /** The calendar days since an item fell due: 0 on that day, and negative before it. */

@@ -1,5 +1,5 @@
 import { applyNotebookEvents } from './notebook';
-import { compareByDueTime, countOverdueDays } from './reviewSchedule';
+import { countOverdueDays, sortByDueTime } from './reviewSchedule';
 
 function buildAttempt(questionId, day, correct = false) {
   const at = `2027-03-${day}T04:00:00Z`;
@@ -34,7 +34,7 @@ test('a correct redo moves the oldest mistake behind a newer one', () => {
     buildAttempt('old', 13, true),
   ];
 
-  const actual = applyNotebookEvents([], attempts).sort(compareByDueTime);
+  const actual = sortByDueTime(applyNotebookEvents([], attempts));
 
   expect(actual.map((item) => item.questionId)).toEqual(['new', 'old']);
 });

@@ -15,15 +15,15 @@ export function ExportButton({ items }) {
   const { colors } = useTheme();
   const exportQuestions = useNotebookExport();
   const [stage, setStage] = useState('closed');
-  const questionIds = groupBySubject(items, [])
-    .flatMap((group) => group.items)
-    .slice(0, maxExportCount)
-    .map((item) => item.questionId);
   const isTruncated = items.length > maxExportCount;
 
   // The dialog closes first, because on iOS it would cover the share sheet.
   async function createPdf() {
     setStage('exporting');
+    const questionIds = groupBySubject(items, [])
+      .flatMap((group) => group.items)
+      .slice(0, maxExportCount)
+      .map((item) => item.questionId);
     try {
       await exportQuestions(questionIds);
     } catch (error) {
@@ -52,7 +52,7 @@ export function ExportButton({ items }) {
       <ConfirmDialog
         visible={stage === 'confirming'}
         title={t(isTruncated ? 'export.truncatedTitle' : 'export.title', {
-          count: questionIds.length,
+          count: Math.min(items.length, maxExportCount),
         })}
         message={t(isTruncated ? 'export.truncatedMessage' : 'export.message')}
         confirmLabel={t('export.confirm')}

@@ -20,7 +20,7 @@ import {
   Text,
 } from '../../components/ui';
 import { practiceSize } from '../../domain/questionSelection';
-import { compareByDueTime } from '../../domain/reviewSchedule';
+import { sortByDueTime } from '../../domain/reviewSchedule';
 import { useNotebook } from '../../hooks/useNotebook';
 import { useNotebookActions } from '../../hooks/useNotebookActions';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -86,9 +86,9 @@ export function NotebookScreen({ navigation }) {
   const chapter = sectionItems.some((item) => item.chapter === chosenChapter)
     ? chosenChapter
     : allChapters;
-  const filteredItems = notebook.data
-    .filter((item) => chapter === allChapters || item.chapter === chapter)
-    .sort(compareByDueTime);
+  const filteredItems = sortByDueTime(
+    notebook.data.filter((item) => chapter === allChapters || item.chapter === chapter),
+  );
   const toReviewItems = filteredItems.filter((item) => !item.mastered);
   const masteredItems = filteredItems.filter((item) => item.mastered);
   const shownItems = showsMastered ? masteredItems : toReviewItems;
