@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 
 import { useUserData } from '../context/UserDataContext';
 import { isInSnapshot } from '../storage/requestQueue';
-import { useObservable } from './useObservable';
 
 /**
  * How queued requests change a query's data before a fetch reflects them. Define it at module
@@ -16,8 +16,10 @@ import { useObservable } from './useObservable';
  * @property {unknown} [emptyData] What `apply` starts from when no fetch has ever succeeded.
  */
 
-const noRequests = [];
 const getKindNames = (overlay) => overlay?.kinds.map((kind) => kind.name) ?? [];
+
+/** Leaves out the time of the fetch, so that a fetch that changes nothing renders nothing. */
+const selectContent = ({ data, acknowledgementIndex }) => ({ data, acknowledgementIndex });
 
 /** Calls `fetchData` and wraps its data as the Snapshot that useCachedQuery caches. */
 export async function fetchSnapshot(userData, { queryKey, overlay }, fetchData) {
@@ -28,12 +30,21 @@ export async function fetchSnapshot(userData, { queryKey, overlay }, fetchData) 
   return { ...result, queryKey, kindNames: getKindNames(overlay), fetchedAtMs: Date.now() };
 }
 
-/** The data of `snapshot` with the `requests` that it lacks, or undefined while there is none. */
-export function applyOverlay(overlay, snapshot, requests, hasFailed) {
+function listMissingRequests(overlay, snapshot, requests) {
   const kindNames = getKindNames(overlay);
-  const missingRequests = requests.filter(
+  return requests.filter(
     (request) => kindNames.includes(request.kind) && !isInSnapshot(request, snapshot),
   );
+}
+
+function areSameRequests(first, second) {
+  const isSameAt = (request, index) => request.sequence === second[index].sequence;
+  return first.length === second.length && first.every(isSameAt);
+}
+
+/** The data of `snapshot` with the `requests` that it lacks, or undefined while there is none. */
+export function applyOverlay(overlay, snapshot, requests, hasFailed) {
+  const missingRequests = listMissingRequests(overlay, snapshot, requests);
   if (missingRequests.length === 0) return snapshot?.data;
   if (snapshot) return overlay.apply(snapshot.data, missingRequests);
   const canStartEmpty = hasFailed && overlay.emptyData !== undefined;
@@ -49,17 +60,33 @@ export function applyOverlay(overlay, snapshot, requests, hasFailed) {
  * @param {(client) => Promise<unknown>} options.fetchData Resolves to JSON; null is valid data.
  * @param {Overlay} [options.overlay]
  * @param {boolean} [options.enabled]
+ * @param {boolean} [options.refetchOnMount] False leaves stale data to the other users of the query.
  */
-export function useCachedQuery({ queryKey, fetchData, overlay, enabled = true }) {
+export function useCachedQuery({
+  queryKey,
+  fetchData,
+  overlay,
+  enabled = true,
+  refetchOnMount = true,
+}) {
   const userData = useUserData();
   const { queue, queryClient } = userData;
   const query = useQuery({
     queryKey,
     queryFn: () => fetchSnapshot(userData, { queryKey, overlay }, fetchData),
+    select: selectContent,
     enabled,
+    refetchOnMount,
   });
-  const requests = useObservable(queue, (state) => (overlay ? state.requests : noRequests));
   const snapshot = query.data;
+  // Covered screens stay mounted, so a request of another kind or an acknowledgement renders none.
+  const requests = useSyncExternalStoreWithSelector(
+    queue.subscribe,
+    queue.getState,
+    undefined,
+    (state) => listMissingRequests(overlay, snapshot, state.requests),
+    areSameRequests,
+  );
   // `query.error` clears during each retry, which would alternate the error and the skeleton.
   const hasFailed = query.errorUpdateCount > 0;
   const data = useMemo(
@@ -80,7 +107,6 @@ export function useCachedQuery({ queryKey, fetchData, overlay, enabled = true })
     isLoading: enabled && data === undefined && !hasFailed,
     isError: data === undefined && hasFailed,
     error: query.error,
-    isFetching: query.isFetching,
     refetch: query.refetch,
     replaceData,
   };

@@ -10,6 +10,7 @@ export function usePracticeQuestions() {
   const query = useQuery({
     queryKey: ['practiceQuestions', session?.id],
     queryFn: practice.readQuestions,
+    initialData: practice.getStartedQuestions,
     enabled: Boolean(session),
     staleTime: 'static',
     gcTime: 0,

@@ -8,6 +8,9 @@ import { summarizeSession, updateAnswer } from '../domain/practiceSession';
 import { useCompletePlanTask } from './useCompletePlanTask';
 import { useRecordAttempt } from './useRecordAttempt';
 
+/** A save usually ends sooner, and is then shown in one render with no spinner. */
+const savingStateDelayMs = 200;
+
 /** The actions on the current question of `session`. Every change is stored as it is made. */
 export function usePracticeSession(session, questions) {
   const { practice } = useUserData();
@@ -31,7 +34,7 @@ export function usePracticeSession(session, questions) {
   async function recordAnswer(selfMark = {}) {
     const { response, attemptId } = answer;
     const { correct } = gradeResponse(question, { response, ...selfMark });
-    setIsSaving(true);
+    const savingTimer = setTimeout(setIsSaving, savingStateDelayMs, true);
     try {
       await recordAttempt({ id: attemptId, question, response, correct, isRedo, ...selfMark });
       changeAnswer({ stage: 'graded', response, correct });
@@ -40,6 +43,7 @@ export function usePracticeSession(session, questions) {
     } catch (error) {
       showErrorToast(error);
     } finally {
+      clearTimeout(savingTimer);
       setIsSaving(false);
     }
   }

@@ -21,7 +21,7 @@ import { useSubjects } from './useSubjects';
 export function useQuestionSelection(request = {}) {
   const { subject, questionIds, wrongOnly, isRedo } = request;
   const bank = useBank();
-  const notebook = useNotebook();
+  const notebook = useNotebook({ refetchOnMount: false });
   const results = useQuestionResults(subject);
   const subjects = useSubjects().data?.items;
 

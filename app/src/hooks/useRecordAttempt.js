@@ -24,8 +24,8 @@ export function useRecordAttempt() {
         chapter: question.chapter,
       });
       if (fields.correct) return;
-      // The attempt is safe by now, and the next notebook fetch stores the question again.
-      await notebookQuestions
+      // Not awaited: the attempt is stored, and the next notebook fetch stores the question again.
+      notebookQuestions
         .add(question)
         .catch((error) => console.warn(`Notebook question ${question.id} not stored`, error));
     },

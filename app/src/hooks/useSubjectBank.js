@@ -16,6 +16,7 @@ export function useSubjectBank(subject) {
     queryKey: ['bankEntries', subject, summary.cursor, summary.questionCount],
     queryFn: () => bank.listEntries(subject),
     placeholderData: (entries, query) => (query?.queryKey[1] === subject ? entries : undefined),
+    structuralSharing: false,
     gcTime: 0,
   });
 

@@ -119,6 +119,16 @@ export async function openBankStore(store) {
     }
   }
 
+  const readQuestions = (questionIds) =>
+    store.getMany(questionIds.map(getQuestionKey), questionSchema);
+
+  async function readQuestionsAndReportMisses(questionIds) {
+    const questions = await readQuestions(questionIds);
+    const unreadableIds = new Set(questionIds.filter((_, position) => !questions[position]));
+    if (unreadableIds.size > 0) await resetCorruptSubjects(unreadableIds);
+    return questions;
+  }
+
   return {
     getState: state.getState,
     subscribe: state.subscribe,
@@ -132,13 +142,12 @@ export async function openBankStore(store) {
     listEntries,
 
     /** Reads the bodies of `questionIds`, in that order, with undefined for each one not held. */
-    getQuestions: (questionIds) =>
-      runExclusive(async () => {
-        const questions = await store.getMany(questionIds.map(getQuestionKey), questionSchema);
-        const unreadableIds = new Set(questionIds.filter((_, position) => !questions[position]));
-        if (unreadableIds.size > 0) await resetCorruptSubjects(unreadableIds);
-        return questions;
-      }),
+    async getQuestions(questionIds) {
+      // Only a miss needs the lock: a change in progress must not be taken for corruption.
+      const questions = await readQuestions(questionIds);
+      if (!questions.includes(undefined)) return questions;
+      return runExclusive(() => readQuestionsAndReportMisses(questionIds));
+    },
 
     /** Adds or replaces `questions`, removes `removedIds`, then merges `summary`. */
     applyChanges: (subject, changes) => runExclusive(() => writeChanges(subject, changes)),

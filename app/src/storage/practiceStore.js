@@ -26,6 +26,7 @@ const questionsSchema = z.object({
  */
 export async function openPracticeStore(store) {
   const state = createObservable({ session: (await store.get(sessionKey, sessionSchema)) ?? null });
+  let startedQuestions;
 
   return {
     getState: state.getState,
@@ -35,8 +36,12 @@ export async function openPracticeStore(store) {
     async start(session, questions) {
       await writeLargeValue(store, questionsKey, { sessionId: session.id, questions });
       await store.set(sessionKey, session);
+      startedQuestions = questions;
       state.setState({ session });
     },
+
+    /** The session's questions if it was started since launch, and otherwise undefined. */
+    getStartedQuestions: () => startedQuestions,
 
     /** Applies `change(session)` at once, and resolves when the result is stored. */
     update(change) {

@@ -100,6 +100,7 @@ export async function openUserData({
   async function getQuestions(questionIds) {
     const bankQuestions = await bank.getQuestions(questionIds);
     const missingIds = questionIds.filter((_, index) => !bankQuestions[index]);
+    if (missingIds.length === 0) return bankQuestions;
     const copies = await notebookQuestions.getQuestions(missingIds);
     return bankQuestions.map((question) => question ?? copies.shift()).filter(Boolean);
   }

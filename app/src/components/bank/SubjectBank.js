@@ -3,17 +3,17 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { minMasteryAnswerCount } from '../../domain/mastery';
-import { buildSyllabusTree, listExamYears } from '../../domain/syllabusTree';
+import { listExamYears } from '../../domain/syllabusTree';
 import { useNewQuestions } from '../../hooks/useNewQuestions';
-import { useQuestionResults } from '../../hooks/useQuestionResults';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import { useSubjectBank } from '../../hooks/useSubjectBank';
 import { Banner, Text } from '../ui';
 import { BankSyncHeader } from './BankSyncHeader';
 import { EmptyBank } from './EmptyBank';
+import { FormulaWarmUp } from './FormulaWarmUp';
 import { PaperFilter } from './PaperFilter';
 import { PracticeCard } from './PracticeCard';
-import { SyllabusTree } from './SyllabusTree';
+import { SyllabusProgress } from './SyllabusProgress';
 
 /** Everything under the subject chips, for one StudentSubject. */
 export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
@@ -21,7 +21,6 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
   const navigation = useNavigation();
   const startPractice = useStartPractice();
   const bank = useSubjectBank(subject.code);
-  const results = useQuestionResults(subject.code).data;
   const [filter, setFilter] = useState({});
   const newQuestions = useNewQuestions(subject.code, bank);
 
@@ -30,10 +29,6 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
   const isUnavailable =
     entries?.length === 0 && (Boolean(bank.summary.syncedAt) || bank.sync?.status === 'failed');
   const years = useMemo(() => listExamYears(entries ?? []), [entries]);
-  const nodes = useMemo(
-    () => buildSyllabusTree(subject.chapters, entries ?? [], results ?? [], filter),
-    [subject.chapters, entries, filter, results],
-  );
 
   function practiseChapters(chapterIds) {
     startPractice({ subject: subject.code, chapterIds, wrongOnly, ...filter });
@@ -91,7 +86,13 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
       {years.length > 0 && <PaperFilter years={years} filter={filter} onChange={setFilter} />}
       {hasQuestions ? (
         <>
-          <SyllabusTree nodes={nodes} onPractise={(node) => practiseChapters(node.chapterIds)} />
+          <FormulaWarmUp entries={entries} />
+          <SyllabusProgress
+            subject={subject}
+            entries={entries}
+            filter={filter}
+            onPractise={(node) => practiseChapters(node.chapterIds)}
+          />
           <Text variant="caption" color="textMuted">
             {t('legend', { minMasteryAnswerCount })}
           </Text>

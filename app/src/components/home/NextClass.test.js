@@ -1,6 +1,7 @@
 import { buildCourse, buildSession, createFakeServer } from '@ashore/dev/fakeServer';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
+import { listRerenderedTexts } from '../../testing/listRerenderedTexts';
 import { press, renderApp } from '../../testing/renderApp';
 
 function createOwnerServer(sessionFields) {
@@ -8,6 +9,11 @@ function createOwnerServer(sessionFields) {
     courses: [buildCourse({ isOwned: true })],
     sessions: [buildSession(sessionFields)],
   });
+}
+
+async function waitForTick() {
+  const label = screen.getByText(/^Live in /).props.children;
+  await waitFor(() => expect(screen.queryByText(label)).toBeNull());
 }
 
 it('leads from "No courses yet" to the course list', async () => {
@@ -25,6 +31,18 @@ it('counts down to the next class', async () => {
   await renderApp({ server: createOwnerServer({ startAt }) });
 
   expect(await screen.findByText(/^Live in 4[23]:\d\d$/)).toBeOnTheScreen();
+});
+
+it('renders only the countdown on a tick', async () => {
+  const startAt = addMinutes(new Date(), 43).toISOString();
+  await renderApp({ server: createOwnerServer({ startAt }) });
+  await screen.findByText(/^Live in /);
+  await waitForTick();
+
+  const texts = await listRerenderedTexts(waitForTick);
+
+  const iconGlyph = expect.stringMatching(/^.$/u);
+  expect(texts).toEqual([iconGlyph, expect.stringMatching(/^Live in /)]);
 });
 
 it('opens the next class', async () => {

@@ -10,7 +10,8 @@ import { Badge, Text } from '../ui';
 export function NotebookStatus({ questionId, isRedo }) {
   const styles = useStyles();
   const { t } = useTranslation('practice');
-  const item = useNotebook().data?.find((candidate) => candidate.questionId === questionId);
+  const notebook = useNotebook({ refetchOnMount: false });
+  const item = notebook.data?.find((candidate) => candidate.questionId === questionId);
   if (!item) return null;
 
   const showsRedoProgress = isRedo && !item.mastered && item.correctRedoCount > 0;

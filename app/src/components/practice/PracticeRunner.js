@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { getAnswerStatus, summarizeSession } from '../../domain/practiceSession';
 import { useChapterName } from '../../hooks/useChapterName';
 import { usePracticeSession } from '../../hooks/usePracticeSession';
+import { usePreparedFormulas } from '../../hooks/usePreparedFormulas';
 import { useQuestionStatistics } from '../../hooks/useQuestionStatistics';
 import { createThemedStyles } from '../../styles';
 import { FavouriteButton } from '../notes/FavouriteButton';
@@ -35,6 +36,11 @@ export function PracticeRunner({ session, questions }) {
   const { question, answer } = actions;
   // Fetched while the student answers, so that the figures appear with the verdict.
   const statistics = useQuestionStatistics(question);
+  const upcomingQuestions = useMemo(
+    () => questions.slice(session.index, session.index + 2),
+    [questions, session.index],
+  );
+  usePreparedFormulas(upcomingQuestions);
   const extras = (
     <AnswerExtras question={question} statistics={statistics} isRedo={session.isRedo} />
   );
@@ -99,20 +105,22 @@ export function PracticeRunner({ session, questions }) {
         onChangeResponse={isEditable ? actions.setResponse : undefined}
         feedback={getFeedback(session, answer, extras)}
       />
-      <AnswerSheet
-        visible={openOverlay === 'answerSheet'}
-        items={questions.map(({ type }, index) => ({
-          sectionTitle: t(`question:types.${type}`),
-          status: getAnswerStatus(session.answers[index]),
-        }))}
-        currentIndex={session.index}
-        action={{ label: endLabel, onPress: handleEnd }}
-        onSelect={(index) => {
-          setOpenOverlay(null);
-          actions.goToQuestion(index);
-        }}
-        onClose={() => setOpenOverlay(null)}
-      />
+      {openOverlay === 'answerSheet' && (
+        <AnswerSheet
+          visible
+          items={questions.map(({ type }, index) => ({
+            sectionTitle: t(`question:types.${type}`),
+            status: getAnswerStatus(session.answers[index]),
+          }))}
+          currentIndex={session.index}
+          action={{ label: endLabel, onPress: handleEnd }}
+          onSelect={(index) => {
+            setOpenOverlay(null);
+            actions.goToQuestion(index);
+          }}
+          onClose={() => setOpenOverlay(null)}
+        />
+      )}
       <ConfirmDialog
         visible={openOverlay === 'confirmation'}
         title={t('confirmFinish.title', { count: unansweredCount })}

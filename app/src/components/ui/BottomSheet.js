@@ -8,14 +8,19 @@ import { Overlay } from './Overlay';
 import { SectionHeader } from './SectionHeader';
 
 /** A modal sheet whose `children` scroll between the `title` and a pinned `footer`. */
-export function BottomSheet({ visible, title, caption, footer, onClose, children }) {
+export function BottomSheet({ visible, ...props }) {
+  // A closed sheet creates no gesture and no animated value.
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, caption, footer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { dragGesture, dragStyle } = useDragToDismiss(onClose);
   return (
     <Overlay
       label={title}
-      visible={visible}
+      visible
       onClose={onClose}
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}

@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -14,7 +15,8 @@ const categories = ['all', 'public', 'specialised'];
 
 export function CoursesScreen() {
   const { t } = useTranslation('courses');
-  const { data, isLoading, isError, isFetching, refetch } = useCourses();
+  const { data, isLoading, isError, refetch } = useCourses();
+  const isFetching = useIsFetching({ queryKey: ['courses'] }) > 0;
   const [category, setCategory] = useState('all');
   const courses = selectCourses(data ?? [], category);
 

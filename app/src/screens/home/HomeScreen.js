@@ -11,18 +11,18 @@ import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { Screen } from '../../components/ui';
 import { listTasksOn } from '../../domain/plan';
 import { usePlan } from '../../hooks/usePlan';
-import { useRequestQueue } from '../../hooks/useRequestQueue';
+import { useRefresh } from '../../hooks/useRefresh';
 import { useToday } from '../../hooks/useToday';
 
 export function HomeScreen() {
-  const { syncNow } = useRequestQueue();
+  const refresh = useRefresh();
   const planQuery = usePlan();
   const today = useToday();
   const plan = planQuery.data;
   const tasks = plan ? listTasksOn(plan, today) : [];
 
   return (
-    <Screen onRefresh={syncNow}>
+    <Screen onRefresh={refresh}>
       <OfflineBanner />
       <Greeting today={today} />
       <ContinueExamCards />

@@ -12,14 +12,14 @@ import { SignOutRow } from '../../components/me/SignOutRow';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { ListCard, ListRow, Screen } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
-import { useRequestQueue } from '../../hooks/useRequestQueue';
+import { useRefresh } from '../../hooks/useRefresh';
 
 export function MeScreen() {
   const { t } = useTranslation('me');
   const { user } = useAuth();
-  const { syncNow } = useRequestQueue();
+  const refresh = useRefresh();
   return (
-    <Screen onRefresh={syncNow}>
+    <Screen onRefresh={refresh}>
       <OfflineBanner />
       <ProfileHeader />
       <ProgressCard />

@@ -8,6 +8,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { changeAppState, openKeyboard, pressBackButton } from '../../testing/device';
+import { listRerenderedTexts } from '../../testing/listRerenderedTexts';
 import { openTab, press, renderApp } from '../../testing/renderApp';
 
 const written = { type: 'written', options: [], answer: ['The model answer'], points: 10 };
@@ -198,6 +199,34 @@ describe('finishing', () => {
     await press('Open notebook');
 
     expect(await screen.findByText('1 to review')).toBeOnTheScreen();
+  });
+});
+
+describe('the cost of an answer', () => {
+  test('the tasks on the covered Home screen are not rendered again', async () => {
+    const { server } = await startPractice([buildQuestion()]);
+    expect(screen.getByText('Today’s tasks', { includeHiddenElements: true })).toBeTruthy();
+
+    const texts = await listRerenderedTexts(async () => {
+      await submitOption('A');
+      await expectAttempts(server, [{ response: ['A'] }]);
+    });
+
+    expect(texts).not.toContain('Today’s tasks');
+  });
+
+  test('the notebook is not downloaded again', async () => {
+    const { server } = await startPractice(buildQuestions(2));
+    const countFetches = () =>
+      server.requests.filter(({ route }) => route === 'GET /wrong-items').length;
+    const expected = countFetches();
+
+    await submitOption('A');
+    await press('Next');
+    await submitOption('A');
+    await expectAttempts(server, [{ response: ['A'] }, { response: ['A'] }]);
+
+    expect(countFetches()).toBe(expected);
   });
 });
 
