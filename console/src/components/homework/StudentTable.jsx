@@ -44,7 +44,7 @@ export function StudentTable({ homework }) {
       render: (state) => <HomeworkStateBadge state={state} />,
     },
     {
-      title: t('handedIn'),
+      title: t('handedInAt'),
       dataIndex: 'submittedAt',
       width: 200,
       render: (at) => (at ? formatDate(at, 'dateTime') : '–'),

@@ -3,8 +3,8 @@
   overflow: hidden;
   aspect-ratio: 16 / 9;
   border-radius: 8px;
-  background: var(--toast);
-  color: var(--onToast);
+  background: var(--player);
+  color: var(--onHero);
 }
 
 .video {
@@ -22,7 +22,7 @@
   justify-content: center;
   gap: 12px;
   padding: 24px;
-  background: var(--toast);
+  background: var(--player);
   font-size: 15px;
   text-align: center;
 }
@@ -37,7 +37,7 @@
   left: 12px;
   padding: 3px 12px;
   border-radius: 999px;
-  background: var(--toast);
+  background: var(--player);
   font-size: 13px;
   font-variant-numeric: tabular-nums;
   font-weight: 700;
