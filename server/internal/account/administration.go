@@ -38,15 +38,31 @@ func (f UserFilter) Apply(query *gorm.DB) *gorm.DB {
 	if f.Role != nil {
 		query = query.Where("role = ?", *f.Role)
 	}
-	if f.IsSuspended != nil {
-		query = query.Where("(suspended_at IS NOT NULL) = ?", *f.IsSuspended)
+	switch {
+	case f.IsSuspended == nil:
+		return query
+	case *f.IsSuspended:
+		return query.Where("suspended_at IS NOT NULL")
+	default:
+		return query.Where("suspended_at IS NULL")
 	}
-	return query
+}
+
+// CountUsers returns the number of users that match filter. Only a search reads the users.
+func CountUsers(db *gorm.DB, filter UserFilter) (userCount int64, err error) {
+	if filter.Search != nil {
+		err = db.Model(&User{}).Scopes(filter.Apply).Count(&userCount).Error
+		return userCount, err
+	}
+	err = db.Table("user_counts").Select("coalesce(sum(user_count), 0)").
+		Where("role = coalesce(?, role) AND is_suspended = coalesce(?, is_suspended)", filter.Role, filter.IsSuspended).
+		Scan(&userCount).Error
+	return userCount, err
 }
 
 // ListUsers returns one page of the matching users, newest first, and the count of all matches.
 func (s *Service) ListUsers(ctx context.Context, filter UserFilter, page database.Page) (users []User, totalCount int64, err error) {
-	if err := s.db(ctx).Model(&User{}).Scopes(filter.Apply).Count(&totalCount).Error; err != nil {
+	if totalCount, err = CountUsers(s.db(ctx), filter); err != nil {
 		return nil, 0, err
 	}
 	err = s.db(ctx).Scopes(filter.Apply, page.Apply).Order("created_at DESC, id").Find(&users).Error

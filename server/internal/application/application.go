@@ -112,6 +112,7 @@ func New(dependencies Dependencies) (*Application, error) {
 	app.wireReminder()
 	app.wireHomework()
 	app.wireOverview()
+	app.wireCounts()
 
 	if err := app.wireRouter(); err != nil {
 		return nil, err

@@ -25,7 +25,7 @@ var (
 func (s *Service) ListTaughtCourses(ctx context.Context) ([]Summary, error) {
 	var summaries []Summary
 	err := s.selectSummaries(s.db.WithContext(ctx), auth.CurrentUser(ctx)).Where("is_teaching").
-		Select("*, (SELECT count(*) FROM entitlements WHERE course_id = summaries.id AND active) AS owner_count").
+		Select("*, (SELECT coalesce(sum(owner_count), 0) FROM owner_counts WHERE course_id = summaries.id) AS owner_count").
 		Find(&summaries).Error
 	return summaries, err
 }
@@ -40,8 +40,8 @@ func (s *Service) GetTaughtDetail(ctx context.Context, courseID uuid.UUID) (Deta
 	if err != nil {
 		return Detail{}, err
 	}
-	detail.Summary.OwnerCount = new(int)
-	err = db.Raw("SELECT count(*) FROM entitlements WHERE course_id = ? AND active", courseID).Scan(detail.Summary.OwnerCount).Error
+	ownerCount, err := countOwners(db, courseID)
+	detail.Summary.OwnerCount = new(int(ownerCount))
 	return detail, err
 }
 

@@ -27,7 +27,12 @@ func (s *Service) ListRoster(ctx context.Context, courseID uuid.UUID, search *st
 	}
 	matches := db.Table("entitlements").Joins("JOIN users ON users.id = user_id").Where("course_id = ? AND active", courseID).
 		Scopes(account.UserFilter{Search: search}.Apply).Session(&gorm.Session{})
-	if err := matches.Count(&totalCount).Error; err != nil {
+	if search == nil {
+		totalCount, err = countOwners(db, courseID)
+	} else {
+		err = matches.Count(&totalCount).Error
+	}
+	if err != nil {
 		return nil, 0, err
 	}
 	err = matches.Select(`entitlements.*, display_name, email, (
@@ -36,4 +41,9 @@ func (s *Service) ListRoster(ctx context.Context, courseID uuid.UUID, search *st
 		) AS completed_count`).
 		Scopes(page.Apply).Order("granted_at DESC, user_id").Find(&owners).Error
 	return owners, totalCount, err
+}
+
+func countOwners(db *gorm.DB, courseID uuid.UUID) (ownerCount int64, err error) {
+	err = db.Raw("SELECT coalesce(sum(owner_count), 0) FROM owner_counts WHERE course_id = ?", courseID).Scan(&ownerCount).Error
+	return ownerCount, err
 }

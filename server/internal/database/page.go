@@ -10,14 +10,23 @@ type Page struct {
 	Size   *int
 }
 
+// GetSize returns the most rows that the page holds.
+func (p Page) GetSize() int {
+	if p.Size == nil {
+		return defaultPageSize
+	}
+	return *p.Size
+}
+
+// GetOffset returns the number of rows before the page.
+func (p Page) GetOffset() int {
+	if p.Number == nil {
+		return 0
+	}
+	return (*p.Number - 1) * p.GetSize()
+}
+
 // Apply limits a query to the page.
 func (p Page) Apply(db *gorm.DB) *gorm.DB {
-	size := defaultPageSize
-	if p.Size != nil {
-		size = *p.Size
-	}
-	if p.Number != nil {
-		db = db.Offset((*p.Number - 1) * size)
-	}
-	return db.Limit(size)
+	return db.Offset(p.GetOffset()).Limit(p.GetSize())
 }

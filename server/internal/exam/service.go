@@ -12,11 +12,7 @@ import (
 	"ashore/internal/apperror"
 	"ashore/internal/bank"
 	"ashore/internal/database"
-	"ashore/internal/sliceutil"
 )
-
-// minRankedCount is the number of ranked students from which a rank is shown.
-const minRankedCount = 20
 
 var (
 	errPaperNotFound    = apperror.NotFound("mock_paper_not_found", "no mock paper has this id")
@@ -38,12 +34,6 @@ func NewService(db *gorm.DB, now func() time.Time) *Service {
 	// New fails only for a size below 1.
 	paperCache, _ := lru.New[paperVersion, PaperDetail](cachedPaperCount)
 	return &Service{db: db, now: now, paperCache: paperCache}
-}
-
-// Rank compares a result with the ranked results of its paper.
-type Rank struct {
-	StudentCount int
-	LowerCount   int
 }
 
 // ResultDetail is a result with its question versions. Rank is nil unless the result has one.
@@ -92,28 +82,15 @@ func loadResultDetail(db, resultQuery *gorm.DB, errNotFound error) (ResultDetail
 	return detail, err
 }
 
-// computeRank compares shares of the objective marks, which differ if the paper has been edited.
-func computeRank(db *gorm.DB, result Result) (*Rank, error) {
-	if !result.IsRanked || result.ObjectiveMarks == 0 {
-		return nil, nil
-	}
-	var rank Rank
-	err := db.Raw(`
-		SELECT count(*) AS student_count,
-			count(*) FILTER (WHERE score::bigint * ? < objective_marks::bigint * ?) AS lower_count
-		FROM mock_results WHERE paper_id = ? AND is_ranked`,
-		result.ObjectiveMarks, result.Score, result.PaperID).Scan(&rank).Error
-	if err != nil || rank.StudentCount < minRankedCount {
-		return nil, err
-	}
-	return &rank, nil
+func loadLatestQuestions(db *gorm.DB, sections []Section) (questionsByID, error) {
+	var rows []bank.PublishedQuestion
+	err := queryLatestQuestions(db, sections).Find(&rows).Error
+	return indexQuestions(rows), err
 }
 
-func loadLatestQuestions(db *gorm.DB, sections []Section) (questionsByID, error) {
-	ids := sliceutil.Map(listItems(sections), func(item item) uuid.UUID { return item.QuestionID })
-	var rows []bank.PublishedQuestion
-	err := bank.QueryLatestVersions(db).Where("questions.id IN ? AND questions.course_id IS NULL", ids).Find(&rows).Error
-	return indexQuestions(rows), err
+func queryLatestQuestions(db *gorm.DB, sections []Section) *gorm.DB {
+	ids := database.Column(listItems(sections), func(item item) uuid.UUID { return item.QuestionID })
+	return bank.QueryLatestVersions(db).Where("questions.id = ANY(?) AND questions.course_id IS NULL", ids)
 }
 
 func indexQuestions(questions []bank.PublishedQuestion) questionsByID {

@@ -7,10 +7,9 @@ import (
 	"gorm.io/gorm"
 
 	"ashore/internal/api"
+	"ashore/internal/bank"
 	"ashore/internal/database"
 )
-
-const bucketCount = 10
 
 // Blueprint is the structure of a real paper. Its sections are stored as the API sends them.
 type Blueprint struct {
@@ -45,7 +44,7 @@ func (s *Service) ListPapers(ctx context.Context, subjectCode *string, published
 	}
 	var rows []PaperRow
 	err := page.Apply(query).
-		Select("*, (SELECT count(*) FROM mock_results WHERE paper_id = mock_papers.id) AS result_count").
+		Select("*, (SELECT coalesce(sum(result_count), 0) FROM mock_result_counts WHERE paper_id = mock_papers.id) AS result_count").
 		Order("created_at DESC, id").Find(&rows).Error
 	if err != nil {
 		return nil, 0, err
@@ -59,10 +58,15 @@ func markProblems(db *gorm.DB, rows []PaperRow) error {
 	for _, row := range rows {
 		sections = append(sections, row.Sections...)
 	}
-	questions, err := loadLatestQuestions(db, sections)
+	// A page of papers has about a thousand questions, whose text no problem depends on.
+	var withoutText []bank.PublishedQuestion
+	err := queryLatestQuestions(db, sections).
+		Select("question_id, subject_code, state, derived_answers, content - '{stem,options,explanation}'::text[] AS content").
+		Find(&withoutText).Error
 	if err != nil {
 		return err
 	}
+	questions := indexQuestions(withoutText)
 	groupSizes, err := countPassageQuestions(db, questions)
 	for index, row := range rows {
 		rows[index].HasProblems = len(findProblems(row.Paper, questions, groupSizes)) > 0
@@ -77,40 +81,4 @@ func (s *Service) ListPublishedQuestionIDs(ctx context.Context, subjectCode stri
 		FROM mock_papers, jsonb_path_query(sections, '$[*].questions[*]') question
 		WHERE published AND subject_code = ?`, subjectCode).Scan(&ids).Error
 	return ids, err
-}
-
-// Distribution summarises the objective scores of the students' first results on a paper.
-type Distribution struct {
-	StudentCount int
-	MeanScore    Points
-	MedianScore  Points
-	HighestScore Points
-	BucketCounts []int `gorm:"-"`
-}
-
-// GetDistribution counts the first results that have ended, in bands of the objective marks.
-func (s *Service) GetDistribution(ctx context.Context, paperID uuid.UUID) (Distribution, error) {
-	db := s.db.WithContext(ctx)
-	if err := db.Select("id").Take(&Paper{}, "id = ?", paperID).Error; err != nil {
-		return Distribution{}, database.ReplaceNotFound(err, errPaperNotFound)
-	}
-	results := db.Table("mock_results").
-		Where("paper_id = ? AND is_first AND state <> 'open' AND objective_marks > 0", paperID).
-		Session(&gorm.Session{})
-
-	var distribution Distribution
-	err := results.Select(`count(*) AS student_count, coalesce(avg(score), 0)::int AS mean_score,
-		coalesce(percentile_cont(0.5) WITHIN GROUP (ORDER BY score), 0)::int AS median_score,
-		coalesce(max(score), 0) AS highest_score`).Scan(&distribution).Error
-	if err != nil {
-		return Distribution{}, err
-	}
-	var buckets []struct{ BucketIndex, StudentCount int }
-	err = results.Select("least(score * ? / objective_marks, ?) AS bucket_index, count(*) AS student_count", bucketCount, bucketCount-1).
-		Group("bucket_index").Scan(&buckets).Error
-	distribution.BucketCounts = make([]int, bucketCount)
-	for _, bucket := range buckets {
-		distribution.BucketCounts[bucket.BucketIndex] = bucket.StudentCount
-	}
-	return distribution, err
 }

@@ -31,7 +31,7 @@ func (s *Service) GetSubmission(ctx context.Context, id, userID uuid.UUID) (resu
 		return result, errSubmissionNotFound
 	}
 	var unmarked []api.HomeworkStudent
-	if err := queryStudents(db, id).Where("unmarked_count > 0 AND user_id <> ?", userID).Order(studentOrder).Limit(1).Scan(&unmarked).Error; err != nil {
+	if err := querySubmitters(db, homework).Where("needs_marking AND user_id <> ?", userID).Limit(1).Scan(&unmarked).Error; err != nil {
 		return result, err
 	}
 	if len(unmarked) > 0 {

@@ -9,24 +9,18 @@ import (
 	"ashore/internal/api"
 	"ashore/internal/bank"
 	"ashore/internal/course"
-	"ashore/internal/database"
 	"ashore/internal/sliceutil"
 )
 
-const studentOrder = "unmarked_count = 0, submitted_at, display_name, user_id"
-
 func queryClassProgress(db *gorm.DB) *gorm.DB {
 	return queryHomework(db).Select(summaryColumns + ", class.*").Joins(`CROSS JOIN LATERAL (
-		SELECT count(*) AS student_count, count(submitted_at) AS submitted_count,
-		       count(*) FILTER (WHERE state = 'late') AS late_count,
-		       count(*) FILTER (WHERE unmarked_count > 0) AS unmarked_count,
-		       avg(score) FILTER (WHERE unmarked_count = 0) AS average_score
-		FROM homework_progress WHERE homework_id = homework.id) class`)
-}
-
-func queryStudents(db *gorm.DB, homeworkID uuid.UUID) *gorm.DB {
-	return db.Table("homework_progress").Select("homework_progress.*, display_name, email").
-		Joins("JOIN users ON users.id = user_id").Where("homework_id = ?", homeworkID)
+		SELECT coalesce(sum(student_count), 0) AS student_count,
+		       coalesce(sum(student_count) FILTER (WHERE is_submitted), 0) AS submitted_count,
+		       coalesce(sum(student_count) FILTER (WHERE state = 'late'), 0) AS late_count,
+		       coalesce(sum(student_count) FILTER (WHERE needs_marking), 0) AS unmarked_count,
+		       sum(score_sum) FILTER (WHERE is_submitted AND NOT needs_marking)::float8
+		           / nullif(sum(student_count) FILTER (WHERE is_submitted AND NOT needs_marking), 0) AS average_score
+		FROM homework_class_counts WHERE homework_id = homework.id) class`)
 }
 
 // ListCourseHomework returns a course's homework with the class's progress, latest due date first.
@@ -73,35 +67,23 @@ type missCounts struct {
 	MissedCount int
 }
 
+// countMissesSQL subtracts the answers of former owners, as homework_class_counts does.
+const countMissesSQL = `
+SELECT question_id, sum(answer_count) AS graded_count, coalesce(sum(answer_count) FILTER (WHERE NOT correct), 0) AS missed_count
+FROM (
+	SELECT question_id, correct, answer_count FROM homework_answer_counts WHERE homework_id = @ID
+	UNION ALL
+	SELECT question_id, correct, -1 FROM homework_answers JOIN entitlements USING (user_id)
+	WHERE homework_id = @ID AND correct IS NOT NULL AND course_id = @CourseID AND NOT active
+) AS counts
+GROUP BY question_id`
+
 func countMisses(db *gorm.DB, homework Homework) (map[uuid.UUID]missCounts, error) {
 	var rows []missCounts
-	err := db.Model(&answer{}).
-		Select("question_id, count(correct) AS graded_count, count(*) FILTER (WHERE NOT correct) AS missed_count").
-		Where("homework_id = ? AND user_id IN (SELECT user_id FROM entitlements WHERE course_id = ? AND active)", homework.ID, homework.CourseID).
-		Group("question_id").Scan(&rows).Error
+	err := db.Raw(countMissesSQL, homework).Scan(&rows).Error
 	countsByQuestion := map[uuid.UUID]missCounts{}
 	for _, row := range rows {
 		countsByQuestion[row.QuestionID] = row
 	}
 	return countsByQuestion, err
-}
-
-// ListStudents returns one page of the course's owners, unmarked submissions first. A nil state matches all.
-func (s *Service) ListStudents(ctx context.Context, id uuid.UUID, state *api.HomeworkState, page database.Page) (api.HomeworkStudentPage, error) {
-	db := s.db.WithContext(ctx)
-	result := api.HomeworkStudentPage{Items: []api.HomeworkStudent{}}
-	if _, err := getTaughtHomework(db, id); err != nil {
-		return result, err
-	}
-	query := queryStudents(db, id)
-	if state != nil {
-		query = query.Where("state = ?", *state)
-	}
-	var totalCount int64
-	if err := db.Table("(?) AS students", query).Count(&totalCount).Error; err != nil {
-		return result, err
-	}
-	result.TotalCount = int(totalCount)
-	err := query.Scopes(page.Apply).Order(studentOrder).Scan(&result.Items).Error
-	return result, err
 }

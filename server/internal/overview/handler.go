@@ -3,22 +3,17 @@ package overview
 
 import (
 	"context"
-	"database/sql"
 	"time"
 
 	openapitypes "github.com/oapi-codegen/runtime/types"
 	"gorm.io/gorm"
 
+	"ashore/internal/account"
 	"ashore/internal/api"
 	"ashore/internal/auth"
+	"ashore/internal/sliceutil"
 	"ashore/internal/timeutil"
 )
-
-// period is the days from start up to, and not including, end. Both are midnight in Beijing,
-// like the days of the student_days table.
-type period struct {
-	start, end time.Time
-}
 
 // Handler implements the operation in openapi/staff-overview.yaml.
 type Handler struct {
@@ -34,74 +29,71 @@ func NewHandler(db *gorm.DB, now func() time.Time) *Handler {
 // GetStudentActivity handles GET /staff/activity.
 func (h *Handler) GetStudentActivity(ctx context.Context, request api.GetStudentActivityRequestObject) (api.GetStudentActivityResponseObject, error) {
 	db, dayCount := h.db.WithContext(ctx), request.Params.DayCount
-	year, month, day := h.now().In(timeutil.Beijing).Date()
-	current := getPeriodBefore(time.Date(year, month, day+1, 0, 0, 0, 0, timeutil.Beijing), dayCount)
-
-	var studentCount int64
-	err := db.Table("users").Where("role = ?", auth.RoleStudent).Count(&studentCount).Error
+	studentCount, err := account.CountUsers(db, account.UserFilter{Role: new(auth.RoleStudent)})
 	if err != nil {
 		return nil, err
 	}
-	response := api.GetStudentActivity200JSONResponse{StudentCount: int(studentCount)}
-	if response.Current, err = countTotals(db, current); err != nil {
-		return nil, err
-	}
-	if response.Previous, err = countTotals(db, getPeriodBefore(current.start, dayCount)); err != nil {
-		return nil, err
-	}
-	if response.Days, err = countDays(db, current); err != nil {
-		return nil, err
-	}
-	return response, nil
-}
-
-func getPeriodBefore(end time.Time, dayCount int) period {
-	return period{start: end.AddDate(0, 0, -dayCount), end: end}
-}
-
-func (p period) getParameters() []any {
-	return []any{
-		sql.Named("start", p.start), sql.Named("startDate", p.start.Format(time.DateOnly)),
-		sql.Named("end", p.end), sql.Named("endDate", p.end.Format(time.DateOnly)),
-	}
-}
-
-func countTotals(db *gorm.DB, days period) (api.ActivityTotals, error) {
-	var totals api.ActivityTotals
-	// Grouping by user hashes the rows, where count(DISTINCT) would sort them.
-	err := db.Raw(`
-		SELECT count(*) AS active_student_count, coalesce(sum(attempt_count), 0)::bigint AS attempt_count,
-			(SELECT count(*) FROM users
-			 WHERE role = 'student' AND created_at >= @start AND created_at < @end) AS new_student_count
-		FROM (
-			SELECT sum(attempt_count) AS attempt_count FROM student_days
-			WHERE day >= @startDate AND day < @endDate GROUP BY user_id
-		) AS students`, days.getParameters()...).Scan(&totals).Error
-	return totals, err
-}
-
-func countDays(db *gorm.DB, days period) ([]api.ActivityDay, error) {
-	var rows []struct {
-		Day                              time.Time
-		ActiveStudentCount, AttemptCount int
-	}
-	err := db.Raw(`
-		SELECT day, count(*) AS active_student_count, sum(attempt_count) AS attempt_count
-		FROM student_days WHERE day >= @startDate AND day < @endDate GROUP BY day`,
-		days.getParameters()...).Scan(&rows).Error
+	today := h.now().In(timeutil.Beijing)
+	current, err := loadPeriod(db, today, dayCount)
 	if err != nil {
 		return nil, err
 	}
-	countsByDate := map[string]api.ActivityDay{}
-	for _, row := range rows {
-		countsByDate[row.Day.Format(time.DateOnly)] = api.ActivityDay{ActiveStudentCount: row.ActiveStudentCount, AttemptCount: row.AttemptCount}
+	previous, err := loadPeriod(db, today.AddDate(0, 0, -dayCount), dayCount)
+	if err != nil {
+		return nil, err
 	}
+	return api.GetStudentActivity200JSONResponse{
+		StudentCount: int(studentCount),
+		Current:      sumDays(current),
+		Previous:     sumDays(previous),
+		Days:         sliceutil.Map(current, toAPIDay),
+	}, nil
+}
 
-	var result []api.ActivityDay
-	for day := days.start; day.Before(days.end); day = day.AddDate(0, 0, 1) {
-		counts := countsByDate[day.Format(time.DateOnly)]
-		counts.Date = openapitypes.Date{Time: day}
-		result = append(result, counts)
+type dayCounts struct {
+	Day                time.Time
+	ActiveStudentCount int
+	// FirstActiveCount counts the students who were not active on an earlier day of the period.
+	FirstActiveCount int
+	NewStudentCount  int
+	AttemptCount     int
+}
+
+const selectPeriodSQL = `
+WITH activity AS (
+	SELECT day, sum(student_count) AS active_student_count, sum(attempt_count) AS attempt_count,
+		sum(student_count) FILTER (WHERE day - days_since_previous < @firstDay) AS first_active_count
+	FROM activity_counts WHERE day BETWEEN @firstDay AND @lastDay GROUP BY day
+), registrations AS (
+	SELECT created_on AS day, sum(user_count) AS new_student_count
+	FROM user_counts WHERE role = 'student' AND created_on BETWEEN @firstDay AND @lastDay GROUP BY created_on
+)
+SELECT *
+FROM (SELECT CAST(@firstDay AS date) + generate_series(0, @dayCount - 1) AS day) AS days
+LEFT JOIN activity USING (day)
+LEFT JOIN registrations USING (day)
+ORDER BY day`
+
+// loadPeriod returns the counts of each of the dayCount days up to and including lastDay, which is
+// in Beijing time like the days of the count tables.
+func loadPeriod(db *gorm.DB, lastDay time.Time, dayCount int) (days []dayCounts, err error) {
+	err = db.Raw(selectPeriodSQL, map[string]any{
+		"firstDay": lastDay.AddDate(0, 0, 1-dayCount).Format(time.DateOnly),
+		"lastDay":  lastDay.Format(time.DateOnly),
+		"dayCount": dayCount,
+	}).Scan(&days).Error
+	return days, err
+}
+
+func sumDays(days []dayCounts) (totals api.ActivityTotals) {
+	for _, day := range days {
+		totals.ActiveStudentCount += day.FirstActiveCount
+		totals.NewStudentCount += day.NewStudentCount
+		totals.AttemptCount += day.AttemptCount
 	}
-	return result, nil
+	return totals
+}
+
+func toAPIDay(day dayCounts) api.ActivityDay {
+	return api.ActivityDay{Date: openapitypes.Date{Time: day.Day}, ActiveStudentCount: day.ActiveStudentCount, AttemptCount: day.AttemptCount}
 }

@@ -88,3 +88,14 @@ func TestGetStudentActivity_IgnoresStaff(t *testing.T) {
 
 	assert.Zero(t, f.getThreeDays().Current)
 }
+
+func TestGetStudentActivity_CountsAStudentOnceAfterALateUpload(t *testing.T) {
+	f := newFixture(t)
+	student := f.CreateUser(auth.RoleStudent)
+	submitAttempts(student, f.newAttempt(0), f.newAttempt(4*day))
+
+	submitAttempts(student, f.newAttempt(2*day), f.newAttempt(5*day))
+
+	actual := f.getThreeDays()
+	assert.Equal(t, []int{1, 1}, []int{actual.Current.ActiveStudentCount, actual.Previous.ActiveStudentCount})
+}

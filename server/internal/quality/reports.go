@@ -69,13 +69,14 @@ func (s *Service) CreateReport(ctx context.Context, report QuestionReport) error
 // ListReports returns one page of open reports, oldest first, or of resolved ones, latest first,
 // and their total count.
 func (s *Service) ListReports(ctx context.Context, isResolved bool, filter ListFilter) ([]ListedReport, int64, error) {
-	query := s.db.WithContext(ctx).Table("question_reports").
-		Joins("JOIN questions ON questions.id = question_reports.question_id").
-		Joins("JOIN users ON users.id = question_reports.user_id").
-		Where("(resolved_at IS NOT NULL) = ?", isResolved)
-	return findPage[ListedReport](query, filter,
-		"question_reports.*, display_name AS reporter_name, question_version < questions.version AS is_edited_since",
-		"resolved_at DESC, question_reports.created_at, question_reports.id")
+	db, condition := s.db.WithContext(ctx), "resolved_at IS NULL"
+	if isResolved {
+		condition = "resolved_at IS NOT NULL"
+	}
+	return findPage[ListedReport](db, db.Table("question_reports").Where(condition), filter,
+		`listed.*, question_version < questions.version AS is_edited_since,
+		(SELECT display_name FROM users WHERE users.id = user_id) AS reporter_name`,
+		"resolved_at DESC, created_at, listed.id")
 }
 
 // SetReportResolved resolves or reopens a report.

@@ -35,16 +35,19 @@ type ListedQuestion struct {
 	Content     bank.Content `gorm:"serializer:json"`
 }
 
-// findPage counts the rows of query, which joins questions, and reads one page of them.
-func findPage[Row any](query *gorm.DB, filter ListFilter, columns, order string) (rows []Row, totalCount int64, err error) {
+// findPage counts the rows of matches, which have a question_id, and reads one page of them. Only
+// the page's rows are joined with questions. columns and order call the rows of matches "listed".
+func findPage[Row any](db, matches *gorm.DB, filter ListFilter, columns, order string) (rows []Row, totalCount int64, err error) {
+	matches = db.Table("(?) AS listed", matches)
 	if filter.SubjectCode != nil {
-		query = query.Where("subject_code = ?", *filter.SubjectCode)
+		matches = matches.Where("question_id IN (SELECT id FROM questions WHERE subject_code = ?)", *filter.SubjectCode)
 	}
-	query = query.Session(&gorm.Session{})
-	if err := query.Count(&totalCount).Error; err != nil {
+	matches = matches.Session(&gorm.Session{})
+	if err := matches.Count(&totalCount).Error; err != nil {
 		return nil, 0, err
 	}
-	err = filter.Page.Apply(query).
+	err = db.Table("(?) AS listed", filter.Page.Apply(matches).Order(order)).
+		Joins("JOIN questions ON questions.id = listed.question_id").
 		Joins("JOIN question_versions latest ON latest.question_id = questions.id AND latest.version = questions.version").
 		Select("subject_code, latest.content, " + columns).Order(order).Find(&rows).Error
 	return rows, totalCount, err

@@ -2,6 +2,7 @@ package quality
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,7 +11,8 @@ import (
 	"ashore/internal/bank"
 )
 
-// minStudentCount is the smallest sample whose figures are shown.
+// minStudentCount is the smallest sample whose figures are shown. The index
+// question_statistics_suspect_idx has the same limit.
 const minStudentCount = 20
 
 // Statistics describe students' first answers to a question.
@@ -28,19 +30,13 @@ type SuspectKey struct {
 	Statistics
 }
 
-// queryStatistics selects the rows that have enough students and describe the latest version.
-func (s *Service) queryStatistics(ctx context.Context) *gorm.DB {
-	return s.db.WithContext(ctx).Table("question_statistics").
-		Joins("JOIN questions ON questions.id = question_statistics.question_id AND questions.version = question_statistics.version").
-		Where("student_count >= ?", minStudentCount)
-}
-
 // FindStatistics returns nil for a small sample, and for a question outside the practice bank,
 // whose figures would hint at the answer to a paper or homework.
 func (s *Service) FindStatistics(ctx context.Context, questionID uuid.UUID) (*Statistics, error) {
 	var rows []Statistics
-	err := s.queryStatistics(ctx).Select("question_statistics.*").
-		Where("questions.id = ? AND in_practice_bank", questionID).Find(&rows).Error
+	err := s.db.WithContext(ctx).Table("question_statistics").Select("question_statistics.*").
+		Joins("JOIN questions ON questions.id = question_statistics.question_id AND questions.version = question_statistics.version").
+		Where("questions.id = ? AND in_practice_bank AND student_count >= ?", questionID, minStudentCount).Find(&rows).Error
 	if err != nil || len(rows) == 0 {
 		return nil, err
 	}
@@ -49,11 +45,14 @@ func (s *Service) FindStatistics(ctx context.Context, questionID uuid.UUID) (*St
 
 // ListSuspectKeys returns one page of published questions, widest gap first, and their total count.
 func (s *Service) ListSuspectKeys(ctx context.Context, filter ListFilter) ([]SuspectKey, int64, error) {
-	query := s.queryStatistics(ctx).
-		Where("state = ? AND course_id IS NULL", bank.StatePublished).
-		Where("common_wrong_count > correct_count AND confirmed_version IS DISTINCT FROM questions.version")
-	return findPage[SuspectKey](query, filter, "question_statistics.*",
-		"(common_wrong_count - correct_count)::float / student_count DESC, questions.id")
+	db := s.db.WithContext(ctx)
+	// With a join, or with the limit as a parameter, the planner would read every question.
+	matches := db.Table("question_statistics").
+		Where(fmt.Sprintf("common_wrong_count > correct_count AND student_count >= %d", minStudentCount)).
+		Where("confirmed_version IS DISTINCT FROM version").
+		Where("version = (SELECT version FROM questions WHERE id = question_id AND state = ? AND course_id IS NULL)", bank.StatePublished)
+	return findPage[SuspectKey](db, matches, filter, "listed.*",
+		"(common_wrong_count - correct_count)::float / student_count DESC, listed.question_id")
 }
 
 // ConfirmKey takes a question off the list of suspect keys for as long as version is its latest.

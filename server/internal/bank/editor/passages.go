@@ -25,7 +25,7 @@ type Passage struct {
 func (s *Service) ListPassages(ctx context.Context, subjectCode string, page database.Page) ([]Passage, int, error) {
 	db := s.db.WithContext(ctx)
 	groups := db.Model(&bank.Question{}).
-		Select("passage_id, count(*) AS question_count, max(updated_at) AS updated_at, (array_agg(id))[1] AS question_id").
+		Select("passage_id, count(*) AS question_count, max(updated_at) AS updated_at").
 		Where("subject_code = ? AND passage_id IS NOT NULL AND course_id IS NULL", subjectCode).
 		Group("passage_id")
 	var totalCount int64
@@ -34,7 +34,7 @@ func (s *Service) ListPassages(ctx context.Context, subjectCode string, page dat
 	}
 	var passages []Passage
 	err := db.Table("(?) AS groups", page.Apply(groups.Order("updated_at DESC, passage_id"))).
-		Joins("JOIN (?) AS sample ON sample.id = question_id", queryQuestions(db)).
+		Joins("CROSS JOIN LATERAL (?) AS sample", queryQuestions(db).Where("passage_id = groups.passage_id").Limit(1)).
 		Select("groups.passage_id AS id, question_count, coalesce(published, draft) ->> 'passage' AS text").
 		Order("groups.updated_at DESC, groups.passage_id").
 		Scan(&passages).Error
