@@ -6,14 +6,13 @@ import { hasLabel, labelFontSize } from './labels';
 
 const gridPercents = [0, 50, 100];
 const plotHeight = 96;
-const dateLabelWidth = 54;
+const labelWidths = { percent: 34, date: 54 };
 
 /** Draws `values: [{id, label, percent}]` at equal intervals, and emphasises the last. */
 export function PercentLineChart({ values }) {
   const { colors } = useTheme();
   const fontScale = useFontScale();
   const fontSize = labelFontSize * fontScale;
-  const labelWidth = dateLabelWidth * fontScale;
   const labelProps = { fontSize, fontFamily: fontFamilies.regular, textAnchor: 'middle' };
   const plotTop = fontSize + 9;
   const chartHeight = plotTop + plotHeight + fontSize + 13;
@@ -21,9 +20,15 @@ export function PercentLineChart({ values }) {
   const lastIndex = values.length - 1;
 
   function renderPlot(width) {
-    const inset = Math.max(width / values.length, labelWidth) / 2;
+    const inset = Math.max(width / values.length, labelWidths.date * fontScale) / 2;
     const columnWidth = lastIndex > 0 ? (width - 2 * inset) / lastIndex : width;
     const getX = (index) => inset + index * columnWidth;
+    const showsLabel = (index, kind) =>
+      hasLabel(index, {
+        anchorIndex: lastIndex,
+        labelWidth: labelWidths[kind] * fontScale,
+        columnWidth,
+      });
     return (
       <>
         {gridPercents.map(getY).map((y) => (
@@ -45,26 +50,21 @@ export function PercentLineChart({ values }) {
               stroke={colors.primary}
               strokeWidth={2}
             />
-            {hasLabel(index, { anchorIndex: lastIndex, labelWidth, columnWidth }) && (
-              <>
-                <SvgText
-                  {...labelProps}
-                  x={getX(index)}
-                  y={getY(percent) - 10}
-                  fontFamily={fontFamilies.semibold}
-                  fill={colors.text}
-                >
-                  {`${percent}%`}
-                </SvgText>
-                <SvgText
-                  {...labelProps}
-                  x={getX(index)}
-                  y={chartHeight - 4}
-                  fill={colors.textMuted}
-                >
-                  {label}
-                </SvgText>
-              </>
+            {showsLabel(index, 'percent') && (
+              <SvgText
+                {...labelProps}
+                x={getX(index)}
+                y={getY(percent) - 10}
+                fontFamily={fontFamilies.semibold}
+                fill={colors.text}
+              >
+                {`${percent}%`}
+              </SvgText>
+            )}
+            {showsLabel(index, 'date') && (
+              <SvgText {...labelProps} x={getX(index)} y={chartHeight - 4} fill={colors.textMuted}>
+                {label}
+              </SvgText>
             )}
           </G>
         ))}

@@ -7,7 +7,7 @@ import { Icon, Text, Touchable } from '../ui';
 import { SessionBadge } from './SessionBadge';
 
 const numberWidth = 20;
-const minTextWidth = 120;
+const minTextWidth = 116;
 
 /** A row of the syllabus. `number` counts from 1; a cancelled session has none. */
 export function SessionRow({ session, number, isLocked }) {
@@ -31,7 +31,7 @@ export function SessionRow({ session, number, isLocked }) {
       onPress={() => openSession(session)}
       style={styles.row}
     >
-      <View style={{ minWidth: numberWidth * fontScale }}>
+      <View style={{ minWidth: numberWidth * fontScale + spacing.xs }}>
         {isWatched ? (
           <Icon name="check-circle" size={20} color="success" />
         ) : (
@@ -63,7 +63,14 @@ export function SessionRow({ session, number, isLocked }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   // On a narrow screen the badge wraps below the text.
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   text: { flexGrow: 1, flexShrink: 1, gap: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

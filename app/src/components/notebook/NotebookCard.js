@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { redoCountForMastery } from '../../domain/notebook';
 import { useClock } from '../../hooks/useClock';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { spacing } from '../../styles';
+import { spacing, useIsLargeText } from '../../styles';
 import { Badge, Button, Card, Divider, Text } from '../ui';
 import { DueBadge } from './DueBadge';
 import { QuestionPreview } from './QuestionPreview';
@@ -19,6 +19,7 @@ export function NotebookCard({ item, onRedo, onToggleMastered, onDelete }) {
   const { timesWrong, correctRedoCount, mastered } = item;
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < minWidthForFullLabels;
+  const isLargeText = useIsLargeText();
   const markLabel = t(mastered ? 'unmark' : 'mark');
   const caption =
     correctRedoCount > 0 && !mastered
@@ -39,7 +40,7 @@ export function NotebookCard({ item, onRedo, onToggleMastered, onDelete }) {
         </View>
       </View>
       <Divider />
-      <View style={styles.actions}>
+      <View style={[styles.actions, isLargeText && styles.wrapping]}>
         <Button variant="text" size="small" icon="refresh" label={t('redo')} onPress={onRedo} />
         <Button
           variant="muted"
@@ -66,11 +67,7 @@ const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, paddingTop: 14, paddingBottom: 2 },
   content: { gap: spacing.sm, paddingBottom: 10 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  actions: { flexDirection: 'row', justifyContent: 'space-between', columnGap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
   flexibleAction: { flexShrink: 1 },
 });

@@ -43,6 +43,7 @@ export function QuestionBody({
   return (
     <ScrollView
       {...scrollProps}
+      tabIndex={0}
       testID="question-scroll"
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}

@@ -51,6 +51,7 @@ export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
         ))}
       </View>
       <View style={[styles.columns, { height, paddingLeft: inset }]}>
+        {showsNow && <View style={[styles.now, { top: nowTop, left: inset }]} />}
         {hours.map((hour) => (
           <View
             key={hour}
@@ -68,7 +69,6 @@ export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
             <View style={styles.line} />
           </View>
         ))}
-        {showsNow && <View style={[styles.now, { top: nowTop, left: inset }]} />}
         {days.map(({ date, blocks }) => (
           <View key={date} style={styles.column}>
             {blocks.map((block) => (
@@ -103,7 +103,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
   },
   label: { width: gutterWidth, fontSize: 10, lineHeight: hourLabelHeight },
-  labelAboveLine: { position: 'absolute', left: spacing.sm, bottom: hourLabelHeight / 2 },
+  labelAboveLine: {
+    position: 'absolute',
+    left: spacing.sm,
+    bottom: hourLabelHeight / 2 + 1,
+    backgroundColor: colors.card,
+  },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   now: {
     position: 'absolute',

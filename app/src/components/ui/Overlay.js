@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { createThemedStyles } from '../../styles';
+import { createThemedStyles, maxFontScale } from '../../styles';
+import { FontScaleLimit } from './FontScaleLimit';
 import { OverlayWindow } from './OverlayWindow';
 import { ToastHost } from './ToastHost';
 
@@ -30,7 +31,8 @@ export function Overlay({ visible, label, onClose, keyboardVerticalOffset, style
             onPress={onClose}
             style={StyleSheet.absoluteFill}
           />
-          {children}
+          {/* A dialog may be declared inside a header, whose limit it must not inherit. */}
+          <FontScaleLimit value={maxFontScale}>{children}</FontScaleLimit>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
       <ToastHost isInModal />
