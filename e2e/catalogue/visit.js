@@ -87,7 +87,7 @@ async function visitLoadingAndError(screen, session, onView) {
       await route.fulfill({ status: 500, json: { code: 'internal', message: 'internal error' } });
     },
   );
-  await runSteps(screen.open, session);
+  await runSteps(screen.loading ?? screen.open, session);
   await getLoadingIndicators(session.page).first().waitFor();
   await onView(`${screen.name}--loading`);
   failRequests();
