@@ -67,6 +67,6 @@ export function ResultHeadline({ result, previous }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   details: { alignItems: 'flex-start', gap: spacing.xs },
 });
