@@ -136,10 +136,13 @@ func insertVersions(tx *gorm.DB, publication Publication, rows []versionRow) err
 }
 
 // reserveSyncSequences locks the subject, reserves count sequence values and returns the value
-// before the first of them.
+// before the first of them. The values are at least the time in microseconds, so that after a
+// restore from a backup they still exceed the cursors that devices hold.
 func reserveSyncSequences(tx *gorm.DB, subjectCode string, count int) (int64, error) {
 	var lastSequence int64
-	err := tx.Raw(`UPDATE subjects SET sync_sequence = sync_sequence + ? WHERE code = ? RETURNING sync_sequence`,
-		count, subjectCode).Scan(&lastSequence).Error
+	err := tx.Raw(`
+		UPDATE subjects
+		SET sync_sequence = greatest(sync_sequence, (extract(epoch FROM clock_timestamp()) * 1000000)::bigint) + ?
+		WHERE code = ? RETURNING sync_sequence`, count, subjectCode).Scan(&lastSequence).Error
 	return lastSequence - int64(count), err
 }

@@ -55,6 +55,19 @@ func TestSyncQuestions_KeepsTheCursorWhenNothingChanged(t *testing.T) {
 	assert.Equal(t, cursor, actual.Cursor)
 }
 
+func TestSyncQuestions_SendsAQuestionPublishedAfterARestore(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	student := server.CreateUser(auth.RoleStudent)
+	banktest.Publish(t, server.DB, banktest.NewSingle("Lost in the restore", "A"))
+	cursor := syncQuestions(student, "").Cursor
+	require.NoError(t, server.DB.Exec("DELETE FROM questions; UPDATE subjects SET sync_sequence = 0").Error)
+
+	expected := banktest.Publish(t, server.DB, banktest.NewSingle("A stem", "A"))
+
+	assert.Equal(t, []uuid.UUID{expected}, listIDs(syncQuestions(student, cursor).Items))
+}
+
 func TestSyncQuestions_SendsOnlyTheEditedQuestion(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
