@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"golang.org/x/text/width"
 
+	"ashore/internal/database"
 	"ashore/internal/sliceutil"
 )
 
@@ -140,9 +141,7 @@ func foldSearchText(text string) string {
 
 // normalizeText also drops NUL, which PostgreSQL cannot store.
 func normalizeText(text string) string {
-	text = strings.ReplaceAll(text, "\r\n", "\n")
-	text = strings.ReplaceAll(text, "\x00", "")
-	return strings.TrimSpace(text)
+	return database.CleanText(strings.ReplaceAll(text, "\r\n", "\n"))
 }
 
 func normalizeTexts(texts []string) []string {

@@ -7,13 +7,14 @@ import (
 	"ashore/internal/api"
 	"ashore/internal/apperror"
 	"ashore/internal/bank"
+	"ashore/internal/database"
 	"ashore/internal/sliceutil"
 )
 
 // fromAPIAnswer drops NUL, which PostgreSQL cannot store. Refusing it would lose the whole
 // submission, because the student can no longer edit it.
 func fromAPIAnswer(answer api.MockAnswer) Answer {
-	response := sliceutil.Map(answer.Response, func(value string) string { return strings.ReplaceAll(value, "\x00", "") })
+	response := sliceutil.Map(answer.Response, database.RemoveNUL)
 	return Answer{QuestionID: answer.QuestionID, Response: response, AnsweredAt: answer.AnsweredAt.UTC()}
 }
 

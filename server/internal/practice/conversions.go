@@ -1,10 +1,9 @@
 package practice
 
 import (
-	"strings"
-
 	"ashore/internal/api"
 	"ashore/internal/bank"
+	"ashore/internal/database"
 	"ashore/internal/sliceutil"
 )
 
@@ -16,7 +15,7 @@ func fromAPIAttempt(input api.AttemptInput) Attempt {
 		Context:         AttemptContext(input.Context),
 		IsRedo:          input.IsRedo,
 		// PostgreSQL cannot store NUL, and one pasted NUL must not fail the whole batch.
-		Response:          sliceutil.Map(input.Response, strings.NewReplacer("\x00", "").Replace),
+		Response:          sliceutil.Map(input.Response, database.RemoveNUL),
 		SelfMarkedCorrect: input.SelfMarkedCorrect,
 		SelfMarkedPoints:  input.SelfMarkedPoints,
 		At:                input.At,

@@ -16,6 +16,7 @@ import (
 	"ashore/internal/bank/importer/problem"
 	"ashore/internal/bank/importer/table"
 	"ashore/internal/course"
+	"ashore/internal/database"
 	"ashore/internal/media"
 )
 
@@ -61,7 +62,7 @@ func (h *Handler) PreviewImport(ctx context.Context, request api.PreviewImportRe
 	if err != nil {
 		return nil, err
 	}
-	page := rowPage{status: (*Status)(params.Status), hasWarnings: params.HasWarnings, number: params.Page, size: params.PageSize}
+	page := rowPage{status: (*Status)(params.Status), hasWarnings: params.HasWarnings, Page: database.Page{Number: params.Page, Size: params.PageSize}}
 	return api.PreviewImport200JSONResponse(toAPIReport(report, page)), nil
 }
 

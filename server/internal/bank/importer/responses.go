@@ -1,26 +1,22 @@
 package importer
 
 import (
-	"cmp"
 	"maps"
 
 	"ashore/internal/api"
 	"ashore/internal/bank"
 	"ashore/internal/bank/importer/problem"
+	"ashore/internal/database"
 	"ashore/internal/sliceutil"
 )
 
-const (
-	defaultPageSize     = 20
-	maxFileWarningCount = 100
-)
+const maxFileWarningCount = 100
 
-// rowPage selects the rows of a report to return. A nil field matches everything or takes its default.
+// rowPage selects the rows of a report to return. A nil field matches everything.
 type rowPage struct {
 	status      *Status
 	hasWarnings *bool
-	number      *int
-	size        *int
+	database.Page
 }
 
 func (p rowPage) matches(row *RowResult) bool {
@@ -36,8 +32,6 @@ func toAPIReport(report *Report, page rowPage) api.ImportReport {
 		FileWarnings:   sliceutil.Map(report.FileWarnings[:min(len(report.FileWarnings), maxFileWarningCount)], toAPIProblem),
 		Items:          []api.ImportRow{},
 	}
-	pageSize := *cmp.Or(page.size, new(defaultPageSize))
-	offset := (*cmp.Or(page.number, new(1)) - 1) * pageSize
 	for _, row := range report.Rows {
 		if len(row.Warnings) > 0 {
 			converted.WarnedCount++
@@ -45,7 +39,7 @@ func toAPIReport(report *Report, page rowPage) api.ImportReport {
 		if !page.matches(row) {
 			continue
 		}
-		if converted.TotalCount >= offset && len(converted.Items) < pageSize {
+		if converted.TotalCount >= page.GetOffset() && len(converted.Items) < page.GetSize() {
 			converted.Items = append(converted.Items, toAPIRow(row))
 		}
 		converted.TotalCount++
