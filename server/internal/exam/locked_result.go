@@ -27,21 +27,23 @@ type lockedResult struct {
 }
 
 // changeResult locks question versions, the user and the result in that order, as a regrade does,
-// so the two cannot deadlock. The sections never change and are read before any lock.
+// so the two cannot deadlock.
 func (s *Service) changeResult(ctx context.Context, userID, resultID uuid.UUID, locking clause.Locking, change func(*lockedResult) error) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var unlocked, result Result
-		if err := queryOwnResult(tx, userID, resultID).Select("sections").Take(&unlocked).Error; err != nil {
-			return database.ReplaceNotFound(err, errResultNotFound)
-		}
-		recorder, err := practice.NewRecorder(tx, userID, listVersionIDs(unlocked.Sections))
+	db := s.db.WithContext(ctx)
+	terms, err := s.loadResultTerms(db, userID, resultID)
+	if err != nil {
+		return err
+	}
+	return db.Transaction(func(tx *gorm.DB) error {
+		recorder, err := practice.NewRecorder(tx, userID, listVersionIDs(terms.sections))
 		if err != nil {
 			return err
 		}
+		var result Result
 		if err := queryOwnResult(tx, userID, resultID).Omit("sections").Clauses(locking).Take(&result).Error; err != nil {
 			return database.ReplaceNotFound(err, errResultNotFound)
 		}
-		result.Sections = unlocked.Sections
+		result.Sections = terms.sections
 		return change(&lockedResult{Result: result, tx: tx, recorder: recorder, isScored: result.State != StateOpen})
 	})
 }

@@ -2,42 +2,36 @@ package exam
 
 import (
 	"context"
+	"encoding/json"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
-
-	"ashore/internal/database"
 )
+
+// saveAnswersSQL keeps the later of each stored and new answer, as Result.mergeAnswers does. One
+// statement needs no transaction, and simultaneous saves still see each other's answers.
+const saveAnswersSQL = `
+UPDATE mock_results SET answers = answers || (
+    SELECT coalesce(jsonb_object_agg(key, value), '{}') FROM jsonb_each(?)
+    WHERE (value ->> 'answeredAt')::timestamptz
+        >= coalesce((answers -> key ->> 'answeredAt')::timestamptz, '-infinity')
+)
+WHERE id = ? AND state = 'open'`
 
 // SaveAnswers merges a batch of answers into an open result. A batch for an ended one is dropped,
 // because the device's submission follows it and holds the same answers.
 func (s *Service) SaveAnswers(ctx context.Context, userID, resultID uuid.UUID, answers []Answer) error {
-	for {
-		isStale, err := s.trySaveAnswers(s.db.WithContext(ctx), userID, resultID, answers)
-		if err != nil || !isStale {
-			return err
-		}
-	}
-}
-
-// trySaveAnswers stores nothing and reports isStale if the row changes between its read and its
-// write. This optimistic lock takes half the round trips of a transaction with a row lock.
-func (s *Service) trySaveAnswers(db *gorm.DB, userID, resultID uuid.UUID, answers []Answer) (isStale bool, err error) {
-	var row struct {
-		Result
-		// RowVersion is PostgreSQL's xmin, which every update of the row changes.
-		RowVersion uint32
-	}
-	err = queryOwnResult(db, userID, resultID).Select("state, sections, answers, deadline_at, xmin AS row_version").Take(&row).Error
+	db := s.db.WithContext(ctx)
+	terms, err := s.loadResultTerms(db, userID, resultID)
 	if err != nil {
-		return false, database.ReplaceNotFound(err, errResultNotFound)
+		return err
 	}
-	if row.State != StateOpen {
-		return false, nil
+	batch := Result{Sections: terms.sections, DeadlineAt: terms.deadlineAt, Answers: map[uuid.UUID]Answer{}}
+	if err := batch.mergeAnswers(answers, s.now()); err != nil {
+		return err
 	}
-	if err := row.mergeAnswers(answers, s.now()); err != nil {
-		return false, err
+	encoded, err := json.Marshal(batch.Answers)
+	if err != nil {
+		return err
 	}
-	update := db.Where("id = ? AND xmin = ?", resultID, row.RowVersion).Select("answers").Updates(&row.Result)
-	return update.RowsAffected == 0, update.Error
+	return db.Exec(saveAnswersSQL, string(encoded), resultID).Error
 }

@@ -27,13 +27,15 @@ type Service struct {
 	db         *gorm.DB
 	now        func() time.Time
 	paperCache *lru.Cache[paperVersion, PaperDetail]
+	termsCache *lru.Cache[ownResultID, resultTerms]
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, now func() time.Time) *Service {
 	// New fails only for a size below 1.
 	paperCache, _ := lru.New[paperVersion, PaperDetail](cachedPaperCount)
-	return &Service{db: db, now: now, paperCache: paperCache}
+	termsCache, _ := lru.New[ownResultID, resultTerms](cachedResultCount)
+	return &Service{db: db, now: now, paperCache: paperCache, termsCache: termsCache}
 }
 
 // ResultDetail is a result with its question versions. Rank is nil unless the result has one.

@@ -58,10 +58,14 @@ func (s *Service) StartExam(ctx context.Context, user auth.User, paperID uuid.UU
 	result.IsFirst = !paper.HasResult && user.Role == auth.RoleStudent
 	// The unique index on open results decides between simultaneous starts.
 	insertion := db.Clauses(clause.OnConflict{DoNothing: true}).Create(&result)
-	if insertion.Error != nil || insertion.RowsAffected == 1 {
-		return ResultDetail{Result: result, questions: detail.questions}, insertion.Error
+	if insertion.Error != nil {
+		return ResultDetail{}, insertion.Error
 	}
-	return loadResultDetail(db, ownResults.Order("submitted_at DESC NULLS FIRST"), errResultNotFound)
+	if insertion.RowsAffected == 0 {
+		return loadResultDetail(db, ownResults.Order("submitted_at DESC NULLS FIRST"), errResultNotFound)
+	}
+	s.cacheResultTerms(result)
+	return ResultDetail{Result: result, questions: detail.questions}, nil
 }
 
 // loadCachedPaperDetail returns a detail that other requests share, so the caller must not change it.
