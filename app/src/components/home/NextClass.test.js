@@ -12,8 +12,9 @@ function createOwnerServer(sessionFields) {
 }
 
 async function waitForTick() {
-  const label = screen.getByText(/^Live in /).props.children;
-  await waitFor(() => expect(screen.queryByText(label)).toBeNull());
+  const getLabel = () => screen.getByText(/^Live in /).props.children;
+  const previousLabel = getLabel();
+  await waitFor(() => expect(getLabel()).not.toBe(previousLabel));
 }
 
 it('leads from "No courses yet" to the course list', async () => {
