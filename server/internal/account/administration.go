@@ -7,7 +7,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/width"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -33,7 +32,7 @@ type UserFilter struct {
 func (f UserFilter) Apply(query *gorm.DB) *gorm.DB {
 	if f.Search != nil {
 		term := strings.ToLower(strings.TrimSpace(*f.Search))
-		query = query.Where("strpos(email, ?) > 0 OR strpos(lower(display_name), ?) > 0", width.Fold.String(term), term)
+		query = query.Where("strpos(email, ?) > 0 OR strpos(lower(display_name), ?) > 0", NormalizeEmail(term), term)
 	}
 	if f.Role != nil {
 		query = query.Where("role = ?", *f.Role)

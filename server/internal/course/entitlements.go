@@ -2,11 +2,9 @@ package course
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/width"
 	"gorm.io/gorm"
 
 	"ashore/internal/account"
@@ -77,8 +75,7 @@ func (s *Service) JoinCourse(ctx context.Context, userID, courseID uuid.UUID) er
 // GrantByEmail gives a course to the account with this email.
 func (s *Service) GrantByEmail(ctx context.Context, courseID uuid.UUID, email string) error {
 	return s.changeEntitlement(ctx, "course.grant", courseID, func(tx *gorm.DB) (EntitlementChange, error) {
-		normalizedEmail := strings.ToLower(strings.TrimSpace(width.Fold.String(email)))
-		user, err := takeRow[account.User](tx.Where("email = ?", normalizedEmail), errUnknownEmail)
+		user, err := takeRow[account.User](tx.Where("email = ?", account.NormalizeEmail(email)), errUnknownEmail)
 		if err != nil {
 			return EntitlementChange{}, err
 		}

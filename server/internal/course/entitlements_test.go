@@ -54,7 +54,7 @@ func TestJoinCourse_RefusesStudentRemovedByStaff(t *testing.T) {
 func TestGrantCourse_AcceptsEmailAsTyped(t *testing.T) {
 	f := createFixture(t)
 	student := f.server.CreateUser(auth.RoleStudent)
-	typedEmail := " " + strings.ToUpper(strings.Replace(student.User.Email, "@", "＠", 1))
+	typedEmail := " " + strings.ToUpper(strings.NewReplacer("@", "＠", ".", "。").Replace(student.User.Email))
 
 	f.admin.Post(f.staffPath+"/roster", api.GrantInput{Email: typedEmail}).RequireStatus(http.StatusNoContent)
 
