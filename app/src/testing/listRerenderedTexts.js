@@ -12,5 +12,5 @@ export async function listRerenderedTexts(runAction) {
   await runAction();
   return listTextProps()
     .filter((props) => !previousProps.has(props))
-    .map((props) => props.children);
+    .map((props) => [props.children].flat().join(''));
 }
