@@ -17,8 +17,6 @@ import { startScreens } from './areas/start.js';
  * @property {Step[]} [empty] Leads from a blank page to the empty state.
  * @property {RegExp} [dataPath] Matches the API paths whose delay and failure give the loading and
  *   error states.
- * @property {Step[]} [loading] Replaces `open` for those states, where it would outlast the held
- *   requests' timeout.
  * @property {boolean} [hasOfflineState]
  * @property {boolean} [isLandscape] Rotates the phone viewports.
  * @property {{width: number, height: number}} [viewport] Replaces the phone viewports.

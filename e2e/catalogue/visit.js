@@ -76,8 +76,14 @@ async function visitEmpty(screen, session, onView) {
   await onView(`${screen.name}--empty`);
 }
 
+/** Runs in the page, so that a held request stays pending however long the capture takes. */
+function disableRequestTimeouts() {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+}
+
 /** Holds the screen's requests for the loading state, then fails them for the error state. */
 async function visitLoadingAndError(screen, session, onView) {
+  await session.page.addInitScript(disableRequestTimeouts);
   let failRequests;
   const failure = new Promise((resolve) => (failRequests = resolve));
   await session.page.route(
@@ -87,7 +93,7 @@ async function visitLoadingAndError(screen, session, onView) {
       await route.fulfill({ status: 500, json: { code: 'internal', message: 'internal error' } });
     },
   );
-  await runSteps(screen.loading ?? screen.open, session);
+  await runSteps(screen.open, session);
   await getLoadingIndicators(session.page).first().waitFor();
   await onView(`${screen.name}--loading`);
   failRequests();

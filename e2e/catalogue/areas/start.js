@@ -10,6 +10,9 @@ import {
   waitForText,
 } from '../steps.js';
 
+/** In a browser, an unmounted stack navigator leaves the body at the height that it last measured. */
+const resetBodyHeight = ({ page }) => page.addStyleTag({ content: 'html body { height: 100% }' });
+
 export const startScreens = [
   {
     name: 'sign-in',
@@ -53,6 +56,7 @@ export const startScreens = [
       openTab('Me'),
       press('purchases:title'),
       waitForText('common:renderError.title'),
+      resetBodyHeight,
     ],
   },
 ];
