@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"ashore/internal/apperror"
 	"ashore/internal/auth"
@@ -69,24 +70,37 @@ func (s *Service) SendMessage(ctx context.Context, user auth.User, sessionID uui
 		message.ID = *draft.ID
 	}
 	err = s.writeInSequence(ctx, sessionID, func(tx *gorm.DB, sequence int64) error {
-		stored, err := getMessage(tx, message.ID)
-		if err == nil && stored.UserID == user.ID && stored.SessionID == sessionID {
-			message = stored
-			return errUnchanged
-		}
-		if err != nil && !errors.Is(err, errMessageNotFound) {
-			return err
-		}
 		if err := requireSendPermission(tx, message, session); err != nil {
 			return err
 		}
 		message.Sequence, message.ChangeSequence = sequence, sequence
-		return tx.Create(&message).Error
+		return insertMessage(tx, message)
 	})
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return Message{}, errIDTaken
+	if _, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+		return s.getRepeatedMessage(ctx, message, err)
 	}
 	return message, err
+}
+
+func insertMessage(tx *gorm.DB, message Message) error {
+	result := tx.Clauses(clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoNothing: true}).Create(&message)
+	if result.Error == nil && result.RowsAffected == 0 {
+		return errIDTaken
+	}
+	return result.Error
+}
+
+// getRepeatedMessage returns the stored message that refused repeats, or else refusal. Looking only
+// after a refusal keeps a query out of the time that a write holds the session's counter.
+func (s *Service) getRepeatedMessage(ctx context.Context, refused Message, refusal error) (Message, error) {
+	stored, err := getMessage(s.db.WithContext(ctx), refused.ID)
+	if err != nil && !errors.Is(err, errMessageNotFound) {
+		return Message{}, err
+	}
+	if stored.UserID != refused.UserID || stored.SessionID != refused.SessionID {
+		return Message{}, refusal
+	}
+	return stored, nil
 }
 
 func requireSendPermission(tx *gorm.DB, message Message, session course.Session) error {

@@ -48,6 +48,16 @@ func TestSendMessage_StoresARepeatedIDOnce(t *testing.T) {
 	assert.EqualValues(t, 2, f.send(chat.Draft{Text: "Next"}).Sequence)
 }
 
+func TestSendMessage_ConfirmsARepeatedIDAfterTheChatClosed(t *testing.T) {
+	f := newFixture(t)
+	draft := chat.Draft{ID: new(uuid.New()), Text: "Why?"}
+	expected := f.send(draft).Sequence
+	f.setState(course.StateEnded)
+	f.server.Clock.Advance(time.Hour)
+
+	assert.Equal(t, expected, f.send(draft).Sequence)
+}
+
 func TestSendMessage_RefusesTheIDOfAnotherUsersMessage(t *testing.T) {
 	f := newFixture(t)
 	message := f.send(chat.Draft{Text: "Mine"})
