@@ -10,7 +10,10 @@ export function CourseCover({ coverUrl, subject, width }) {
     return <img className={styles.cover} style={{ width }} src={serverUrl + coverUrl} alt="" />;
   }
   return (
-    <div className={styles.cover} style={{ width, ...getToneStyle(getSubjectAppearance(subject).tone) }}>
+    <div
+      className={styles.cover}
+      style={{ width, ...getToneStyle(getSubjectAppearance(subject).tone) }}
+    >
       <SubjectIcon code={subject} size={width / 2} />
     </div>
   );
