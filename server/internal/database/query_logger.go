@@ -19,6 +19,7 @@ func newQueryLogger(logger *slog.Logger) queryLogger {
 	return queryLogger{gormlogger.NewSlogLogger(logger, gormlogger.Config{
 		LogLevel:                  gormlogger.Warn,
 		SlowThreshold:             slowQueryThreshold,
+		ParameterizedQueries:      true,
 		IgnoreRecordNotFoundError: true,
 	})}
 }
