@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 
 import { useUserData } from '../context/UserDataContext';
@@ -89,6 +89,8 @@ export function useCachedQuery({
   );
   // `query.error` clears during each retry, which would alternate the error and the skeleton.
   const hasFailed = query.errorUpdateCount > 0;
+  const [lastError, setLastError] = useState(null);
+  if (query.error && query.error !== lastError) setLastError(query.error);
   const data = useMemo(
     () => applyOverlay(overlay, snapshot, requests, hasFailed),
     [overlay, snapshot, requests, hasFailed],
@@ -102,11 +104,12 @@ export function useCachedQuery({
     return nextSnapshot.data;
   }
 
+  const isError = data === undefined && hasFailed;
   return {
     data,
     isLoading: enabled && data === undefined && !hasFailed,
-    isError: data === undefined && hasFailed,
-    error: query.error,
+    isError,
+    error: isError ? (query.error ?? lastError) : query.error,
     refetch: query.refetch,
     replaceData,
   };
