@@ -38,9 +38,13 @@ export function fillField(text) {
   return async (session) => (await findControl(session, 'textbox', /./)).fill(text);
 }
 
-export function waitForText(name) {
+export function waitForText(name, state = 'visible') {
   return ({ page, language }) =>
-    page.getByText(getNamePattern(name, language)).filter({ visible: true }).first().waitFor();
+    page
+      .getByText(getNamePattern(name, language))
+      .filter({ visible: true })
+      .first()
+      .waitFor({ state });
 }
 
 export async function closeSheet({ page }) {

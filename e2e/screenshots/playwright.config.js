@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../playwright.config.js';
+import { fakeCaptureOptions } from '../support/live.js';
 
 // The preview takes its font scale from the browser's default font size.
 const defaultFontSize = Math.round(16 * (process.env.SCREENSHOT_FONT_SCALE ?? 1));
@@ -11,8 +12,8 @@ export default defineConfig(baseConfig, {
   timeout: 300_000,
   use: {
     launchOptions: {
-      ...baseConfig.use.launchOptions,
-      args: [`--blink-settings=defaultFontSize=${defaultFontSize}`],
+      ...fakeCaptureOptions,
+      args: [...fakeCaptureOptions.args, `--blink-settings=defaultFontSize=${defaultFontSize}`],
     },
   },
 });

@@ -60,7 +60,7 @@ test('an editor adds a subject with a variant', async ({ editor, openConsole }) 
     Code: createCode(),
     'Top school target': '120',
     'Key school target': '105',
-    'Regular school target': '90',
+    'Regular target': '90',
   });
   await page.getByRole('button', { name: 'Add variant' }).click();
   await fillFields(page.getByRole('group', { name: 'Variant 1' }), {

@@ -36,14 +36,15 @@ const openTimetable = [openTab('Courses'), press('timetable:title')];
 const waitForVideo = ({ page }) => expectVideoToPlay(page);
 const openReplay = [...openCalculus, press(/Watched|已学完/), waitForVideo];
 
+function createTeacher({ createUser, language }) {
+  return createUser({ role: 'teacher', name: { en: 'Ms Ouyang', zh: '欧阳老师' }[language] });
+}
+
 /** Launches as a student whose only course has long titles and a class that is live now. */
 async function launchWithLiveClass(session) {
-  const { page, language, stack, createUser, getDemoAccount, cleanups } = session;
+  const { page, language, stack, getDemoAccount, cleanups } = session;
   const { api } = await getDemoAccount('admin');
-  const teacher = await createUser({
-    role: 'teacher',
-    name: { en: 'Ms Ouyang', zh: '欧阳老师' }[language],
-  });
+  const teacher = await createTeacher(session);
   const titles = longTitles[language];
   const course = await publishCourse(api, { title: titles.course, teacherIds: [teacher.user.id] });
   const [{ id }] = await addSessions(api, course.id, {
@@ -136,7 +137,7 @@ export const courseScreens = [
   {
     name: 'teacher-home',
     open: [launchAs('teacher')],
-    empty: [async ({ page, createUser }) => launchApp(page, await createUser({ role: 'teacher' }))],
+    empty: [async (session) => launchApp(session.page, await createTeacher(session))],
     dataPath: /^\/me\/sessions/,
     hasOfflineState: true,
   },

@@ -24,6 +24,7 @@ const buyCalculus = [
   (session) => fillField(randomUUID())(session),
   press(/Confirm purchase|确认购买/),
   waitForText('purchases:granted'),
+  waitForText('purchases:granted', 'hidden'),
 ];
 
 export const meScreens = [
