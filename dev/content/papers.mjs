@@ -16,8 +16,8 @@ function buildMathsPaper(number) {
 }
 
 /**
- * The model-written demo papers. A section lists the points of each question, which the seed takes
- * from the demo bank: from one passage group where `usesPassage` is set.
+ * The model-written demo papers. A section lists its `points` in ascending order. The seed takes
+ * questions with those points from the demo bank: one passage group where `usesPassage` is set.
  */
 export const demoPapers = [
   ...[1, 2, 3].map(buildMathsPaper),
@@ -60,8 +60,8 @@ export const demoPapers = [
     subject: 'cs-408',
     durationMin: 60,
     sections: [
-      { name: single, type: 'single', points: Array(15).fill(2) },
-      { name: written, type: 'written', points: [8, 12] },
+      { name: single, type: 'single', points: Array(16).fill(2) },
+      { name: written, type: 'written', points: [8, 10] },
     ],
   },
 ];

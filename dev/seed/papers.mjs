@@ -2,29 +2,12 @@ import { demoPapers } from '../content/papers.mjs';
 import { queryDatabase } from '../stack/database.mjs';
 import { buildResponse, publishPaper } from '../stack/papers.mjs';
 import { listQuestions } from '../stack/questions.mjs';
+import { selectQuestions } from './selectQuestions.mjs';
 
 const pastSittings = [
   { paperIndex: 0, daysAgo: 19, wrongInterval: 3, writtenShare: 0.5 },
   { paperIndex: 1, daysAgo: 6, wrongInterval: 4, writtenShare: 0.75 },
 ];
-
-/** Spreads the choice over the syllabus, and starts each paper at another question. */
-function selectQuestions(bank, { type, points, usesPassage }, paperIndex) {
-  const count = points.length;
-  if (usesPassage) {
-    const listGroup = ({ passage }) => bank.filter((other) => other.passage?.id === passage.id);
-    const isFitting = (question) =>
-      question.passage && question.options.length === 4 && listGroup(question).length === count;
-    return listGroup(bank.find(isFitting)).sort((a, b) => a.passageIndex - b.passageIndex);
-  }
-  const isTypeable = (forms) => !forms.at(-1).includes('$');
-  const pool = bank.filter(
-    (question) =>
-      question.type === type && !question.passage && question.acceptedAnswers.every(isTypeable),
-  );
-  const getPoolIndex = (index) => Math.floor((index * pool.length) / count) + paperIndex;
-  return points.map((_, index) => pool[getPoolIndex(index) % pool.length]);
-}
 
 async function buildContent(api, { title, sections, ...paper }, paperIndex, language) {
   const bank = await listQuestions(api, paper.subject);

@@ -160,8 +160,8 @@
       令 $Q=(q_1,q_2,q_3)$，则 $Q^TAQ=\operatorname{diag}(1,2,4)$。
       作变换 $x=Qy$ 得 $y_1^2+2y_2^2+4y_3^2\le 4$，故最大值为 4，在 $x=q_3$ 处取得。
   explanation:
-    en: 'An orthogonal change of variables preserves length. Eigenvalues, eigenvectors, the matrix and the maximum each earn a quarter of the marks.'
-    zh: 正交变换保持向量长度不变。评分：特征值、特征向量、正交矩阵、最大值各占四分之一。
+    en: 'An orthogonal change of variables preserves length. Marks: eigenvalues 3, eigenvectors 3, orthogonal matrix 3, maximum 3.'
+    zh: 正交变换保持向量长度不变。评分：特征值、特征向量、正交矩阵、最大值各 3 分。
   points: 12
   examYear: 2026
 
