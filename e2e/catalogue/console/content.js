@@ -3,7 +3,8 @@ import { stubResponse } from '../steps.js';
 import { click, closeDialog, describePage, findId, openPage, signInAs } from './steps.js';
 
 const loginKey = 'editor';
-const importedCsv = 'stem,A,B,answer\n$1+1$ = ?,2,3,A\n$2+2$ = ?,4,5,C';
+const importHeaders = { en: 'stem,A,B,answer', zh: '题干,A,B,答案' };
+const importRows = '$1+1$ = ?,2,3,A\n$2+2$ = ?,4,5,C';
 const importPath = 'import?subject=economics-396';
 const noActivity = { activeStudentCount: 0, attemptCount: 0, newStudentCount: 0 };
 
@@ -17,6 +18,10 @@ function uploadImport(content) {
     await uploadFile(page, 'questions.csv', content);
     await page.waitForURL(/uploadId/);
   };
+}
+
+function uploadQuestionRows(session) {
+  return uploadImport(`${importHeaders[session.language]}\n${importRows}`)(session);
 }
 
 export const contentScreens = [
@@ -70,7 +75,7 @@ export const contentScreens = [
     apiPath: '/subjects',
     views: {
       'not-utf-8': [uploadImport(Buffer.from('cce2b8c92cb4f0b0b80a312c32', 'hex'))],
-      preview: [openPage(importPath), uploadImport(importedCsv)],
+      preview: [openPage(importPath), uploadQuestionRows],
       fix: [click('button', 'import:fix.title')],
     },
   }),
