@@ -9,6 +9,7 @@ import { createThemedStyles } from '../../styles';
 import { AnswerSheet } from '../question/AnswerSheet';
 import { PagingFooter } from '../question/PagingFooter';
 import { QuestionView } from '../question/QuestionView';
+import { OfflineIndicator } from '../sync/OfflineIndicator';
 import { Header, IconButton, ProgressBar, Screen, showErrorToast } from '../ui';
 import { AnswerPhotos } from './AnswerPhotos';
 import { SubmitDialog } from './SubmitDialog';
@@ -68,6 +69,7 @@ export function HomeworkRunner({ query, initialIndex }) {
   const header = (
     <Header
       title={t('practice:position', { number: index + 1, total: questions.length })}
+      status={<OfflineIndicator />}
       trailing={
         <IconButton
           icon="view-grid-outline"

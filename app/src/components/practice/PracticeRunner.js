@@ -12,6 +12,7 @@ import { createThemedStyles } from '../../styles';
 import { FavouriteButton } from '../notes/FavouriteButton';
 import { AnswerSheet } from '../question/AnswerSheet';
 import { QuestionView } from '../question/QuestionView';
+import { OfflineIndicator } from '../sync/OfflineIndicator';
 import { ConfirmDialog, Header, IconButton, ProgressBar, Screen } from '../ui';
 import { AnswerExtras } from './AnswerExtras';
 import { PracticeFooter } from './PracticeFooter';
@@ -72,6 +73,7 @@ export function PracticeRunner({ session, questions }) {
         <Header
           leading={session.isFinished ? 'back' : 'close'}
           title={t('position', { number: session.index + 1, total: questionCount })}
+          status={<OfflineIndicator />}
           trailing={
             <View style={styles.actions}>
               <FavouriteButton questionId={question.id} />

@@ -12,9 +12,10 @@ const backIcons = { back: 'chevron-left', close: 'close' };
 
 /**
  * The centred bar of a stack screen; pass it as Screen's `header`. `leading` is back, close or
- * none, `onBack` defaults to `navigation.goBack`, and `trailing` holds the actions.
+ * none, `onBack` defaults to `navigation.goBack`, `status` is an icon beside that button, and
+ * `trailing` holds the actions.
  */
-export function Header({ title, leading = 'back', onBack, trailing }) {
+export function Header({ title, leading = 'back', onBack, status, trailing }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,6 +34,7 @@ export function Header({ title, leading = 'back', onBack, trailing }) {
               onPress={onBack ?? (() => navigation.goBack())}
             />
           )}
+          {status}
         </View>
         <Text
           role="heading"

@@ -103,7 +103,7 @@ test('works after a restart without a network', async () => {
   await openMaths();
 
   expect(await findButton('Practise Limits and continuity, 0/6')).toBeOnTheScreen();
-  expect(screen.getByText('You’re offline. You can keep studying.')).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline. Showing what’s saved.')).toBeOnTheScreen();
 });
 
 test('downloads new questions on reconnect', async () => {

@@ -1,5 +1,5 @@
 import { buildQuestion, createFakeServer } from '@ashore/dev/fakeServer';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { changeAppState } from '../../testing/device';
 import { openTab, press, renderApp } from '../../testing/renderApp';
@@ -117,4 +117,39 @@ test('a mistake made offline is under its chapter in the notebook', async () => 
   await press('Chapter: All chapters');
 
   expect(await screen.findByRole('radio', { name: /Limits and continuity/ })).toBeOnTheScreen();
+});
+
+describe('the offline indicator', () => {
+  const offlineMessage = 'You’re offline. Showing what’s saved.';
+  const queryIndicator = () =>
+    within(screen.getByTestId('header')).queryByRole('button', { name: /^You’re offline/ });
+
+  test('appears in the header when the connection is lost', async () => {
+    const { server } = await startPractice();
+
+    await act(async () => server.setOnline(false));
+
+    expect(queryIndicator()).toHaveAccessibleName(offlineMessage);
+  });
+
+  test('disappears on reconnect', async () => {
+    const { server } = await startPractice();
+    await act(async () => server.setOnline(false));
+
+    await act(async () => server.setOnline(true));
+
+    await waitFor(() => expect(queryIndicator()).toBeNull());
+  });
+
+  test('says how many answers wait when it is pressed', async () => {
+    const { server } = await startPractice();
+    await act(async () => server.setOnline(false));
+    await answerWrongly();
+
+    await press(/^You’re offline/);
+
+    expect(
+      await screen.findByText('You’re offline. 1 answer will be sent later.'),
+    ).toBeOnTheScreen();
+  });
 });
