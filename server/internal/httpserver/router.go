@@ -69,6 +69,8 @@ func NewRouter(options Options) (*gin.Engine, error) {
 		operations.checkAccess(options.Authenticate),
 		operations.validateRequest,
 		operations.compressJSON(),
+		// The gzip middleware sends an empty 200 when a panic unwinds through it.
+		recoverPanics(),
 	), options.Handlers)
 	return router, nil
 }

@@ -3,6 +3,7 @@ package httpserver_test
 import (
 	"bytes"
 	"compress/gzip"
+	"context"
 	"encoding/json"
 	"errors"
 	"log/slog"
@@ -154,6 +155,26 @@ func TestRouter_LogsAPanicAndHidesItFromTheClient(t *testing.T) {
 
 	assert.NotContains(t, actual.Message, "detail")
 	assert.Contains(t, log.String(), "panic: detail")
+}
+
+func TestRouter_Answers500ToAPanicInACompressedOperation(t *testing.T) {
+	t.Parallel()
+	router, err := httpserver.NewRouter(httpserver.Options{
+		Logger:          slog.New(slog.DiscardHandler),
+		Now:             time.Now,
+		Handlers:        nil, // Every operation panics.
+		Authenticate:    func(context.Context, string) (auth.User, error) { return auth.User{Role: auth.RoleStudent}, nil },
+		ObserveRequests: func(*gin.Context) {},
+	})
+	require.NoError(t, err)
+	request := httptest.NewRequest(http.MethodGet, "/me", nil)
+	request.Header.Set("Accept-Encoding", "gzip")
+	actual := httptest.NewRecorder()
+
+	router.ServeHTTP(actual, request)
+
+	assert.Equal(t, http.StatusInternalServerError, actual.Code)
+	assert.Contains(t, actual.Body.String(), `"code":"internal"`)
 }
 
 func TestRouter_IgnoresForwardedForByDefault(t *testing.T) {
