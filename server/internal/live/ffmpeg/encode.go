@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"math"
 	"os"
 	"path/filepath"
 	"slices"
@@ -99,23 +100,35 @@ func runEncoder(encoder process, output Output) error {
 func reportSegments(segmentList io.Reader, output Output) error {
 	lines := bufio.NewScanner(segmentList)
 	for lines.Scan() {
-		var number int
-		var startSeconds, endSeconds float64
-		if _, err := fmt.Sscanf(lines.Text(), SegmentNameFormat+",%f,%f", &number, &startSeconds, &endSeconds); err != nil {
-			return fmt.Errorf("parse the segment list line %q: %w", lines.Text(), err)
+		number, durationSeconds, err := parseSegmentLine(lines.Text())
+		if err != nil {
+			return err
 		}
 		// An input without frames yields one empty segment.
-		if endSeconds <= startSeconds {
+		if durationSeconds == 0 {
 			continue
 		}
 		if err := checkSegment(filepath.Join(output.Directory, fmt.Sprintf(SegmentNameFormat, number))); err != nil {
 			return err
 		}
-		if err := output.OnSegment(endSeconds - startSeconds); err != nil {
+		if err := output.OnSegment(durationSeconds); err != nil {
 			return err
 		}
 	}
 	return lines.Err()
+}
+
+// parseSegmentLine reads "name,start,end". The duration is finite, and 0 unless end is after start.
+func parseSegmentLine(line string) (number int, durationSeconds float64, err error) {
+	var startSeconds, endSeconds float64
+	if _, err := fmt.Sscanf(line, SegmentNameFormat+",%f,%f", &number, &startSeconds, &endSeconds); err != nil {
+		return 0, 0, fmt.Errorf("parse the segment list line %q: %w", line, err)
+	}
+	durationSeconds = endSeconds - startSeconds
+	if math.IsNaN(durationSeconds) || math.IsInf(durationSeconds, 0) {
+		return 0, 0, fmt.Errorf("the segment list line %q has no finite duration", line)
+	}
+	return number, max(0, durationSeconds), nil
 }
 
 // checkSegment detects a segment that a full disk cut short, which ffmpeg lists like any other.
