@@ -25,7 +25,8 @@ export function ProgressRing({
 }) {
   const { colors } = useTheme();
   const fontScale = useFontScale();
-  const size = growsWithText ? baseSize * (1 + (fontScale - 1) * growthRate) : baseSize;
+  // Native Svg truncates a fractional size, which would clip the ring.
+  const size = Math.round(growsWithText ? baseSize * (1 + (fontScale - 1) * growthRate) : baseSize);
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
