@@ -88,6 +88,19 @@ func (f fixture) join(user *apitest.Client) *socketClient {
 	return f.joinOn(f.replica, user)
 }
 
+// joinMany sends every join before it waits, so that the joins share their admission queries.
+func (f fixture) joinMany(user *apitest.Client, clientCount int) []*socketClient {
+	clients := make([]*socketClient, clientCount)
+	for index := range clients {
+		clients[index] = f.replica.connect(user)
+		clients[index].emit("join", apitest.JSON{"sessionId": f.session.ID})
+	}
+	for _, client := range clients {
+		receiveEvent[apitest.JSON](client, "session_state")
+	}
+	return clients
+}
+
 func (f fixture) joinOn(replica replica, user *apitest.Client) *socketClient {
 	client := replica.connect(user)
 	require.Empty(f.t, client.request("join", apitest.JSON{"sessionId": f.session.ID}).Error.Code)

@@ -21,14 +21,24 @@ func TestRoom_BatchesAboveTheThresholdForClientsThatAcceptIt(t *testing.T) {
 	teacher.send("Small room")
 	assert.Equal(t, "Small room", receiveEvent[api.ChatMessage](batchClient, "message").Text)
 
-	var plainClient *socketClient
-	for range gateway.BatchThreshold - 1 {
-		plainClient = f.join(owner)
-	}
+	plainClient := f.joinMany(owner, gateway.BatchThreshold-1)[0]
 	expected := teacher.send("Large room").Message
 
 	assert.Equal(t, []api.ChatMessage{expected}, receiveEvent[[]api.ChatMessage](batchClient, "messages"))
 	assert.Equal(t, expected, receiveEvent[api.ChatMessage](plainClient, "message"))
+}
+
+func TestRoom_DeliversInOrderToEveryMemberAboveTheThreshold(t *testing.T) {
+	f := newFixture(t)
+	teacher := f.join(f.Teacher)
+	viewers := f.joinMany(f.AddOwner(), gateway.BatchThreshold)
+
+	expected := []api.ChatMessage{teacher.send("First").Message, teacher.send("Second").Message}
+
+	for _, viewer := range viewers {
+		actual := []api.ChatMessage{receiveEvent[api.ChatMessage](viewer, "message"), receiveEvent[api.ChatMessage](viewer, "message")}
+		require.Equal(t, expected, actual)
+	}
 }
 
 func TestConnection_ClosesWhenTheClientStopsReading(t *testing.T) {

@@ -13,21 +13,11 @@ import (
 )
 
 const (
-	// BatchThreshold is the member count, on one replica, above which a room sends once in each
-	// batchWindow. A write to a socket costs about the same whatever it holds.
-	BatchThreshold = 500
-	batchWindow    = 250 * time.Millisecond
-
 	// pollInterval paces the viewer count, and bounds the delay of a change whose notice was lost.
 	pollInterval = 2 * time.Second
 
 	noticeQueueLength = 64
 )
-
-type membership struct {
-	isHost         bool
-	acceptsBatches bool
-}
 
 // room is one session's members on this replica. One goroutine reads the session's changes from
 // the database and sends them, so every member gets them in sequence order, whichever replica
@@ -41,13 +31,13 @@ type room struct {
 	notices      chan chat.Notice
 	// referenceCount is guarded by the gateway's mutex.
 	referenceCount int
-	// viewerReports, by replica id, belongs to the room's goroutine.
+	// viewerReports, by replica id, and cursor belong to the room's goroutine.
 	viewerReports map[uuid.UUID]viewerReport
+	cursor        int64
 
-	// mutex guards the rest. Only the room's goroutine writes cursor, sessionState and sentViewerCount.
+	// mutex guards the rest. Only the room's goroutine writes sessionState and sentViewerCount.
 	mutex           sync.Mutex
-	members         map[*connection]membership
-	cursor          int64
+	members         *memberSet
 	sessionState    sessionStatePayload
 	sentViewerCount int
 }
@@ -57,7 +47,7 @@ func startRoom(gateway *Gateway, head chat.Head) *room {
 	r := &room{
 		gateway: gateway, sessionID: head.ID, courseID: head.CourseID, stop: stop,
 		changeSignal: newSignal(), notices: make(chan chat.Notice, noticeQueueLength),
-		viewerReports: map[uuid.UUID]viewerReport{}, members: map[*connection]membership{},
+		viewerReports: map[uuid.UUID]viewerReport{}, members: newMemberSet(head.Sequence),
 		cursor: head.Sequence, sessionState: toSessionState(head.Session),
 	}
 	r.changeSignal.raise() // Notices had no room to reach since head was read.
@@ -69,20 +59,19 @@ func startRoom(gateway *Gateway, head chat.Head) *room {
 func (r *room) addMember(c *connection, membership membership) int64 {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	r.members[c] = membership
 	c.transport.sendFrame(encodeSessionState(r.sessionState))
 	viewerCount := r.sentViewerCount
 	if !membership.isHost {
 		viewerCount = max(viewerCount, 1) // The first student is not counted until the next poll.
 	}
 	c.transport.sendFrame(encodeViewerCount(viewerCount))
-	return r.cursor
+	return r.members.add(c, membership)
 }
 
 func (r *room) removeMember(c *connection) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	delete(r.members, c)
+	r.members.remove(c)
 }
 
 // enqueueNotice never blocks. A dropped mute is still enforced, and viewer counts repeat.
@@ -111,29 +100,31 @@ func (r *room) run(ctx context.Context) {
 			r.changeSignal.raise()
 		case <-r.changeSignal:
 			startedAt := time.Now()
-			wasBatched, err := r.sendChanges(ctx)
+			err := r.readChanges(ctx)
 			if err != nil && ctx.Err() == nil && !errors.Is(err, course.ErrSessionNotFound) {
 				r.gateway.options.Logger.Error("read the changes of a chat", "sessionId", r.sessionID, "error", err)
 			}
-			if wasBatched {
-				time.Sleep(batchWindow - time.Since(startedAt))
+			if hasUnsentEvents := r.sendEvents(); hasUnsentEvents {
+				r.changeSignal.raise()
+				time.Sleep(groupInterval - time.Since(startedAt))
 			}
 		}
 	}
 }
 
-func (r *room) sendChanges(ctx context.Context) (wasBatched bool, err error) {
+// readChanges broadcasts a new session state, and enqueues the events after the cursor.
+func (r *room) readChanges(ctx context.Context) error {
 	ctx, cancel := context.WithTimeout(ctx, operationTimeout)
 	defer cancel()
 	service := r.gateway.options.Service
 	head, err := service.GetHead(ctx, r.sessionID)
 	if err != nil {
-		return false, err
+		return err
 	}
 	var changes []chat.Message
 	if head.Sequence > r.cursor {
 		if changes, err = service.ListChanges(ctx, r.sessionID, r.cursor, chat.NoLimit); err != nil {
-			return false, err
+			return err
 		}
 	}
 
@@ -143,36 +134,23 @@ func (r *room) sendChanges(ctx context.Context) (wasBatched bool, err error) {
 		r.sessionState = sessionState
 		r.broadcastFrame(encodeSessionState(sessionState))
 	}
-	if len(changes) == 0 {
-		return false, nil
+	if len(changes) > 0 {
+		r.members.enqueueEvents(listEvents(changes, r.cursor))
+		r.cursor = changes[len(changes)-1].ChangeSequence
 	}
-	isBatched := len(r.members) > BatchThreshold
-	r.broadcastEvents(listEvents(changes, r.cursor), isBatched)
-	r.cursor = changes[len(changes)-1].ChangeSequence
-	return isBatched, nil
+	return nil
 }
 
-// broadcastEvents requires r.mutex.
-func (r *room) broadcastEvents(events []event, isBatched bool) {
-	singleFrames := encodeEvents(events, false)
-	batchedFrames := singleFrames
-	if isBatched {
-		batchedFrames = encodeEvents(events, true)
-	}
-	for c, membership := range r.members {
-		frames := singleFrames
-		if membership.acceptsBatches {
-			frames = batchedFrames
-		}
-		for _, encoded := range frames {
-			c.transport.sendFrame(encoded)
-		}
-	}
+func (r *room) sendEvents() (hasUnsentEvents bool) {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	r.members.sendEvents()
+	return r.members.hasUnsentEvents()
 }
 
 // broadcastFrame requires r.mutex.
 func (r *room) broadcastFrame(encoded *frame) {
-	for c := range r.members {
+	for c := range r.members.all() {
 		c.transport.sendFrame(encoded)
 	}
 }
@@ -190,7 +168,7 @@ func (r *room) sendMute(mute chat.Mute) {
 	encoded := encodeFrame("muted", mute)
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	for c, membership := range r.members {
+	for c, membership := range r.members.all() {
 		if mute.IsVisibleTo(c.user.ID, membership.isHost) {
 			c.transport.sendFrame(encoded)
 		}

@@ -20,8 +20,9 @@ type transportBuilder struct {
 
 // New implements transports.TransportCtor.
 func (*transportBuilder) New(ctx *types.HttpContext) transports.Transport {
-	t := &transport{webSocket: ctx.Websocket, frames: make(chan *frame, MaxQueuedFrames), closed: make(chan struct{})}
-	_ = t.webSocket.Once("close", func(...any) { close(t.closed) })
+	t := &transport{webSocket: ctx.Websocket, frames: make(chan *frame, MaxQueuedFrames)}
+	// nil ends writeFrames. If the queue is full, the next write to the closed socket does.
+	_ = t.webSocket.Once("close", func(...any) { t.sendFrame(nil) })
 	t.Websocket = transports.NewWebSocket(ctx)
 	go t.writeFrames()
 	return t
@@ -34,7 +35,6 @@ type transport struct {
 	transports.Websocket
 	webSocket *types.WebSocketConn
 	frames    chan *frame
-	closed    chan struct{}
 	abortOnce sync.Once
 }
 
@@ -64,14 +64,9 @@ func (t *transport) writeFrames() {
 	defer t.abort()
 	// When a handshake fails, the library writes a close frame, and a concurrent write panics.
 	defer func() { _ = recover() }()
-	for {
-		select {
-		case <-t.closed:
+	for encoded := range t.frames {
+		if encoded == nil || t.webSocket.WriteMessage(websocket.TextMessage, encoded.data) != nil {
 			return
-		case encoded := <-t.frames:
-			if t.webSocket.WriteMessage(websocket.TextMessage, encoded.data) != nil {
-				return
-			}
 		}
 	}
 }

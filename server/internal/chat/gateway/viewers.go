@@ -43,7 +43,7 @@ func (r *room) countStudents() int {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	studentCount := 0
-	for _, membership := range r.members {
+	for _, membership := range r.members.all() {
 		if !membership.isHost {
 			studentCount++
 		}
