@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, useIsLargeText } from '../../styles';
 import { getMasteryTone } from '../insights/getMasteryTone';
-import { Badge, Icon, ProgressBar, Text, Touchable } from '../ui';
+import { Badge, Icon, ProgressBar, Text, TextColumn, Touchable } from '../ui';
 
 function getCaption({ doneCount, totalCount, mastery }, t) {
   const counts = `${doneCount}/${totalCount}`;
@@ -18,10 +18,12 @@ export function ChapterRow({ node, title, onPractise }) {
   const { totalCount, mastery, isWeak, isRising } = node;
   if (totalCount === 0) {
     return (
-      <View style={styles.row}>
-        <Text variant="row" weight="medium" color="textMuted" style={styles.body}>
-          {title}
-        </Text>
+      <View style={[styles.row, styles.heading]}>
+        <TextColumn>
+          <Text variant="row" weight="medium" color="textMuted">
+            {title}
+          </Text>
+        </TextColumn>
         <Text variant="caption" color="textMuted">
           {t('noChapterQuestions')}
         </Text>

@@ -11,6 +11,7 @@ import {
   sizes,
   spacing,
   typography,
+  useIsLargeText,
   useTheme,
 } from '../../styles';
 import { Icon, IconButton, Text, Touchable } from '../ui';
@@ -20,6 +21,7 @@ export function ChatComposer({ isHost, isHidden, isDisabled, onSend }) {
   const styles = useStyles();
   const { colors, name: themeName } = useTheme();
   const { t } = useTranslation('chat');
+  const isLargeText = useIsLargeText();
   const { control, handleSubmit, reset } = useForm({
     defaultValues: { text: '', isQuestion: false },
     resolver: zodResolver(chatMessageSchema),
@@ -29,6 +31,7 @@ export function ChatComposer({ isHost, isHidden, isDisabled, onSend }) {
   const characterCount = countCharacters(text.value.trim());
   const excessCount = characterCount - maxMessageLength;
   const canSend = !isDisabled && characterCount > 0 && excessCount <= 0;
+  const fullPlaceholderKey = isHost ? 'composer.hostPlaceholder' : 'composer.placeholder';
 
   const submitMessage = handleSubmit((message) => {
     reset();
@@ -71,7 +74,7 @@ export function ChatComposer({ isHost, isHidden, isDisabled, onSend }) {
       <View style={styles.inputRow}>
         <TextInput
           aria-label={t('composer.label')}
-          placeholder={t(isHost ? 'composer.hostPlaceholder' : 'composer.placeholder')}
+          placeholder={t(isLargeText ? 'composer.shortPlaceholder' : fullPlaceholderKey)}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={themeName}
           maxFontSizeMultiplier={maxFontScale}

@@ -53,16 +53,18 @@ export function SessionRow({ session, number, isLocked }) {
             {timing}
           </Text>
         </View>
-        <SessionBadge state={session.state} />
+        <View style={styles.status}>
+          <SessionBadge state={session.state} />
+          {isLocked && <Icon name="lock-outline" size={20} color="textMuted" />}
+        </View>
       </View>
-      {isLocked && <Icon name="lock-outline" size={20} color="textMuted" />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
-  // On a narrow screen the badge wraps below the text.
+  // On a narrow screen the status wraps below the text.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -72,5 +74,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   cancelled: { textDecorationLine: 'line-through' },
 });

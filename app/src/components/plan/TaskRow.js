@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useTaskLabels } from '../../hooks/useTaskLabels';
-import { createThemedStyles, getSubjectAppearance, spacing } from '../../styles';
+import { createThemedStyles, getSubjectAppearance, spacing, useIsLargeText } from '../../styles';
 import { IconButton, IconCircle, ListRow } from '../ui';
 
 export function TaskRow({ task, onOpen, onToggle }) {
   const styles = useStyles();
   const { t } = useTranslation('plan');
   const { getTaskTitle, getTaskSubtitle } = useTaskLabels();
+  const isLargeText = useIsLargeText();
   const title = getTaskTitle(task);
   const subtitle = getTaskSubtitle(task);
 
@@ -26,7 +27,7 @@ export function TaskRow({ task, onOpen, onToggle }) {
           icon={task.done ? 'check-circle' : 'circle-outline'}
           color={task.done ? 'success' : 'textMuted'}
           onPress={onToggle}
-          style={styles.checkbox}
+          style={isLargeText ? styles.compactCheckbox : styles.checkbox}
         />
       }
     />
@@ -36,4 +37,6 @@ export function TaskRow({ task, onOpen, onToggle }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   doneTitle: { color: colors.textMuted, textDecorationLine: 'line-through' },
   checkbox: { marginRight: -spacing.sm },
+  // The touch target takes the row's gap and the card's padding, so that long words fit the title.
+  compactCheckbox: { marginLeft: -spacing.sm, marginRight: -spacing.lg },
 }));

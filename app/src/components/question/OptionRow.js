@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, typography, useFontScale, useTheme } from '../../styles';
 import { RichText } from '../richText/RichText';
@@ -15,6 +15,8 @@ const appearances = {
   missed: { border: 'success', fill: 'card', letterFill: 'card', letter: 'success' },
 };
 const letterInset = 8;
+/** Below this ratio of window width to font scale, a long word no longer fits beside the letter. */
+const minInlineWidth = 200;
 const gradedStates = ['correct', 'wrong', 'missed'];
 
 /** One option. Without `onPress` it is read-only but keeps its full contrast. */
@@ -22,7 +24,9 @@ export function OptionRow({ letter, text, isMulti, isSelected, state, onPress })
   const { colors } = useTheme();
   const { t } = useTranslation('question');
   const description = useMemo(() => describeRichText(text), [text]);
-  const letterSize = letterInset + typography.label.lineHeight * useFontScale();
+  const fontScale = useFontScale();
+  const isStacked = useWindowDimensions().width / fontScale < minInlineWidth;
+  const letterSize = letterInset + typography.label.lineHeight * fontScale;
   const appearance = appearances[state];
   const borderColor = colors[appearance.border];
   const verdict = gradedStates.includes(state) ? `, ${t(`option.${state}`)}` : '';
@@ -35,6 +39,7 @@ export function OptionRow({ letter, text, isMulti, isSelected, state, onPress })
       onPress={onPress}
       style={[
         styles.row,
+        isStacked && styles.stackedRow,
         { borderColor, backgroundColor: colors[appearance.fill] },
         !onPress && styles.readOnly,
       ]}
@@ -55,7 +60,7 @@ export function OptionRow({ letter, text, isMulti, isSelected, state, onPress })
           {letter}
         </Text>
       </View>
-      <RichText text={text} variant="option" style={styles.text} />
+      {!isStacked && <RichText text={text} variant="option" style={styles.text} />}
       {state === 'correct' && <Icon name="check" size={22} color="success" />}
       {state === 'wrong' && <Icon name="close" size={22} color="danger" />}
       {state === 'missed' && (
@@ -63,6 +68,7 @@ export function OptionRow({ letter, text, isMulti, isSelected, state, onPress })
           {t('option.missedShort')}
         </Text>
       )}
+      {isStacked && <RichText text={text} variant="option" style={styles.stackedText} />}
     </Touchable>
   );
 }
@@ -78,6 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
   },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
   readOnly: { opacity: 1 },
   letter: {
     alignItems: 'center',
@@ -87,4 +94,5 @@ const styles = StyleSheet.create({
   },
   squareLetter: { borderRadius: 7 },
   text: { flex: 1 },
+  stackedText: { width: '100%' },
 });

@@ -1,8 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../styles';
-import { Icon, IconButton } from '../ui';
+import {
+  createThemedStyles,
+  maxFontScale,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '../../styles';
+import { Decoration, Icon, IconButton } from '../ui';
 
 const maxSearchLength = 100;
 
@@ -12,7 +20,9 @@ export function SearchBox({ value, onChangeText }) {
   const { colors, name: themeName } = useTheme();
   return (
     <View style={styles.box}>
-      <Icon name="magnify" size={22} color="textMuted" />
+      <Decoration>
+        <Icon name="magnify" size={22} color="textMuted" />
+      </Decoration>
       <TextInput
         autoFocus
         role="searchbox"
@@ -20,6 +30,7 @@ export function SearchBox({ value, onChangeText }) {
         placeholder={t('placeholder')}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={themeName}
+        maxFontSizeMultiplier={maxFontScale}
         autoCapitalize="none"
         enterKeyHint="search"
         maxLength={maxSearchLength}

@@ -1,13 +1,18 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
-import { createThemedStyles, maxFontScale, typography, useTheme } from '../../styles';
+import { createThemedStyles, maxFontScale, typography, useFontScale, useTheme } from '../../styles';
 import { Field, useFieldBoxStyles } from './Field';
+
+const multilineLineCount = 3;
+const multilineExtraHeight = 54;
 
 /** A labelled text input. Other props, `ref` included, go to the TextInput. */
 export function TextField({ label, error, hint, style, inputStyle, onFocus, onBlur, ...props }) {
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const { colors, name: themeName } = useTheme();
+  const lineHeight = typography.input.lineHeight * useFontScale();
+  const multilineHeight = multilineExtraHeight + multilineLineCount * lineHeight;
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus(event) {
@@ -32,7 +37,7 @@ export function TextField({ label, error, hint, style, inputStyle, onFocus, onBl
         style={[
           boxStyles.box,
           styles.input,
-          props.multiline && styles.multiline,
+          props.multiline && [styles.multiline, { minHeight: multilineHeight }],
           isFocused && boxStyles.focused,
           Boolean(error) && boxStyles.invalid,
           inputStyle,
@@ -52,5 +57,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 }));
