@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, useTheme } from '../../styles';
+import { getInitial } from '../../utils/getInitial';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A tinted circle that holds `icon`, or the first character of `name` as an avatar. */
+/** A tinted circle that holds `icon`, or the initial of `name` as an avatar. */
 export function IconCircle({ icon, name, tone = 'primary', size = 40 }) {
   const { colors } = useTheme();
   return (
@@ -20,7 +21,7 @@ export function IconCircle({ icon, name, tone = 'primary', size = 40 }) {
           allowFontScaling={false}
           style={{ fontSize: size * 0.4, lineHeight: size * 0.56 }}
         >
-          {Array.from(name)[0]?.toUpperCase()}
+          {getInitial(name)}
         </Text>
       )}
     </View>
