@@ -77,16 +77,19 @@ export function groupBySubject(items, subjectOrder) {
 }
 
 /**
- * Counts `items` in each chapter, by subject and then with the largest count first.
+ * Counts `items` in each chapter, with subjects as in groupBySubject and the largest count first.
  *
  * @returns {{subject: string, chapter: string, count: number}[]}
  */
-export function countByChapter(items) {
+export function countByChapter(items, subjectOrder) {
   const rows = new Map();
   for (const { subject, chapter } of items.filter((item) => item.chapter)) {
     rows.set(chapter, { subject, chapter, count: (rows.get(chapter)?.count ?? 0) + 1 });
   }
+  const subjects = [...subjectOrder, ...items.map((item) => item.subject)];
   return [...rows.values()].sort(
-    (first, second) => first.subject.localeCompare(second.subject) || second.count - first.count,
+    (first, second) =>
+      subjects.indexOf(first.subject) - subjects.indexOf(second.subject) ||
+      second.count - first.count,
   );
 }

@@ -1,7 +1,7 @@
 import notebookCases from '@ashore/common/testdata/notebookCases.json';
 import fc from 'fast-check';
 
-import { applyNotebookEvents, groupBySubject } from './notebook';
+import { applyNotebookEvents, countByChapter, groupBySubject } from './notebook';
 
 test.each(notebookCases)('$name', ({ events, expected }) => {
   const questionEvents = events.map((event) => ({ ...event, questionId: 'a' }));
@@ -23,6 +23,23 @@ test('groups by subject in the given order, the most overdue first', () => {
     { subject: 'politics', items: [items[3]] },
     { subject: 'maths', items: [items[1], items[2]] },
     { subject: 'dropped', items: [items[0]] },
+  ]);
+});
+
+test('counts by chapter in the given subject order, the largest count first', () => {
+  const items = [
+    { subject: 'dropped', chapter: 'trees' },
+    { subject: 'maths', chapter: 'limits' },
+    { subject: 'maths', chapter: 'matrices' },
+    { subject: 'maths', chapter: 'matrices' },
+    { subject: 'politics', chapter: 'dialectics' },
+  ];
+
+  expect(countByChapter(items, ['politics', 'maths'])).toEqual([
+    { subject: 'politics', chapter: 'dialectics', count: 1 },
+    { subject: 'maths', chapter: 'matrices', count: 2 },
+    { subject: 'maths', chapter: 'limits', count: 1 },
+    { subject: 'dropped', chapter: 'trees', count: 1 },
   ]);
 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { countByChapter } from '../../domain/notebook';
+import { useNotebookSubjects } from '../../hooks/useNotebookSubjects';
 import { useQuestionCaption } from '../../hooks/useQuestionCaption';
 import { Button, OptionSheet } from '../ui';
 
@@ -12,10 +13,12 @@ export const allChapters = 'all';
 export function ChapterFilter({ items, value, onChange }) {
   const { t } = useTranslation('notebook');
   const getCaption = useQuestionCaption();
+  const subjectOrder = useNotebookSubjects().map(({ code }) => code);
   const [isOpen, setIsOpen] = useState(false);
+  const chapterRows = countByChapter(items, subjectOrder);
   const options = [
     { value: allChapters, label: t('allChapters'), count: items.length },
-    ...countByChapter(items).map((row) => ({ ...row, value: row.chapter, label: getCaption(row) })),
+    ...chapterRows.map((row) => ({ ...row, value: row.chapter, label: getCaption(row) })),
   ].map((option) => ({ ...option, description: t('notes:questionCount', option) }));
   const { label } = options.find((option) => option.value === value);
   return (

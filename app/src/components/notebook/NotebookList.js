@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { groupBySubject } from '../../domain/notebook';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
+import { useNotebookSubjects } from '../../hooks/useNotebookSubjects';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useStudentSubjects } from '../../hooks/useStudentSubjects';
-import { useSubjects } from '../../hooks/useSubjects';
 import { spacing } from '../../styles';
 import { PullToRefresh, SectionHeader } from '../ui';
 import { NotebookCard } from './NotebookCard';
@@ -16,9 +15,7 @@ export function NotebookList({ items, header, emptyState, onRedo, onToggleMaster
   const { t } = useTranslation('notebook');
   const localizeName = useLocalizedName();
   const refresh = useRefresh();
-  const studentSubjects = useStudentSubjects().data ?? [];
-  // The notebook outlives a change of subjects, so a heading may name one the student has dropped.
-  const subjects = [...studentSubjects, ...(useSubjects().data?.items ?? [])];
+  const subjects = useNotebookSubjects();
   const subjectOrder = subjects.map(({ code }) => code);
   const rows = groupBySubject(items, subjectOrder).flatMap((group) => [
     { key: group.subject, group },
