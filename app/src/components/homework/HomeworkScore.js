@@ -25,9 +25,7 @@ export function HomeworkScore({ homework }) {
           <Badge icon="timer-sand" label={t('unmarked', { count: unmarkedCount })} />
         )}
         <Text variant="caption" color="textMuted">
-          {t('submittedAt', {
-            time: `${formatDate(submittedAt, 'shortDayMonth')} ${formatDate(submittedAt, 'time')}`,
-          })}
+          {t('submittedAt', { time: formatDate(submittedAt, 'dateTime') })}
         </Text>
       </TextColumn>
     </Card>
