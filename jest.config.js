@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const modulePathIgnorePatterns = ['/dist/', '/\\.data/'];
@@ -5,8 +6,11 @@ const modulePathIgnorePatterns = ['/dist/', '/\\.data/'];
 /** These ship ES modules only, so Babel must transform them as it does React Native's packages. */
 const esModulePackages = ['react-error-boundary', '@shopify/flash-list'];
 
-/** These directories have no platform code. Their tests run under one preset only. */
-const portableDirectories = '/app/src/(domain|locales|storage|utils)/';
+/** These directories need no React Native, so their tests run in the node project. */
+const plainDirectories = 'app/src/(domain|locales|utils)';
+
+/** This directory has no platform code. Its tests run under one preset only. */
+const storageDirectory = 'app/src/storage';
 
 function createAppProject(platform) {
   const [nativePackagesPattern, ...otherPatterns] = transformIgnorePatterns;
@@ -27,13 +31,14 @@ function createAppProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  maxWorkers: '100%',
+  // A screen test waits on timers for a third of its time, so one worker a core would leave it idle.
+  maxWorkers: Math.ceil(availableParallelism() * 1.5),
   projects: [
-    { ...createAppProject('ios'), testPathIgnorePatterns: [portableDirectories] },
-    createAppProject('android'),
+    { ...createAppProject('ios'), testPathIgnorePatterns: [plainDirectories, storageDirectory] },
+    { ...createAppProject('android'), testPathIgnorePatterns: [plainDirectories] },
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/{common,console,dev}/**/*.test.js'],
+      testMatch: ['<rootDir>/{common,console,dev}/**/*.test.js', `<rootDir>/${plainDirectories}/**/*.test.js`],
       transform: { '\\.(m?js|jsx)$': 'babel-jest' },
       modulePathIgnorePatterns,
     },

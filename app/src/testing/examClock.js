@@ -7,7 +7,6 @@ import { act } from '@testing-library/react-native';
 export function mockExamClocks(server) {
   const getRealTimeMs = () => new Date().getTime();
   const offsetsMs = { server: 0, wall: 0, monotonic: 0 };
-  // The preset's performance.now is a mock already, which restoring a spy would leave empty.
   const original = { getWallMs: Date.now, getMonotonicMs: performance.now };
   Date.now = () => getRealTimeMs() + offsetsMs.wall;
   performance.now = () => getRealTimeMs() + offsetsMs.monotonic;

@@ -6,6 +6,16 @@ jest.spyOn(require('react-native').Platform, 'isDisableAnimations', 'get').mockR
 // of a screen test's time.
 Error.stackTraceLimit = 10;
 
+// The preset's performance.now is a jest.fn, which would record each of React's calls.
+performance.now = Date.now;
+
+// Each export of React Native is a getter that calls require, which Jest resolves on every access.
+const reactNative = require('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
+
 // Replaces the native modules that jest-expo does not mock.
 require('react-native-reanimated').setUpTests();
 
