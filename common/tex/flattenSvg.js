@@ -26,7 +26,7 @@ function getPaint({ kind, attributes }) {
   return isDashed ? { ...stroke, strokeDasharray: `${ruleDashLength}` } : stroke;
 }
 
-function createShape(node, transforms) {
+function createShape({ node, transforms }) {
   const geometry = Object.entries(node.attributes).filter(([name]) =>
     geometryAttributes[node.kind].includes(name),
   );
@@ -71,21 +71,49 @@ function convertStretchedGlyphToPath({ attributes, children: [glyph] }) {
   return { kind: 'path', attributes: { d } };
 }
 
-function collectShapes(node, parentTransforms) {
+/** Lists `{node, transforms}` for each element that draws, with the outermost transform first. */
+function collectLeaves(node, parentTransforms) {
   if (node.kind === 'svg') {
-    return [createShape(convertStretchedGlyphToPath(node), parentTransforms)];
+    return [{ node: convertStretchedGlyphToPath(node), transforms: parentTransforms }];
   }
   const transforms = [...parentTransforms, node.attributes?.transform].filter(Boolean);
   if (node.kind === 'path' && !node.attributes.d) return [];
-  if (node.kind in geometryAttributes) return [createShape(node, transforms)];
-  return (node.children ?? []).flatMap((child) => collectShapes(child, transforms));
+  if (node.kind in geometryAttributes) return [{ node, transforms }];
+  return (node.children ?? []).flatMap((child) => collectLeaves(child, transforms));
+}
+
+const isGlyph = ({ node }) => node.kind === 'path' && 'data-c' in node.attributes;
+
+/** Returns a glyph's path data with its `transforms` applied. MathJax only translates and scales it. */
+function transformGlyph({ node, transforms }) {
+  let [offsetX, offsetY, scaleX, scaleY] = [0, 0, 1, 1];
+  for (const transform of transforms.join(' ').match(/\w+\([^)]*\)/g)) {
+    const [x, y] = parseNumbers(transform);
+    if (transform.startsWith('translate')) {
+      offsetX += scaleX * x;
+      offsetY += scaleY * (y ?? 0);
+    } else {
+      scaleX *= x;
+      scaleY *= y ?? x;
+    }
+  }
+  return mapPathCoordinates(
+    node.attributes.d,
+    (x) => offsetX + scaleX * x,
+    (y) => offsetY + scaleY * y,
+  );
 }
 
 /**
- * Reduces MathJax's SVG tree to a list of shapes with no nesting. Only geometry is copied, so
- * links, styles and ids that a formula asks for never reach the page.
+ * Reduces MathJax's SVG tree to a list of shapes with no nesting. All glyphs share one path,
+ * because each shape is a native view on a phone. Only geometry is copied, so links, styles and
+ * ids that a formula asks for never reach the page.
  * @returns {Shape[]}
  */
 export function flattenSvg(svg) {
-  return svg.children.flatMap((child) => collectShapes(child, []));
+  const leaves = svg.children.flatMap((child) => collectLeaves(child, []));
+  const d = leaves.filter(isGlyph).map(transformGlyph).join('');
+  const otherShapes = leaves.filter((leaf) => !isGlyph(leaf)).map(createShape);
+  if (d === '') return otherShapes;
+  return [{ element: 'path', attributes: { d, fill: 'currentColor' } }, ...otherShapes];
 }

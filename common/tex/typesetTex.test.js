@@ -36,8 +36,19 @@ test.each([
 test('draws a stretched overline as one path that spans its text', () => {
   const { shapes, width } = typesetTex('\\overline{ABCD}');
   const barWidth = Math.max(...shapes.at(-1).attributes.d.match(/\d+/g).map(Number));
-  expect(shapes.map((shape) => shape.element)).toEqual(Array(5).fill('path'));
+  expect(shapes.map((shape) => shape.element)).toEqual(['path', 'path']);
   expect(barWidth / 1000).toBeCloseTo(width, 2);
+});
+
+test('draws all glyphs as one path', () => {
+  const { shapes } = typesetTex('x^2+\\frac{a}{b}');
+  expect(shapes.map((shape) => shape.element)).toEqual(['path', 'rect']);
+});
+
+test('moves and scales a superscript within that path', () => {
+  // The minus sign is the only glyph, and its path starts at (84, 237) with the y axis upwards.
+  const [{ attributes }] = typesetTex('{}^{-}').shapes;
+  expect(attributes.d).toMatch(/^M92 -531T/);
 });
 
 test('gives table rules a stroke width', () => {
