@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 /** The limit on the user's text size setting. */
 export const maxFontScale = 2;
@@ -25,6 +25,10 @@ const fontWeights = {
   [fontFamilies.bold]: '700',
 };
 
+const familyStyles = StyleSheet.create(
+  Object.fromEntries(Object.values(fontFamilies).map((fontFamily) => [fontFamily, { fontFamily }])),
+);
+
 const chineseCharacterPattern = /[\u3400-\u9fff]/;
 
 /**
@@ -35,14 +39,14 @@ export function getFontStyle(fontFamily, text) {
   const fontWeight = fontWeights[fontFamily];
   return fontWeight && chineseCharacterPattern.test(text)
     ? { fontFamily: 'System', fontWeight }
-    : { fontFamily };
+    : familyStyles[fontFamily];
 }
 
 function createTextStyle(fontSize, lineHeight, weight) {
   return { fontSize, lineHeight, fontFamily: fontFamilies[weight] };
 }
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: createTextStyle(42, 48, 'bold'),
   title: createTextStyle(26, 32, 'bold'),
   figure: createTextStyle(22, 28, 'bold'),
@@ -56,4 +60,4 @@ export const typography = {
   caption: createTextStyle(12, 17, 'regular'),
   badge: createTextStyle(12, 17, 'semibold'),
   code: { fontSize: 13, lineHeight: 20, fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
-};
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
@@ -13,7 +14,7 @@ const padding = 3;
  * A typeset formula. The baseline of a view without text is its bottom edge, so the view covers
  * only the part above the baseline and the drawing hangs into its bottom margin.
  */
-export function Formula({ node, format }) {
+export const Formula = memo(function Formula({ node, format }) {
   const { colors } = useTheme();
   const formula = typesetFormula(node, format);
   const emSize = format.emSize * formulaScale;
@@ -41,7 +42,7 @@ export function Formula({ node, format }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   drawing: { position: 'absolute', top: 0, left: -padding },

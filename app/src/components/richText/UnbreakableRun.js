@@ -1,25 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
-import { Text } from '../ui';
 import { ClozeBlank } from './ClozeBlank';
 import { Formula } from './Formula';
+import { InlineText } from './InlineText';
 import { SideScroller } from './SideScroller';
 import { estimateWidth } from './inlineMetrics';
-
-const noBreakSpace = '\u00a0';
 
 /** Inline nodes that stay on one line. Wider than `maxWidth`, they scroll on a line of their own. */
 export function UnbreakableRun({ inlines, format, maxWidth }) {
   function renderInline(inline, index) {
     if (inline.type === 'formula') return <Formula key={index} node={inline} format={format} />;
     if (inline.type === 'cloze') return <ClozeBlank key={index} number={inline.number} />;
-    // The platforms disagree on whether a trailing ordinary space has any width.
-    return (
-      <Text key={index} color={format.color} style={[format.textStyle, styles.text]}>
-        {(inline.text ?? inline.alt).replaceAll(' ', noBreakSpace)}
-      </Text>
-    );
+    return <InlineText key={index} text={inline.text ?? inline.alt} format={format} />;
   }
 
   const hasFormula = inlines.some((inline) => inline.type === 'formula');
@@ -35,7 +28,6 @@ export function UnbreakableRun({ inlines, format, maxWidth }) {
 }
 
 const styles = StyleSheet.create({
-  text: { maxWidth: '100%' },
   run: { flexDirection: 'row', alignItems: 'baseline' },
   scrolledRun: { paddingVertical: spacing.xs, paddingHorizontal: 2 },
 });

@@ -1,11 +1,20 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { typography, useFontScale } from '../../styles';
+
+const styles = StyleSheet.create({
+  option: { fontSize: 16, lineHeight: 24 },
+  passage: { fontSize: 16, lineHeight: 26 },
+  body: { fontSize: 15, lineHeight: 24 },
+});
 
 // Stems and options are set as on an exam paper, with full-size fractions and limits.
 const variants = {
   stem: { textStyle: typography.stem, isDisplayStyle: true },
-  option: { textStyle: { fontSize: 16, lineHeight: 24 }, isDisplayStyle: true },
-  passage: { textStyle: { fontSize: 16, lineHeight: 26 }, isDisplayStyle: false },
-  body: { textStyle: { fontSize: 15, lineHeight: 24 }, isDisplayStyle: false },
+  option: { textStyle: styles.option, isDisplayStyle: true },
+  passage: { textStyle: styles.passage, isDisplayStyle: false },
+  body: { textStyle: styles.body, isDisplayStyle: false },
 };
 
 /**
@@ -19,7 +28,8 @@ const variants = {
 /** @returns {TextFormat} */
 export function useTextFormat(variant, color = 'text') {
   const fontScale = useFontScale();
-  const { textStyle, isDisplayStyle } = variants[variant];
-  const emSize = textStyle.fontSize * fontScale;
-  return { textStyle, color, emSize, isDisplayStyle };
+  return useMemo(() => {
+    const { textStyle, isDisplayStyle } = variants[variant];
+    return { textStyle, color, emSize: textStyle.fontSize * fontScale, isDisplayStyle };
+  }, [variant, color, fontScale]);
 }

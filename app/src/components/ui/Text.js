@@ -1,6 +1,12 @@
 import { Children, useContext } from 'react';
 import { PixelRatio, Text as NativeText, StyleSheet } from 'react-native';
-import { fontFamilies, getFontStyle, getMaxFontScale, typography, useTheme } from '../../styles';
+import {
+  createThemedStyles,
+  fontFamilies,
+  getFontStyle,
+  getMaxFontScale,
+  typography,
+} from '../../styles';
 import { FontScaleLimit } from './FontScaleLimit';
 
 /** Larger text gets more lines, so that it is truncated at about the same word. */
@@ -23,7 +29,7 @@ export function Text({
   style,
   ...props
 }) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const frameLimit = useContext(FontScaleLimit);
   const maxFontScale =
     props.maxFontSizeMultiplier ??
@@ -37,7 +43,7 @@ export function Text({
       accessibilityLiveRegion={props['aria-live']}
       style={[
         typography[variant],
-        { color: colors[color] },
+        colorStyles[color],
         getFontStyle(fontFamily, text),
         align && { textAlign: align },
         tabular && styles.tabular,
@@ -48,6 +54,10 @@ export function Text({
     />
   );
 }
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
