@@ -27,15 +27,15 @@ export function useQuestionSelection(request = {}) {
 
   async function selectIds() {
     if (questionIds) return questionIds;
-    const unmasteredIds = listUnmasteredIds(notebook.data ?? [], subject);
-    if (isRedo || !subject) return unmasteredIds.slice(0, practiceSize);
+    const listWrongIds = () => listUnmasteredIds(notebook.data ?? [], subject);
+    if (isRedo || !subject) return listWrongIds().slice(0, practiceSize);
 
-    const wrongIds = new Set(unmasteredIds);
+    const wrongIds = wrongOnly && new Set(listWrongIds());
     const entries = await bank.listEntries(subject);
     const chapters = subjects?.find(({ code }) => code === subject)?.chapters ?? [];
     const chapterIds = request.chapterIds && expandChapterIds(request.chapterIds, chapters);
     return selectQuestionIds({
-      entries: wrongOnly ? entries.filter((entry) => wrongIds.has(entry.id)) : entries,
+      entries: wrongIds ? entries.filter((entry) => wrongIds.has(entry.id)) : entries,
       results: results.data ?? [],
       chapters,
       filter: { ...request, chapterIds },

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { minMasteryAnswerCount } from '../../domain/mastery';
 import { listExamYears } from '../../domain/syllabusTree';
-import { useNewQuestions } from '../../hooks/useNewQuestions';
 import { useStartPractice } from '../../hooks/useStartPractice';
 import { useSubjectBank } from '../../hooks/useSubjectBank';
-import { Banner, Text } from '../ui';
+import { Text } from '../ui';
 import { BankSyncHeader } from './BankSyncHeader';
 import { EmptyBank } from './EmptyBank';
 import { FormulaWarmUp } from './FormulaWarmUp';
+import { NewQuestionsBanner } from './NewQuestionsBanner';
 import { PaperFilter } from './PaperFilter';
 import { PracticeCard } from './PracticeCard';
 import { SyllabusProgress } from './SyllabusProgress';
@@ -22,7 +22,6 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
   const startPractice = useStartPractice();
   const bank = useSubjectBank(subject.code);
   const [filter, setFilter] = useState({});
-  const newQuestions = useNewQuestions(subject.code, bank);
 
   const { entries } = bank;
   const hasQuestions = entries?.length > 0;
@@ -71,17 +70,7 @@ export function SubjectBank({ subject, wrongOnly, onWrongOnlyChange }) {
         wrongOnly={wrongOnly}
         onWrongOnlyChange={onWrongOnlyChange}
       />
-      {newQuestions.count > 0 && (
-        <Banner
-          tone="primary"
-          icon="new-box"
-          message={t('newQuestions', { count: newQuestions.count })}
-          action={{
-            label: t('practiseNew'),
-            onPress: () => startPractice({ subject: subject.code, ...newQuestions.filter }),
-          }}
-        />
-      )}
+      <NewQuestionsBanner subjectCode={subject.code} bank={bank} />
       <BankSyncHeader syllabusYear={subject.syllabusYear} bank={bank} />
       {years.length > 0 && <PaperFilter years={years} filter={filter} onChange={setFilter} />}
       {hasQuestions ? (
