@@ -16,18 +16,15 @@ SplashScreen.preventAutoHideAsync();
 /** @param {{services: import('./src/context/ServicesContext').Services}} props */
 export function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  if (!areFontsLoaded && !fontError) {
-    return null;
-  }
+  // The providers read storage while the fonts load.
+  const canShowText = areFontsLoaded || Boolean(fontError);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <PreferencesProvider>
             <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={SplashScreen.hide}>
-              <AuthProvider>
-                <RootNavigator />
-              </AuthProvider>
+              <AuthProvider>{canShowText && <RootNavigator />}</AuthProvider>
             </ErrorBoundary>
             <ToastHost />
           </PreferencesProvider>

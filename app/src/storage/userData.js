@@ -67,14 +67,19 @@ export async function openUserData({
   const store = withEviction(baseStore, bank.evict);
   await migrateStore(store);
 
-  const clock = await openServerClock(store);
+  const [clock, snapshots, orderStore, practice, exams] = await Promise.all([
+    openServerClock(store),
+    openSnapshotStore(store),
+    openOrderStore(store),
+    openPracticeStore(store),
+    openExamStore(store),
+  ]);
   const client = createApiClient({
     ...http,
     token,
     onUnauthorized,
     onServerTime: clock.setServerTime,
   });
-  const snapshots = await openSnapshotStore(store);
   const queue = await openRequestQueue({
     store,
     client,
@@ -92,9 +97,6 @@ export async function openUserData({
   const notebookQuestions = createNotebookQuestionStore(store);
   const figures = createFigurePrefetcher(store, figureStore);
   const bankSync = createBankSync({ bank, client, clock, figures });
-  const orderStore = await openOrderStore(store);
-  const practice = await openPracticeStore(store);
-  const exams = await openExamStore(store);
 
   /** Reads questions from the bank, or else from the notebook, and omits those in neither. */
   async function getQuestions(questionIds) {
