@@ -91,15 +91,20 @@ func (s *memberSet) hasUnsentEvents() bool {
 	return slices.ContainsFunc(s.groups, func(group *memberGroup) bool { return len(group.unsentEvents) > 0 })
 }
 
-// sendEvents sends to the next group if the room is above BatchThreshold, and otherwise to all.
-func (s *memberSet) sendEvents() {
-	if s.countMembers() > BatchThreshold {
-		s.groups[s.nextGroupIndex].sendEvents(true)
-		s.nextGroupIndex = (s.nextGroupIndex + 1) % groupCount
+// sendEvents sends to all groups, unless the room is above BatchThreshold. It then sends to the next
+// group, or to one for each groupInterval in readDuration, so that a slow database read does not
+// delay an event once for every group.
+func (s *memberSet) sendEvents(readDuration time.Duration) {
+	if s.countMembers() <= BatchThreshold {
+		for _, group := range s.groups {
+			group.sendEvents(false)
+		}
 		return
 	}
-	for _, group := range s.groups {
-		group.sendEvents(false)
+	dueGroupCount := min(max(int(readDuration/groupInterval), 1), groupCount)
+	for range dueGroupCount {
+		s.groups[s.nextGroupIndex].sendEvents(true)
+		s.nextGroupIndex = (s.nextGroupIndex + 1) % groupCount
 	}
 }
 

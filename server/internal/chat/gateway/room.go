@@ -104,7 +104,7 @@ func (r *room) run(ctx context.Context) {
 			if err != nil && ctx.Err() == nil && !errors.Is(err, course.ErrSessionNotFound) {
 				r.gateway.options.Logger.Error("read the changes of a chat", "sessionId", r.sessionID, "error", err)
 			}
-			if hasUnsentEvents := r.sendEvents(); hasUnsentEvents {
+			if hasUnsentEvents := r.sendEvents(time.Since(startedAt)); hasUnsentEvents {
 				r.changeSignal.raise()
 				time.Sleep(groupInterval - time.Since(startedAt))
 			}
@@ -141,10 +141,10 @@ func (r *room) readChanges(ctx context.Context) error {
 	return nil
 }
 
-func (r *room) sendEvents() (hasUnsentEvents bool) {
+func (r *room) sendEvents(readDuration time.Duration) (hasUnsentEvents bool) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	r.members.sendEvents()
+	r.members.sendEvents(readDuration)
 	return r.members.hasUnsentEvents()
 }
 
