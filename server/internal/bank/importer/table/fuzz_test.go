@@ -32,7 +32,7 @@ func FuzzNewFormattedCell(f *testing.F) {
 // A worksheet is either read or refused with a Problem. The number format adds the pass that reads
 // stored values.
 func FuzzReadWorksheet(f *testing.F) {
-	const styles = `<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="2"/><xf numFmtId="14"/></cellXfs></styleSheet>`
+	const styles = `<styleSheet ` + namespace + `><cellXfs><xf numFmtId="0"/><xf numFmtId="2"/><xf numFmtId="14"/></cellXfs></styleSheet>`
 	f.Add(`<row r="1"><c r="A1" t="s"><v>0</v></c><c r="B1" s="1"><v>0.125</v></c><c r="C1" s="2"><v>46024</v></c></row>`, "")
 	f.Add(`<row><c t="s"><v>-1</v></c><c s="-1"><v>1</v></c><c s="9"><v>1</v></c></row>`, "")
 	f.Add(`<row r="2"><c r="A2" t="e"><v>#N/A</v></c></row>`+validRow, `<mergeCells><mergeCell ref="A2:A3"/></mergeCells>`)
@@ -41,7 +41,7 @@ func FuzzReadWorksheet(f *testing.F) {
 	f.Fuzz(func(t *testing.T, rows, afterRows string) {
 		worksheet := sheetStart + rows + "</sheetData>" + afterRows + "</worksheet>"
 
-		_, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{sheetPart: worksheet, "xl/styles.xml": styles}))
+		_, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{sheetPart: worksheet, stylesPart: styles}))
 
 		if err != nil {
 			require.IsType(t, &problem.Problem{}, err)

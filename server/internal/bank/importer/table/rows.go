@@ -27,6 +27,7 @@ func readRows(file, storedFile *excelize.File, sheetName string) ([]Row, error) 
 	var storedPass errgroup.Group
 	if storedFile != nil {
 		storedPass.Go(func() (err error) {
+			defer recoverAsError(&err)
 			storedNumbers, err = readStoredNumbers(storedFile, sheetName)
 			return err
 		})

@@ -4,6 +4,7 @@ import (
 	"bufio"
 	"bytes"
 	"regexp"
+	"strconv"
 )
 
 // partSummary is the result of one fast pass over a worksheet or the shared strings.
@@ -18,7 +19,13 @@ type partSummary struct {
 	wpsPictureCellNames []string
 	// hasScripts means that some text is formatted as superscript or subscript.
 	hasScripts bool
+	// stringCount counts the shared strings in a plain <si> element.
+	stringCount int
+	// missingStringCellName is the first cell whose shared string index is out of range.
+	missingStringCellName string
 }
+
+var namedCellStart = []byte(`<c r="`)
 
 var (
 	mergedRangePattern    = regexp.MustCompile(`mergeCell ref="([A-Z]+\d+:[A-Z]+\d+)"`)
@@ -26,8 +33,9 @@ var (
 	wpsPictureCellPattern = regexp.MustCompile(`<c r="([A-Z]+\d+)"[^>]*>\s*<f[^>]*>[^<]*DISPIMG\(`)
 )
 
-// summarizePart scans a part in chunks that end with endTag, without parsing its XML.
-func (a archive) summarizePart(name, endTag string) (partSummary, error) {
+// summarizePart scans a part in chunks that end with endTag, without parsing its XML. The
+// part's cells may refer to sharedStringCount strings.
+func (a archive) summarizePart(name, endTag string, sharedStringCount int) (partSummary, error) {
 	var summary partSummary
 	file, err := a.Open(name)
 	if err != nil {
@@ -49,6 +57,9 @@ func (a archive) summarizePart(name, endTag string) (partSummary, error) {
 	var offset int64
 	for scanner.Scan() && summary.rowCount <= maxRawRowCount {
 		summary.addChunk(scanner.Bytes(), offset)
+		if summary.missingStringCellName == "" {
+			summary.missingStringCellName = findMissingStringCell(scanner.Bytes(), sharedStringCount)
+		}
 		offset += int64(len(scanner.Bytes()) + len(endTag))
 	}
 	return summary, scanner.Err()
@@ -60,6 +71,9 @@ func (s *partSummary) addChunk(chunk []byte, offset int64) {
 		s.rowCount++
 		s.lastRowOffset = offset
 	}
+	if contains("<si>") {
+		s.stringCount++
+	}
 	s.hasScripts = s.hasScripts || contains(`vertAlign val="su`)
 	s.mergedRanges = appendMatches(s.mergedRanges, mergedRangePattern, chunk)
 	// The cell patterns are too slow to run on every row.
@@ -69,6 +83,24 @@ func (s *partSummary) addChunk(chunk []byte, offset int64) {
 	if contains("DISPIMG(") {
 		s.wpsPictureCellNames = appendMatches(s.wpsPictureCellNames, wpsPictureCellPattern, chunk)
 	}
+}
+
+// findMissingStringCell returns the name of the first cell in chunk whose shared string index is
+// negative or at least stringCount, or "" if there is none.
+func findMissingStringCell(chunk []byte, stringCount int) string {
+	_, cells, _ := bytes.Cut(chunk, namedCellStart)
+	for cell := range bytes.SplitSeq(cells, namedCellStart) {
+		startTag, content, _ := bytes.Cut(cell, []byte("><v>"))
+		if !bytes.Contains(startTag, []byte(`t="s"`)) {
+			continue
+		}
+		value, _, _ := bytes.Cut(content, []byte("<"))
+		if index, err := strconv.Atoi(string(value)); err == nil && (index < 0 || index >= stringCount) {
+			name, _, _ := bytes.Cut(startTag, []byte(`"`))
+			return string(name)
+		}
+	}
+	return ""
 }
 
 // appendMatches appends the first group of each match of pattern in chunk.

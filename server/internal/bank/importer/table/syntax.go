@@ -30,6 +30,16 @@ func (a archive) checkRowCount(part string, summary partSummary, readRowCount in
 	return a.decodePart(part, &struct{}{})
 }
 
+// checkStringIndex returns an error for a cell whose shared string does not exist, which excelize
+// streams as empty. The summary can undercount the strings, so excelize confirms it.
+func (r *workbookReader) checkStringIndex(sheetName string, summary partSummary) error {
+	if summary.missingStringCellName == "" {
+		return nil
+	}
+	_, err := r.file.GetCellValue(sheetName, summary.missingStringCellName)
+	return err
+}
+
 // checkSheetEnds returns the first syntax error in or after the last non-empty row of a worksheet.
 func (r *workbookReader) checkSheetEnds() error {
 	for _, part := range r.sheetParts {

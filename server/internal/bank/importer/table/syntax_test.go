@@ -3,6 +3,7 @@ package table
 import (
 	"archive/zip"
 	"io/fs"
+	"os"
 	"strings"
 	"testing"
 	"testing/fstest"
@@ -15,8 +16,11 @@ import (
 )
 
 const (
-	sheetPart    = "xl/worksheets/sheet1.xml"
-	sheetStart   = `<worksheet><sheetData>`
+	sheetPart  = "xl/worksheets/sheet1.xml"
+	stylesPart = "xl/styles.xml"
+	// excelize refuses a root element without namespace, unless it only streams the part.
+	namespace    = `xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"`
+	sheetStart   = `<worksheet ` + namespace + `><sheetData>`
 	sheetEnd     = `</sheetData></worksheet>`
 	validRow     = `<row><c t="str"><v>a</v></c></row>`
 	malformedRow = `<row><c t="str"><v>a</v></c><c t="str"><v>b & c</v></c></row>`
@@ -77,4 +81,47 @@ func TestReadWorkbook_AcceptsARowWhoseValueIsEmpty(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Len(t, actual.Sheets[0].Rows, 2)
+}
+
+func TestReadWorkbook_RefusesASharedStringIndexOutOfRange(t *testing.T) {
+	for _, index := range []string{"-1", "1"} {
+		content := sheetStart + `<row r="1"><c r="A1" t="s"><v>0</v></c><c r="B1" t="s"><v>` + index + `</v></c></row>` + sheetEnd
+
+		_, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{sheetPart: content}))
+
+		requireProblem(t, problem.WorkbookDamaged, err)
+		assert.ErrorContains(t, err, "shared string index "+index)
+	}
+}
+
+func TestReadWorkbook_AcceptsSharedStringsWithANamespacePrefix(t *testing.T) {
+	content := `<x:sst ` + strings.Replace(namespace, "xmlns", "xmlns:x", 1) + `><x:si><x:t>b</x:t></x:si></x:sst>`
+
+	actual, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{sharedStringsPart: content}))
+
+	require.NoError(t, err)
+	assert.Equal(t, "b", actual.Sheets[0].Rows[0].Cells[0].Text)
+}
+
+func TestReadWorkbook_RefusesAFileThatMakesExcelizePanic(t *testing.T) {
+	const negativeColorFill = `<fill><patternFill patternType="solid"><fgColor indexed="-1"/></patternFill></fill>`
+	content := `<styleSheet ` + namespace + `><fills>` + negativeColorFill + `</fills><cellXfs><xf fillId="0"/></cellXfs></styleSheet>`
+
+	_, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{stylesPart: content}))
+
+	requireProblem(t, problem.WorkbookDamaged, err)
+}
+
+func TestReadWorkbook_RemovesTheTemporaryFilesOfADamagedFile(t *testing.T) {
+	largeSheet := sheetStart + validRow + sheetEnd + strings.Repeat(" ", maxBufferedPartBytes)
+	path := writeWorkbookWithParts(t, map[string]string{sheetPart: largeSheet, stylesPart: "<styleSheet"})
+	temporaryDirectory := t.TempDir()
+	t.Setenv("TMPDIR", temporaryDirectory)
+
+	_, err := ReadWorkbook(path)
+
+	requireProblem(t, problem.WorkbookDamaged, err)
+	actual, err := os.ReadDir(temporaryDirectory)
+	require.NoError(t, err)
+	assert.Empty(t, actual)
 }

@@ -3,6 +3,7 @@ package table
 import (
 	"archive/zip"
 	"errors"
+	"fmt"
 	"io/fs"
 	"maps"
 	"slices"
@@ -60,7 +61,16 @@ func readWorkbook(path string) (Workbook, error) {
 	return Workbook{Sheets: sheets, Media: slices.Collect(maps.Values(reader.media))}, errors.Join(err, syntaxCheck.Wait())
 }
 
+// recoverAsError stores a panic in err. Defer it on each goroutine that calls excelize, which
+// panics on some damaged files.
+func recoverAsError(err *error) {
+	if recovered := recover(); recovered != nil {
+		*err = fmt.Errorf("panic: %v", recovered)
+	}
+}
+
 func (r *workbookReader) readSheets(path string) (sheets []Sheet, err error) {
+	defer recoverAsError(&err)
 	if r.file, err = openFile(path); err != nil {
 		return nil, err
 	}
@@ -86,11 +96,15 @@ func (r *workbookReader) readSheets(path string) (sheets []Sheet, err error) {
 
 func openFile(path string) (*excelize.File, error) {
 	// Without a culture, excelize displays Chinese date formats such as m月d日 as plain numbers.
-	return excelize.OpenFile(path, excelize.Options{
+	file, err := excelize.OpenFile(path, excelize.Options{
 		UnzipSizeLimit:    MaxUnzippedBytes,
 		UnzipXMLSizeLimit: maxBufferedPartBytes,
 		CultureInfo:       excelize.CultureNameZhCN,
 	})
+	if err != nil && file != nil {
+		_ = file.Close() // Removes the temporary files of large parts.
+	}
+	return file, err
 }
 
 // inspectArchive enforces the size limits before any cell is parsed.
@@ -101,19 +115,19 @@ func (r *workbookReader) inspectArchive() (err error) {
 	if r.sheetParts, err = r.archive.readSheetParts(); err != nil {
 		return err
 	}
-	r.summaries = map[string]partSummary{}
+	sharedStrings, err := r.archive.summarizePart(sharedStringsPart, "</si>", 0)
+	if err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return err
+	}
+	r.summaries = map[string]partSummary{sharedStringsPart: sharedStrings}
 	rowCount := 0
 	for _, part := range r.sheetParts {
-		if r.summaries[part], err = r.archive.summarizePart(part, "</row>"); err != nil {
+		if r.summaries[part], err = r.archive.summarizePart(part, "</row>", sharedStrings.stringCount); err != nil {
 			return err
 		}
 		if rowCount += r.summaries[part].rowCount; rowCount > maxRawRowCount {
 			return NewTooManyRowsError()
 		}
-	}
-	r.summaries[sharedStringsPart], err = r.archive.summarizePart(sharedStringsPart, "</si>")
-	if err != nil && !errors.Is(err, fs.ErrNotExist) {
-		return err
 	}
 	r.media, err = r.archive.readMedia()
 	return err
@@ -131,6 +145,9 @@ func (r *workbookReader) readSheet(name string) (Sheet, error) {
 	part := r.sheetParts[name]
 	summary := r.summaries[part]
 	if err := r.archive.checkRowCount(part, summary, len(sheet.Rows)); err != nil {
+		return Sheet{}, err
+	}
+	if err := r.checkStringIndex(name, summary); err != nil {
 		return Sheet{}, err
 	}
 	if summary.hasScripts || r.summaries[sharedStringsPart].hasScripts {
