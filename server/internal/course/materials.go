@@ -2,6 +2,7 @@ package course
 
 import (
 	"bufio"
+	"bytes"
 	"context"
 	"errors"
 	"io"
@@ -98,7 +99,12 @@ func (s *Service) checkUploadTarget(ctx context.Context, upload Upload) error {
 
 // detectExtensions returns nil for an unsupported type. A subtype of ZIP counts as ZIP.
 func detectExtensions(head []byte) []string {
-	for detected := mimetype.Detect(head); detected != nil; detected = detected.Parent() {
+	detected := mimetype.Detect(head)
+	// mimetype accepts the signature at any offset, as in a RAR archive that holds a PDF.
+	if detected.Is("application/pdf") && !bytes.HasPrefix(bytes.TrimLeft(head, "\ufeff \t\r\n"), []byte("%PDF-")) {
+		return nil
+	}
+	for ; detected != nil; detected = detected.Parent() {
 		if extensions, isSupported := extensionsByContentType[detected.String()]; isSupported {
 			return extensions
 		}

@@ -58,6 +58,13 @@ func TestUploadMaterial_RefusesOtherContentWhateverItsName(t *testing.T) {
 	}
 }
 
+func TestUploadMaterial_RefusesRARArchiveThatHoldsAPDF(t *testing.T) {
+	f := createFixture(t)
+	const rarSignature = "Rar!\x1a\x07\x01\x00"
+
+	f.uploadMaterial(f.Teacher, "", "notes.rar", rarSignature+pdfContent).RequireError(http.StatusBadRequest, "material_unsupported")
+}
+
 func TestUploadMaterial_AttachesToSession(t *testing.T) {
 	f := createFixture(t)
 	session := f.AddSession(tomorrow)
