@@ -1,9 +1,9 @@
 import { addSessions } from '@ashore/dev/stack/courses.mjs';
 import { queryDatabase } from '@ashore/dev/stack/database.mjs';
 import { startDemoBroadcast } from '@ashore/dev/stack/live.mjs';
+import { createOwners } from '@ashore/dev/stack/owners.mjs';
 import { expect } from '@playwright/test';
 import { addDays } from 'date-fns';
-import { createOwners } from '../../bench/support/createOwners.js';
 import { startAudience } from '../support/audience.js';
 import { test } from '../support/replicas.js';
 

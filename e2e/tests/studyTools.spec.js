@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createStudents } from '../../bench/support/createStudents.js';
+import { createStudents } from '@ashore/dev/stack/students.mjs';
 import { test } from '../support/consoleQuestions.js';
 import { expect } from '../support/fixtures.js';
 import { pressButton, signInToSubject, submitOption } from '../support/practice.js';

@@ -1,5 +1,5 @@
-import { queryDatabase } from '@ashore/dev/stack/database.mjs';
-import { createStudents } from './createStudents.js';
+import { queryDatabase } from './database.mjs';
+import { createStudents } from './students.mjs';
 
 /** Stores `ownerCount` signed-in students who own a course, and returns their bearer tokens. */
 export async function createOwners(settings, courseId, ownerCount) {

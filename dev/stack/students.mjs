@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { queryDatabase } from '@ashore/dev/stack/database.mjs';
+import { queryDatabase } from './database.mjs';
 
 const encodeJson = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
 
