@@ -69,7 +69,7 @@ async function askQuestion(page, text) {
   await sendMessage(page, text);
 }
 
-test('acceptance 5: a question reaches a second device within 2 seconds, and both show its tick', async ({
+test('a question reaches a second device within 2 seconds, and both show its tick @acceptance', async ({
   liveClass,
 }) => {
   const asker = await liveClass.openAsStudent('Lin');

@@ -62,7 +62,7 @@ async function lagPageClock(page, lagMs) {
   };
 }
 
-test('acceptance 8: two minutes in the background with one minute left auto-submit the paper', async ({
+test('two minutes in the background with one minute left auto-submit the paper @acceptance', async ({
   page,
   stack,
   student,

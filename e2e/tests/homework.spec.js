@@ -49,7 +49,7 @@ async function submitHomework(page) {
   await pressButton(page, 'Submit now');
 }
 
-test('acceptance 10: homework due yesterday shows Late once submitted', async ({
+test('homework due yesterday shows Late once submitted @acceptance', async ({
   page,
   student,
   classroom: { teacher, session },

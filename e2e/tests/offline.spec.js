@@ -38,7 +38,7 @@ async function fetchWrongItems(api) {
   return (await api.get('/wrong-items')).data.items;
 }
 
-test('acceptance 7: a deleted notebook item stays gone after a restart', async ({
+test('a deleted notebook item stays gone after a restart @acceptance', async ({
   page,
   student,
 }) => {
@@ -57,7 +57,7 @@ test('acceptance 7: a deleted notebook item stays gone after a restart', async (
   expect(await fetchAttemptCount(student.api)).toBe(1);
 });
 
-test('acceptance 9: five answers given in airplane mode reach the server', async ({
+test('five answers given in airplane mode reach the server @acceptance', async ({
   page,
   context,
   student,

@@ -21,7 +21,7 @@ async function fetchFirstTask(api) {
   return plan.weeks[0].tasks[0];
 }
 
-test('acceptance 1: an exam 200 days away gives phases of 90, 70 and 40 days', async ({
+test('an exam 200 days away gives phases of 90, 70 and 40 days @acceptance', async ({
   page,
   createUser,
 }) => {
@@ -40,7 +40,7 @@ test('acceptance 1: an exam 200 days away gives phases of 90, 70 and 40 days', a
   ]);
 });
 
-test('acceptance 2: a past exam date shows an error and makes no plan', async ({
+test('a past exam date shows an error and makes no plan @acceptance', async ({
   page,
   createUser,
 }) => {

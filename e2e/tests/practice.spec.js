@@ -5,7 +5,7 @@ async function listWrongItems(api) {
   return (await api.get('/wrong-items')).data.items;
 }
 
-test('acceptance 6: a wrong answer enters the notebook, and two correct redos master it', async ({
+test('a wrong answer enters the notebook, and two correct redos master it @acceptance', async ({
   page,
   practise,
 }) => {

@@ -38,7 +38,7 @@ async function restorePurchases(page) {
   await page.getByRole('button', { name: 'Restore purchases' }).click();
 }
 
-test('acceptance 3: an unowned session shows Buy and no video, then Owned and the video after a purchase', async ({
+test('an unowned session shows Buy and no video, then Owned and the video after a purchase @acceptance', async ({
   page,
   student,
   course,
@@ -57,7 +57,7 @@ test('acceptance 3: an unowned session shows Buy and no video, then Owned and th
   expect(await fetchIsOwned(student, course)).toBe(true);
 });
 
-test('acceptance 12: Restore purchases brings back a course after a reinstall', async ({
+test('Restore purchases brings back a course after a reinstall @acceptance', async ({
   page,
   student,
   course,

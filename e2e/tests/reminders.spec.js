@@ -49,7 +49,7 @@ async function fetchReminderTitles(api) {
   return (await api.get('/reminders')).data.items.map((reminder) => reminder.title);
 }
 
-test('acceptance 4: the bell of a session in 1 hour fires 15 minutes before it starts', async ({
+test('the bell of a session in 1 hour fires 15 minutes before it starts @acceptance', async ({
   page,
   student,
   enrolStudent,
@@ -75,7 +75,7 @@ test('acceptance 4: the bell of a session in 1 hour fires 15 minutes before it s
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 });
 
-test('acceptance 11: with permission denied the banner shows and a reminder is still stored', async ({
+test('with permission denied the banner shows and a reminder is still stored @acceptance', async ({
   page,
   student,
 }) => {
