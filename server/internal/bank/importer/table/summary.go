@@ -23,6 +23,8 @@ type partSummary struct {
 	stringCount int
 	// missingStringCellName is the first cell whose shared string index is out of range.
 	missingStringCellName string
+	// hasNonFiniteNumber means that a number cell stores NaN or an infinity.
+	hasNonFiniteNumber bool
 }
 
 var namedCellStart = []byte(`<c r="`)
@@ -31,6 +33,8 @@ var (
 	mergedRangePattern    = regexp.MustCompile(`mergeCell ref="([A-Z]+\d+:[A-Z]+\d+)"`)
 	errorCellPattern      = regexp.MustCompile(`<c r="([A-Z]+\d+)"[^>]* t="e"`)
 	wpsPictureCellPattern = regexp.MustCompile(`<c r="([A-Z]+\d+)"[^>]*>\s*<f[^>]*>[^<]*DISPIMG\(`)
+	nonFiniteValuePattern = regexp.MustCompile(`<v>[+-]?[NnIi]`)
+	nonFiniteCellPattern  = regexp.MustCompile(`<c(?: [rs]="\w+"| t="n")*>(?:<f[^>]*>[^<]*</f>)?<v>[+-]?(?i:nan|inf)`)
 )
 
 // summarizePart scans a part in chunks that end with endTag, without parsing its XML. The
@@ -79,6 +83,9 @@ func (s *partSummary) addChunk(chunk []byte, offset int64) {
 	// The cell patterns are too slow to run on every row.
 	if contains(`"e"`) {
 		s.errorCellNames = appendMatches(s.errorCellNames, errorCellPattern, chunk)
+	}
+	if nonFiniteValuePattern.Match(chunk) && nonFiniteCellPattern.Match(chunk) {
+		s.hasNonFiniteNumber = true
 	}
 	if contains("DISPIMG(") {
 		s.wpsPictureCellNames = appendMatches(s.wpsPictureCellNames, wpsPictureCellPattern, chunk)

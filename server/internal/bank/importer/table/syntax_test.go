@@ -125,3 +125,24 @@ func TestReadWorkbook_RemovesTheTemporaryFilesOfADamagedFile(t *testing.T) {
 	require.NoError(t, err)
 	assert.Empty(t, actual)
 }
+
+func TestReadWorkbook_RefusesANumberThatIsNotFinite(t *testing.T) {
+	const fractionStyles = `<styleSheet ` + namespace + `><cellXfs><xf numFmtId="0"/><xf numFmtId="12"/></cellXfs></styleSheet>`
+	for _, value := range []string{"NaN", "nan", "-Infinity"} {
+		content := sheetStart + `<row r="1"><c r="A1" s="1"><v>` + value + `</v></c></row>` + sheetEnd
+
+		_, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{sheetPart: content, stylesPart: fractionStyles}))
+
+		requireProblem(t, problem.WorkbookDamaged, err)
+		assert.ErrorContains(t, err, "NaN or an infinity")
+	}
+}
+
+func TestReadWorkbook_AcceptsNaNAsText(t *testing.T) {
+	content := sheetStart + `<row r="1"><c r="A1" t="str"><v>NaN</v></c></row>` + sheetEnd
+
+	actual, err := ReadWorkbook(writeWorkbookWithParts(t, map[string]string{sheetPart: content}))
+
+	require.NoError(t, err)
+	assert.Equal(t, "NaN", actual.Sheets[0].Rows[0].Cells[0].Text)
+}

@@ -125,6 +125,10 @@ func (r *workbookReader) inspectArchive() (err error) {
 		if r.summaries[part], err = r.archive.summarizePart(part, "</row>", sharedStrings.stringCount); err != nil {
 			return err
 		}
+		// excelize never returns from formatting NaN as a fraction.
+		if r.summaries[part].hasNonFiniteNumber {
+			return fmt.Errorf("a number cell in %s stores NaN or an infinity", part)
+		}
 		if rowCount += r.summaries[part].rowCount; rowCount > maxRawRowCount {
 			return NewTooManyRowsError()
 		}
