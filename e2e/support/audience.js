@@ -1,4 +1,4 @@
-import { joinRoomWithRetries } from '../../bench/support/chat/socketClient.js';
+import { joinRoomWithRetries } from '@ashore/dev/stack/socketClient.mjs';
 
 /** Keeps the first join, which is only set-up, well inside the server's capacity. */
 const setUpBatchSize = 250;
