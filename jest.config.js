@@ -38,7 +38,10 @@ module.exports = {
     { ...createAppProject('android'), testPathIgnorePatterns: [plainDirectories] },
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/{common,console,dev}/**/*.test.js', `<rootDir>/${plainDirectories}/**/*.test.js`],
+      testMatch: [
+        '<rootDir>/{common,console,dev}/**/*.test.js',
+        `<rootDir>/${plainDirectories}/**/*.test.js`,
+      ],
       transform: { '\\.(m?js|jsx)$': 'babel-jest' },
       modulePathIgnorePatterns,
     },

@@ -1,25 +1,7 @@
 import { completeOnboarding } from '@ashore/dev/stack/profile.mjs';
+import { launchApp } from '../support/launchApp.js';
 
 const studentNames = { en: 'Chen', zh: '小陈' };
-
-/** Runs in the page: creates the preview's IndexedDB store with `entries` before the app opens it. */
-function createBrowserStore(entries) {
-  const request = indexedDB.open('keyval-store');
-  request.onupgradeneeded = () => {
-    const store = request.result.createObjectStore('keyval');
-    for (const [key, value] of Object.entries(entries)) store.put(value, key);
-  };
-}
-
-/** Opens the app with the stored session of an account, and nothing cached. */
-export async function launchApp(page, { token, user }) {
-  await page.addInitScript(createBrowserStore, {
-    'secure/sessionToken': token,
-    'device/sessionUser': JSON.stringify(user),
-  });
-  await page.goto('/');
-  await page.locator('#root [role]').first().waitFor();
-}
 
 export function launchAs(loginKey) {
   return async ({ page, getDemoAccount }) => launchApp(page, await getDemoAccount(loginKey));

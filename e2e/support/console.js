@@ -3,6 +3,12 @@ import { submitSignInForm } from './signIn.js';
 /** Browser context options for the console. */
 export const desktop = { viewport: { width: 1440, height: 900 }, hasTouch: false };
 
+/** Returns the `storageState` of a browser whose console at `origin` is signed in as an account. */
+export function createConsoleStorage(origin, { token }) {
+  const localStorage = [{ name: 'ashore.console.token', value: token }];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
 /** Opens `/console/<path>` and signs in through the hosted page, in either language. */
 export async function signInToConsole(page, account, path = '') {
   await page.goto(`/console/${path}`);
@@ -14,7 +20,11 @@ export async function signInToConsole(page, account, path = '') {
 /** Picks the option called `optionName` from an Ant Design select. */
 export async function chooseOption(combobox, optionName) {
   await combobox.click();
-  const dropdown = combobox.page().locator('.ant-select-dropdown:visible').last();
+  // A click on a dropdown that still has its animation class can start and end on different options.
+  const dropdown = combobox
+    .page()
+    .locator('.ant-select-dropdown:visible:not([class*=ant-slide-])')
+    .last();
   await dropdown.getByTitle(optionName, { exact: true }).click();
 }
 

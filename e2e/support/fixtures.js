@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createAccount } from '@ashore/dev/stack/accounts.mjs';
 import { completeOnboarding } from '@ashore/dev/stack/profile.mjs';
 import { test as baseTest } from '@playwright/test';
-import { desktop, signInToConsole } from './console.js';
+import { createConsoleStorage, desktop } from './console.js';
 
 export { expect } from '@playwright/test';
 
@@ -37,11 +37,13 @@ export const test = baseTest.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  /** Opens `/console/<path>` at desktop size, signed in as `account`, and returns the page. */
-  openConsole: ({ openDevice }, provide) =>
-    provide(async (account, path, contextOptions) => {
-      const page = await openDevice({ ...desktop, ...contextOptions });
-      await signInToConsole(page, account, path);
+  /** Opens `/console/<path>` at desktop size, with the token of `account`, and returns the page. */
+  openConsole: ({ stack, openDevice }, provide) =>
+    provide(async (account, path = '', contextOptions) => {
+      const storageState = createConsoleStorage(stack.appUrl, account);
+      const page = await openDevice({ ...desktop, storageState, ...contextOptions });
+      await page.goto(`/console/${path}`);
+      await page.getByRole('heading').first().waitFor();
       return page;
     }),
 });

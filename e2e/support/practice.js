@@ -3,7 +3,7 @@ import { importQuestions } from '@ashore/dev/stack/questions.mjs';
 import { stringify } from 'csv-stringify/sync';
 
 import { test as baseTest } from './fixtures.js';
-import { signIn } from './signIn.js';
+import { launchApp } from './launchApp.js';
 
 // The demo content has no questions in this subject, so these tests disturb no others.
 export const subject = 'economics-396';
@@ -38,7 +38,7 @@ export async function signInToSubject(page, account) {
     levels: { [subject]: 3 },
     variants: {},
   });
-  await signIn(page, account);
+  await launchApp(page, account);
   await page.getByRole('tab', { name: 'Question Bank' }).click();
 }
 

@@ -1,8 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { catalogue } from '../catalogue/index.js';
 import { test, visitContent, waitForPaint } from '../catalogue/visit.js';
 import { expect } from '../support/fixtures.js';
 
+const axeSource = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+const allRules = {};
+const colourRules = { runOnly: ['color-contrast'] };
 const failingImpacts = ['serious', 'critical'];
 const smallestPhone = { width: 320, height: 568 };
 const minTouchTargetSize = 44;
@@ -17,11 +20,32 @@ function listSmallControls(controls, minSize) {
     .map((control) => control.ariaLabel ?? control.textContent);
 }
 
-async function listViolations(page, colorScheme, axe) {
+/** Runs in the page: ends CSS transitions, whose intermediate colours axe would measure. */
+function finishTransitions() {
+  const listTransitions = () =>
+    document.getAnimations().filter((animation) => animation instanceof CSSTransition);
+  // A finished transition of an inherited colour can start another in a descendant.
+  while (listTransitions().length > 0) {
+    listTransitions().forEach((transition) => transition.finish());
+  }
+}
+
+/** Runs in the page. Only the violations are returned, because the whole report is slow to copy. */
+async function runAxe(rules) {
+  const { violations } = await window.axe.run({ ...rules, resultTypes: ['violations'] });
+  return violations;
+}
+
+async function injectAxeIfMissing(page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeSource);
+}
+
+async function listViolations(page, colorScheme, rules) {
   await page.emulateMedia({ colorScheme });
+  await injectAxeIfMissing(page);
   await waitForPaint(page);
-  // Legacy mode analyses in the page, without opening a second one for each run.
-  const { violations } = await axe.setLegacyMode().analyze();
+  await page.evaluate(finishTransitions);
+  const violations = await page.evaluate(runAxe, rules);
   return violations
     .filter(({ impact }) => failingImpacts.includes(impact))
     .flatMap(({ id, nodes }) =>
@@ -36,9 +60,6 @@ for (const screen of catalogue) {
     const { page } = session;
     await page.setViewportSize(screen.viewport ?? smallestPhone);
     await visitContent(screen, session, async (viewName) => {
-      const allRules = new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
-      const colourRules = new AxeBuilder({ page }).withRules(['color-contrast']);
-
       expect.soft(await listViolations(page, 'light', allRules), `${viewName}, light`).toEqual([]);
       expect.soft(await listViolations(page, 'dark', colourRules), `${viewName}, dark`).toEqual([]);
       if (screen.viewport) return;

@@ -5,7 +5,7 @@ import { startDemoBroadcast } from '@ashore/dev/stack/live.mjs';
 import { completeOnboarding } from '@ashore/dev/stack/profile.mjs';
 import { chooseRowAction } from '../support/console.js';
 import { expect, test as baseTest } from '../support/fixtures.js';
-import { signIn } from '../support/signIn.js';
+import { launchApp } from '../support/launchApp.js';
 
 const title = 'Limits and continuity';
 
@@ -24,7 +24,7 @@ const test = baseTest.extend({
 
     async function openClass(account, buttonName) {
       const page = await openDevice();
-      await signIn(page, account);
+      await launchApp(page, account);
       await page.getByRole('button', { name: buttonName }).first().click();
       await page.getByText('No messages yet').or(getMessages(page).last()).waitFor();
       return page;

@@ -1,24 +1,24 @@
-import { desktop } from '../support/console.js';
+import { desktop, signInToConsole } from '../support/console.js';
 import { expect, test } from '../support/fixtures.js';
 import { submitSignInForm } from '../support/signIn.js';
 
 test.use(desktop);
 
-test('signing in returns to the page that was asked for', async ({ createUser, openConsole }) => {
-  const page = await openConsole(await createUser({ role: 'editor' }), 'syllabus/maths?show=gaps');
+test('signing in returns to the page that was asked for', async ({ page, createUser }) => {
+  await signInToConsole(page, await createUser({ role: 'editor' }), 'syllabus/maths?show=gaps');
 
   await expect(page.getByRole('heading', { name: 'Mathematics' })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Needs work' })).toBeChecked();
 });
 
 test('signing in never returns to an address outside the console', async ({
+  page,
   stack,
   createUser,
-  openConsole,
 }) => {
   const { host } = new URL(stack.appUrl);
 
-  const page = await openConsole(await createUser({ role: 'editor' }), `/${host}/terms`);
+  await signInToConsole(page, await createUser({ role: 'editor' }), `/${host}/terms`);
 
   await expect(page.getByRole('heading', { name: 'There’s no such page' })).toBeVisible();
 });
@@ -50,8 +50,8 @@ test('a first page whose code fails to load offers a reload', async ({
   await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
 });
 
-test('a student is told that the console is for staff', async ({ createUser, openConsole }) => {
-  const page = await openConsole(await createUser());
+test('a student is told that the console is for staff', async ({ page, createUser }) => {
+  await signInToConsole(page, await createUser());
 
   await expect(page.getByRole('heading', { name: 'This console is for staff' })).toBeVisible();
 });

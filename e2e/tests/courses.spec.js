@@ -4,7 +4,7 @@ import { addSessions, publishCourse, uploadMaterial } from '@ashore/dev/stack/co
 import { addDays } from 'date-fns';
 import { openCourse } from '../support/courses.js';
 import { expect, test } from '../support/fixtures.js';
-import { signIn } from '../support/signIn.js';
+import { launchApp } from '../support/launchApp.js';
 
 const handoutContent = '%PDF-1.7 handout';
 
@@ -23,7 +23,7 @@ test('joining a free course puts its class on Home and in the plan', async ({
   createUser,
 }) => {
   const course = await createCourse(await createUser({ role: 'admin' }));
-  await signIn(page, student);
+  await launchApp(page, student);
   await expect(page.getByRole('heading', { name: 'No courses yet' })).toBeVisible();
 
   await openCourse(page, course);
@@ -43,7 +43,7 @@ test('a saved handout opens offline after a restart', async ({ page, student, cr
   const admin = await createUser({ role: 'admin' });
   const course = await createCourse(admin, { productId: randomUUID(), priceLabel: '¥99' });
   await admin.api.post(`/staff/courses/${course.id}/roster`, { email: student.email });
-  await signIn(page, student);
+  await launchApp(page, student);
   await page.getByRole('tab', { name: 'Courses' }).click();
   await page.getByRole('button', { name: course.title }).click();
   await page.getByRole('radio', { name: 'Materials' }).click();

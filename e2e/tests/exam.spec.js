@@ -3,9 +3,9 @@ import { queryDatabase } from '@ashore/dev/stack/database.mjs';
 import { buildResponse, buildSection, publishPaper } from '@ashore/dev/stack/papers.mjs';
 import { chooseOption, chooseRowAction } from '../support/console.js';
 import { expect, test as baseTest } from '../support/fixtures.js';
+import { launchApp } from '../support/launchApp.js';
 import { listSingleChoiceQuestions, openQuestionBank } from '../support/notebook.js';
 import { getOption, pressButton } from '../support/practice.js';
-import { signIn } from '../support/signIn.js';
 
 const test = baseTest.extend({
   /** Publishes a Politics paper of three questions worth 5 marks each. */
@@ -21,7 +21,7 @@ const test = baseTest.extend({
 });
 
 async function openBriefing(page, student, paper) {
-  await signIn(page, student);
+  await launchApp(page, student);
   await openQuestionBank(page);
   await pressButton(page, 'Mock exams');
   await pressButton(page, new RegExp(`^${paper.title}`));

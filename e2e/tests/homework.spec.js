@@ -4,8 +4,8 @@ import { addSessions, publishCourse } from '@ashore/dev/stack/courses.mjs';
 import { setHomework } from '@ashore/dev/stack/homework.mjs';
 import { subDays } from 'date-fns';
 import { test as baseTest, expect } from '../support/fixtures.js';
+import { launchApp } from '../support/launchApp.js';
 import { getOption, pressButton } from '../support/practice.js';
-import { signIn } from '../support/signIn.js';
 
 const photoPath = fileURLToPath(
   new URL('../../dev/content/figures/derivative-plot.png', import.meta.url),
@@ -38,7 +38,7 @@ const test = baseTest.extend({
 });
 
 async function startHomework(page, student) {
-  await signIn(page, student);
+  await launchApp(page, student);
   await pressButton(page, 'Homework due, 1');
   await pressButton(page, /Week one/);
   await pressButton(page, 'Start');

@@ -3,8 +3,8 @@ import { buildResponse } from '@ashore/dev/stack/papers.mjs';
 import { listQuestions } from '@ashore/dev/stack/questions.mjs';
 
 import { expect, test } from '../support/fixtures.js';
+import { launchApp } from '../support/launchApp.js';
 import { pressButton } from '../support/practice.js';
-import { signIn } from '../support/signIn.js';
 
 /** Answers five questions of one Maths chapter, the first of them correctly. Returns the chapter. */
 async function failChapter(api) {
@@ -30,7 +30,7 @@ test('a weak chapter shows in Insights and enters the plan on consent', async ({
 }) => {
   const chapterId = await failChapter(student.api);
   const fetchPlan = async () => (await student.api.get('/plans/current')).data;
-  await signIn(page, student);
+  await launchApp(page, student);
 
   await page.getByRole('tab', { name: 'Question Bank' }).click();
   await pressButton(page, 'Insights');

@@ -1,8 +1,9 @@
 import { completeOnboarding } from '@ashore/dev/stack/profile.mjs';
 import { expect, test } from '../support/fixtures.js';
+import { launchApp } from '../support/launchApp.js';
 import { addMistakes, openNotebook, openQuestionBank } from '../support/notebook.js';
 import { pressButton, submitOption } from '../support/practice.js';
-import { openSignInPage, signIn, submitSignInForm } from '../support/signIn.js';
+import { openSignInPage, submitSignInForm } from '../support/signIn.js';
 import { listStorageKeys } from '../support/storage.js';
 
 const pressFirstButton = (page, name) =>
@@ -43,7 +44,7 @@ test('a deleted notebook item stays gone after a restart @acceptance', async ({
   student,
 }) => {
   const [question] = await addMistakes(student.api, 1);
-  await signIn(page, student);
+  await launchApp(page, student);
   await openNotebook(page);
   await expect(page.getByText(question.stem.slice(0, 30))).toBeVisible();
 
@@ -62,7 +63,7 @@ test('five answers given in airplane mode reach the server @acceptance', async (
   context,
   student,
 }) => {
-  await signIn(page, student);
+  await launchApp(page, student);
   await openDownloadedBank(page);
   await context.setOffline(true);
 
@@ -87,7 +88,7 @@ test('a second device shows the notebook that the first changed offline', async 
   openDevice,
 }) => {
   await addMistakes(student.api, 4);
-  await signIn(page, student);
+  await launchApp(page, student);
   await openNotebook(page);
   await expect(page.getByRole('heading', { name: 'Politics · 4' })).toBeVisible();
   await context.setOffline(true);
@@ -100,7 +101,7 @@ test('a second device shows the notebook that the first changed offline', async 
   await expect.poll(countToReview).toBe(2);
 
   const secondPage = await openDevice();
-  await signIn(secondPage, student);
+  await launchApp(secondPage, student);
   await openNotebook(secondPage);
 
   const items = await fetchWrongItems(student.api);
@@ -121,7 +122,7 @@ test('the next account sees nothing of the last, and sends none of its answers',
   const nextStudent = await createUser({ name: 'Mei' });
   await completeOnboarding(nextStudent.api);
   await addMistakes(student.api, 2);
-  await signIn(page, student);
+  await launchApp(page, student);
   await openDownloadedBank(page);
   await page.route('**/attempts', (route) => route.abort());
   await practiseQuestions(page, 1);

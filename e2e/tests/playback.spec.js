@@ -2,8 +2,8 @@ import { addSessions } from '@ashore/dev/stack/courses.mjs';
 import { uploadDemoReplay } from '@ashore/dev/stack/live.mjs';
 import { subDays } from 'date-fns';
 import { test as baseTest, expect } from '../support/fixtures.js';
+import { launchApp } from '../support/launchApp.js';
 import { publishPaidCourse } from '../support/purchases.js';
-import { signIn } from '../support/signIn.js';
 import { expectVideoToPlay, getVideoSeconds } from '../support/video.js';
 
 const test = baseTest.extend({
@@ -46,7 +46,7 @@ async function expectToResumeFrom(page, seconds) {
 }
 
 test('a replay resumes on a second device', async ({ page, student, replay, openDevice }) => {
-  await signIn(page, student);
+  await launchApp(page, student);
   await openReplay(page, replay.session);
   await seekToMiddle(page);
   const positionResponse = page.waitForResponse('**/position');
@@ -54,14 +54,14 @@ test('a replay resumes on a second device', async ({ page, student, replay, open
   await positionResponse;
 
   const secondDevice = await openDevice();
-  await signIn(secondDevice, student);
+  await launchApp(secondDevice, student);
   await openReplay(secondDevice, replay.session);
 
   await expectToResumeFrom(secondDevice, 29);
 });
 
 test('a replay resumes after the app is killed in playback', async ({ page, student, replay }) => {
-  await signIn(page, student);
+  await launchApp(page, student);
   await openReplay(page, replay.session);
   await seekToMiddle(page);
   await expect.poll(() => getVideoSeconds(page)).toBeGreaterThan(37);
@@ -81,7 +81,7 @@ test('an expired link is requested again once', async ({ page, student, replay }
   await page.route('**/media/**', (route) =>
     linkCount === 1 ? route.fulfill({ status: 403 }) : route.continue(),
   );
-  await signIn(page, student);
+  await launchApp(page, student);
 
   await openReplay(page, replay.session);
 
@@ -91,7 +91,7 @@ test('an expired link is requested again once', async ({ page, student, replay }
 });
 
 test('a course revoked while it is cached shows Buy', async ({ page, student, replay }) => {
-  await signIn(page, student);
+  await launchApp(page, student);
   await openOwnedCourse(page, replay.session);
   await replay.revoke();
 
@@ -102,7 +102,7 @@ test('a course revoked while it is cached shows Buy', async ({ page, student, re
 });
 
 test('a replay plays at twice the speed', async ({ page, student, replay }) => {
-  await signIn(page, student);
+  await launchApp(page, student);
   await openReplay(page, replay.session);
 
   await page.getByRole('radio', { name: '2×', exact: true }).click();
@@ -111,7 +111,7 @@ test('a replay plays at twice the speed', async ({ page, student, replay }) => {
 });
 
 test('a saved replay plays offline after a restart', async ({ page, student, replay }) => {
-  await signIn(page, student);
+  await launchApp(page, student);
   await openReplay(page, replay.session);
   await getButton(page, 'Save').click();
   await getButton(page, 'Saved').waitFor();

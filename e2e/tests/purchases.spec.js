@@ -5,8 +5,8 @@ import { completeOnboarding } from '@ashore/dev/stack/profile.mjs';
 import { subDays } from 'date-fns';
 import { openCourse } from '../support/courses.js';
 import { test as baseTest, expect } from '../support/fixtures.js';
+import { launchApp } from '../support/launchApp.js';
 import { buyCourse, publishPaidCourse } from '../support/purchases.js';
-import { signIn } from '../support/signIn.js';
 import { expectVideoToPlay } from '../support/video.js';
 
 const verifyUrl = '**/entitlements/verify';
@@ -20,7 +20,7 @@ const test = baseTest.extend({
     const series = { titles: ['Opening class'], firstStart };
     const [session] = await addSessions(admin.api, course.id, series);
     await uploadDemoReplay(admin.api, session.id);
-    await signIn(page, student);
+    await launchApp(page, student);
     await openCourse(page, course);
     await provide(course);
   },
@@ -70,7 +70,7 @@ test('Restore purchases brings back a course after a reinstall @acceptance', asy
   await finishResponse;
   await page.close();
   const newInstall = await openDevice();
-  await signIn(newInstall, student);
+  await launchApp(newInstall, student);
   expect(await fetchIsOwned(student, course)).toBe(false);
 
   await restorePurchases(newInstall);
@@ -144,7 +144,7 @@ test('a purchase of another account is refused with an explanation', async ({
   const otherStudent = await createUser();
   await completeOnboarding(otherStudent.api);
   const otherPage = await openDevice();
-  await signIn(otherPage, otherStudent);
+  await launchApp(otherPage, otherStudent);
   await openCourse(otherPage, course);
 
   await buyCourse(otherPage, { storeAccount });

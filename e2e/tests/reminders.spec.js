@@ -1,8 +1,8 @@
 import { addSessions, publishCourse } from '@ashore/dev/stack/courses.mjs';
 import { addHours, addMinutes, startOfMinute, subMinutes } from 'date-fns';
 import { expect, test as baseTest } from '../support/fixtures.js';
+import { launchApp } from '../support/launchApp.js';
 import { pressButton } from '../support/practice.js';
-import { signIn } from '../support/signIn.js';
 
 const title = 'Limits and continuity';
 
@@ -58,7 +58,7 @@ test('the bell of a session in 1 hour fires 15 minutes before it starts @accepta
   const expectedFireAt = subMinutes(startAt, 15);
   await enrolStudent(startAt);
   await page.clock.install();
-  await signIn(page, student);
+  await launchApp(page, student);
   await openTimetable(page);
 
   await getGridBell(page).click();
@@ -79,7 +79,7 @@ test('with permission denied the banner shows and a reminder is still stored @ac
   page,
   student,
 }) => {
-  await signIn(page, student);
+  await launchApp(page, student);
   await page.evaluate(() => window.fakeNotifier.setPermission('denied'));
   await openReminders(page);
   await expect(page.getByText(/^Notifications are off/)).toBeVisible();
@@ -100,7 +100,7 @@ test('a reschedule moves the notification and a cancellation removes it', async 
 }) => {
   const { api, sessions } = await enrolStudent(getStartIn(1));
   const sessionPath = `/staff/sessions/${sessions[0].id}`;
-  await signIn(page, student);
+  await launchApp(page, student);
   await openTimetable(page);
   await page.getByRole('switch', { name: /^Remind me of every class/ }).click();
   await expect.poll(() => listFireTimes(page)).toHaveLength(1);
@@ -133,7 +133,7 @@ test('the timetable and a daily reminder keep local time across a DST change', a
   });
   const page = await openDevice({ timezoneId: 'America/New_York' });
   await page.clock.install({ time: new Date(`${year}-03-14T20:00:00Z`) });
-  await signIn(page, student);
+  await launchApp(page, student);
   await page.evaluate(() => window.fakeNotifier.setPermission('granted'));
   await page.reload();
   await openTimetable(page);

@@ -1,7 +1,7 @@
 import { getDemoVideoPath, waitForBroadcast } from '@ashore/dev/stack/live.mjs';
 import { test as baseTest, expect } from '../support/fixtures.js';
+import { launchApp } from '../support/launchApp.js';
 import { endClass, fakeCaptureOptions, scheduleClass, startClass } from '../support/live.js';
-import { signIn } from '../support/signIn.js';
 import { expectVideoToPlay } from '../support/video.js';
 
 const test = baseTest.extend({
@@ -32,7 +32,7 @@ test('a student watches the teacher’s camera live, then the replay', async ({
 }) => {
   const { session, studio, waitForRecordedSeconds } = lesson;
   await student.api.post(`/courses/${session.courseId}/join`);
-  await signIn(page, student);
+  await launchApp(page, student);
   await page.getByRole('tab', { name: 'Courses' }).click();
   await page.getByRole('button', { name: session.courseTitle }).click();
   await page.getByRole('button', { name: session.title }).click();

@@ -1,14 +1,9 @@
 import { addDemoChat } from '@ashore/dev/seed/chat.mjs';
 import { addSessions, publishCourse } from '@ashore/dev/stack/courses.mjs';
 import { startDemoBroadcast } from '@ashore/dev/stack/live.mjs';
+import { launchApp } from '../../support/launchApp.js';
 import { expectVideoToPlay } from '../../support/video.js';
-import {
-  createStudent,
-  launchApp,
-  launchAs,
-  launchWithHistory,
-  launchWithoutHistory,
-} from '../launch.js';
+import { createStudent, launchAs, launchWithHistory, launchWithoutHistory } from '../launch.js';
 import {
   choose,
   goBack,
