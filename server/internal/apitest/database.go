@@ -44,6 +44,8 @@ func getServerConfig(t testing.TB) pgtestdb.Config {
 		User:       server.User,
 		Password:   server.Password,
 		Database:   server.Database,
+		// No test crashes PostgreSQL, so a commit need not wait for the disk.
+		Options: "synchronous_commit=off",
 		// pgx closes the connection of a cancelled query in the background, possibly after the test.
 		ForceTerminateConnections: true,
 	}
