@@ -104,3 +104,20 @@ test('a role is changed with the keyboard alone', async ({ admin, createUser, op
   await expect(page.getByRole('cell', { name: 'Editor' })).toBeVisible();
   await expect(menuButton).toBeFocused();
 });
+
+test('a row’s menu opens on screen with reduced motion', async ({
+  admin,
+  createUser,
+  openConsole,
+}) => {
+  const { email } = await createUser();
+  const path = `users?search=${encodeURIComponent(email)}`;
+  const page = await openConsole(admin, path, { reducedMotion: 'reduce' });
+
+  await page
+    .getByRole('row', { name: email })
+    .getByRole('button', { name: /^Actions for/ })
+    .click();
+
+  await expect(page.getByRole('menuitem').first()).toBeInViewport();
+});

@@ -4,6 +4,9 @@ import { theme } from 'antd';
 const fontFamily =
   "'Inter Variable', 'PingFang SC', 'Microsoft YaHei', 'Noto Sans CJK SC', system-ui, sans-serif";
 
+// Read once, because Ant Design remounts the page when its `motion` token changes.
+const prefersReducedMotion = window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+
 /** Maps the app's colours onto Ant Design's tokens. */
 export function buildAntTheme({ isDark, colors }) {
   const baseAlgorithm = isDark ? theme.darkAlgorithm : theme.defaultAlgorithm;
@@ -22,6 +25,7 @@ export function buildAntTheme({ isDark, colors }) {
     token: {
       ...toneTokens,
       fontFamily,
+      motion: !prefersReducedMotion,
       controlHeight: 36,
       borderRadius: 8,
       borderRadiusLG: radii.card,

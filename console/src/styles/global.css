@@ -32,10 +32,10 @@ p {
   font-size: 12px;
 }
 
+/* The theme switches transitions off. A duration on `*` would misposition every popup. */
 @media (prefers-reduced-motion: reduce) {
   * {
     animation-duration: 0.01ms !important;
     animation-iteration-count: 1 !important;
-    transition-duration: 0.01ms !important;
   }
 }
