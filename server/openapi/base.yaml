@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Ashore API
-  version: 0.1.0
+  version: 0.2.0
   description: |
     Every operation declares these extensions, which the server enforces before it reads the body:
 

@@ -10,10 +10,14 @@ import {
 } from '@ashore/dev/fakeServer';
 
 import { createAndroidStore } from './androidStore';
-import releasedValues from './stores/0.1.0.json';
+import firstValues from './stores/0.1.0.json';
+import secondValues from './stores/0.2.0.json';
 
+const valuesByRelease = { '0.1.0': firstValues, '0.2.0': secondValues };
+
+export const releases = Object.keys(valuesByRelease);
 export const userNamespace = `user/${fixedUser.id}/`;
-export const releasedKeys = Object.keys(releasedValues);
+export const releasedKeys = Object.keys(firstValues);
 
 /** Malformed JSON, then well-formed JSON of each type. */
 export const corruptTexts = [
@@ -34,10 +38,10 @@ export function startClockAfterRelease() {
   afterEach(() => jest.useRealTimers());
 }
 
-/** A key-value store as release 0.1.0 left it, with the texts in `replacements` by key. */
-export async function createReleasedStore(replacements = {}) {
+/** A key-value store as `release` left it, with the texts in `replacements` by key. */
+export async function createReleasedStore(replacements = {}, release = '0.1.0') {
   const keyValueStore = createAndroidStore();
-  await keyValueStore.multiSet(Object.entries({ ...releasedValues, ...replacements }));
+  await keyValueStore.multiSet(Object.entries({ ...valuesByRelease[release], ...replacements }));
   return keyValueStore;
 }
 

@@ -45,7 +45,7 @@ func getServerConfig(t testing.TB) pgtestdb.Config {
 		Password:   server.Password,
 		Database:   server.Database,
 		// No test crashes PostgreSQL, so a commit need not wait for the disk.
-		Options: "synchronous_commit=off",
+		Options: "options=-csynchronous_commit%3Doff",
 		// pgx closes the connection of a cancelled query in the background, possibly after the test.
 		ForceTerminateConnections: true,
 	}
