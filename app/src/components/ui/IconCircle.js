@@ -1,6 +1,6 @@
+import { getInitial } from '@ashore/common/getInitial.js';
 import { StyleSheet, View } from 'react-native';
 import { radii, useTheme } from '../../styles';
-import { getInitial } from '../../utils/getInitial';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,4 +1,5 @@
 import { getAuthorTone } from '@ashore/common/chat/getAuthorTone.js';
+import { getInitial } from '@ashore/common/getInitial.js';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { IconCircle } from '../ui';
 import styles from './Chat.module.css';
@@ -6,11 +7,10 @@ import styles from './Chat.module.css';
 /** A message's author, time and text. `badges` follow the name and `children` the text. */
 export function MessageLayout({ message, badges, trailing, children }) {
   const formatDate = useDateFormat();
-  const [initial] = message.displayName.toUpperCase();
   return (
     <article className={styles.message}>
       <IconCircle tone={getAuthorTone(message)} size={32}>
-        {initial}
+        {getInitial(message.displayName)}
       </IconCircle>
       <div className={styles.body}>
         <p className={styles.byline}>

@@ -1,4 +1,4 @@
-import { getInitial } from './getInitial';
+import { getInitial } from './getInitial.js';
 
 test.each([
   ['lin', 'L'],
