@@ -14,12 +14,20 @@ function listBlockInlines(block) {
   return [block];
 }
 
+/** A table's ellipsis has no space before it, so that it never starts a line. */
+function joinBlocks(blocks) {
+  return blocks.flatMap((block, index) => {
+    const inlines = listBlockInlines(block);
+    return index === 0 || block.type === 'table' ? inlines : [space, ...inlines];
+  });
+}
+
 /** The first two lines of rich text, for a table row. */
 export const RichTextExcerpt = memo(function RichTextExcerpt({ text }) {
   const blocks = parseRichText(text).slice(0, maxBlockCount);
   return (
     <span className={styles.excerpt}>
-      <Inlines inlines={blocks.flatMap((block) => [...listBlockInlines(block), space])} />
+      <Inlines inlines={joinBlocks(blocks)} />
     </span>
   );
 });
