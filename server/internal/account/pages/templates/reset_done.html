@@ -7,6 +7,7 @@
   <h1>{{.Text.resetDoneTitle}}</h1>
   <p class="lead">{{.Text.resetDoneLead}}</p>
   {{template "backToSignIn" .}}
+  {{if not .HasFlow}}<a class="button" href="ashore://">{{.Text.openApp}}</a>{{end}}
 </main>
 {{template "footer" .}}
 </html>
