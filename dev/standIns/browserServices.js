@@ -1,3 +1,4 @@
+import { i18n } from '@ashore/app/src/locales/i18n';
 import { createAuthBrowser } from '@ashore/app/src/services/authBrowser';
 import { createConnectivity } from '@ashore/app/src/services/connectivity';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
@@ -22,6 +23,15 @@ function forwardConnectionEvents() {
   window.addEventListener('offline', notifyChange);
 }
 
+/** Without a document language, a browser may draw Chinese text with Japanese glyph forms. */
+function syncDocumentLanguage() {
+  const setDocumentLanguage = (language) => {
+    document.documentElement.lang = language === 'zh' ? 'zh-CN' : language;
+  };
+  setDocumentLanguage(i18n.language);
+  i18n.on('languageChanged', setDocumentLanguage);
+}
+
 /** The services of the browser preview. */
 export function createBrowserServices() {
   // Sign-in redirects its popup to this app, which hands the URL back to the opener.
@@ -30,6 +40,7 @@ export function createBrowserServices() {
   enableScreens();
   applyBrowserFontScale();
   forwardConnectionEvents();
+  syncDocumentLanguage();
 
   const { origin } = window.location;
   const baseUrl = process.env.EXPO_PUBLIC_API_URL ?? origin;

@@ -40,7 +40,7 @@ export const startScreens = [
   },
   {
     name: 'plan',
-    open: [launchWithHistory, press('home:fullPlan')],
+    open: [launchWithHistory, press('home:fullPlan'), waitForText('plan:update.title')],
     hasOfflineState: true,
     views: {
       week: [scrollBy(500)],
