@@ -24,7 +24,7 @@ test.each([
 });
 
 test.each([
-  [1, 'Ask the teacher…'],
+  [1, 'Message the class…'],
   [2, 'Message…'],
 ])('at a font scale of %d, the chat’s placeholder is "%s"', (fontScale, expected) => {
   renderOnSmallPhone(<ChatComposer />, fontScale);

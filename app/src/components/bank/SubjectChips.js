@@ -1,13 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { spacing } from '../../styles';
 import { Chip } from '../ui';
 
-export function SubjectChips({ subjects, selectedCode, onSelect }) {
+/** A row that scrolls sideways, or with `wraps` continues on the next line. */
+export function SubjectChips({ subjects, selectedCode, onSelect, wraps = false }) {
   const { t } = useTranslation('bank');
   const localizeName = useLocalizedName();
+  const chips = subjects.map(({ code, label }) => (
+    <Chip
+      key={code}
+      label={localizeName(label)}
+      selected={code === selectedCode}
+      onPress={() => onSelect(code)}
+    />
+  ));
+
+  if (wraps) {
+    return (
+      <View role="radiogroup" aria-label={t('subject')} style={styles.wrappingChips}>
+        {chips}
+      </View>
+    );
+  }
   return (
     <ScrollView
       horizontal
@@ -17,14 +34,7 @@ export function SubjectChips({ subjects, selectedCode, onSelect }) {
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
-      {subjects.map(({ code, label }) => (
-        <Chip
-          key={code}
-          label={localizeName(label)}
-          selected={code === selectedCode}
-          onPress={() => onSelect(code)}
-        />
-      ))}
+      {chips}
     </ScrollView>
   );
 }
@@ -32,4 +42,10 @@ export function SubjectChips({ subjects, selectedCode, onSelect }) {
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  wrappingChips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

@@ -16,6 +16,12 @@ import {
 } from '../../styles';
 import { Icon, IconButton, Text, Touchable } from '../ui';
 
+function getPlaceholderKey({ isLargeText, isHost, isQuestion }) {
+  if (isLargeText) return 'composer.shortPlaceholder';
+  if (isHost) return 'composer.hostPlaceholder';
+  return isQuestion ? 'composer.questionPlaceholder' : 'composer.placeholder';
+}
+
 /** The message form. Hiding or disabling it keeps the draft. */
 export function ChatComposer({ isHost, isHidden, isDisabled, onSend }) {
   const styles = useStyles();
@@ -31,7 +37,7 @@ export function ChatComposer({ isHost, isHidden, isDisabled, onSend }) {
   const characterCount = countCharacters(text.value.trim());
   const excessCount = characterCount - maxMessageLength;
   const canSend = !isDisabled && characterCount > 0 && excessCount <= 0;
-  const fullPlaceholderKey = isHost ? 'composer.hostPlaceholder' : 'composer.placeholder';
+  const placeholderKey = getPlaceholderKey({ isLargeText, isHost, isQuestion: isQuestion.value });
 
   const submitMessage = handleSubmit((message) => {
     reset();
@@ -74,7 +80,7 @@ export function ChatComposer({ isHost, isHidden, isDisabled, onSend }) {
       <View style={styles.inputRow}>
         <TextInput
           aria-label={t('composer.label')}
-          placeholder={t(isLargeText ? 'composer.shortPlaceholder' : fullPlaceholderKey)}
+          placeholder={t(placeholderKey)}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={themeName}
           maxFontSizeMultiplier={maxFontScale}

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
     padding: spacing.md,
   },

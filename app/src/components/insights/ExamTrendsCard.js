@@ -31,6 +31,7 @@ export function ExamTrendsCard({ insights, initialSubjectCode }) {
       explanation={t('trends.explanation', { recentYearCount })}
     >
       <SubjectChips
+        wraps
         subjects={insights.map((item) => item.subject)}
         selectedCode={subject.code}
         onSelect={setSubjectCode}

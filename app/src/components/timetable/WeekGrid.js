@@ -12,6 +12,12 @@ const gutterWidth = 36;
 const minGridWidth = gutterWidth + daysPerWeek * sizes.touchTarget + spacing.xs;
 const hourLabelHeight = 14;
 
+/** Returns the index of the first day with the fewest blocks, where hour labels stay visible. */
+function findEmptiestDayIndex(days) {
+  const blockCounts = days.map(({ blocks }) => blocks.length);
+  return blockCounts.indexOf(Math.min(...blockCounts));
+}
+
 /**
  * Draws `week`, a result of `buildWeek`. To keep each day a touch target wide, a narrow phone gives
  * up the screen's margins, and the narrowest the gutter too, with the hours inside the grid.
@@ -24,6 +30,11 @@ export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
   const hasGutter = width >= minGridWidth;
   const inset = hasGutter ? gutterWidth : spacing.xs;
   const { days, startHour, endHour } = week;
+  const columnWidth = (width - inset - spacing.xs) / daysPerWeek;
+  const labelInGrid = {
+    left: inset + findEmptiestDayIndex(days) * columnWidth,
+    width: columnWidth,
+  };
   const today = toCalendarDate(now);
   const height = getTop(endHour * minutesPerHour, startHour);
   const nowTop = getTop(getMinuteOfDay(now), startHour);
@@ -62,7 +73,7 @@ export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
               color="textMuted"
               align="center"
               allowFontScaling={false}
-              style={[styles.label, !hasGutter && styles.labelAboveLine]}
+              style={[styles.label, !hasGutter && [styles.labelAboveLine, labelInGrid]]}
             >
               {`${hour}:00`}
             </Text>
@@ -105,7 +116,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: { width: gutterWidth, fontSize: 10, lineHeight: hourLabelHeight },
   labelAboveLine: {
     position: 'absolute',
-    left: spacing.sm,
     bottom: hourLabelHeight / 2 + 1,
     backgroundColor: colors.card,
   },

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
  * A row of a ListCard. It starts with a plain `icon` or any `leading` element, and ends with a
  * `value` and a chevron. A `trailing` element replaces the chevron and lies outside the pressable
  * area, so it may be a control of its own. With large text the start is omitted, and `value` moves
- * under the title.
+ * under the title. A `value` longer than `valueLineCount` is truncated in the middle.
  */
 export function ListRow({
   title,
@@ -22,7 +22,9 @@ export function ListRow({
   onPress,
   showsChevron = Boolean(onPress) && !trailing && !destructive,
   titleLineCount,
+  titleWeight = subtitle ? 'semibold' : 'medium',
   titleStyle,
+  valueLineCount,
   style,
   ...props
 }) {
@@ -32,6 +34,7 @@ export function ListRow({
     onPress,
     'aria-label': [title, subtitle, value].filter(Boolean).join(', '),
   };
+  const valueProps = valueLineCount && { numberOfLines: valueLineCount, ellipsizeMode: 'middle' };
   return (
     <View style={styles.row}>
       <Content style={[styles.content, style]} {...pressProps} {...props}>
@@ -42,7 +45,7 @@ export function ListRow({
         <View style={styles.text}>
           <Text
             variant="row"
-            weight={subtitle ? 'semibold' : 'medium'}
+            weight={titleWeight}
             color={destructive ? 'danger' : 'text'}
             numberOfLines={titleLineCount}
             style={titleStyle}
@@ -54,10 +57,14 @@ export function ListRow({
               {subtitle}
             </Text>
           )}
-          {value != null && isLargeText && <Text color="textMuted">{value}</Text>}
+          {value != null && isLargeText && (
+            <Text color="textMuted" {...valueProps}>
+              {value}
+            </Text>
+          )}
         </View>
         {value != null && !isLargeText && (
-          <Text color="textMuted" align="right" style={styles.value}>
+          <Text color="textMuted" align="right" style={styles.value} {...valueProps}>
             {value}
           </Text>
         )}

@@ -7,6 +7,8 @@ import { ListRow } from './ListRow';
 
 /** A sheet that picks one of `options: [{value, label, description?, icon?}]` and then closes. */
 export function OptionSheet({ visible, title, options, value, onChange, onClose }) {
+  const hasDescriptions = options.some((option) => option.description);
+
   function selectOption(option) {
     onClose();
     onChange(option.value);
@@ -24,6 +26,7 @@ export function OptionSheet({ visible, title, options, value, onChange, onClose 
               aria-checked={option.value === value}
               icon={option.icon}
               title={option.label}
+              titleWeight={hasDescriptions ? 'semibold' : 'medium'}
               subtitle={option.description}
               showsChevron={false}
               trailing={option.value === value && <Icon name="check" color="primary" />}

@@ -145,7 +145,7 @@ describe('full screen', () => {
 
   it('is left first by the back button, with the typed message kept', async () => {
     const { services } = await openLiveClass();
-    await userEvent.type(screen.getByPlaceholderText(/teacher/), 'Why');
+    await userEvent.type(screen.getByPlaceholderText('Message the class…'), 'Why');
     await press('Full screen');
 
     await goBack();

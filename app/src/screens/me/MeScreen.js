@@ -32,7 +32,7 @@ export function MeScreen() {
       <SettingsCard />
       <ListCard>
         <NameRow />
-        <ListRow icon="email-outline" title={t('email')} value={user.email} />
+        <ListRow icon="email-outline" title={t('email')} value={user.email} valueLineCount={1} />
         <SignOutRow />
         <DeleteAccountRow />
       </ListCard>
