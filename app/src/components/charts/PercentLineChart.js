@@ -1,4 +1,4 @@
-import { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
 
 import { fontFamilies, useFontScale, useTheme } from '../../styles';
 import { ChartFrame } from './ChartFrame';
@@ -6,6 +6,7 @@ import { hasLabel, labelFontSize } from './labels';
 
 const gridPercents = [0, 50, 100];
 const plotHeight = 96;
+const percentOffset = 10;
 const labelWidths = { percent: 34, date: 54 };
 
 /** Draws `values: [{id, label, percent}]` at equal intervals, and emphasises the last. */
@@ -17,6 +18,7 @@ export function PercentLineChart({ values }) {
   const plotTop = fontSize + 9;
   const chartHeight = plotTop + plotHeight + fontSize + 13;
   const getY = (percent) => plotTop + plotHeight * (1 - percent / 100);
+  const percentWidth = labelWidths.percent * fontScale;
   const lastIndex = values.length - 1;
 
   function renderPlot(width) {
@@ -34,6 +36,20 @@ export function PercentLineChart({ values }) {
         {gridPercents.map(getY).map((y) => (
           <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
         ))}
+        {/* Interrupts a grid line behind each percent label. */}
+        {values.map(
+          ({ id, percent }, index) =>
+            showsLabel(index, 'percent') && (
+              <Rect
+                key={id}
+                x={getX(index) - percentWidth / 2}
+                y={getY(percent) - percentOffset - fontSize}
+                width={percentWidth}
+                height={fontSize + 2}
+                fill={colors.card}
+              />
+            ),
+        )}
         <Polyline
           points={values.map(({ percent }, index) => `${getX(index)},${getY(percent)}`).join(' ')}
           fill="none"
@@ -54,7 +70,7 @@ export function PercentLineChart({ values }) {
               <SvgText
                 {...labelProps}
                 x={getX(index)}
-                y={getY(percent) - 10}
+                y={getY(percent) - percentOffset}
                 fontFamily={fontFamilies.semibold}
                 fill={colors.text}
               >

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { QuestionSkeleton } from '../practice/QuestionSkeleton';
-import { ErrorState, Header, Screen } from '../ui';
+import { ErrorState, Header, Screen, SkeletonList } from '../ui';
 
-/** The loading and error states of a useMockResult `query`. */
+/** The loading and error states of a useMockResult `query`, which may be an exam or its result. */
 export function ExamFallback({ query }) {
   const { t } = useTranslation('exam');
   return (
-    <Screen background="card" header={<Header leading="close" title={t('briefing.title')} />}>
+    <Screen header={<Header leading="close" title={t('briefing.title')} />}>
       {query.isError ? (
         <ErrorState error={query.error} onRetry={query.refetch} />
       ) : (
-        <QuestionSkeleton />
+        <SkeletonList />
       )}
     </Screen>
   );

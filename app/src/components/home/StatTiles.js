@@ -50,6 +50,7 @@ export function StatTiles({ tasks }) {
         value={toReviewCount ?? unknownValue}
         label={t('toReview')}
         isLoading={isLoading}
+        isAlone={!hasHomework && tasks.length === 0}
         onPress={() => navigation.navigate('Notebook')}
       />
     </View>

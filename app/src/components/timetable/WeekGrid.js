@@ -5,17 +5,20 @@ import { getMinuteOfDay, hoursPerGridLine, minutesPerHour } from '../../domain/t
 import { createThemedStyles, sizes, spacing } from '../../styles';
 import { Card, Text } from '../ui';
 import { DayHeading } from './DayHeading';
-import { getTop } from './gridMetrics';
+import { getHeight, getTop } from './gridMetrics';
 import { SessionBlock } from './SessionBlock';
 
 const gutterWidth = 36;
 const minGridWidth = gutterWidth + daysPerWeek * sizes.touchTarget + spacing.xs;
 const hourLabelHeight = 14;
 
-/** Returns the index of the first day with the fewest blocks, where hour labels stay visible. */
-function findEmptiestDayIndex(days) {
-  const blockCounts = days.map(({ blocks }) => blocks.length);
-  return blockCounts.indexOf(Math.min(...blockCounts));
+/** Whether one of `blocks` overlaps a label that sits above the line of `hour`. */
+function isLabelCovered(hour, blocks) {
+  const minute = hour * minutesPerHour;
+  return blocks.some(
+    ({ startMinute, endMinute }) =>
+      startMinute < minute && getHeight(minute - endMinute) <= hourLabelHeight,
+  );
 }
 
 /**
@@ -30,11 +33,6 @@ export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
   const hasGutter = width >= minGridWidth;
   const inset = hasGutter ? gutterWidth : spacing.xs;
   const { days, startHour, endHour } = week;
-  const columnWidth = (width - inset - spacing.xs) / daysPerWeek;
-  const labelInGrid = {
-    left: inset + findEmptiestDayIndex(days) * columnWidth,
-    width: columnWidth,
-  };
   const today = toCalendarDate(now);
   const height = getTop(endHour * minutesPerHour, startHour);
   const nowTop = getTop(getMinuteOfDay(now), startHour);
@@ -69,14 +67,16 @@ export function WeekGrid({ week, now, selectedDate, getBell, onSelect }) {
             aria-hidden
             style={[styles.hour, { top: getTop(hour * minutesPerHour, startHour) }]}
           >
-            <Text
-              color="textMuted"
-              align="center"
-              allowFontScaling={false}
-              style={[styles.label, !hasGutter && [styles.labelAboveLine, labelInGrid]]}
-            >
-              {`${hour}:00`}
-            </Text>
+            {(hasGutter || !isLabelCovered(hour, days[0].blocks)) && (
+              <Text
+                color="textMuted"
+                align="center"
+                allowFontScaling={false}
+                style={[styles.label, !hasGutter && styles.labelAboveLine]}
+              >
+                {`${hour}:00`}
+              </Text>
+            )}
             <View style={styles.line} />
           </View>
         ))}
@@ -116,6 +116,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: { width: gutterWidth, fontSize: 10, lineHeight: hourLabelHeight },
   labelAboveLine: {
     position: 'absolute',
+    left: spacing.sm,
     bottom: hourLabelHeight / 2 + 1,
     backgroundColor: colors.card,
   },

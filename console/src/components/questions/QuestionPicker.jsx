@@ -5,6 +5,9 @@ import { useLocalFilters } from '../../hooks/useLocalFilters';
 import { EmptyState } from '../ui';
 import { QuestionTable } from './QuestionTable';
 
+// The table has its own padding, which the margin aligns with the title.
+const bodyStyle = { height: '70vh', overflowY: 'auto', marginInline: -24 };
+
 /**
  * A modal list of published questions, open while it is mounted. `onPick(questions)` gets the
  * chosen StaffQuestions in the order of choice, and then `onClose` is called. `fixedFilters` narrows
@@ -31,7 +34,7 @@ export function QuestionPicker({ title, fixedFilters, excludedIds = [], onPick, 
       cancelText={t('cancel')}
       onOk={pickQuestions}
       onCancel={onClose}
-      styles={{ body: { height: '70vh', overflowY: 'auto' } }}
+      styles={{ body: bodyStyle }}
     >
       <QuestionTable
         filters={filters}
