@@ -1,7 +1,14 @@
 import { submitSignInForm } from './signIn.js';
 
-/** Browser context options for the console. */
-export const desktop = { viewport: { width: 1440, height: 900 }, hasTouch: false };
+/**
+ * Browser context options for the console. Motion is off, because a click on a dialog or menu that
+ * is about to animate can start and end on different elements.
+ */
+export const desktop = {
+  viewport: { width: 1440, height: 900 },
+  hasTouch: false,
+  reducedMotion: 'reduce',
+};
 
 /** Returns the `storageState` of a browser whose console at `origin` is signed in as an account. */
 export function createConsoleStorage(origin, { token }) {
@@ -20,11 +27,7 @@ export async function signInToConsole(page, account, path = '') {
 /** Picks the option called `optionName` from an Ant Design select. */
 export async function chooseOption(combobox, optionName) {
   await combobox.click();
-  // A click on a dropdown that still has its animation class can start and end on different options.
-  const dropdown = combobox
-    .page()
-    .locator('.ant-select-dropdown:visible:not([class*=ant-slide-])')
-    .last();
+  const dropdown = combobox.page().locator('.ant-select-dropdown:visible').last();
   await dropdown.getByTitle(optionName, { exact: true }).click();
 }
 

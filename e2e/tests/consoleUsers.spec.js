@@ -105,19 +105,21 @@ test('a role is changed with the keyboard alone', async ({ admin, createUser, op
   await expect(menuButton).toBeFocused();
 });
 
-test('a row’s menu opens on screen with reduced motion', async ({
-  admin,
-  createUser,
-  openConsole,
-}) => {
-  const { email } = await createUser();
-  const path = `users?search=${encodeURIComponent(email)}`;
-  const page = await openConsole(admin, path, { reducedMotion: 'reduce' });
+for (const reducedMotion of ['reduce', 'no-preference']) {
+  test(`a row’s menu opens on screen with motion set to ${reducedMotion}`, async ({
+    admin,
+    createUser,
+    openConsole,
+  }) => {
+    const { email } = await createUser();
+    const path = `users?search=${encodeURIComponent(email)}`;
+    const page = await openConsole(admin, path, { reducedMotion });
 
-  await page
-    .getByRole('row', { name: email })
-    .getByRole('button', { name: /^Actions for/ })
-    .click();
+    await page
+      .getByRole('row', { name: email })
+      .getByRole('button', { name: /^Actions for/ })
+      .click();
 
-  await expect(page.getByRole('menuitem').first()).toBeInViewport();
-});
+    await expect(page.getByRole('menuitem').first()).toBeInViewport();
+  });
+}
