@@ -42,7 +42,7 @@ export function createFakeNotifier({ state: initialState, onChange, onOpenSettin
     async permission({ shouldRequest = false } = {}) {
       calls.push({ method: 'permission', shouldRequest });
       if (shouldRequest && state.permission === 'undetermined') setState({ permission: 'granted' });
-      return state.permission === 'granted' ? 'granted' : 'denied';
+      return state.permission;
     },
 
     listScheduledIds: async () => state.scheduled.map(({ id }) => id),

@@ -6,8 +6,8 @@ import { useServices } from '../context/ServicesContext';
 const queryKey = ['notificationPermission'];
 
 /**
- * `permission` is granted, denied, or undefined until it is read. As a query it is read again on
- * each return to the foreground, such as from the system settings.
+ * `permission` is granted, denied, undetermined before the first request, or undefined until it is
+ * read. As a query it is read again on each return to the foreground, such as from the settings.
  */
 export function useNotificationPermission() {
   const { notifier } = useServices();

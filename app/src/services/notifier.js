@@ -77,7 +77,8 @@ export function createNotifier() {
       if (shouldRequest && !status.granted && status.canAskAgain) {
         status = await Notifications.requestPermissionsAsync();
       }
-      return status.granted ? 'granted' : 'denied';
+      if (status.granted) return 'granted';
+      return status.status === 'undetermined' ? 'undetermined' : 'denied';
     },
 
     async listScheduledIds() {

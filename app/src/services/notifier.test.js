@@ -42,6 +42,12 @@ test.each([
   expect(await createNotifier().permission({ shouldRequest })).toBe(expected);
 });
 
+test('the permission is undetermined before the first request', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: 'undetermined' });
+
+  expect(await createNotifier().permission()).toBe('undetermined');
+});
+
 test('creates the channel on Android only', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
 

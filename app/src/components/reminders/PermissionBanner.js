@@ -7,16 +7,15 @@ import { Banner, showErrorToast } from '../ui';
 export function PermissionBanner() {
   const { t } = useTranslation('reminders');
   const { notifier } = useServices();
-  const { permission } = useNotificationPermission();
-  if (permission !== 'denied') return null;
-  return (
-    <Banner
-      icon="bell-off-outline"
-      message={t('permission.denied')}
-      action={{
-        label: t('permission.settings'),
-        onPress: () => notifier.openSettings().catch(showErrorToast),
-      }}
-    />
-  );
+  const { permission, requestPermission } = useNotificationPermission();
+  if (!permission || permission === 'granted') return null;
+  // Before the first request, iOS's settings have no switch for the app's notifications.
+  const action =
+    permission === 'undetermined'
+      ? { label: t('permission.request'), onPress: requestPermission }
+      : {
+          label: t('permission.settings'),
+          onPress: () => notifier.openSettings().catch(showErrorToast),
+        };
+  return <Banner icon="bell-off-outline" message={t('permission.denied')} action={action} />;
 }

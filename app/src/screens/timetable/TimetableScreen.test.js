@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { buildTargetReminder } from '../../domain/reminder';
 import { changeAppState, pressBackButton } from '../../testing/device';
 import {
   buildSessionAt,
@@ -91,6 +92,15 @@ describe('a bell', () => {
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
     expect(screen.queryByRole('switch', { name: bellName })).toBeNull();
   });
+});
+
+test('a reminder from another phone is scheduled after the banner asks for permission', async () => {
+  const reminders = [{ ...buildTargetReminder('live', 'session-1'), at: '2027-06-01T00:00:00Z' }];
+  const { notifier } = await renderTimetable({ permission: 'undetermined', reminders });
+
+  await press('Turn on');
+
+  await expectFireTimes(notifier, [getWednesdayTime(9, 45)]);
 });
 
 test('a class that went live early opens from the grid', async () => {
