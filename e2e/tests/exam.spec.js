@@ -211,7 +211,7 @@ test.describe('console', () => {
     await student.api.put(`/mock-results/${id}/submission`, { answers, submittedAt: now });
 
     const page = await openConsole(paper.editor, `papers/${paper.id}?tab=scores`);
-    await expect(page.getByRole('group', { name: 'Mean score' })).toContainText('5');
+    await expect(page.getByRole('group', { name: 'Mean objective score' })).toContainText('5');
     await page.getByRole('main').getByRole('link', { name: 'Mock papers' }).click();
     await chooseRowAction(page, paper.title, 'Unpublish');
     await pressButton(page, 'Unpublish');

@@ -61,10 +61,10 @@ export function buildAntTheme({ isDark, colors }) {
         dangerShadow: 'none',
       },
       // With the default radius, a checkbox looks like a radio button.
-      Checkbox: { borderRadiusSM: 3, colorBorder: colors.textMuted },
+      Checkbox: { borderRadiusSM: 3, colorBorder: colors.textMuted, colorWhite: colors.onPrimary },
       Form: { labelColor: colors.text, itemMarginBottom: 24, verticalLabelPadding: '0 0 6px' },
       Modal: { titleFontSize: 17 },
-      Radio: { colorBorder: colors.textMuted },
+      Radio: { colorBorder: colors.textMuted, radioColor: colors.onPrimary },
       Segmented: { trackBg: colors.track, itemSelectedBg: colors.raised },
       Select: { colorTextDisabled: colors.textMuted },
       Skeleton: { gradientFromColor: colors.track, gradientToColor: colors.background },

@@ -55,6 +55,7 @@ export function MockBriefingScreen({ route, navigation }) {
       <Button
         icon="play"
         label={t('briefing.start')}
+        disabled={!isOnline}
         loading={start.isPending}
         onPress={startExam}
       />

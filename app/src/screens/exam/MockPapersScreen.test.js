@@ -90,6 +90,7 @@ describe('the paper list', () => {
     await act(async () => server.setOnline(false));
 
     expect(screen.getByText('Starting needs a connection.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start the exam' })).toBeDisabled();
   });
 });
 
