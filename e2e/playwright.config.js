@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -18,7 +19,7 @@ export default defineConfig({
   // Playwright would compile the app's ES modules to CommonJS, which hides their named exports.
   build: { external: ['**/app/src/**', '**/common/**'] },
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
