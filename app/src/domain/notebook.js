@@ -63,6 +63,11 @@ export function applyNotebookEvents(items, events) {
   return [...itemsByQuestionId.values()];
 }
 
+/** Returns `subjectOrder`, followed by the subjects of `items` that it does not list. */
+function listSubjects(items, subjectOrder) {
+  return [...new Set([...subjectOrder, ...items.map((item) => item.subject)])];
+}
+
 /**
  * Groups items by subject, the most overdue first. Subjects follow `subjectOrder`, and those
  * that it does not list come last.
@@ -71,7 +76,7 @@ export function applyNotebookEvents(items, events) {
  */
 export function groupBySubject(items, subjectOrder) {
   const sortedItems = sortByDueTime(items);
-  return [...new Set([...subjectOrder, ...sortedItems.map((item) => item.subject)])]
+  return listSubjects(sortedItems, subjectOrder)
     .map((subject) => ({ subject, items: sortedItems.filter((item) => item.subject === subject) }))
     .filter((group) => group.items.length > 0);
 }
@@ -86,7 +91,7 @@ export function countByChapter(items, subjectOrder) {
   for (const { subject, chapter } of items.filter((item) => item.chapter)) {
     rows.set(chapter, { subject, chapter, count: (rows.get(chapter)?.count ?? 0) + 1 });
   }
-  const subjects = [...subjectOrder, ...items.map((item) => item.subject)];
+  const subjects = listSubjects(items, subjectOrder);
   return [...rows.values()].sort(
     (first, second) =>
       subjects.indexOf(first.subject) - subjects.indexOf(second.subject) ||
